@@ -1,0 +1,29 @@
+import { alerts } from './alerts';
+import { badges } from './badges';
+import { common } from './common';
+import { entries } from './entries';
+import { map } from './map';
+import { messages } from './messages';
+import { onboarding } from './onboarding';
+import { plan } from './plan';
+import { route } from './route';
+import { settings } from './settings';
+import { sharing } from './sharing';
+import { spots } from './spots';
+import { status } from './status';
+
+export const en = {
+  alerts,
+  badges,
+  common,
+  entries,
+  map,
+  messages,
+  onboarding,
+  plan,
+  route,
+  settings,
+  sharing,
+  spots,
+  status,
+};

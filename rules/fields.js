@@ -1,0 +1,57 @@
+import { DateTime, IANAZone } from 'luxon';
+import { boolean, number, string } from 'yup';
+
+// PostgreSQL cannot store NUL, and half a surrogate pair is not text in any encoding.
+const UNSTORABLE = /[\0\p{Surrogate}]/u;
+const ZONED_INSTANT = /^\d{4}-\d\d-\d\dT.+(Z|[+-]\d\d(:?\d\d)?)$/i;
+
+export const lengthOf = (value) => [...value].length;
+
+/** A string exactly as given. Numbers and objects are refused, not turned into one. */
+export const verbatim = (label) =>
+  string()
+    .transform((_, given) => given)
+    .typeError(`${label} must be text`)
+    .test('storable', `${label} has a character that cannot be saved`, (value) => !UNSTORABLE.test(value ?? ''));
+
+/** Text as people type it: trimmed, with plain line ends, and measured in characters. */
+export const text = (label, max) =>
+  verbatim(label)
+    .transform((value) => (typeof value === 'string' ? value.replace(/\r\n?/g, '\n').trim() : value))
+    .test('max', `${label} can have at most ${max} characters`, (value) => !value || lengthOf(value) <= max);
+
+/** A one-line name that may be left out, but not left empty. */
+export const name = (label, max) =>
+  text(label, max)
+    .transform((value) => (typeof value === 'string' ? value.replace(/\s+/g, ' ') : value))
+    .min(1, `${label} is required`);
+
+export const identifier = (label) => verbatim(label).max(64, `${label} is not an id`);
+
+export const flag = (label) => boolean().typeError(`${label} must be on or off`);
+
+export function between(label, min, max) {
+  const message = `${label} must be from ${min} to ${max}`;
+  return number().typeError(message).min(min, message).max(max, message);
+}
+
+export const wholeBetween = (label, min, max) => between(label, min, max).integer(`${label} must be a whole number`);
+
+export const latitude = () => between('Latitude', -90, 90);
+export const longitude = () => between('Longitude', -180, 180);
+
+/** An ISO 8601 instant with any offset. Casting gives epoch milliseconds. */
+export const instant = (label) =>
+  number()
+    .transform((_, given) => {
+      if (given === null) return null;
+      return typeof given === 'string' && ZONED_INSTANT.test(given) ? DateTime.fromISO(given).toMillis() : NaN;
+    })
+    .typeError(`${label} must be a date and time with an offset, such as 2030-01-31T18:00:00Z`);
+
+export const timeZone = () =>
+  text('Time zone', 64).test(
+    'zone',
+    'Time zone must be an IANA name, such as Europe/Paris',
+    (value) => value == null || IANAZone.isValidZone(value),
+  );
