@@ -1,0 +1,74 @@
+const { version } = require('./package.json');
+
+const { APP_ID = 'org.familyplanner.app', SERVER_URL, GOOGLE_MAPS_ANDROID_KEY, GOOGLE_MAPS_IOS_KEY } = process.env;
+
+const NAVY = '#0F172A';
+const PURPLE = '#7C3AED';
+const NOTIFICATION_ICON = './assets/notification-icon.png';
+const MICROPHONE_USE = 'Record voice messages for your family.';
+
+module.exports = {
+  name: 'Family Planner',
+  slug: 'family-planner',
+  scheme: 'familyplanner',
+  version,
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  backgroundColor: NAVY,
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APP_ID,
+    infoPlist: {
+      // Plain HTTP reaches a server at home and nothing else.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      NSLocalNetworkUsageDescription: "Reach your family's server when it is on your home network.",
+    },
+  },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: NAVY },
+    // A backup would copy unsent positions and the family's cached data to a cloud account.
+    allowBackup: false,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+  },
+  web: { output: 'single', favicon: './assets/favicon.png', themeColor: NAVY },
+  plugins: [
+    // Android cannot limit plain HTTP to address ranges, so src/utils/serverAddress.js does.
+    ['expo-build-properties', { ios: { enableSceneSupport: true }, android: { usesCleartextTraffic: true } }],
+    ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: NAVY }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'Show your family where you are, while your sharing switch is on.',
+        locationAlwaysAndWhenInUsePermission:
+          'Tell your family when you arrive at or leave a spot, even with the phone in your pocket.',
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        androidForegroundServiceIcon: NOTIFICATION_ICON,
+      },
+    ],
+    'expo-background-task',
+    ['expo-notifications', { icon: NOTIFICATION_ICON, color: PURPLE }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Take a photo for a plan or a to-do.',
+        photosPermission: 'Add your photos to a plan or a to-do.',
+        microphonePermission: MICROPHONE_USE,
+      },
+    ],
+    ['expo-audio', { microphonePermission: MICROPHONE_USE, enableBackgroundPlayback: false }],
+    'expo-iap',
+    [
+      'react-native-maps',
+      { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY, iosGoogleMapsApiKey: GOOGLE_MAPS_IOS_KEY },
+    ],
+  ],
+  extra: {
+    serverUrl: SERVER_URL,
+    hasGoogleMapsKey: { android: Boolean(GOOGLE_MAPS_ANDROID_KEY), ios: Boolean(GOOGLE_MAPS_IOS_KEY) },
+  },
+};
