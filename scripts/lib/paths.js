@@ -1,19 +1,19 @@
 import { readdirSync } from 'node:fs';
-import { join, relative, resolve, sep } from 'node:path';
+import { join, posix, resolve } from 'node:path';
 
 export const ROOT = resolve(import.meta.dirname, '../..');
 export const MOBILE = join(ROOT, 'mobile');
 export const WEB_BUILD = join(MOBILE, 'dist');
 export const CACHE = join(ROOT, '.cache');
 
-const GENERATED = new Set(['node_modules', 'dist', 'android', 'ios', 'screenshots']);
+const GENERATED = /(^|\/)(node_modules|\.[^/]+)$|^(data|dist|mobile\/(dist|android|ios)|e2e\/screenshots)$/;
 
 /** The project's own files under a folder, as sorted paths from the root with forward slashes. */
 export function sourceFiles(folder) {
   return readdirSync(join(ROOT, folder), { withFileTypes: true })
-    .filter(({ name }) => !GENERATED.has(name) && !name.startsWith('.'))
     .flatMap((entry) => {
-      const path = relative(ROOT, join(ROOT, folder, entry.name)).replaceAll(sep, '/');
+      const path = posix.join(folder, entry.name);
+      if (GENERATED.test(path)) return [];
       return entry.isDirectory() ? sourceFiles(path) : [path];
     })
     .sort();
