@@ -1,0 +1,44 @@
+// Run by `ensureTownsFile` as `node buildTownsFile.js <file>`.
+import { mkdirSync, renameSync, rmSync } from 'node:fs';
+import path from 'node:path';
+import { MINUTE } from '@family/rules/durations';
+import Database from 'better-sqlite3';
+import KDBush from 'kdbush';
+import { readBundledTowns } from './bundledTowns.js';
+import { placeWriter } from './placeWriter.js';
+import { edition, isUpToDate } from './townsFile.js';
+
+function buildTree(towns) {
+  const tree = new KDBush(towns.length, 16, Float32Array);
+  for (const { lng, lat } of towns) tree.add(lng, lat);
+  return Buffer.from(tree.finish().data);
+}
+
+function write(file, towns) {
+  const db = new Database(file);
+  const save = placeWriter(db);
+  db.transaction(() => {
+    // Index in memory and write once: far faster than merging many small pieces.
+    db.exec("INSERT INTO words (words, rank) VALUES ('hashsize', 256000000)");
+    // A town's id is its rank by population, here and in the tree, so "lowest id" always means "largest".
+    towns.forEach((town, rank) => save({ ...town, id: rank }));
+    db.exec('CREATE TABLE tree (data BLOB NOT NULL)');
+    db.prepare('INSERT INTO tree VALUES (?)').run(buildTree(towns));
+    db.pragma(`user_version = ${edition()}`);
+  })();
+  db.close();
+}
+
+const file = process.argv[2];
+mkdirSync(path.dirname(file), { recursive: true });
+
+// Processes that start together wait here for the first. The system frees this lock even if its holder is killed.
+const lock = new Database(`${file}.lock`, { timeout: 10 * MINUTE });
+lock.exec('BEGIN EXCLUSIVE');
+if (!isUpToDate(file)) {
+  const draft = `${file}.draft`;
+  for (const leftover of [draft, `${draft}-journal`]) rmSync(leftover, { force: true });
+  write(draft, await readBundledTowns());
+  renameSync(draft, file);
+}
+lock.close();

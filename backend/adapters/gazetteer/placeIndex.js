@@ -1,0 +1,48 @@
+import Database from 'better-sqlite3';
+import { cellsAround, GRIDS } from './cells.js';
+
+const CACHE_KB = 4000;
+const CANDIDATES = 40;
+const MATCHES_TO_SORT = 2000;
+
+const inCells = (point, grid) => `cells : (${cellsAround(point, grid).join(' OR ')})`;
+
+/** Folded words hold only letters and digits, so quoting them is all the escaping that they need. */
+function textQuery([first, ...rest], suffix) {
+  // One or two Latin letters begin a foreign name of nearly every large city.
+  const isVague = suffix === '*' && rest.length === 0 && /^[a-z\d]{1,2}$/.test(first);
+  const terms = rest.map((word) => `{name aliases area} : "${word}"${suffix}`);
+  return [`${isVague ? 'name' : '{name aliases}'} : "${first}"${suffix}`, ...terms].join(' AND ');
+}
+
+/** Reads a file that `placeWriter` made. Each lookup touches a bounded number of rows. */
+export function openPlaceIndex(file) {
+  const db = new Database(file, { readonly: true, fileMustExist: true });
+  db.pragma(`cache_size = -${CACHE_KB}`);
+  const matching = (limit) =>
+    `SELECT places.* FROM (SELECT rowid FROM words WHERE words MATCH @match ORDER BY rowid LIMIT ${limit}) AS found
+     CROSS JOIN places ON places.id = found.rowid`;
+  const first = db.prepare(matching(CANDIDATES));
+  const nearest = db.prepare(
+    `${matching(MATCHES_TO_SORT)}
+     ORDER BY pow(lat - @lat, 2) + pow((lng - @lng) * cos(radians(@lat)), 2) LIMIT ${CANDIDATES}`,
+  );
+
+  return {
+    db,
+    around: ({ lat, lng }) => nearest.all({ match: inCells({ lat, lng }, GRIDS.neighbourhood), lat, lng }),
+
+    /** Places worth ranking: the largest matches anywhere, the largest in the region, and the nearest. */
+    candidates(words, near) {
+      const prefixes = textQuery(words, '*');
+      const anywhere = [...first.all({ match: prefixes }), ...first.all({ match: textQuery(words, '') })];
+      if (!near) return anywhere;
+
+      const { lat, lng } = near;
+      const inRegion = `${prefixes} AND ${inCells(near, GRIDS.region)}`;
+      const close = nearest.all({ match: `${prefixes} AND ${inCells(near, GRIDS.neighbourhood)}`, lat, lng });
+      const further = close.length < CANDIDATES ? nearest.all({ match: inRegion, lat, lng }) : [];
+      return [...close, ...further, ...first.all({ match: inRegion }), ...anywhere];
+    },
+  };
+}
