@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { styled, useTheme } from 'styled-components/native';
+import { corner } from '../theme';
+import { CHARACTER_NAMES } from '../theme/characters';
+import { Character } from './Character';
+import { FieldFrame } from './FieldFrame';
+import { Inline } from './Layout';
+import { Tappable } from './Tappable';
+
+const Cell = styled(Tappable)`
+  width: 20%;
+  height: 64px;
+  align-items: center;
+  justify-content: center;
+  border-radius: ${corner.control}px;
+  border-width: 2px;
+  border-color: ${({ $shades }) => $shades?.fill ?? 'transparent'};
+  background-color: ${({ $shades }) => $shades?.wash ?? 'transparent'};
+`;
+
+/** The ten characters, drawn in the member's `color`. */
+export function CharacterPicker({ value, onChange, color, error }) {
+  const { t } = useTranslation();
+  const shades = useTheme().memberShades(color);
+  return (
+    <FieldFrame label={t('common.character')} error={error}>
+      <Inline $wrap $gap={0} role="radiogroup" aria-label={t('common.character')}>
+        {CHARACTER_NAMES.map((name, character) => (
+          <Cell
+            key={name}
+            role="radio"
+            aria-label={t(`common.characters.${name}`)}
+            aria-checked={character === value}
+            $shades={character === value ? shades : undefined}
+            onPress={() => onChange(character)}
+          >
+            <Character character={character} color={shades.fill} size={48} />
+          </Cell>
+        ))}
+      </Inline>
+    </FieldFrame>
+  );
+}

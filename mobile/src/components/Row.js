@@ -1,0 +1,46 @@
+import { View } from 'react-native';
+import { space } from '../theme';
+import { Icon } from './Icon';
+import { IconTile } from './IconTile';
+import { Column } from './Layout';
+import { Tappable } from './Tappable';
+import { Txt } from './Txt';
+
+const SHAPE = {
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: space.snug,
+  minHeight: 56,
+  paddingHorizontal: space.base,
+  paddingVertical: 10,
+};
+
+/**
+ * One line of a RowGroup: an `icon` tile (in a `tone` or `color`) or any `leading` element, a `title` over a `detail`,
+ * then a `value` and a `trailing` element, which is a chevron by default if the row has `onPress`.
+ */
+export function Row({ icon, tone, color, leading, title, detail, value, trailing, style, ...props }) {
+  const Frame = props.onPress ? Tappable : View;
+  const chevron = props.onPress && <Icon name="chevron-forward" size={18} tone="soft" />;
+  return (
+    <Frame style={[SHAPE, style]} {...props}>
+      {icon ? <IconTile icon={icon} tone={tone} color={color} /> : leading}
+      <Column $grow $gap={1}>
+        <Txt weight="medium" tone={tone === 'danger' ? tone : undefined}>
+          {title}
+        </Txt>
+        {detail ? (
+          <Txt variant="caption" tone="soft">
+            {detail}
+          </Txt>
+        ) : null}
+      </Column>
+      {value ? (
+        <Txt tone="soft" align="right" numberOfLines={2} style={{ maxWidth: '45%' }}>
+          {value}
+        </Txt>
+      ) : null}
+      {trailing === undefined ? chevron : trailing}
+    </Frame>
+  );
+}

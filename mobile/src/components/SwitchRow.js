@@ -1,0 +1,38 @@
+import { styled } from 'styled-components/native';
+import { corner } from '../theme';
+import { Row } from './Row';
+
+// Drawn, since the whole row is the switch: the platform's own would be a second control nested inside it.
+const Track = styled.View`
+  width: 48px;
+  padding: 3px;
+  align-items: ${({ $on }) => ($on ? 'flex-end' : 'flex-start')};
+  border-radius: ${corner.full}px;
+  background-color: ${({ theme, $on }) => ($on ? theme.color.accent : theme.color.track)};
+`;
+
+const Thumb = styled.View`
+  width: 22px;
+  height: 22px;
+  border-radius: ${corner.full}px;
+  background-color: ${({ theme }) => theme.color.onAccent};
+`;
+
+/** A Row that switches `value` wherever it is tapped. */
+export function SwitchRow({ value, onValueChange, ...props }) {
+  return (
+    <Row
+      role="switch"
+      aria-label={props.title}
+      aria-checked={Boolean(value)}
+      accessibilityHint={props.detail}
+      onPress={() => onValueChange(!value)}
+      trailing={
+        <Track $on={value}>
+          <Thumb />
+        </Track>
+      }
+      {...props}
+    />
+  );
+}

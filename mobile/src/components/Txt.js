@@ -1,0 +1,26 @@
+import { Text } from 'react-native';
+import { useTheme } from 'styled-components/native';
+import { font } from '../theme';
+
+const VARIANTS = {
+  hero: { fontFamily: font.extrabold, fontSize: 34, lineHeight: 39, letterSpacing: -1 },
+  title: { fontFamily: font.extrabold, fontSize: 26, lineHeight: 32, letterSpacing: -0.5 },
+  subtitle: { fontFamily: font.extrabold, fontSize: 22, lineHeight: 28, letterSpacing: -0.4 },
+  heading: { fontFamily: font.extrabold, fontSize: 17, lineHeight: 23, letterSpacing: -0.2 },
+  strong: { fontFamily: font.semibold, fontSize: 15, lineHeight: 21 },
+  body: { fontFamily: font.regular, fontSize: 15, lineHeight: 21 },
+  caption: { fontFamily: font.regular, fontSize: 13, lineHeight: 18 },
+  tiny: { fontFamily: font.semibold, fontSize: 11, lineHeight: 14 },
+  label: { fontFamily: font.semibold, fontSize: 11, lineHeight: 16, letterSpacing: 1.1, textTransform: 'uppercase' },
+};
+
+export function inkOf({ color, tones }, tone) {
+  return { soft: color.inkSoft, onAccent: color.onAccent }[tone] ?? tones[tone]?.ink ?? color.ink;
+}
+
+/** `tone` is "soft", "accent", "good", "caution", "danger" or "onAccent"; `weight` is a key of the theme's `font`. */
+export function Txt({ variant = 'body', tone, color, weight, align, style, ...props }) {
+  const theme = useTheme();
+  const own = { color: color ?? inkOf(theme, tone), textAlign: align, ...(weight && { fontFamily: font[weight] }) };
+  return <Text maxFontSizeMultiplier={2} style={[VARIANTS[variant], own, style]} {...props} />;
+}

@@ -1,0 +1,16 @@
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { en } from './en';
+
+export const i18n = createInstance();
+
+// Hermes has no Intl.PluralRules. Without it i18next tells "one" from "other", which is all that English needs.
+i18n.use(initReactI18next).init({
+  lng: 'en',
+  resources: { en: { translation: en } },
+  initAsync: false,
+  interpolation: { escapeValue: false },
+});
+
+/** For code outside components, which use `useTranslation`. */
+export const t = i18n.getFixedT(null);

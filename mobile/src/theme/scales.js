@@ -1,0 +1,16 @@
+export const space = { hair: 4, tight: 8, snug: 12, base: 16, wide: 24, vast: 32 };
+
+export const corner = { small: 10, control: 14, card: 18, large: 24, sheet: 28, full: 999 };
+
+export const font = {
+  regular: 'Inter_400Regular',
+  medium: 'Inter_500Medium',
+  semibold: 'Inter_600SemiBold',
+  extrabold: 'Inter_800ExtraBold',
+};
+
+/** The smallest side of anything that can be tapped. */
+export const TARGET = 44;
+
+/** In a wider window the app stands in a centred column. */
+export const COLUMN_WIDTH = 560;
