@@ -1,0 +1,23 @@
+const path = require('node:path');
+
+const ESM_PACKAGES = ['supercluster', 'kdbush', '@gorhom', '@shopify/flash-list'];
+
+function project(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const [packagesToSkip, ...alsoSkipped] = preset.transformIgnorePatterns;
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    testMatch: ['<rootDir>/**/*.test.js'],
+    modulePathIgnorePatterns: ['<rootDir>/(dist|android|ios)/'],
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/testing/installFakes.js'],
+    setupFilesAfterEnv: ['<rootDir>/testing/tidyUp.js'],
+    transformIgnorePatterns: [packagesToSkip.replace('(?!(', `(?!(${ESM_PACKAGES.join('|')}|`), ...alsoSkipped],
+    // Node's build of axios makes real requests, where the phone's needs a native XMLHttpRequest.
+    moduleNameMapper: {
+      '^axios$': path.join(path.dirname(require.resolve('axios/package.json')), 'dist/node/axios.cjs'),
+    },
+  };
+}
+
+module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 120_000 };

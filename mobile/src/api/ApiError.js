@@ -1,0 +1,21 @@
+import { t } from 'i18next';
+
+/** `status` is 0 when there was no answer. `fields` maps a field's name to its error. */
+export class ApiError extends Error {
+  constructor({ status = 0, code, message, fields }) {
+    super(message);
+    Object.assign(this, { name: 'ApiError', status, code, fields });
+  }
+
+  /** Whether the same call may succeed later with nothing changed. */
+  get isTemporary() {
+    return [0, 408, 429].includes(this.status) || this.status >= 500;
+  }
+}
+
+export function toApiError({ response }) {
+  if (!response) return new ApiError({ code: 'offline', message: t('sharing.server.unreachable') });
+  const { status, data } = response;
+  // A proxy or a Wi-Fi sign-in page answers with no error of ours.
+  return new ApiError({ code: 'unexpected', message: t('sharing.server.unexpected'), ...data?.error, status });
+}

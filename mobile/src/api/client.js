@@ -1,0 +1,71 @@
+import { SECOND } from '@family/rules/durations';
+import { create, isCancel } from 'axios';
+import { t } from 'i18next';
+import { setOffline } from '../stores/connection';
+import { expireSession, sessionToken, useSession } from '../stores/session';
+import { noteServerTime } from '../sync/clock';
+import { createListeners } from '../utils/listeners';
+import { ApiError, toApiError } from './ApiError';
+
+export { ApiError };
+
+const FAMILY_CHANGED_CODES = ['no_family', 'other_family'];
+const familyDoubts = createListeners('a change of family');
+
+/** Called when the server says that this member is no longer in the family that the phone knows. */
+export const onFamilyDoubted = familyDoubts.add;
+
+export const apiUrl = (path = '') => `${useSession.getState().serverUrl}/api${path}`;
+
+/** For requests that native code makes, such as images and audio. */
+export async function authHeaders() {
+  const { familyId } = useSession.getState();
+  const token = await sessionToken().catch(() => {
+    throw new ApiError({ code: 'locked', message: t('sharing.server.locked') });
+  });
+  return { ...(token && { Authorization: `Bearer ${token}` }), ...(familyId && { 'X-Family-Id': familyId }) };
+}
+
+/** Resolves with axios's response, and rejects with an `ApiError`. */
+export const http = create({ timeout: 20 * SECOND });
+
+http.interceptors.request.use(async (config) => {
+  config.baseURL ??= apiUrl();
+  // A call to another server, as when trying an address, carries nothing of this one's.
+  if (config.baseURL !== apiUrl()) return config;
+  config.headers.set(await authHeaders());
+  return Object.assign(config, { sent: { at: Date.now(), token: useSession.getState().token } });
+});
+
+function noteAnswer({ config, headers, status }) {
+  const serverTime = Number(headers['x-server-time']);
+  if (!config.sent) return;
+  if (serverTime) noteServerTime(serverTime, config.sent.at);
+  setOffline(status >= 500);
+}
+
+function accept(response) {
+  // A Wi-Fi sign-in page answers 200 to anything, which must not count as delivery.
+  if (!response.headers['x-server-time']) return refuse({ config: response.config });
+  noteAnswer(response);
+  return response;
+}
+
+async function refuse(failure) {
+  if (failure instanceof ApiError || isCancel(failure)) throw failure;
+  const { config, response } = failure;
+  const error = toApiError(failure);
+  if (response) noteAnswer(response);
+  else if (config?.sent) setOffline(true);
+
+  // Under /auth, a 401 is about the password or the link that was given.
+  const isSessionRefused = error.status === 401 && error.code !== 'unexpected' && !config.url.startsWith('/auth/');
+  if (isSessionRefused && config.sent) await expireSession(config.sent.token);
+  if (FAMILY_CHANGED_CODES.includes(error.code)) await familyDoubts.notify();
+  throw error;
+}
+
+http.interceptors.response.use(accept, refuse);
+
+/** Any answer sets the clock and the offline state. */
+export const pingServer = () => http.get('/health', { timeout: 5 * SECOND });

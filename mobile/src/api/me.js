@@ -1,0 +1,50 @@
+import { hashKey, useMutation, useQuery } from '@tanstack/react-query';
+import { setFamilyId, useSession } from '../stores/session';
+import { createListeners } from '../utils/listeners';
+import { http, onFamilyDoubted } from './client';
+import { ME_KEY, queryClient } from './queryClient';
+
+const meQuery = {
+  queryKey: ME_KEY,
+  queryFn: async ({ signal }) => (await http.get('/me', { signal })).data,
+  meta: { persist: true, topics: ['me', 'plan'] },
+};
+
+const arrivals = createListeners('news of the account');
+
+/** Called with each `{user, family}` that the server sends. */
+export const onMe = arrivals.add;
+
+/** The query, with `user` and `family` beside its usual fields. Both are undefined until it has loaded. */
+export function useMe() {
+  const enabled = useSession((session) => session.status === 'signedIn');
+  const query = useQuery({ ...meQuery, enabled });
+  return { ...query, user: query.data?.user, family: query.data?.family };
+}
+
+export const cachedMe = () => queryClient.getQueryData(ME_KEY);
+
+export const refreshMe = () => queryClient.fetchQuery({ ...meQuery, staleTime: 0, retry: false });
+
+/** Takes any reply that holds `{user, family}`. An older answer still on its way is dropped. */
+export function storeMe({ user, family }) {
+  if (user.id !== useSession.getState().userId) return;
+  queryClient.cancelQueries({ queryKey: ME_KEY });
+  queryClient.getQueryCache().build(queryClient, meQuery);
+  queryClient.setQueryData(ME_KEY, { user, family });
+}
+
+export async function updateMe(changes) {
+  const { data } = await http.patch('/me', changes);
+  storeMe(data);
+  return data;
+}
+
+export const useUpdateMe = () => useMutation({ mutationFn: updateMe });
+
+onMe(({ family }) => setFamilyId(family?.id ?? null));
+onFamilyDoubted(refreshMe);
+
+queryClient.getQueryCache().subscribe(({ query, action }) => {
+  if (action?.type === 'success' && query.queryHash === hashKey(ME_KEY)) arrivals.notify(query.state.data);
+});

@@ -1,0 +1,102 @@
+import * as Notifications from 'expo-notifications';
+import { t } from 'i18next';
+import once from 'lodash/once';
+import sortBy from 'lodash/sortBy';
+import { createListeners } from '../utils/listeners';
+import { takeTurns } from '../utils/takeTurns';
+import { isInForeground } from './appState';
+
+// iOS keeps 64 pending notifications and silently drops the rest.
+const MOST_SCHEDULED = 60;
+
+const { HIGH, DEFAULT } = Notifications.AndroidImportance;
+const CHANNELS = { spots: HIGH, messages: HIGH, reminders: HIGH, family: DEFAULT };
+
+const inApp = createListeners('an alert');
+
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
+const createChannels = once(() =>
+  Promise.all(
+    Object.entries(CHANNELS).map(([id, importance]) =>
+      Notifications.setNotificationChannelAsync(id, { name: t(`alerts.channels.${id}`), importance }),
+    ),
+  ),
+);
+
+const toPermission = ({ granted, canAskAgain }) => (granted ? 'granted' : canAskAgain ? 'askable' : 'blocked');
+
+/** Gives 'granted', 'askable' or 'blocked'. */
+export const readNotificationPermission = async () => toPermission(await Notifications.getPermissionsAsync());
+
+export async function askForNotifications() {
+  // Android 13 shows its prompt only once a channel exists.
+  await createChannels();
+  return toPermission(await Notifications.requestPermissionsAsync());
+}
+
+/** Called with each notification that the app must draw itself, because the system will not. */
+export const onInAppNotification = inApp.add;
+
+const toRequest = ({ id, title, body, data }, trigger) => ({
+  identifier: id,
+  content: { title, body, data, sound: true },
+  trigger,
+});
+
+/** Shows `{id, title, body, data, channel}` now. Resolves with false if nobody could have seen it. */
+export async function showNotification(notification) {
+  if ((await readNotificationPermission()) === 'granted') {
+    await createChannels();
+    await Notifications.scheduleNotificationAsync(toRequest(notification, { channelId: notification.channel }));
+    return true;
+  }
+  if (!isInForeground()) return false;
+  await inApp.notify(notification);
+  return true;
+}
+
+/**
+ * Makes the pending notifications exactly the soonest of `wanted`, each `{id, title, body, data, at}` with `at` in epoch
+ * milliseconds by the phone's clock. Those in the past are skipped, so call it again after each sync to top up.
+ */
+export const replaceScheduledNotifications = (wanted) =>
+  takeTurns('scheduled notifications', async () => {
+    const coming = sortBy(wanted, 'at')
+      .filter(({ at }) => at > Date.now())
+      .slice(0, MOST_SCHEDULED);
+    await createChannels();
+    for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
+      if (!coming.some(({ id }) => id === identifier)) await Notifications.cancelScheduledNotificationAsync(identifier);
+    }
+    // Scheduling under an existing id replaces it. iOS refuses a date that is less than a second away.
+    for (const notification of coming) {
+      const date = Math.max(notification.at, Date.now() + 2000);
+      const trigger = { type: Notifications.SchedulableTriggerInputTypes.DATE, date, channelId: 'reminders' };
+      await Notifications.scheduleNotificationAsync(toRequest(notification, trigger));
+    }
+  });
+
+export async function clearNotifications() {
+  await replaceScheduledNotifications([]);
+  await Notifications.dismissAllNotificationsAsync();
+}
+
+/** Calls `listener` with the `data` of each tapped notification, beginning with one that launched the app. */
+export function onNotificationTapped(listener) {
+  function report(response) {
+    Notifications.clearLastNotificationResponse();
+    listener(response.notification.request.content.data);
+  }
+  const launching = Notifications.getLastNotificationResponse();
+  if (launching) report(launching);
+  const subscription = Notifications.addNotificationResponseReceivedListener(report);
+  return () => subscription.remove();
+}

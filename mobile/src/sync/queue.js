@@ -1,0 +1,61 @@
+import uniq from 'lodash/uniq';
+import { useShallow } from 'zustand/react/shallow';
+import { newId } from '../device/ids';
+import { isInFamily } from '../stores/session';
+import { serverNow } from './clock';
+import { addOperation, allOperations, changeOperation, removeOperations, useOperationStore } from './operations';
+import { cancelSending, definitions, sendLane } from './sender';
+
+/**
+ * Says how to send one kind of write. `send(payload, {id, signal, onProgress})` may run more than once, so repeating it
+ * must change nothing. If it rejects with a temporary `ApiError` it is tried again for as long as it takes; any other
+ * error marks the operation as failed, and the next goes ahead. Operations in one `lane` are sent in order, and lanes
+ * never wait for each other. `onDiscard(payload)` frees whatever an operation that is given up still holds.
+ */
+export function defineOperation(kind, { send, lane = 'changes', onDiscard }) {
+  definitions.set(kind, { send, lane, onDiscard });
+}
+
+/** Resolves with the operation once it is on disk, and rejects if it could not be saved. Sending follows by itself. */
+export async function enqueue(kind, payload) {
+  if (!isInFamily()) throw new Error(`Only a family member can queue "${kind}"`);
+  const { lane } = definitions.get(kind);
+  const operation = await addOperation({ id: newId(), kind, payload, status: 'pending', queuedAt: serverNow() });
+  sendLane(lane);
+  return operation;
+}
+
+const ofKinds = (operations, kinds) => operations.filter(({ kind }) => kinds.length === 0 || kinds.includes(kind));
+
+/** Unsent operations, oldest first: `{id, kind, payload, queuedAt, status: pending|sending|failed, progress, error}`. */
+export const getOperations = (...kinds) => ofKinds(allOperations(), kinds);
+
+export const useOperations = (...kinds) =>
+  useOperationStore(useShallow(({ operations }) => ofKinds(operations, kinds)));
+
+export const onOperationsChange = (listener) => useOperationStore.subscribe(({ operations }) => listener(operations));
+
+/** Rewrites a waiting operation's payload, keeping its place in line. */
+export const amendOperation = (id, payload) => changeOperation(id, { payload });
+
+const findOperation = (id) => allOperations().find((operation) => operation.id === id);
+
+export async function retryOperation(id) {
+  const operation = findOperation(id);
+  if (operation?.status !== 'failed') return;
+  await changeOperation(id, { status: 'pending', error: undefined });
+  sendLane(definitions.get(operation.kind).lane);
+}
+
+export async function discardOperation(id) {
+  const operation = findOperation(id);
+  if (!operation) return;
+  await removeOperations([operation]);
+  cancelSending(id);
+  await definitions.get(operation.kind).onDiscard?.(operation.payload);
+}
+
+/** Tries the given lanes now, or all of them. Resolves when each is empty or must wait. */
+export async function flushQueue(lanes = uniq([...definitions.values()].map(({ lane }) => lane))) {
+  await Promise.all(lanes.map(sendLane));
+}

@@ -1,0 +1,9 @@
+import { restoreSession } from '../stores/session';
+import { restoreClock } from './clock';
+import { loadOperations } from './operations';
+
+/** Loads what the phone has saved. The app begins with it, and so does every background task. */
+export async function restorePhone() {
+  await Promise.all([restoreSession(), restoreClock()]);
+  await loadOperations();
+}

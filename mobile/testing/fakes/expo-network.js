@@ -1,0 +1,3 @@
+import { nativeListeners, phonePart } from '../hardware';
+
+export const addNetworkStateListener = nativeListeners(phonePart('networkListeners', () => new Set()));

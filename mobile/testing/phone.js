@@ -1,0 +1,108 @@
+import { bench } from './hardware';
+import { startRadio } from './radio';
+
+function loadCore() {
+  const reactNative = require('react-native');
+  // React Native loads its parts on first use, which could be after another phone has launched.
+  for (const part of ['AppState', 'Linking']) Object.defineProperty(reactNative, part, { value: reactNative[part] });
+  require('../src/i18n');
+  require('../src/sync');
+  return {
+    ...require('../src/api/client'),
+    ...require('../src/api/me'),
+    ...require('../src/api/queryClient'),
+    ...require('../src/stores/connection'),
+    ...require('../src/stores/session'),
+    ...require('../src/sync/clock'),
+    ...require('../src/sync/live'),
+    ...require('../src/sync/queue'),
+    ...require('../src/sync/restore'),
+    ...require('../src/sync/socket'),
+  };
+}
+
+async function control(hardware, server) {
+  const radio = await startRadio(server.port);
+  let stopSyncing;
+
+  const phone = {
+    /** The state of each fake, by the name that it gave to `phonePart`. */
+    parts: hardware.parts,
+    radio,
+
+    async signIn({ token, user }) {
+      await phone.app.restorePhone();
+      await phone.app.setServerUrl(radio.url);
+      await phone.app.startSession({ token, user });
+      await phone.app.refreshMe();
+    },
+    /** Opens the socket and keeps the queue moving, as the app does while it has a screen. */
+    goLive() {
+      stopSyncing = phone.app.stayInSync();
+    },
+    stopLive() {
+      stopSyncing?.();
+      stopSyncing = undefined;
+    },
+    setSignal(hasSignal) {
+      radio.hasSignal = hasSignal;
+      if (!hasSignal) radio.dropConnections();
+      hardware.parts.networkListeners.forEach((listener) => listener({ isConnected: hasSignal }));
+    },
+    setAppState(state) {
+      hardware.parts.app.state = state;
+      hardware.parts.app.listeners.forEach((listener) => listener(state));
+    },
+    close() {
+      phone.stopLive();
+      radio.close();
+    },
+  };
+  return phone;
+}
+
+/** The phone that a test file's own imports run on. Use it to render screens. */
+export async function thisPhone(server) {
+  return Object.assign(await control(bench.phone, server), { app: loadCore() });
+}
+
+/**
+ * Another phone, with its own storage and its own copy of every module. `load` requires what the test needs beyond the
+ * core, and its result joins `phone.app`. `launch` after `kill` starts the app again from what reached the disk.
+ */
+export async function createPhone(server, load = () => ({})) {
+  const hardware = { parts: {} };
+  const phone = await control(hardware, server);
+  const { close } = phone;
+  let run;
+
+  Object.assign(phone, {
+    /** A phone that wakes the app for a background task only loads it, and leaves the restoring to the task. */
+    load() {
+      const outer = { ...bench };
+      run = { isKilled: false };
+      Object.assign(bench, { phone: hardware, run });
+      try {
+        jest.isolateModules(() => void (phone.app = { ...loadCore(), ...load() }));
+      } finally {
+        Object.assign(bench, outer);
+      }
+    },
+    async launch() {
+      phone.load();
+      await phone.app.restorePhone();
+    },
+    kill() {
+      run.isKilled = true;
+      phone.stopLive();
+      phone.app.http.interceptors.request.use(() => new Promise(() => {}));
+      phone.radio.dropConnections();
+    },
+    close() {
+      phone.kill();
+      close();
+    },
+  });
+  await phone.launch();
+  return phone;
+}
