@@ -1,6 +1,8 @@
 const { version } = require('./package.json');
 
-const { APP_ID = 'org.familyplanner.app', SERVER_URL, GOOGLE_MAPS_ANDROID_KEY, GOOGLE_MAPS_IOS_KEY } = process.env;
+const APP_ID = process.env.APP_ID || 'org.familyplanner.app';
+const GOOGLE_MAPS_ANDROID_KEY = process.env.GOOGLE_MAPS_ANDROID_KEY;
+const GOOGLE_MAPS_IOS_KEY = process.env.GOOGLE_MAPS_IOS_KEY;
 
 const NAVY = '#0F172A';
 const PURPLE = '#7C3AED';
@@ -68,7 +70,7 @@ module.exports = {
     ],
   ],
   extra: {
-    serverUrl: SERVER_URL,
+    serverUrl: process.env.SERVER_URL,
     hasGoogleMapsKey: { android: Boolean(GOOGLE_MAPS_ANDROID_KEY), ios: Boolean(GOOGLE_MAPS_IOS_KEY) },
   },
 };

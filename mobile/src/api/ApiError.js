@@ -1,4 +1,4 @@
-import { t } from 'i18next';
+import { t } from '../i18n';
 
 /** `status` is 0 when there was no answer. `fields` maps a field's name to its error. */
 export class ApiError extends Error {

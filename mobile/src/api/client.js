@@ -1,6 +1,6 @@
 import { SECOND } from '@family/rules/durations';
 import { create, isCancel } from 'axios';
-import { t } from 'i18next';
+import { t } from '../i18n';
 import { setOffline } from '../stores/connection';
 import { expireSession, sessionToken, useSession } from '../stores/session';
 import { noteServerTime } from '../sync/clock';

@@ -1,5 +1,5 @@
 import * as Notifications from 'expo-notifications';
-import { t } from 'i18next';
+import { t } from '../i18n';
 import once from 'lodash/once';
 import sortBy from 'lodash/sortBy';
 import { createListeners } from '../utils/listeners';

@@ -1,4 +1,4 @@
-import { t } from 'i18next';
+import { t } from '../i18n';
 import { string } from 'yup';
 
 const ADDRESS = /^(?:(https?):\/\/)?([a-z\d-]+(?:\.[a-z\d-]+)*|\[[\da-f:]+\])(:\d{1,5})?(\/[^\s?#]*)?$/i;
