@@ -27,3 +27,5 @@ export const meChangeSchema = object({
 });
 
 export const deviceSchema = object({ issue: verbatim('Issue').oneOf(DEVICE_ISSUES).nullable().defined() });
+
+export const pushTokenSchema = object({ token: text('Token', 500).required('Token is required') });

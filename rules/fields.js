@@ -3,7 +3,7 @@ import { boolean, number, string } from 'yup';
 
 // PostgreSQL cannot store NUL, and half a surrogate pair is not text in any encoding.
 const UNSTORABLE = /[\0\p{Surrogate}]/u;
-const ZONED_INSTANT = /^\d{4}-\d\d-\d\dT.+(Z|[+-]\d\d(:?\d\d)?)$/i;
+export const ZONED_INSTANT = /^\d{4}-\d\d-\d\dT.+(Z|[+-]\d\d(:?\d\d)?)$/i;
 
 export const lengthOf = (value) => [...value].length;
 
@@ -55,3 +55,7 @@ export const timeZone = () =>
     'Time zone must be an IANA name, such as Europe/Paris',
     (value) => value == null || IANAZone.isValidZone(value),
   );
+
+/** A position in a list, as an earlier reply gave it. Left empty, it means the start. */
+export const cursor = (label = 'cursor') =>
+  wholeBetween(label, 0, Number.MAX_SAFE_INTEGER).transform((value, given) => (given === '' ? undefined : value));

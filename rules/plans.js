@@ -1,3 +1,5 @@
+import { DAY } from './durations.js';
+
 export const TIERS = {
   free: { spotLimit: 3, retentionDays: 3, hasRoute: false },
   regular: { spotLimit: 50, retentionDays: 90, hasRoute: true },
@@ -8,3 +10,5 @@ export function planAt({ planExpiresAt }, now) {
   const tier = planExpiresAt > now ? 'regular' : 'free';
   return { tier, ...TIERS[tier] };
 }
+
+export const retentionMsAt = (family, now) => planAt(family, now).retentionDays * DAY;

@@ -1,0 +1,10 @@
+import { savePushToken } from '../models/pushTokens.js';
+
+/** The `PushSender` that needs no vendor: it logs ids and sends the notification down the readers' sockets. */
+export const createLocalPushSender = ({ db, log, realtime }) => ({
+  async send(userIds, title, body, { notificationId, createdAt, ...data }) {
+    log.info({ userIds, notificationId, kind: data.kind }, 'push');
+    realtime.toUsers(userIds, 'push', { id: notificationId, title, body, data, createdAt });
+  },
+  registerToken: (userId, token) => db.write((tx) => savePushToken(tx, userId, token)),
+});

@@ -1,0 +1,43 @@
+import { join, resolve } from 'node:path';
+import { number, object, string } from 'yup';
+
+const ROOT = resolve(import.meta.dirname, '..');
+const isWebAddress = (value) => value === undefined || (/^https?:\/\//i.test(value) && URL.canParse(value));
+const webAddress = () => string().trim().test('url', '${path} must start with http:// or https://', isWebAddress);
+const amount = () => number().typeError('${path} must be a number');
+
+const settings = object({
+  HOST: string().trim().default('127.0.0.1'),
+  PORT: amount().integer().min(0).max(65_535).default(3000),
+  PUBLIC_URL: webAddress(),
+  DATA_DIR: string().default('./data'),
+  DATABASE_URL: string()
+    .trim()
+    .matches(/^postgres(ql)?:\/\//, '${path} must start with postgres://'),
+  BILLING: string().trim().lowercase().oneOf(['stores', 'local']).default('stores'),
+  RATE_LIMIT_FACTOR: amount().positive().default(1),
+  TRUSTED_PROXIES: string().trim(),
+  MAP_TILE_URL: webAddress(),
+  LOG_LEVEL: string().trim().lowercase().oneOf(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+});
+
+export const addressOf = (host, port) => `http://${host.includes(':') ? `[${host}]` : host}:${port}`;
+
+/** Reads the settings from an environment, where an empty value counts as unset. Throws on a wrong one. */
+export function readConfig(environment = process.env) {
+  const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== ''));
+  const env = settings.validateSync(given, { stripUnknown: true });
+  return {
+    host: env.HOST,
+    port: env.PORT,
+    publicUrl: (env.PUBLIC_URL ?? addressOf(env.HOST, env.PORT)).replace(/\/+$/, ''),
+    dataDir: resolve(env.DATA_DIR),
+    databaseUrl: env.DATABASE_URL,
+    billing: env.BILLING,
+    rateLimitFactor: env.RATE_LIMIT_FACTOR,
+    trustedProxies: env.TRUSTED_PROXIES,
+    mapTileUrl: env.MAP_TILE_URL,
+    logLevel: env.LOG_LEVEL,
+    webDir: join(ROOT, 'mobile', 'dist'),
+  };
+}

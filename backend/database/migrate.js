@@ -1,0 +1,21 @@
+import { readdir } from 'node:fs/promises';
+import { Migrator } from 'kysely';
+
+const FOLDER = new URL('../migrations/', import.meta.url);
+
+async function getMigrations() {
+  const files = (await readdir(FOLDER)).filter((file) => /^\d+-[\w-]+\.js$/.test(file));
+  const load = async (file) => [file.replace('.js', ''), await import(new URL(file, FOLDER))];
+  return Object.fromEntries(await Promise.all(files.map(load)));
+}
+
+export async function migrate({ schemaOwner }) {
+  // Kysely assumes that SQLite cannot roll a schema change back, but it can, and a cut must not leave half of one.
+  const inTransaction = ({ up }) => ({ up: (db) => (db.isTransaction ? up(db) : db.transaction().execute(up)) });
+  const provider = {
+    getMigrations: async () =>
+      Object.fromEntries(Object.entries(await getMigrations()).map(([name, steps]) => [name, inTransaction(steps)])),
+  };
+  const { error } = await new Migrator({ db: schemaOwner, provider }).migrateToLatest();
+  if (error) throw error;
+}

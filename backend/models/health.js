@@ -1,0 +1,1 @@
+export const probeDatabase = (db) => db.selectFrom('families').select('id').limit(1).execute();

@@ -1,0 +1,39 @@
+import { bulkQuery } from '../database/bulk.js';
+
+const toTrack = (row) => row && { ...row, state: JSON.parse(row.state) };
+
+export const insertTrack = (tx, userId, state) =>
+  tx
+    .insertInto('tracks')
+    .values({ userId, state: JSON.stringify(state) })
+    .execute();
+
+export const findTrack = async (db, userId) =>
+  toTrack(await db.selectFrom('tracks').selectAll().where('userId', '=', userId).executeTakeFirst());
+
+export async function listTracks(db, familyIds) {
+  const rows = await db
+    .selectFrom('users')
+    .innerJoin('tracks', 'tracks.userId', 'users.id')
+    .selectAll('tracks')
+    .select('familyId')
+    .where('familyId', 'in', familyIds)
+    .execute();
+  return rows.map(toTrack);
+}
+
+const upsert = bulkQuery((db, rows) =>
+  db
+    .insertInto('tracks')
+    .values(rows)
+    .onConflict((conflict) => conflict.column('id').doUpdateSet((row) => ({ state: row.ref('excluded.state') }))),
+);
+
+export const saveTracks = (tx, tracks) =>
+  upsert(
+    tx,
+    tracks.map(({ id, userId, state }) => ({ id, userId, state: JSON.stringify(state) })),
+  );
+
+/** The member's points go with it. */
+export const deleteTrack = (tx, userId) => tx.deleteFrom('tracks').where('userId', '=', userId).execute();

@@ -1,0 +1,42 @@
+import { ValidationError } from 'yup';
+import { Refusal, invalid, notFound } from '../errors.js';
+
+// yup looks each key up among its fields, where these would find members of Object.prototype.
+const withoutInheritedKeys = (key, value) => (key in Object.prototype ? undefined : value);
+
+function check(schema, value) {
+  if (typeof value !== 'object' || Array.isArray(value)) return { error: invalid('Send a JSON object') };
+  try {
+    const plain = JSON.parse(JSON.stringify(value ?? {}, withoutInheritedKeys));
+    return { value: schema.validateSync(plain, { abortEarly: false, stripUnknown: true }) };
+  } catch (error) {
+    if (error instanceof RangeError) return { error: invalid('The body is nested too deeply') };
+    if (!ValidationError.isError(error)) throw error;
+    const faults = error.inner.length > 0 ? error.inner : [error];
+    const fields = Object.fromEntries(faults.toReversed().map(({ path, message }) => [path || 'body', message]));
+    return { error: new Refusal(400, 'invalid', faults[0].message, fields) };
+  }
+}
+
+/** A route's `schema.body`, `querystring` and `params` are yup schemas: the same ones that the app's forms use. */
+export function validateWithYup(app) {
+  app.setValidatorCompiler(
+    ({ schema }) =>
+      (value) =>
+        check(schema, value),
+  );
+  app.addHook('onRoute', (route) => {
+    if (!route.url.includes(':')) return;
+    // No id holds NUL, and PostgreSQL would refuse even to look for one.
+    const refuseNul = async ({ params }) => {
+      if (Object.values(params).some((value) => value.includes('\0'))) throw notFound();
+    };
+    route.preValidation = [refuseNul, route.preValidation ?? []].flat();
+  });
+
+  // Some clients label every request as JSON, even a DELETE with no body.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null, undefined) : parseJson(request, body, done),
+  );
+}

@@ -1,0 +1,39 @@
+import { createFamilySchema, familyChangeSchema, inviteSchema, joinFamilySchema } from '@family/rules/familySchemas';
+import { createFamily, editFamily, joinFamily } from '../services/families.js';
+import { previewFamily, readInvite, renewInvite } from '../services/invites.js';
+
+const config = { access: 'user' };
+
+export default async function familyRoutes(api, { context }) {
+  api.post(
+    '/families',
+    { config, schema: { summary: 'Create a family', body: createFamilySchema } },
+    async ({ user, body }, reply) => reply.code(201).send(await createFamily(context, user, body)),
+  );
+
+  api.post(
+    '/families/preview',
+    { config, schema: { summary: 'See whose invite a code is', body: inviteSchema } },
+    ({ user, body, ip }) => previewFamily(context, user, body.inviteCode, ip),
+  );
+
+  api.post(
+    '/families/join',
+    { config, schema: { summary: 'Join a family', body: joinFamilySchema } },
+    ({ user, body, ip }) => joinFamily(context, user, body, ip),
+  );
+
+  api.patch(
+    '/family',
+    { schema: { summary: 'Change the name, time zone or organiser', body: familyChangeSchema } },
+    ({ user, body }) => editFamily(context, user, body),
+  );
+
+  api.get('/family/invite', { schema: { summary: 'Read the invite, renewed if it has expired' } }, ({ user }) =>
+    readInvite(context, user),
+  );
+
+  api.post('/family/invite', { schema: { summary: 'Replace the invite code' } }, ({ user }) =>
+    renewInvite(context, user),
+  );
+}

@@ -1,0 +1,44 @@
+import { deviceSchema, meChangeSchema, pushTokenSchema } from '@family/rules/accountSchemas';
+import { deleteAccount } from '../services/leaving.js';
+import { readMe } from '../services/me.js';
+import { changeProfile, reportDeviceIssue } from '../services/profile.js';
+
+const config = { access: 'user' };
+
+export default async function meRoutes(api, { context }) {
+  api.get('/me', { config, schema: { summary: 'Read the signed-in user and their family' } }, ({ user }) =>
+    readMe(context, user),
+  );
+
+  api.patch(
+    '/me',
+    { schema: { summary: 'Change the profile, the alert toggles or sharing', body: meChangeSchema } },
+    ({ user, body }) => changeProfile(context, user, body),
+  );
+
+  api.delete('/me', { config, schema: { summary: 'Delete the account' } }, async ({ user }, reply) => {
+    await deleteAccount(context, user);
+    return reply.code(204).send();
+  });
+
+  api.put(
+    '/me/device',
+    { schema: { summary: 'Say why this phone cannot report well', body: deviceSchema } },
+    async ({ user, body }, reply) => {
+      await reportDeviceIssue(context, user, body.issue);
+      return reply.code(204).send();
+    },
+  );
+
+  api.put(
+    '/me/push-token',
+    {
+      config: { ...config, perMinute: 5 },
+      schema: { summary: 'Register a device with the PushSender', body: pushTokenSchema },
+    },
+    async ({ user, body }, reply) => {
+      await context.pushSender.registerToken(user.id, body.token);
+      return reply.code(204).send();
+    },
+  );
+}

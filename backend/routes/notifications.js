@@ -1,0 +1,32 @@
+import { cursor } from '@family/rules/fields';
+import { object } from 'yup';
+import { acknowledge, readInbox, readUnacknowledged } from '../services/inbox.js';
+
+const config = { access: 'user' };
+const page = object({ cursor: cursor() });
+const acknowledgement = object({ throughId: cursor('throughId').required() });
+
+export default async function notificationRoutes(api, { context }) {
+  api.get(
+    '/notifications',
+    { config, schema: { summary: 'Read the inbox, newest first', querystring: page } },
+    ({ user, query }) => readInbox(context, user, query.cursor),
+  );
+
+  api.get(
+    '/notifications/unacknowledged',
+    { config, schema: { summary: 'Read the oldest 20 that this sign-in has not shown' } },
+    async ({ user }) => ({
+      notifications: await readUnacknowledged(context, user),
+    }),
+  );
+
+  api.post(
+    '/notifications/acknowledge',
+    { config, schema: { summary: 'Mark all up to an id as shown by this sign-in', body: acknowledgement } },
+    async ({ user, body }, reply) => {
+      await acknowledge(context, user, body.throughId);
+      return reply.code(204).send();
+    },
+  );
+}

@@ -1,0 +1,29 @@
+import { Cron } from 'croner';
+import { cleanUp } from './services/cleanup.js';
+import { jobs as entryJobs } from './services/entries/jobs.js';
+import { jobs as messageJobs } from './services/messages/jobs.js';
+
+// Every process runs every job, so each job claims its work in a transaction.
+const JOBS = [{ name: 'cleanup', pattern: '0 3 * * *', run: cleanUp }, ...entryJobs, ...messageJobs];
+
+/** Runs each job now and then by its pattern. Returns a function that stops them and waits for those under way. */
+export function startScheduler(context) {
+  const running = new Map();
+  function launch({ name, run }) {
+    if (running.has(name)) return;
+    const report = (error) => context.log.error({ err: error, job: name }, 'a job failed');
+    running.set(
+      name,
+      run(context)
+        .catch(report)
+        .finally(() => running.delete(name)),
+    );
+  }
+
+  JOBS.forEach(launch);
+  const timers = JOBS.map((job) => new Cron(job.pattern, () => launch(job)));
+  return async () => {
+    timers.forEach((timer) => timer.stop());
+    await Promise.all(running.values());
+  };
+}

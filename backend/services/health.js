@@ -1,0 +1,3 @@
+import { probeDatabase } from '../models/health.js';
+
+export const checkHealth = ({ db }) => probeDatabase(db.read);

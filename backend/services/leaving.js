@@ -1,0 +1,66 @@
+import { conflict, forbidden, notFound } from '../errors.js';
+import { deleteFamily, forgetSubscriber } from '../models/families.js';
+import { deleteNotificationsInvolving } from '../models/notifications.js';
+import { deleteSessionsOf } from '../models/sessions.js';
+import { deleteSpotEventsOf } from '../models/spotEvents.js';
+import { deleteTrack } from '../models/tracks.js';
+import { deleteUser, listMembers, lockUser, updateUser } from '../models/users.js';
+import { announceTo, changeAsMember, transact } from './changes.js';
+import * as entries from './entries/leaving.js';
+import { replaceInvite } from './invites.js';
+import { requireMember } from './members.js';
+import * as messages from './messages/leaving.js';
+import { disconnectSessions } from './sessions.js';
+import { stopWatching } from './spots.js';
+
+const NO_FAMILY = { familyId: null, joinedAt: null, shareLocation: false, sharingSessionId: null };
+
+async function takeOutOfFamily(change, member) {
+  const { context, tx, family } = change;
+  const isLast = (await listMembers(tx, family.id)).length === 1;
+  if (family.organiserId === member.id && !isLast) {
+    throw conflict('organiser_stays', 'Hand the organiser role to another member first');
+  }
+
+  await deleteTrack(tx, member.id);
+  await deleteSpotEventsOf(tx, member.id);
+  await deleteNotificationsInvolving(tx, member.id);
+  await stopWatching(change, member.id);
+  await messages.memberLeft(change, member);
+  await entries.memberLeft(change, member, { isLast });
+  await updateUser(tx, member.id, NO_FAMILY);
+
+  change.afterCommit(() => context.realtime.leave(member.id, family.id));
+  announceTo(change, [member.id], 'me');
+  if (isLast) {
+    await deleteFamily(tx, family.id);
+  } else {
+    await replaceInvite(change);
+    change.announce('members', 'spots', 'inbox', 'entries', 'messages', 'badges');
+  }
+}
+
+export const removeMember = (context, user, memberId) =>
+  changeAsMember(context, user, async (change) => {
+    const member = await requireMember(change.tx, change.family.id, memberId);
+    if (member.id !== user.id && change.family.organiserId !== user.id) {
+      throw forbidden('Only the organiser can remove a member');
+    }
+    await takeOutOfFamily(change, member);
+  });
+
+export function deleteAccount(context, user) {
+  async function erase(change) {
+    const current = await lockUser(change.tx, user.id);
+    if (!current) throw notFound();
+    if (current.familyId !== user.familyId) throw conflict('in_family', 'Your family has just changed. Try again');
+    // First, while the member is still on their entries and it shows which are theirs alone.
+    await messages.accountDeleted(change, current);
+    await entries.accountDeleted(change, current);
+    if (current.familyId) await takeOutOfFamily(change, current);
+    await forgetSubscriber(change.tx, user.id);
+    disconnectSessions(change, await deleteSessionsOf(change.tx, user.id));
+    await deleteUser(change.tx, user.id);
+  }
+  return user.familyId ? changeAsMember(context, user, erase) : transact(context, erase);
+}

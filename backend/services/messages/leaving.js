@@ -1,0 +1,3 @@
+export async function memberLeft() {}
+
+export async function accountDeleted() {}

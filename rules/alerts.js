@@ -1,0 +1,28 @@
+import { DateTime } from 'luxon';
+import { MINUTE } from './durations.js';
+
+const LATE_AFTER_MS = 15 * MINUTE;
+
+const WORDING = { arrive: 'arrived at', depart: 'left' };
+
+function isWanted({ type, spot }, notify) {
+  return type === 'arrive' ? spot.notifyArrive && notify.arrivals : spot.notifyDepart && notify.departures;
+}
+
+/** Which of one upload's confirmed events a reader is told of. A backlog gives one late alert for each spot. */
+export function chooseAlerts(confirmations, notify, now) {
+  const wanted = confirmations
+    .filter((event) => isWanted(event, notify))
+    .map((event) => ({ ...event, late: now - event.confirmedAt > LATE_AFTER_MS }));
+  const newestLate = new Map(wanted.filter(({ late }) => late).map((alert) => [alert.spot.id, alert]));
+  return wanted.filter((alert) => !alert.late || newestLate.get(alert.spot.id) === alert);
+}
+
+export const clockIn = (zone, at) => DateTime.fromMillis(at, { zone, locale: 'en-GB' }).toFormat('HH:mm');
+
+export function wordAlert({ type, spot, at, late }, nickname, timeZone) {
+  return {
+    title: late ? `${spot.name} (delayed)` : spot.name,
+    body: `${nickname} ${WORDING[type]} ${spot.name} ${clockIn(timeZone, at)}`,
+  };
+}
