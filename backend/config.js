@@ -18,6 +18,7 @@ const settings = object({
   RATE_LIMIT_FACTOR: amount().positive().default(1),
   TRUSTED_PROXIES: string().trim(),
   MAP_TILE_URL: webAddress(),
+  MAP_TILE_CREDIT: string().trim(),
   LOG_LEVEL: string().trim().lowercase().oneOf(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
@@ -37,6 +38,8 @@ export function readConfig(environment = process.env) {
     rateLimitFactor: env.RATE_LIMIT_FACTOR,
     trustedProxies: env.TRUSTED_PROXIES,
     mapTileUrl: env.MAP_TILE_URL,
+    mapTileCredit: env.MAP_TILE_CREDIT,
+    placesFile: resolve(env.DATA_DIR, 'places.db'),
     logLevel: env.LOG_LEVEL,
     webDir: join(ROOT, 'mobile', 'dist'),
   };

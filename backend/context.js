@@ -17,7 +17,7 @@ export async function openContext(config, parts = {}) {
   await migrate(db);
   const realtime = parts.realtime ?? createSockets({ db, log });
   const uploads = createBatcher(startWriterThread({ config, db, log }));
-  const gazetteer = await openGazetteer({});
+  const gazetteer = await openGazetteer({ importsFile: config.placesFile });
   const shutdown = new AbortController();
 
   return {

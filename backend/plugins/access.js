@@ -1,6 +1,6 @@
 import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
-import { noFamily, signedOut, tooFast } from '../errors.js';
+import { conflict, noFamily, signedOut, tooFast } from '../errors.js';
 import { authenticate } from '../services/sessions.js';
 import { hashToken } from '../services/tokens.js';
 
@@ -28,8 +28,12 @@ export async function guardRoutes(api, context) {
     if (!request.user) throw signedOut();
   }
 
-  async function requireFamily(request) {
-    if (!request.user.familyId) throw noFamily();
+  async function requireFamily({ user, headers }) {
+    if (!user.familyId) throw noFamily();
+    // A phone that was offline may still hold writes for a family that its member has since left.
+    if ((headers['x-family-id'] ?? user.familyId) !== user.familyId) {
+      throw conflict('other_family', 'You are no longer in that family');
+    }
   }
 
   // Tokens travel in a header, never a cookie, so another site gains nothing by calling.
