@@ -3,6 +3,7 @@ import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { ensureChromium } from './lib/chromium.js';
 import { ensureWebBuild } from './lib/expo.js';
+import { ensureGazetteer } from './lib/gazetteer.js';
 import { ensureInstalled } from './lib/install.js';
 import { isTest, MOBILE, ROOT, sourceFiles } from './lib/paths.js';
 import { main, runNode, runTool, step, StepFailed } from './lib/run.js';
@@ -56,6 +57,7 @@ function plan(filters) {
 await main(async () => {
   const steps = plan(process.argv.slice(2));
   await ensureInstalled();
+  await ensureGazetteer();
   const failures = [];
   for (const { title, work } of steps) {
     try {

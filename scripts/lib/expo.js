@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { finishWebBuild } from './finishWebBuild.js';
 import { isShipped, MOBILE, ROOT, sourceFiles, WEB_BUILD } from './paths.js';
 import { runTool, step } from './run.js';
 
@@ -27,6 +28,7 @@ export async function ensureWebBuild() {
   const current = fingerprint();
   if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === current) return false;
   await step('Building the browser version', () => exportApp(['--platform', 'web', '--output-dir', WEB_BUILD]));
+  finishWebBuild(current);
   writeFileSync(STAMP, current);
   return true;
 }
