@@ -1,1 +1,4 @@
-export const entries = {};
+export const entries = {
+  dateOf: '{{label}}: date',
+  timeOf: '{{label}}: time',
+};

@@ -1,0 +1,51 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import { logFailure } from '../utils/logFailure';
+
+const LONGEST_SIDE = 2048;
+const JPEG_QUALITY = 0.8;
+
+/** Always makes a new JPEG, since the server cannot decode HEIC. That also leaves the photo's metadata behind. */
+async function shrink({ uri, width, height }) {
+  const context = ImageManipulator.manipulate(uri);
+  let image;
+  try {
+    if (Math.max(width, height) > LONGEST_SIDE)
+      context.resize({ [width >= height ? 'width' : 'height']: LONGEST_SIDE });
+    image = await context.renderAsync();
+    return (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
+  } finally {
+    image?.release();
+    context.release();
+  }
+}
+
+async function prepare({ assets }, room) {
+  const chosen = assets ?? [];
+  const outcome = { uris: [], unreadable: 0, surplus: Math.max(chosen.length - room, 0) };
+  // One at a time, as a decoded photo takes about 50 MB.
+  for (const asset of chosen.slice(0, room)) {
+    try {
+      outcome.uris.push(await shrink(asset));
+    } catch (error) {
+      logFailure('read a photo')(error);
+      outcome.unreadable += 1;
+    }
+  }
+  return outcome;
+}
+
+/**
+ * Gives `{uris, unreadable, surplus}`: up to `room` shrunk JPEGs, and how many others were damaged or did not fit.
+ * The system's picker needs no permission. Browsers and some Android galleries ignore its limit.
+ */
+export async function choosePhotos(room) {
+  const options = { mediaTypes: ['images'], allowsMultipleSelection: room > 1, selectionLimit: room };
+  return prepare(await launchImageLibraryAsync(options), room);
+}
+
+/** As `choosePhotos`, or null if the camera is not allowed. */
+export async function takePhoto() {
+  if (!(await requestCameraPermissionsAsync()).granted) return null;
+  return prepare(await launchCameraAsync({ mediaTypes: ['images'] }), 1);
+}
