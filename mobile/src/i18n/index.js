@@ -1,11 +1,10 @@
-import { createInstance } from 'i18next';
+import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { en } from './en';
 
-export const i18n = createInstance();
-
 // Hermes has no Intl.PluralRules. Without it i18next tells "one" from "other", which is all that English needs.
-i18n.use(initReactI18next).init({
+// eslint-disable-next-line import/no-named-as-default-member -- React's lint rules take the named `use` for a hook.
+i18next.use(initReactI18next).init({
   lng: 'en',
   resources: { en: { translation: en } },
   initAsync: false,
@@ -13,4 +12,4 @@ i18n.use(initReactI18next).init({
 });
 
 /** For code outside components, which use `useTranslation`. */
-export const t = i18n.getFixedT(null);
+export { t } from 'i18next';

@@ -31,7 +31,6 @@ const octopus = ({ body, dark, pale, eyes }) => [
   line('M28 64Q20 80 10 72M72 64Q90 70 89 52', body, 11),
   line('M47 70Q50 84 44 90M58 70Q56 84 63 90', body, 10),
   oval(50, 50, 31, 28, body),
-  mirrored(dot(26, 58, 3.4, pale)),
   tilted(
     -12,
     46,
@@ -41,7 +40,7 @@ const octopus = ({ body, dark, pale, eyes }) => [
     box(23, 22, 48, 5.5, 3, dark),
   ),
   eyes([38, 46, 7.5, 0.4, 0], [61, 45, 9.5, -0.3, 0]),
-  line('M61 34a11 11 0 1 0 .1 0M72 47q5 10 1 19', GOLD, 2.2),
+  line('M61 34a11 11 0 1 0 .1 0M72 47q5 10 1 19', INK, 1.8),
   mirrored(shape('M50 59Q43 55 38 61Q34 64 30 59Q31 70 41 68Q47 67 50 63Z', INK)),
 ];
 
@@ -129,7 +128,7 @@ const walrus = ({ body, dark, pale, eyes }) => [
     10,
     54,
     22,
-    shape('M36 23L31 12Q53 0 75 12L70 23Z', '#E8EDF7'),
+    shape('M36 23L31 12Q53 0 75 12L70 23Z', '#DCE4F2'),
     box(33, 20, 40, 7, 3.5, dark),
     dot(53, 14, 3.2, GOLD),
   ),
@@ -144,7 +143,7 @@ const walrus = ({ body, dark, pale, eyes }) => [
 const cactus = ({ body, dark, pale, eyes }) => [
   line('M30 60H21Q12 60 12 50V42M70 54H79Q88 54 88 44V32', body, 13),
   box(25, 14, 50, 70, 25, body),
-  line('M5 44l-3-2M12 35v-4M95 36l3-2M88 25v-4M27 25l-4-3M34 68l-2-3M67 67l2-3M43 22v-3', dark, 2.2),
+  line('M6 43l-3-1M6 52l-3 1M94 34l3-1M94 44l3 1M27 25l-4-3M34 68l-2-3M67 67l2-3M43 22v-3', dark, 2.2),
   [0, 72, 144, 216, 288].map((turn) => tilted(turn, 64, 16, dot(64, 10, 5, PINK))).join(''),
   dot(64, 16, 3.8, GOLD),
   eyes([39, 40, 8, 0.2, -0.3], [61, 40, 8, -0.2, -0.3]),

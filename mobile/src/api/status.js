@@ -1,0 +1,66 @@
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { isInFamily, useSession } from '../stores/session';
+import { onRealtime } from '../sync/socket';
+import { http } from './client';
+import { queryClient } from './queryClient';
+
+const STATUS_KEY = ['status'];
+const NOBODY = [];
+
+const spotEventsKey = (memberId) => ['spotEvents', memberId];
+
+/** The query for `{members}`, which the socket keeps live. */
+export function useStatus() {
+  return useQuery({
+    queryKey: STATUS_KEY,
+    queryFn: async ({ signal }) => (await http.get('/status', { signal })).data,
+    enabled: useSession(isInFamily),
+    meta: { persist: true, topics: ['members', 'spots', 'events'] },
+  });
+}
+
+/** The family in joining order; empty until it has loaded. */
+export const useMembers = () => useStatus().data?.members ?? NOBODY;
+
+export const useMember = (id) => useMembers().find((member) => member.id === id);
+
+export const refetchStatus = () => queryClient.invalidateQueries({ queryKey: STATUS_KEY });
+
+/** A member's arrivals and departures, newest first, a page at a time. Its `data` is the events loaded so far. */
+export function useSpotEvents(memberId) {
+  return useInfiniteQuery({
+    queryKey: spotEventsKey(memberId),
+    queryFn: async ({ pageParam, signal }) =>
+      (
+        await http.get(`/members/${encodeURIComponent(memberId)}/spot-events`, {
+          params: { cursor: pageParam },
+          signal,
+        })
+      ).data,
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: ({ pages }) => pages.flatMap((page) => page.events),
+    // Nothing announces an unconfirmed event, so each visit asks again.
+    staleTime: 0,
+    meta: { topics: ['members', 'events', 'plan'] },
+  });
+}
+
+async function patchMember(id, changes) {
+  queryClient.setQueryData(
+    STATUS_KEY,
+    (status) =>
+      status && { ...status, members: status.members.map((it) => (it.id === id ? { ...it, ...changes } : it)) },
+  );
+  // An answer that is already on its way may be older than this news, and would undo it.
+  if (queryClient.isFetching({ queryKey: STATUS_KEY }) === 0) return;
+  await queryClient.cancelQueries({ queryKey: STATUS_KEY }, { revert: false });
+  await refetchStatus();
+}
+
+onRealtime('location:update', ({ userId, ...whereabouts }) => patchMember(userId, whereabouts));
+
+// An event can be confirmed after a later one, so the server says which is the last.
+onRealtime('spot:event', ({ userId }) =>
+  Promise.all([refetchStatus(), queryClient.invalidateQueries({ queryKey: spotEventsKey(userId) })]),
+);

@@ -1,0 +1,55 @@
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect } from 'react';
+import { Appearance, useColorScheme, useWindowDimensions } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { styled, ThemeProvider } from 'styled-components/native';
+import { ConfirmHost } from '../components/confirm';
+import { NoticeHost } from '../components/notice';
+import { useAppearance } from '../stores/appearance';
+import { COLUMN_WIDTH, themes } from '../theme';
+import { logFailure } from '../utils/logFailure';
+
+const CentredColumn = styled.View`
+  flex: 1;
+  align-self: center;
+  width: 100%;
+  max-width: ${COLUMN_WIDTH}px;
+  overflow: hidden;
+  border-color: ${({ theme }) => theme.color.hairline};
+  border-width: 0 ${({ $isFramed }) => ($isFramed ? 1 : 0)}px;
+`;
+
+function useChosenTheme() {
+  const { appearance } = useAppearance();
+  const system = useColorScheme();
+  const theme = themes[appearance === 'system' ? system : appearance] ?? themes.dark;
+
+  useEffect(() => {
+    // Native pickers and menus follow this. Browsers have no such call.
+    Appearance.setColorScheme?.(appearance === 'system' ? 'unspecified' : appearance);
+  }, [appearance]);
+  useEffect(() => {
+    setBackgroundColorAsync(theme.color.page).catch(logFailure('colour the window'));
+  }, [theme]);
+
+  return theme;
+}
+
+/** The theme, the column that the app stands in, and what floats over every screen. */
+export function AppFrame({ children }) {
+  const theme = useChosenTheme();
+  const { width } = useWindowDimensions();
+  return (
+    <ThemeProvider theme={theme}>
+      <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.color.page }}>
+        <StatusBar style={theme.isDark ? 'light' : 'dark'} />
+        <CentredColumn $isFramed={width > COLUMN_WIDTH}>
+          {children}
+          <NoticeHost />
+        </CentredColumn>
+        <ConfirmHost />
+      </GestureHandlerRootView>
+    </ThemeProvider>
+  );
+}

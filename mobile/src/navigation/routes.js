@@ -1,0 +1,30 @@
+import { area as badges } from '../screens/badges';
+import { area as entries } from '../screens/entries';
+import { area as map } from '../screens/map';
+import { area as messages } from '../screens/messages';
+import { area as onboarding } from '../screens/onboarding';
+import { area as settings } from '../screens/settings';
+import { area as sharing } from '../screens/sharing';
+import { area as status } from '../screens/status';
+
+// The order of the areas is the order of the tabs.
+const areas = [onboarding, status, map, entries, messages, settings, sharing, badges];
+
+export const tabs = areas.flatMap((area) => area.tabs ?? []);
+export const runtimes = areas.flatMap((area) => area.Runtime ?? []);
+
+const screens = areas.flatMap((area) => area.screens ?? []).map((screen) => ({ when: 'member', ...screen }));
+
+/** The stack's screens at one stage of signing in (see `useStage`), apart from the tabs. */
+export const screensAt = (stage) => [stage, 'any'].flatMap((when) => screens.filter((screen) => screen.when === when));
+
+export const startAt = (stage) => (stage === 'member' ? 'Tabs' : screensAt(stage)[0].name);
+
+const pathsOf = (routes) => Object.fromEntries(routes.map(({ name, path }) => [name, path]));
+const paths = { Tabs: { screens: pathsOf(tabs) }, ...pathsOf(screens) };
+
+/** Whatever a link or a reload opens has the stage's start beneath it, so there is always a way back. */
+export const linkingAt = (stage) => ({
+  prefixes: ['familyplanner://'],
+  config: { initialRouteName: startAt(stage), screens: paths },
+});

@@ -1,0 +1,86 @@
+import { NAMED_COLORS } from '@family/rules/palette';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMe } from '../../api/me';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Character } from '../../components/Character';
+import { Icon } from '../../components/Icon';
+import { IconTile } from '../../components/IconTile';
+import { Column, Inline } from '../../components/Layout';
+import { Screen } from '../../components/Screen';
+import { Txt } from '../../components/Txt';
+import { dropInvite, usePendingCode } from '../../stores/pendingInvite';
+import { endSession } from '../../stores/session';
+import { space } from '../../theme';
+
+const CAST = [
+  { character: 6, color: NAMED_COLORS.blossom, size: 76 },
+  { character: 8, color: NAMED_COLORS.sky, size: 112 },
+  { character: 9, color: NAMED_COLORS.lime, size: 84 },
+];
+
+function Option({ icon, title, detail, onPress }) {
+  return (
+    <Card aria-label={title} accessibilityHint={detail} onPress={onPress} style={{ paddingVertical: space.wide }}>
+      <Inline $gap={space.base}>
+        <IconTile icon={icon} size={52} />
+        <Column $grow $gap={2}>
+          <Txt variant="heading">{title}</Txt>
+          <Txt variant="caption" tone="soft">
+            {detail}
+          </Txt>
+        </Column>
+        <Icon name="chevron-forward" tone="soft" />
+      </Inline>
+    </Card>
+  );
+}
+
+export function CreateOrJoin({ navigation }) {
+  const { t } = useTranslation();
+  const { user } = useMe();
+  const code = usePendingCode();
+
+  useEffect(() => {
+    if (!code) return;
+    navigation.navigate('JoinByCode', { code });
+    dropInvite();
+  }, [code, navigation]);
+
+  return (
+    <Screen>
+      <Column style={{ flexGrow: 1, justifyContent: 'center', paddingVertical: space.base }}>
+        <Inline $gap={0} style={{ alignItems: 'flex-end', justifyContent: 'center' }}>
+          {CAST.map((figure) => (
+            <Character key={figure.character} {...figure} />
+          ))}
+        </Inline>
+        <Txt variant="title" align="center" role="heading">
+          {t('onboarding.choose.title')}
+        </Txt>
+        <Txt tone="soft" align="center">
+          {t('onboarding.choose.pitch')}
+        </Txt>
+      </Column>
+      <Option
+        icon="home"
+        title={t('onboarding.choose.create')}
+        detail={t('onboarding.choose.createDetail')}
+        onPress={() => navigation.navigate('CreateFamily')}
+      />
+      <Option
+        icon="key"
+        title={t('onboarding.choose.join')}
+        detail={t('onboarding.choose.joinDetail')}
+        onPress={() => navigation.navigate('JoinByCode')}
+      />
+      <Column $gap={0} style={{ marginTop: space.wide }}>
+        <Txt variant="caption" tone="soft" align="center">
+          {user && t('onboarding.signedInAs', { email: user.email })}
+        </Txt>
+        <Button compact kind="link" label={t('onboarding.signOut')} onPress={endSession} />
+      </Column>
+    </Screen>
+  );
+}

@@ -1,0 +1,90 @@
+import { signInSchema, signUpSchema } from '@family/rules/accountSchemas';
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { signIn, signUp } from '../../api/signIn';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { FormFailure } from '../../components/FormFailure';
+import { FormField } from '../../components/FormField';
+import { Column } from '../../components/Layout';
+import { Screen } from '../../components/Screen';
+import { Txt } from '../../components/Txt';
+import { usePendingCode } from '../../stores/pendingInvite';
+import { submitting } from '../../utils/formErrors';
+import { ServerChooser } from './ServerChooser';
+
+const MODES = {
+  signUp: {
+    schema: signUpSchema,
+    send: signUp,
+    actionKey: 'onboarding.signUpAction',
+    other: { route: 'SignIn', labelKey: 'onboarding.haveAccount' },
+  },
+  signIn: {
+    schema: signInSchema,
+    send: signIn,
+    actionKey: 'onboarding.signIn',
+    other: { route: 'SignUp', labelKey: 'onboarding.needAccount' },
+  },
+};
+
+function Credentials({ mode, navigation }) {
+  const { t } = useTranslation();
+  const { schema, send, actionKey, other } = MODES[mode];
+  const code = usePendingCode();
+  const form = useForm({ resolver: yupResolver(schema), defaultValues: { email: '', password: '' } });
+  const submit = submitting(form, send);
+  const isNew = mode === 'signUp';
+
+  return (
+    <Screen title={t(`onboarding.${mode}`)}>
+      {code ? (
+        <Banner tone="accent" icon="key" message={t('onboarding.inviteWaiting', { code })} />
+      ) : (
+        <Txt tone="soft">{t(`onboarding.${mode}Pitch`)}</Txt>
+      )}
+      <FormField
+        control={form.control}
+        name="email"
+        icon="mail-outline"
+        label={t('onboarding.email')}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <FormField
+        secret
+        control={form.control}
+        name="password"
+        icon="lock-closed-outline"
+        label={t('onboarding.password')}
+        hint={isNew && t('onboarding.passwordHint')}
+        autoComplete={isNew ? 'new-password' : 'current-password'}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="go"
+        onSubmitEditing={submit}
+      />
+      <FormFailure control={form.control} />
+      <Button label={t(actionKey)} busy={form.formState.isSubmitting} onPress={submit} />
+      <Button
+        kind="quiet"
+        icon="link-outline"
+        label={t('onboarding.useLink')}
+        onPress={() => navigation.navigate('SignInLink')}
+      />
+      <Column $gap={0} style={{ flexGrow: 1, justifyContent: 'space-between' }}>
+        <Button kind="link" label={t(other.labelKey)} onPress={() => navigation.replace(other.route)} />
+        <ServerChooser />
+      </Column>
+    </Screen>
+  );
+}
+
+export const SignUp = ({ navigation }) => <Credentials mode="signUp" navigation={navigation} />;
+export const SignIn = ({ navigation }) => <Credentials mode="signIn" navigation={navigation} />;

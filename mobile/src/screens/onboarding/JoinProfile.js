@@ -1,0 +1,68 @@
+import { CHARACTER_COUNT, profileSchema } from '@family/rules/familySchemas';
+import { MEMBER_COLORS } from '@family/rules/palette';
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { joinFamily } from '../../api/family';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { FormFailure } from '../../components/FormFailure';
+import { IconButton } from '../../components/IconButton';
+import { IconTile } from '../../components/IconTile';
+import { Column, Inline } from '../../components/Layout';
+import { ProfileFields } from '../../components/ProfileFields';
+import { Screen } from '../../components/Screen';
+import { Txt } from '../../components/Txt';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { space } from '../../theme';
+import { submitting } from '../../utils/formErrors';
+
+/** The second half of joining, once the code has found a family. */
+export function JoinProfile({ code, preview, onOtherCode }) {
+  const { t } = useTranslation();
+  const { name, takenColors } = preview.data;
+  const form = useForm({
+    resolver: yupResolver(profileSchema),
+    defaultValues: {
+      nickname: '',
+      color: MEMBER_COLORS.find((color) => !takenColors.includes(color)) ?? MEMBER_COLORS[0],
+      // A family that keeps the defaults still gets a different figure each.
+      character: takenColors.length % CHARACTER_COUNT,
+    },
+  });
+  const { isDirty, isSubmitting } = form.formState;
+  useDiscardGuard(isDirty);
+
+  const submit = submitting(form, (profile) =>
+    joinFamily({ ...profile, inviteCode: code }).catch((error) => {
+      if (error.code === 'color_taken') preview.refetch();
+      throw error;
+    }),
+  );
+
+  return (
+    <Screen
+      title={t('onboarding.choose.join')}
+      footer={
+        <>
+          <FormFailure control={form.control} />
+          <Button label={t('onboarding.join.action')} busy={isSubmitting} onPress={submit} />
+        </>
+      }
+    >
+      <Card>
+        <Inline $gap={space.snug}>
+          <IconTile icon="home" size={44} />
+          <Column $grow $gap={0}>
+            <Txt variant="label" tone="soft">
+              {t('onboarding.join.joining')}
+            </Txt>
+            <Txt variant="heading">{name}</Txt>
+          </Column>
+          <IconButton plain icon="close" tone="soft" label={t('onboarding.join.otherCode')} onPress={onOtherCode} />
+        </Inline>
+      </Card>
+      <ProfileFields control={form.control} taken={takenColors} />
+    </Screen>
+  );
+}

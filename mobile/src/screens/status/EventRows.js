@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Icon } from '../../components/Icon';
+import { IconLine } from '../../components/IconLine';
+import { Column, Inline } from '../../components/Layout';
+import { EVENT_ICONS } from '../../components/MemberSummary';
+import { Row } from '../../components/Row';
+import { Tappable } from '../../components/Tappable';
+import { Txt } from '../../components/Txt';
+import { space, TARGET } from '../../theme';
+import { formatClock, formatSpan } from '../../utils/time';
+import { describeEvent, presenceOf } from '../../utils/whereabouts';
+
+export function EventRow({ event, member, now }) {
+  const { t } = useTranslation();
+  const isThere =
+    event.isOpen && member.spot?.id === event.spotId && member.spot?.since && presenceOf(member, now) === 'live';
+  const stay = isThere
+    ? t('status.log.staying', { span: formatSpan(now - Date.parse(event.at)) })
+    : event.stayMs !== undefined && t('status.log.stayed', { span: formatSpan(event.stayMs) });
+  return (
+    <Row
+      icon={EVENT_ICONS[event.type]}
+      color={member.color}
+      title={describeEvent(event)}
+      detail={stay}
+      value={formatClock(event.at)}
+    />
+  );
+}
+
+/** A run of events that raised no alert, dimmed and folded into one line. */
+export function UnconfirmedRows({ events }) {
+  const { t } = useTranslation();
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <Column $gap={0} style={{ paddingHorizontal: space.base }}>
+      <Tappable aria-expanded={isOpen} onPress={() => setOpen(!isOpen)}>
+        <Inline style={{ minHeight: TARGET, justifyContent: 'space-between' }}>
+          <IconLine icon="help-circle-outline">{t('status.log.unconfirmed', { count: events.length })}</IconLine>
+          <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={16} tone="soft" />
+        </Inline>
+      </Tappable>
+      {isOpen && (
+        <Column $gap={space.tight} style={{ paddingBottom: space.snug }}>
+          {events.map((event) => (
+            <Inline key={event.id} style={{ justifyContent: 'space-between' }}>
+              <IconLine icon={EVENT_ICONS[event.type]}>{describeEvent(event)}</IconLine>
+              <Txt variant="caption" tone="soft">
+                {formatClock(event.at)}
+              </Txt>
+            </Inline>
+          ))}
+          <Txt variant="caption" tone="soft">
+            {t('status.log.unconfirmedDetail')}
+          </Txt>
+        </Column>
+      )}
+    </Column>
+  );
+}

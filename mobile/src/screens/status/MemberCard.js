@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
+import { MemberSummary } from '../../components/MemberSummary';
+import { Pill } from '../../components/Pill';
+import { Tappable } from '../../components/Tappable';
+import { space } from '../../theme';
+import { useSpotMaker } from './useSpotMaker';
+
+export const MemberCard = memo(function MemberCard({ member }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const makeSpot = useSpotMaker(member);
+  return (
+    <Card color={member.color} padded={false} role="group" aria-label={member.nickname}>
+      <Tappable
+        style={{ padding: space.base }}
+        onPress={() => navigation.navigate('MemberDetail', { memberId: member.id })}
+      >
+        <MemberSummary member={member} />
+      </Tappable>
+      {makeSpot && <Pill icon="add" label={t('status.makeSpot')} color={member.color} onPress={makeSpot} />}
+    </Card>
+  );
+});

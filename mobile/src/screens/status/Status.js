@@ -1,0 +1,62 @@
+import sortBy from 'lodash/sortBy';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMe } from '../../api/me';
+import { useStatus } from '../../api/status';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { InviteCard } from '../../components/InviteCard';
+import { Column } from '../../components/Layout';
+import { QueryState } from '../../components/QueryState';
+import { Screen } from '../../components/Screen';
+import { Sheet } from '../../components/Sheet';
+import { useSession } from '../../stores/session';
+import { MemberCard } from './MemberCard';
+
+function InviteButton() {
+  const { t } = useTranslation();
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <Button kind="quiet" icon="person-add-outline" label={t('status.invite.open')} onPress={() => setOpen(true)} />
+      <Sheet open={isOpen} onClose={() => setOpen(false)} title={t('status.invite.open')}>
+        <InviteCard />
+      </Sheet>
+    </>
+  );
+}
+
+export function Status({ navigation }) {
+  const { t } = useTranslation();
+  const { family } = useMe();
+  const userId = useSession((session) => session.userId);
+  const status = useStatus();
+
+  const actions = (
+    <>
+      <IconButton icon="location-outline" label={t('status.spots')} onPress={() => navigation.navigate('Spots')} />
+      <IconButton
+        icon="trophy-outline"
+        label={t('status.leaderboard')}
+        onPress={() => navigation.navigate('Leaderboard')}
+      />
+      <IconButton icon="notifications-outline" label={t('status.inbox')} onPress={() => navigation.navigate('Inbox')} />
+    </>
+  );
+
+  return (
+    <Screen title={t('status.title')} subtitle={family?.name} actions={actions} onRefresh={status.refetch}>
+      <QueryState query={status}>
+        {({ members }) => (
+          <Column>
+            {/* People come here to see the others, so their own card is the last. */}
+            {sortBy(members, ({ id }) => id === userId).map((member) => (
+              <MemberCard key={member.id} member={member} isMe={member.id === userId} />
+            ))}
+            {members.length > 1 ? <InviteButton /> : <InviteCard />}
+          </Column>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
