@@ -45,6 +45,8 @@ export default defineConfig([
     },
     rules: {
       'import/named': 'error',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
       'import/no-unresolved': 'error',
       'no-empty': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],

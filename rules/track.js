@@ -1,41 +1,60 @@
-import { isImpossibleJump, settles } from './confirmation.js';
+import { isGuess, isImpossibleJump, settles } from './confirmation.js';
 import { metresBetween } from './geo.js';
 import { excludes, isUsable } from './position.js';
 import { applySpotRule } from './spotRule.js';
 
 /**
  * A track is all that the rules remember of a member: the time of the newest point, the position to show, the
- * last usable point, and a presence for each spot. Most spots are plainly left, and those have no entry.
+ * last usable point, and, from the first such point on, a presence for each spot. Most spots are plainly left, and
+ * those have no entry.
  */
-export const EMPTY_TRACK = { newestAt: 0, marker: null, lastUsable: null, jumpedAt: 0, presences: {} };
+export const EMPTY_TRACK = { newestAt: 0, marker: null, lastUsable: null, jumpedAt: 0, presences: null };
 
-const AWAY = { inside: false, leavingAt: null, since: null, unsettled: null };
+const AWAY = { inside: false, leavingAt: null, since: null, unsettled: null, guessed: false };
+
+const isPlainlyAway = ({ inside, unsettled, guessed }) => !inside && !unsettled && !guessed;
 
 export const watches = ({ watchedUserIds }, userId) => watchedUserIds === null || watchedUserIds.includes(userId);
 
 /** Forgets where the member was, so that their next point only sets the state. */
 export const restartTrack = ({ newestAt }) => ({ ...EMPTY_TRACK, newestAt });
 
+/** The track without any position recorded by `time`. A track that holds none is returned as it is. */
+export function forgetUntil(track, time) {
+  const isOld = (point) => point !== null && point.recordedAt <= time;
+  if (isOld(track.marker)) return { ...track, marker: null, lastUsable: null };
+  return isOld(track.lastUsable) ? { ...track, lastUsable: null } : track;
+}
+
 function silentPresences(point, spots) {
-  const around = point ? spots.filter((spot) => metresBetween(point, spot) <= spot.radiusM) : [];
-  return Object.fromEntries(around.map(({ id }) => [id, { ...AWAY, inside: true }]));
+  const presenceAt = (spot) => {
+    const distanceM = metresBetween(point, spot);
+    return [spot.id, { ...AWAY, inside: distanceM <= spot.radiusM, guessed: isGuess(point, distanceM, spot) }];
+  };
+  return Object.fromEntries(spots.map(presenceAt).filter(([, presence]) => !isPlainlyAway(presence)));
 }
 
 /** A spot that was made, moved, resized or newly watching takes its state from the last usable point. */
 export function rebaseSpot(track, spot) {
+  if (!track.lastUsable) return { ...track, presences: null };
   const { [spot.id]: outdated, ...others } = track.presences;
   return { ...track, presences: { ...others, ...silentPresences(track.lastUsable, [spot]) } };
 }
 
-function stepPresence(presence, point, spot, jumpedAt) {
+function stepPresence(before, point, spot, jumpedAt) {
   const distanceM = metresBetween(point, spot);
-  const { inside, leavingAt, event } = applySpotRule(presence, point, distanceM, spot);
-  let { unsettled, since } = presence;
-  // Crossing back cancels an unsettled event, and is itself no news.
-  if (event) unsettled = unsettled ? null : { ...event, afterJump: jumpedAt >= event.at };
-  const confirmed = unsettled && settles(unsettled, point, distanceM, spot) ? unsettled : null;
-  if (confirmed) [unsettled, since] = [null, confirmed.at];
-  return { presence: inside || unsettled ? { inside, leavingAt, since, unsettled } : null, event, confirmed };
+  const { inside, leavingAt, event } = applySpotRule(before, point, distanceM, spot);
+  const presence = { ...before, inside, leavingAt };
+  if (before.guessed) {
+    // A crossing from a guessed state may be only the phone finding where it was all along.
+    presence.guessed = leavingAt !== null || isGuess(point, distanceM, spot);
+  } else if (event) {
+    // Crossing back cancels an unsettled event, and is itself no news.
+    presence.unsettled = before.unsettled ? null : { ...event, afterJump: jumpedAt >= event.at };
+  }
+  const confirmed = presence.unsettled && settles(presence, point, distanceM, spot) ? presence.unsettled : null;
+  if (confirmed) Object.assign(presence, { unsettled: null, since: inside ? confirmed.at : null });
+  return { presence, event, confirmed };
 }
 
 function nextMarker(marker, point) {
@@ -57,12 +76,12 @@ export function advanceTrack(track, points, spots) {
     newestAt = point.recordedAt;
     marker = nextMarker(marker, point);
     if (!isUsable(point)) continue;
-    if (lastUsable) {
-      if (isImpossibleJump(lastUsable, point)) jumpedAt = point.recordedAt;
+    if (presences) {
+      if (lastUsable && isImpossibleJump(lastUsable, point)) jumpedAt = point.recordedAt;
       const next = {};
       for (const spot of spots) {
         const { presence, event, confirmed } = stepPresence(presences[spot.id] ?? AWAY, point, spot, jumpedAt);
-        if (presence) next[spot.id] = presence;
+        if (!isPlainlyAway(presence)) next[spot.id] = presence;
         if (event) events.push({ spot, ...event });
         if (confirmed) confirmations.push({ spot, type: confirmed.type, at: confirmed.at, confirmedAt: newestAt });
       }
@@ -81,10 +100,11 @@ export function advanceTrack(track, points, spots) {
 
 /** Whether another point could still turn into an alert, so the phone should take extra fixes. */
 export const isPending = ({ presences }, spots) =>
-  spots.some(({ id }) => Boolean(presences[id]?.unsettled ?? presences[id]?.leavingAt));
+  spots.some(({ id }) => Boolean(presences?.[id]?.unsettled ?? presences?.[id]?.leavingAt));
 
 /** The smallest spot that the member is known to be in, as `{ id, name, since }`, or null. */
 export function currentSpot({ marker, presences }, spots) {
+  if (!marker || !presences) return null;
   const isIn = ({ inside, unsettled }) => (unsettled ? !inside : inside);
   const [smallest] = spots
     .filter((spot) => isIn(presences[spot.id] ?? AWAY) && !excludes(marker, spot))

@@ -11,13 +11,12 @@ export const insertTrack = (tx, userId, state) =>
 export const findTrack = async (db, userId) =>
   toTrack(await db.selectFrom('tracks').selectAll().where('userId', '=', userId).executeTakeFirst());
 
-export async function listTracks(db, familyIds) {
+export async function listTracks(db, familyId) {
   const rows = await db
     .selectFrom('users')
     .innerJoin('tracks', 'tracks.userId', 'users.id')
     .selectAll('tracks')
-    .select('familyId')
-    .where('familyId', 'in', familyIds)
+    .where('familyId', '=', familyId)
     .execute();
   return rows.map(toTrack);
 }

@@ -1,11 +1,12 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { DAY } from '@family/rules/durations';
 import { planAt } from '@family/rules/plans';
+import { forgetUntil } from '@family/rules/track';
 import { EXPIRING_TABLES, deleteExpired } from '../models/expiry.js';
 import { listFamiliesAfter } from '../models/families.js';
 import { deletePointsUntil } from '../models/points.js';
 import { deleteSessionsUnusedSince } from '../models/sessions.js';
-import { listTracks } from '../models/tracks.js';
+import { listTracks, saveTracks } from '../models/tracks.js';
 import { checkForRenewal } from './billing.js';
 import { changeFamily, transact } from './changes.js';
 import { alignHistory } from './plans.js';
@@ -38,9 +39,12 @@ async function shortenHistory(context, family) {
 /** Returns how many points went. The family is read again under its lock, since it may just have upgraded. */
 const deleteOldPoints = (context, familyId, limit) =>
   changeFamily(context, familyId, async ({ tx, now, family }) => {
+    const cutoff = now - family.historyDays * DAY;
     let count = 0;
-    for (const { id } of await listTracks(tx, [familyId])) {
-      count += await deletePointsUntil(tx, id, now - family.historyDays * DAY, limit - count);
+    for (const track of await listTracks(tx, familyId)) {
+      count += await deletePointsUntil(tx, track.id, cutoff, limit - count);
+      const state = forgetUntil(track.state, cutoff);
+      if (state !== track.state) await saveTracks(tx, [{ ...track, state }]);
     }
     return count;
   });

@@ -7,7 +7,7 @@ import { listTracks } from '../models/tracks.js';
 /** Gives the family's unexpired history the retention of its present plan. */
 export async function alignHistory({ tx, now }, family) {
   const historyDays = planAt(family, now).retentionDays;
-  for (const { id, userId } of await listTracks(tx, [family.id])) {
+  for (const { id, userId } of await listTracks(tx, family.id)) {
     await restampHistory(tx, { trackId: id, userId }, historyDays * DAY, now);
   }
   return updateFamily(tx, family.id, { historyDays });

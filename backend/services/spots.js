@@ -22,7 +22,7 @@ async function store({ tx, family, announce }, spot, before) {
 
   const isRedrawn = !before || ['lat', 'lng', 'radiusM'].some((field) => spot[field] !== before[field]);
   const isNewTo = ({ userId }) => isRedrawn || (watches(spot, userId) && !watches(before, userId));
-  const tracks = (await listTracks(tx, [family.id])).filter(isNewTo);
+  const tracks = (await listTracks(tx, family.id)).filter(isNewTo);
   await saveTracks(
     tx,
     tracks.map((track) => ({ ...track, state: rebaseSpot(track.state, spot) })),

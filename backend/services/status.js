@@ -1,4 +1,7 @@
-import { currentSpot } from '@family/rules/track';
+import { DAY } from '@family/rules/durations';
+import { currentSpot, forgetUntil } from '@family/rules/track';
+import { noFamily } from '../errors.js';
+import { findFamily } from '../models/families.js';
 import { findLastConfirmedEvent } from '../models/spotEvents.js';
 import { listSpots } from '../models/spots.js';
 import { listTracks } from '../models/tracks.js';
@@ -14,15 +17,19 @@ async function findIssue(db, member, now) {
 
 export async function readStatus({ db: { read }, gazetteer }, user) {
   const now = Date.now();
-  const [members, tracks, spots] = await Promise.all([
+  const [family, members, tracks, spots] = await Promise.all([
+    findFamily(read, user.familyId),
     listMembers(read, user.familyId),
-    listTracks(read, [user.familyId]),
+    listTracks(read, user.familyId),
     listSpots(read, user.familyId),
   ]);
 
+  if (!family) throw noFamily();
+
   async function card(member) {
     const { id, nickname, color, character, shareLocation } = member;
-    const track = shareLocation ? tracks.find(({ userId }) => userId === id)?.state : undefined;
+    const stored = shareLocation ? tracks.find(({ userId }) => userId === id) : undefined;
+    const track = stored && forgetUntil(stored.state, now - family.historyDays * DAY);
     const lastSpotEvent = await findLastConfirmedEvent(read, id, now);
     return {
       ...{ id, nickname, color, character, shareLocation },
