@@ -1,0 +1,54 @@
+import { IANAZone } from 'luxon';
+import { DAY, MINUTE } from './durations.js';
+
+// A day is 'YYYY-MM-DD', so days compare as text. A wall time is what a zone's clocks show, read as if it were UTC.
+
+const KNOWN_OFFSETS_LIMIT = 50_000;
+const knownOffsets = new Map();
+
+const lookUpOffset = (zone, time) => Math.round(IANAZone.create(zone).offset(time) * MINUTE);
+
+function offsetAtMidnight(zone, dayNumber) {
+  const key = `${dayNumber}${zone}`;
+  if (knownOffsets.size > KNOWN_OFFSETS_LIMIT) knownOffsets.clear();
+  if (!knownOffsets.has(key)) knownOffsets.set(key, lookUpOffset(zone, dayNumber * DAY));
+  return knownOffsets.get(key);
+}
+
+/** Each look-up goes through Intl, which is too slow for a calendar. Only a day on which the clocks change needs one. */
+function offsetAt(zone, time) {
+  const dayNumber = Math.floor(time / DAY);
+  const offset = offsetAtMidnight(zone, dayNumber);
+  return offset === offsetAtMidnight(zone, dayNumber + 1) ? offset : lookUpOffset(zone, time);
+}
+
+export const toWallTime = (time, zone) => time + offsetAt(zone, time);
+
+/** A time that the clocks skip moves forward with them, and one that they repeat means the first. */
+export function fromWallTime(wallTime, zone) {
+  const [before, after] = [wallTime - DAY, wallTime + DAY].map((time) => wallTime - offsetAt(zone, time));
+  return toWallTime(before, zone) !== wallTime && toWallTime(after, zone) === wallTime ? after : before;
+}
+
+export const isDay = (text) => /^\d{4}-\d\d-\d\d$/.test(text);
+
+export const dayIn = (zone, time) => new Date(toWallTime(time, zone)).toISOString().slice(0, 10);
+
+export const startOfDay = (day, zone) => fromWallTime(Date.parse(day), zone);
+
+export const addDays = (day, count) => new Date(Date.parse(day) + count * DAY).toISOString().slice(0, 10);
+
+export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY;
+
+const monthNumber = (day) => Number(day.slice(0, 4)) * 12 + Number(day.slice(5, 7)) - 1;
+
+/** Counts calendar months, whatever the days of the month. */
+export const monthsBetween = (from, to) => monthNumber(to) - monthNumber(from);
+
+/** The same day of the month, or the last day of a month that is too short. */
+export function addMonths(day, count) {
+  const month = monthNumber(day) + count;
+  const dayOfThatMonth = (number) => Date.UTC(Math.floor(month / 12), month % 12, number);
+  const lastDay = Date.UTC(Math.floor(month / 12), (month % 12) + 1, 0);
+  return new Date(Math.min(dayOfThatMonth(Number(day.slice(8))), lastDay)).toISOString().slice(0, 10);
+}
