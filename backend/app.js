@@ -20,11 +20,14 @@ export async function buildApp(context) {
     return503OnClosing: false,
   });
 
+  // The OpenAPI document and the tests that call every route start from this list.
+  app.decorate('apiRoutes', []);
   answerErrors(app, context);
   validateWithYup(app);
   observeRequests(app, context);
   await app.register(
     async (api) => {
+      api.addHook('onRoute', (route) => !['HEAD', 'OPTIONS'].includes(route.method) && app.apiRoutes.push(route));
       await guardRoutes(api, context);
       await api.register(autoload, {
         dir: join(import.meta.dirname, 'routes'),

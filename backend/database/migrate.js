@@ -9,13 +9,15 @@ async function getMigrations() {
   return Object.fromEntries(await Promise.all(files.map(load)));
 }
 
-export async function migrate({ schemaOwner }) {
+/** Brings the schema up to date, or only as far as the migration named `upTo`. */
+export async function migrate({ schemaOwner }, upTo) {
   // Kysely assumes that SQLite cannot roll a schema change back, but it can, and a cut must not leave half of one.
   const inTransaction = ({ up }) => ({ up: (db) => (db.isTransaction ? up(db) : db.transaction().execute(up)) });
   const provider = {
     getMigrations: async () =>
       Object.fromEntries(Object.entries(await getMigrations()).map(([name, steps]) => [name, inTransaction(steps)])),
   };
-  const { error } = await new Migrator({ db: schemaOwner, provider }).migrateToLatest();
+  const migrator = new Migrator({ db: schemaOwner, provider });
+  const { error } = await (upTo ? migrator.migrateTo(upTo) : migrator.migrateToLatest());
   if (error) throw error;
 }

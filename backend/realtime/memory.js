@@ -24,6 +24,7 @@ export function createMemoryRealtime() {
     join: move,
     leave: (userId) => move(userId, null),
     endSessions: (ids) => where(({ session }) => ids.includes(session.id)).forEach((client) => clients.delete(client)),
+    settled: async () => {},
     close: async () => clients.clear(),
   };
 }

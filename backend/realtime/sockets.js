@@ -1,35 +1,41 @@
-import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
+import { auditSockets } from './audit.js';
+import { linkProcesses } from './processLink.js';
+import { familyRoom, roomsOf, sessionRoom, userRoom } from './rooms.js';
 
-const familyRoom = (id) => `family:${id}`;
-const userRoom = (id) => `user:${id}`;
-const sessionRoom = (id) => `session:${id}`;
+const SOCKETS_PER_SESSION = 20;
 
 /** Realtime over Socket.IO. The server alone picks rooms, and listens to nothing that a client sends. */
 export function createSockets({ db, log }) {
   // Without long polling, any process can take any connection: no sticky sessions.
   const io = new Server({ transports: ['websocket'], serveClient: false, maxHttpBufferSize: 4096 });
-  if (db.pool) {
-    const errorHandler = (error) => log.warn({ err: error }, 'could not reach the other processes');
-    io.adapter(createAdapter(db.pool, { errorHandler }));
-  }
+  // With no goodbye, which is what makes clients reconnect and catch up.
+  const dropAll = () => Object.values(io.engine?.clients ?? {}).forEach((connection) => connection.close(true));
+  const link = db.relay && linkProcesses(io, { relay: db.relay, log, onBreak: dropAll });
+  const stopAudit = link && auditSockets(io, { db, log });
+  const countIn = (room) => io.sockets.adapter.rooms.get(room)?.size ?? 0;
+  let roomChanges;
 
   /** `identify(token)` gives the signed-in user, or undefined. */
   function attach(httpServer, identify) {
+    /** Returns why the socket is refused, if it is. */
+    async function admit(socket) {
+      await link?.whenUp();
+      const user = await identify(socket.handshake.auth.token);
+      if (!user) return 'signed_out';
+      socket.data = { userId: user.id, sessionId: user.session.id, familyId: user.familyId };
+      return countIn(sessionRoom(user.session.id)) < SOCKETS_PER_SESSION ? undefined : 'unavailable';
+    }
+
     io.attach(httpServer);
     io.use((socket, next) => {
-      const admit = (user) => {
-        socket.user = user;
-        next(user ? undefined : new Error('signed_out'));
-      };
-      identify(socket.handshake.auth.token).then(admit, () => next(new Error('unavailable')));
+      const answer = (refusal) => next(refusal && new Error(refusal));
+      admit(socket).then(answer, () => answer('unavailable'));
     });
     io.on('connection', (socket) => {
-      const { id, familyId, session } = socket.user;
-      delete socket.user;
-      socket.join([userRoom(id), sessionRoom(session.id), ...(familyId ? [familyRoom(familyId)] : [])]);
+      socket.join(roomsOf(socket.data));
       // A removal or sign-out during the handshake found no socket to end. Closing makes the client start again.
-      const recheck = (user) => user?.familyId === familyId || socket.conn.close();
+      const recheck = (user) => user?.familyId === socket.data.familyId || socket.conn.close();
       identify(socket.handshake.auth.token).then(recheck, () => socket.conn.close());
     });
   }
@@ -37,17 +43,24 @@ export function createSockets({ db, log }) {
   // Socket.IO reads an empty list of rooms as everyone.
   const inRooms = (rooms, act) => rooms.length > 0 && act(io.to(rooms));
 
+  function changeRooms(rooms, act) {
+    inRooms(rooms, act);
+    if (rooms.length > 0) roomChanges = link?.flush();
+  }
+
   return {
     attach,
-    hasListeners: (familyId) => Boolean(db.pool) || io.sockets.adapter.rooms.has(familyRoom(familyId)),
+    hasListeners: (familyId) => Boolean(link) || countIn(familyRoom(familyId)) > 0,
     toFamily: (familyId, event, payload) => io.to(familyRoom(familyId)).emit(event, payload),
     toUsers: (userIds, event, payload) => inRooms(userIds.map(userRoom), (to) => to.emit(event, payload)),
-    join: (userId, familyId) => io.to(userRoom(userId)).socketsJoin(familyRoom(familyId)),
-    leave: (userId, familyId) => io.to(userRoom(userId)).socketsLeave(familyRoom(familyId)),
-    endSessions: (sessionIds) => inRooms(sessionIds.map(sessionRoom), (to) => to.disconnectSockets(true)),
-    /** Drops the connections without a goodbye, which is what makes clients reconnect. */
+    join: (userId, familyId) => changeRooms([userRoom(userId)], (to) => to.socketsJoin(familyRoom(familyId))),
+    leave: (userId, familyId) => changeRooms([userRoom(userId)], (to) => to.socketsLeave(familyRoom(familyId))),
+    endSessions: (sessionIds) => changeRooms(sessionIds.map(sessionRoom), (to) => to.disconnectSockets(true)),
+    /** Resolves once every process will see the joins, leaves and ended sessions so far before any later event. */
+    settled: async () => roomChanges,
     async close() {
-      io.engine?.close();
+      stopAudit?.();
+      dropAll();
       await io.sockets.adapter.close();
     },
   };

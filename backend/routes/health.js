@@ -1,11 +1,12 @@
-import { checkHealth } from '../services/health.js';
+import { createHealthCheck } from '../services/health.js';
 
 export default async function healthRoutes(api, { context }) {
+  const checkHealth = createHealthCheck(context);
   api.get(
     '/health',
     { config: { access: 'public', perMinute: 6000 }, schema: { summary: 'Check the server and its database' } },
     async () => {
-      await checkHealth(context);
+      await checkHealth();
       return { status: 'ok' };
     },
   );

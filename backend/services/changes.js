@@ -11,6 +11,7 @@ export async function transact(context, work) {
   const afterCommit = (effect) => effects.push(effect);
   const result = await context.db.write((tx) => work({ context, tx, now: Date.now(), afterCommit }));
   for (const effect of effects) effect();
+  await context.realtime.settled();
   return result;
 }
 
