@@ -6,6 +6,7 @@ function loadCore() {
   // React Native loads its parts on first use, which could be after another phone has launched.
   for (const part of ['AppState', 'Linking']) Object.defineProperty(reactNative, part, { value: reactNative[part] });
   require('../src/sync');
+  require('../src/sync/tasks');
   return {
     ...require('../src/api/client'),
     ...require('../src/api/me'),

@@ -9,6 +9,8 @@ export class ApiError extends Error {
 
   /** Whether the same call may succeed later with nothing changed. */
   get isTemporary() {
+    // An answer that is not our server's says nothing about the call, unless a proxy found it too large.
+    if (this.code === 'unexpected') return this.status !== 413;
     return [0, 408, 429].includes(this.status) || this.status >= 500;
   }
 }

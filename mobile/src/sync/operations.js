@@ -64,7 +64,8 @@ export const changeOperation = (id, changes) =>
 export const markOperation = (id, marks) =>
   show(allOperations().map((it) => (it.id === id ? { ...it, ...marks } : it)));
 
-export function removeOperations(operations) {
+export async function removeOperations(operations) {
+  if (operations.length === 0) return;
   const keys = operations.map(({ key }) => key);
   return takeTurns('operations', async () => {
     await removeStored(keys);

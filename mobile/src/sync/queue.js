@@ -4,7 +4,7 @@ import { newId } from '../device/ids';
 import { isInFamily } from '../stores/session';
 import { serverNow } from './clock';
 import { addOperation, allOperations, changeOperation, removeOperations, useOperationStore } from './operations';
-import { cancelSending, definitions, sendLane } from './sender';
+import { cancelSending, definitions, isBackingOff, sendLane } from './sender';
 
 /**
  * Says how to send one kind of write. `send(payload, {id, signal, onProgress})` may run more than once, so repeating it
@@ -16,11 +16,16 @@ export function defineOperation(kind, { send, lane = 'changes', onDiscard }) {
   definitions.set(kind, { send, lane, onDiscard });
 }
 
+/** Puts an operation in line without waking its sender. Rejects if it could not be saved. */
+export async function saveOperation(kind, payload) {
+  if (!isInFamily()) throw new Error(`Only a family member can queue "${kind}"`);
+  return addOperation({ id: newId(), kind, payload, status: 'pending', queuedAt: serverNow() });
+}
+
 /** Resolves with the operation once it is on disk, and rejects if it could not be saved. Sending follows by itself. */
 export async function enqueue(kind, payload) {
-  if (!isInFamily()) throw new Error(`Only a family member can queue "${kind}"`);
   const { lane } = definitions.get(kind);
-  const operation = await addOperation({ id: newId(), kind, payload, status: 'pending', queuedAt: serverNow() });
+  const operation = await saveOperation(kind, payload);
   sendLane(lane);
   return operation;
 }
@@ -55,7 +60,13 @@ export async function discardOperation(id) {
   await definitions.get(operation.kind).onDiscard?.(operation.payload);
 }
 
+const lanesOf = (kinds) => uniq(kinds.map((kind) => definitions.get(kind)?.lane).filter(Boolean));
+
 /** Tries the given lanes now, or all of them. Resolves when each is empty or must wait. */
-export async function flushQueue(lanes = uniq([...definitions.values()].map(({ lane }) => lane))) {
+export async function flushQueue(lanes = lanesOf([...definitions.keys()])) {
   await Promise.all(lanes.map(sendLane));
 }
+
+/** For callers that come every few seconds: tries only the lanes that hold something and are not backing off. */
+export const nudgeQueue = () =>
+  flushQueue(lanesOf(allOperations().map(({ kind }) => kind)).filter((lane) => !isBackingOff(lane)));

@@ -58,7 +58,14 @@ async function run(name, lane) {
   clearTimeout(lane.retry);
   const isDrained = await drain(name).catch(logFailure('work through the queue'));
   lane.failures = isDrained ? 0 : lane.failures + 1;
-  if (!isDrained) lane.retry = setTimeout(() => sendLane(name), backoffMs(lane.failures - 1));
+  lane.wait = isDrained ? undefined : { from: Date.now(), ms: backoffMs(lane.failures - 1) };
+  if (lane.wait) lane.retry = setTimeout(() => sendLane(name), lane.wait.ms);
+}
+
+/** Goes by the clock, as timers stand still in the background. */
+export function isBackingOff(name) {
+  const wait = lanes.get(name)?.wait;
+  return Boolean(wait) && Math.abs(Date.now() - wait.from) < wait.ms;
 }
 
 /** Sends a lane in order, through one sender at a time. Resolves when the lane is empty or must wait, and never rejects. */

@@ -1,1 +1,20 @@
-export const area = {};
+import { AlertTogglesScreen } from './AlertTogglesScreen';
+import { ConsentScreen } from './ConsentScreen';
+import { InboxScreen } from './InboxScreen';
+import { useAlerts } from './useAlerts';
+import { useCapture } from './useCapture';
+
+function Runtime() {
+  useCapture();
+  useAlerts();
+  return null;
+}
+
+export const area = {
+  screens: [
+    { name: 'SharingConsent', component: ConsentScreen, path: 'share-location', when: 'consent' },
+    { name: 'Inbox', component: InboxScreen, path: 'inbox' },
+    { name: 'AlertToggles', component: AlertTogglesScreen, path: 'notifications' },
+  ],
+  Runtime,
+};

@@ -1,0 +1,18 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { http } from './client';
+
+/** The inbox, newest first. */
+export const useInbox = () =>
+  useInfiniteQuery({
+    queryKey: ['inbox'],
+    queryFn: async ({ pageParam, signal }) =>
+      (await http.get('/notifications', { params: { cursor: pageParam }, signal })).data,
+    initialPageParam: undefined,
+    getNextPageParam: ({ nextCursor }) => nextCursor,
+    select: ({ pages }) => pages.flatMap(({ notifications }) => notifications),
+    meta: { persist: true, topics: ['inbox'] },
+  });
+
+export const fetchUnacknowledged = async () => (await http.get('/notifications/unacknowledged')).data.notifications;
+
+export const acknowledgeAlerts = (throughId) => http.post('/notifications/acknowledge', { throughId });

@@ -1,0 +1,60 @@
+import { ALERT_TOGGLES } from '@family/rules/accountSchemas';
+import { useTranslation } from 'react-i18next';
+import { useMe, useUpdateMe } from '../../api/me';
+import { showFailure } from '../../components/notice';
+import { NotificationsBanner } from '../../components/NotificationsBanner';
+import { QueryState } from '../../components/QueryState';
+import { Row } from '../../components/Row';
+import { RowGroup } from '../../components/RowGroup';
+import { Screen } from '../../components/Screen';
+import { SwitchRow } from '../../components/SwitchRow';
+import { DEVICE_KIND } from '../../device/locationAccess';
+
+const ICONS = {
+  arrivals: 'enter',
+  departures: 'exit',
+  todos: 'checkmark-circle',
+  messages: 'chatbubble',
+  family: 'people',
+};
+
+function AlertToggle({ name, isOn }) {
+  const { t } = useTranslation();
+  const { mutate, isPending, variables } = useUpdateMe();
+  return (
+    <SwitchRow
+      icon={ICONS[name]}
+      title={t(`alerts.toggles.${name}.title`)}
+      detail={t(`alerts.toggles.${name}.detail`)}
+      value={isPending ? variables.notify[name] : isOn}
+      onValueChange={(value) => mutate({ notify: { [name]: value } }, { onError: showFailure })}
+    />
+  );
+}
+
+export function AlertTogglesScreen() {
+  const { t } = useTranslation();
+  const me = useMe();
+  return (
+    <Screen title={t('alerts.toggles.title')}>
+      <NotificationsBanner />
+      <QueryState query={me}>
+        {({ user }) => (
+          <RowGroup title={t('alerts.toggles.heading')} note={t('alerts.toggles.note')}>
+            {ALERT_TOGGLES.map((name) => (
+              <AlertToggle key={name} name={name} isOn={user.notify[name]} />
+            ))}
+          </RowGroup>
+        )}
+      </QueryState>
+      <RowGroup>
+        <Row
+          icon="time"
+          tone="neutral"
+          title={t('alerts.delay.title', { context: DEVICE_KIND })}
+          detail={t('alerts.delay.detail', { context: DEVICE_KIND })}
+        />
+      </RowGroup>
+    </Screen>
+  );
+}

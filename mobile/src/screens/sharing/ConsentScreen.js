@@ -1,0 +1,72 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { useMe } from '../../api/me';
+import { Button } from '../../components/Button';
+import { Column } from '../../components/Layout';
+import { showFailure } from '../../components/notice';
+import { Row } from '../../components/Row';
+import { RowGroup } from '../../components/RowGroup';
+import { Screen } from '../../components/Screen';
+import { Txt } from '../../components/Txt';
+import { DEVICE_KIND, IS_PHONE } from '../../device/locationAccess';
+import { askForNotifications } from '../../device/notifications';
+import { finishConsent } from '../../stores/session';
+import { checkNotifications } from '../../sync/alerts/permission';
+import { shareFromHere } from '../../sync/location/sharingSwitch';
+import { space } from '../../theme';
+import { Ripples } from './Ripples';
+
+const PROMISES = [
+  { name: 'alerts', icon: 'notifications' },
+  { name: 'control', icon: 'eye-off' },
+  { name: 'background', icon: IS_PHONE ? 'phone-portrait' : 'browsers' },
+];
+
+async function answer(agrees) {
+  if (agrees) await shareFromHere();
+  // Alerts about the others matter whether or not this member shares.
+  if (IS_PHONE) await askForNotifications().then(checkNotifications);
+  await finishConsent();
+}
+
+/** Sharing is off until the member agrees here, before the system shows any prompt of its own. */
+export function ConsentScreen() {
+  const { t } = useTranslation();
+  const { user } = useMe();
+  const { mutate, isPending, variables: agrees } = useMutation({ mutationFn: answer, onError: showFailure });
+
+  const footer = (
+    <>
+      <Button
+        icon="navigate"
+        label={t('sharing.consent.agree')}
+        busy={isPending && agrees}
+        onPress={() => mutate(true)}
+      />
+      <Button kind="link" label={t('sharing.consent.decline')} onPress={() => mutate(false)} />
+    </>
+  );
+  return (
+    <Screen footer={footer}>
+      <Column $gap={space.tight} style={{ flexGrow: 1, alignItems: 'center', justifyContent: 'center' }}>
+        <Ripples member={user} />
+        <Txt variant="title" role="heading" align="center">
+          {t('sharing.consent.title')}
+        </Txt>
+        <Txt tone="soft" align="center">
+          {t('sharing.consent.lead')}
+        </Txt>
+      </Column>
+      <RowGroup>
+        {PROMISES.map(({ name, icon }) => (
+          <Row
+            key={name}
+            icon={icon}
+            title={t(`sharing.consent.${name}.title`, { context: DEVICE_KIND })}
+            detail={t(`sharing.consent.${name}.detail`, { context: DEVICE_KIND })}
+          />
+        ))}
+      </RowGroup>
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import { create } from 'zustand';
+import { readStored, writeStored } from '../device/storage';
+import { familyKey, familyScope, isInFamily, useSession } from './session';
+
+const KEY = 'sharing';
+
+const NOTHING_KNOWN = {
+  // As the server last said them, and saved for background tasks.
+  shareLocation: false,
+  reporting: 'nowhere',
+  // As the device last said them.
+  access: null,
+  notifications: null,
+  quietSince: null,
+};
+
+export const useSharingState = create(() => NOTHING_KNOWN);
+
+let loadedScope;
+
+export async function restoreSharing() {
+  const scope = familyScope();
+  if (!isInFamily() || loadedScope === scope) return;
+  const stored = await readStored(familyKey(KEY));
+  if (familyScope() !== scope || loadedScope === scope) return;
+  loadedScope = scope;
+  useSharingState.setState(stored ?? {});
+}
+
+export async function saveSharing({ shareLocation, reporting }) {
+  if (!isInFamily()) return;
+  loadedScope = familyScope();
+  useSharingState.setState({ shareLocation, reporting });
+  await writeStored(familyKey(KEY), { shareLocation, reporting });
+}
+
+useSession.subscribe((session, before) => {
+  if (familyScope(session) === familyScope(before)) return;
+  loadedScope = undefined;
+  useSharingState.setState(NOTHING_KNOWN);
+});

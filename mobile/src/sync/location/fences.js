@@ -1,0 +1,29 @@
+import { metresBetween } from '@family/rules/geo';
+import pick from 'lodash/pick';
+import sortBy from 'lodash/sortBy';
+import { readStored, writeStored } from '../../device/storage';
+import { familyKey, useSession } from '../../stores/session';
+
+const KEY = 'fences';
+// iOS allows 20, and one is kept for the place of rest.
+const MOST_SPOTS = 19;
+const REST_RADIUS_M = 150;
+
+/** Saves the spots that watch this member, for background tasks, which have no query cache. */
+export function saveSpotFences(spots) {
+  const { userId } = useSession.getState();
+  const watching = spots.filter(({ watchedUserIds }) => watchedUserIds?.includes(userId) ?? true);
+  return writeStored(
+    familyKey(KEY),
+    watching.map((spot) => pick(spot, 'id', 'lat', 'lng', 'radiusM')),
+  );
+}
+
+/** The circles whose crossing should wake the app. They only prompt a fix: the server decides events. */
+export async function fencesFor({ last, rest }, pace) {
+  const spots = (await readStored(familyKey(KEY))) ?? [];
+  const nearest = sortBy(spots, (spot) => last && metresBetween(last, spot) - spot.radiusM).slice(0, MOST_SPOTS);
+  // A still phone looks for its position rarely and roughly, so leaving must wake it.
+  const resting = pace === 'still' ? [{ id: 'rest', lat: rest.lat, lng: rest.lng, radiusM: REST_RADIUS_M }] : [];
+  return [...sortBy(nearest, 'id'), ...resting];
+}

@@ -1,0 +1,2 @@
+import './sharingSwitch';
+import './upload';

@@ -1,0 +1,36 @@
+import { correctFixTime, filterFixes } from '@family/rules/capture';
+import { readBatteryPct } from '../../device/battery';
+import { takeFix } from '../../device/location';
+import { logFailure } from '../../utils/logFailure';
+import { readClock, serverNow } from '../clock';
+import { bufferPoints } from './buffer';
+import { isSharingHere } from './choice';
+import { changeTrack } from './track';
+
+/** Passes the device's fixes through the capture rule, and resolves once the points that it keeps are on disk. */
+export async function recordFixes(fixes, options) {
+  const timed = fixes.map(({ stamp, ...place }) => ({
+    ...place,
+    recordedAt: correctFixTime(stamp, Date.now(), readClock().offset),
+  }));
+  await changeTrack(async (before) => {
+    if (!isSharingHere()) return;
+    const { points, track } = filterFixes(before, timed, serverNow(), options);
+    if (points.length > 0) {
+      const batteryPct = await readBatteryPct().catch(logFailure('read the battery'));
+      await bufferPoints(points.map((point) => ({ ...point, batteryPct })));
+    }
+    return track;
+  });
+}
+
+let taking;
+
+/** Takes a sharp fix and records it. Callers that arrive meanwhile, as geofences do in bursts, share it. */
+export function recordFreshFix(options) {
+  taking ??= takeFix()
+    .then((fix) => recordFixes([fix], options))
+    .catch(logFailure('take a fix'))
+    .finally(() => (taking = undefined));
+  return taking;
+}

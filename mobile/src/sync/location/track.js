@@ -1,0 +1,17 @@
+import { readStored, writeStored } from '../../device/storage';
+import { exclusively } from '../../device/tabs';
+import { familyKey, isInFamily } from '../../stores/session';
+
+const KEY = 'track';
+
+/** What the capture rule remembers between fixes, and the device's issue as last reported. */
+export const readTrack = async () => (await readStored(familyKey(KEY))) ?? {};
+
+/** The screen, the background task and other tabs all record, so they take turns to change the track and the buffer. */
+export const changeTrack = (change) =>
+  exclusively(KEY, async () => {
+    const key = familyKey(KEY);
+    const before = await readTrack();
+    const after = (await change(before)) ?? before;
+    if (after !== before && isInFamily() && key === familyKey(KEY)) await writeStored(key, after);
+  });

@@ -1,0 +1,40 @@
+import { http, pingServer } from '../../api/client';
+import { refreshMe } from '../../api/me';
+import { logFailure } from '../../utils/logFailure';
+import { deliverUnacknowledged } from '../alerts/delivery';
+import { isClockTrusted, readClock, serverNow } from '../clock';
+import { defineOperation } from '../queue';
+import { armCapture } from './arming';
+import { discardBuffer, POINTS, restampBuffer, toPoint } from './buffer';
+import { isSharingHere, LOCATION_LANE } from './choice';
+import { changeTrack } from './track';
+
+async function notePending(isPending) {
+  await changeTrack((track) => {
+    if (isPending !== Boolean(track.pendingSince)) return { ...track, pendingSince: isPending ? serverNow() : null };
+  });
+  await armCapture();
+}
+
+async function upload({ rows, clock }, { signal }) {
+  if (!isSharingHere()) return;
+  // The server drops a point with an impossible time for good, so the clock is checked first.
+  if (!isClockTrusted()) await pingServer();
+  if (clock.offset !== readClock().offset) return changeTrack(() => restampBuffer(clock));
+
+  const { data } = await http.post('/locations', { points: rows.map(toPoint) }, { signal });
+  // Sharing may have been switched off on another device while this one had no socket.
+  if (data.accepted === 0) await refreshMe();
+  await notePending(data.pending).catch(logFailure('change the pace of capture'));
+  await deliverUnacknowledged(data.notifications).catch(logFailure('deliver alerts'));
+}
+
+defineOperation(POINTS, {
+  lane: LOCATION_LANE,
+  send: (batch, sending) =>
+    upload(batch, sending).catch(async (error) => {
+      if (error.code !== 'not_reporting') throw error;
+      await refreshMe();
+      await discardBuffer();
+    }),
+});
