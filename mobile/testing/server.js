@@ -25,13 +25,14 @@ export async function startServer(settings = {}) {
   const port = await freePort();
   const url = `http://127.0.0.1:${port}`;
   const dataDir = mkdtempSync(path.join(tmpdir(), 'family-phone-'));
-  const clock = pathToFileURL(path.join(__dirname, 'movableClock.mjs')).href;
+  const clock = pathToFileURL(path.join(ROOT, 'backend/testing/clock.js')).href;
   const child = spawn(process.execPath, ['--import', clock, 'backend/server.js'], {
     cwd: ROOT,
-    env: { PORT: port, DATA_DIR: dataDir, BILLING: 'local', RATE_LIMIT_FACTOR: '1000', ...settings },
+    env: { PORT: port, DATA_DIR: dataDir, BILLING: 'local', RATE_LIMIT_FACTOR: '100000', TEST_CLOCK_AHEAD_MS: 0, ...settings },
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
   });
   const exited = once(child, 'exit');
+  let aheadMs = 0;
   const client = (token) => create({ baseURL: `${url}/api`, headers: token && { Authorization: `Bearer ${token}` } });
   await until(() => child.exitCode === null && client().get('/health'));
   if (child.exitCode !== null) throw new Error('The server stopped as it started');
@@ -66,8 +67,8 @@ export async function startServer(settings = {}) {
     },
     /** Puts the server's clock this many milliseconds ahead of the machine's. */
     async shiftClock(shift) {
-      child.send({ shift });
-      await once(child, 'message');
+      child.send({ advanceMs: shift - aheadMs });
+      [{ aheadMs }] = await once(child, 'message');
     },
     async stop() {
       child.kill('SIGKILL');
