@@ -28,7 +28,14 @@ export async function startServer(settings = {}) {
   const clock = pathToFileURL(path.join(ROOT, 'backend/testing/clock.js')).href;
   const child = spawn(process.execPath, ['--import', clock, 'backend/server.js'], {
     cwd: ROOT,
-    env: { PORT: port, DATA_DIR: dataDir, BILLING: 'local', RATE_LIMIT_FACTOR: '100000', TEST_CLOCK_AHEAD_MS: 0, ...settings },
+    env: {
+      PORT: port,
+      DATA_DIR: dataDir,
+      BILLING: 'local',
+      RATE_LIMIT_FACTOR: '100000',
+      TEST_CLOCK_AHEAD_MS: 0,
+      ...settings,
+    },
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
   });
   const exited = once(child, 'exit');

@@ -10,6 +10,7 @@ import { serverNow } from './clock';
 import './location';
 import { armCapture, rearmCapture } from './location/arming';
 import { isSharingHere } from './location/choice';
+import { refreshSpotFences } from './location/fences';
 import { recordFixes, recordFreshFix } from './location/recorder';
 import { readTrack } from './location/track';
 import { nudgeQueue } from './queue';
@@ -54,11 +55,16 @@ async function reviveCapture() {
   await armAndSend();
 }
 
+async function askServer() {
+  await refreshMe();
+  await collectAlerts();
+  if (isSharingHere()) await refreshSpotFences().then(armCapture);
+}
+
 async function onCheck() {
   await restorePhone();
   if (!isInFamily()) return stopPeriodicCheck();
-  const asking = refreshMe().then(collectAlerts).catch(logFailure('check for alerts'));
-  await Promise.all([asking, reviveCapture()]);
+  await Promise.all([askServer().catch(logFailure('check for alerts')), reviveCapture()]);
 }
 
 defineBackgroundTasks({ onFixes, onFence, onCheck });

@@ -26,7 +26,10 @@ const isAndroid = Platform.OS === 'android';
 location.position = () => {
   const { lat, lng, accuracyM = 10 } = location.place;
   // iOS gives fractions of a millisecond.
-  return { coords: { latitude: lat, longitude: lng, accuracy: accuracyM }, timestamp: Date.now() + (isAndroid ? 0 : 0.25) };
+  return {
+    coords: { latitude: lat, longitude: lng, accuracy: accuracyM },
+    timestamp: Date.now() + (isAndroid ? 0 : 0.25),
+  };
 };
 
 function permission(which) {
@@ -34,7 +37,12 @@ function permission(which) {
   const precision = isAndroid
     ? { android: { accuracy: location.isPrecise ? 'fine' : 'coarse' } }
     : { ios: { accuracy: location.isPrecise ? 'full' : 'reduced' } };
-  return { status, granted: status === 'granted', canAskAgain: status !== 'denied', ...(which === 'foreground' && precision) };
+  return {
+    status,
+    granted: status === 'granted',
+    canAskAgain: status !== 'denied',
+    ...(which === 'foreground' && precision),
+  };
 }
 
 function request(which) {

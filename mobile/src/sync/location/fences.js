@@ -1,6 +1,7 @@
 import { metresBetween } from '@family/rules/geo';
 import pick from 'lodash/pick';
 import sortBy from 'lodash/sortBy';
+import { http } from '../../api/client';
 import { readStored, writeStored } from '../../device/storage';
 import { familyKey, useSession } from '../../stores/session';
 
@@ -10,13 +11,13 @@ const MOST_SPOTS = 19;
 const REST_RADIUS_M = 150;
 
 /** Saves the spots that watch this member, for background tasks, which have no query cache. */
-export function saveSpotFences(spots) {
+export async function refreshSpotFences() {
   const { userId } = useSession.getState();
+  const key = familyKey(KEY);
+  const { spots } = (await http.get('/spots')).data;
   const watching = spots.filter(({ watchedUserIds }) => watchedUserIds?.includes(userId) ?? true);
-  return writeStored(
-    familyKey(KEY),
-    watching.map((spot) => pick(spot, 'id', 'lat', 'lng', 'radiusM')),
-  );
+  const circles = watching.map((spot) => pick(spot, 'id', 'lat', 'lng', 'radiusM'));
+  if (key === familyKey(KEY)) await writeStored(key, circles);
 }
 
 /** The circles whose crossing should wake the app. They only prompt a fix: the server decides events. */
