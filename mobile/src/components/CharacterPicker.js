@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
-import { corner } from '../theme';
+import { corner, NARROW_WINDOW } from '../theme';
 import { CHARACTER_NAMES } from '../theme/characters';
 import { Character } from './Character';
 import { FieldFrame } from './FieldFrame';
@@ -9,7 +10,7 @@ import { Tappable } from './Tappable';
 
 const Cell = styled(Tappable)`
   width: 20%;
-  height: 64px;
+  padding: 4px 0;
   align-items: center;
   justify-content: center;
   border-radius: ${corner.control}px;
@@ -22,6 +23,7 @@ const Cell = styled(Tappable)`
 export function CharacterPicker({ value, onChange, color, error }) {
   const { t } = useTranslation();
   const shades = useTheme().memberShades(color);
+  const size = useWindowDimensions().width < NARROW_WINDOW ? 48 : 58;
   return (
     <FieldFrame label={t('common.character')} error={error}>
       <Inline $wrap $gap={0} role="radiogroup" aria-label={t('common.character')}>
@@ -34,7 +36,7 @@ export function CharacterPicker({ value, onChange, color, error }) {
             $shades={character === value ? shades : undefined}
             onPress={() => onChange(character)}
           >
-            <Character character={character} color={shades.fill} size={48} />
+            <Character character={character} color={shades.fill} size={size} />
           </Cell>
         ))}
       </Inline>

@@ -74,21 +74,29 @@ function Invite({ code, link, expiresAt }) {
   );
 }
 
-/** The family's invite code and QR code, with copy and share. `children` go at its foot. */
-export function InviteCard({ children }) {
+/** The family's invite code and QR code, with copy and share, for a card or a sheet. */
+export function InviteDetails() {
   const { t } = useTranslation();
   const invite = useInvite();
   return (
-    <Card>
-      <Column $gap={2}>
-        <Txt variant="heading" align="center" role="heading" aria-level={2}>
-          {t('status.invite.title')}
-        </Txt>
-        <Txt variant="caption" tone="soft" align="center">
-          {t('status.invite.pitch')}
-        </Txt>
-      </Column>
+    <>
+      <Txt variant="caption" tone="soft" align="center">
+        {t('status.invite.pitch')}
+      </Txt>
       <QueryState query={invite}>{(data) => <Invite {...data} />}</QueryState>
+    </>
+  );
+}
+
+/** `children` go at the card's foot. */
+export function InviteCard({ children }) {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <Txt variant="heading" align="center" role="heading" aria-level={2} style={{ marginBottom: -space.tight }}>
+        {t('status.invite.title')}
+      </Txt>
+      <InviteDetails />
       {children}
     </Card>
   );

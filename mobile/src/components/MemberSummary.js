@@ -1,10 +1,11 @@
 import { isUsable } from '@family/rules/position';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { useNow } from '../hooks/useNow';
 import { useConnection } from '../stores/connection';
 import { useSession } from '../stores/session';
-import { space } from '../theme';
+import { NARROW_WINDOW, space } from '../theme';
 import { formatAge, formatMoment } from '../utils/time';
 import {
   describeEvent,
@@ -51,9 +52,10 @@ function PositionFacts({ location, isLive, now }) {
 }
 
 /** Who a member is, where they are and how sure that is. `place` stands in for the usual words for a live position. */
-export function MemberSummary({ member, place, size = 68 }) {
+export function MemberSummary({ member, place }) {
   const { t } = useTranslation();
   const now = useNow();
+  const size = useWindowDimensions().width < NARROW_WINDOW ? 52 : 68;
   const shades = useTheme().memberShades(member.color);
   const isMe = useSession((session) => session.userId === member.id);
   const isOffline = useConnection((connection) => connection.offline);

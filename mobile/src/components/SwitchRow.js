@@ -23,9 +23,7 @@ export function SwitchRow({ value, onValueChange, ...props }) {
   return (
     <Row
       role="switch"
-      aria-label={props.title}
       aria-checked={Boolean(value)}
-      accessibilityHint={props.detail}
       onPress={() => onValueChange(!value)}
       trailing={
         <Track $on={value}>

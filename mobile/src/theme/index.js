@@ -3,7 +3,7 @@ import memoize from 'lodash/memoize';
 import { corner, font, space } from './scales';
 import { shadesOf } from './shades';
 
-export { COLUMN_WIDTH, corner, font, space, TARGET } from './scales';
+export { COLUMN_WIDTH, corner, font, NARROW_WINDOW, space, TARGET } from './scales';
 export { withAlpha } from './shades';
 
 function themeFrom({ isDark, ...grounds }) {

@@ -14,3 +14,6 @@ export const TARGET = 44;
 
 /** In a wider window the app stands in a centred column. */
 export const COLUMN_WIDTH = 560;
+
+/** Pictures shrink in a window narrower than this, to leave room for words. */
+export const NARROW_WINDOW = 360;

@@ -1,6 +1,8 @@
 import Color from 'color';
+import maxBy from 'lodash/maxBy';
 
-const TEXT_CONTRAST = 4.5;
+// A little over the 4.5 that WCAG asks for, since washes differ slightly in brightness.
+const TEXT_CONTRAST = 4.8;
 const NAVY = '#0F172A';
 
 export const withAlpha = (color, alpha) => Color(color).alpha(alpha).rgb().string();
@@ -13,18 +15,26 @@ function readableOn(grounds, color, isDark) {
   return shade.hex();
 }
 
+/** A tint of the colour. All of a theme's washes are equally bright, so text that reads on one reads on every one. */
+function washOf(color, isDark) {
+  const hue = Color(color).hue();
+  const saturation = Color(color).saturationl() * (isDark ? 0.48 : 1);
+  const brightness = isDark ? 0.026 : 0.88;
+  let lightness = 0;
+  while (Color.hsl(hue, saturation, lightness).luminosity() < brightness) lightness += 0.5;
+  return Color.hsl(hue, saturation, lightness).hex();
+}
+
 /**
  * Everything that a theme makes of one colour:
  * `fill` for dots, bars and markers, with `onFill` as the text on it; `wash` for a tinted ground, with `edge` as its
  * outline; and `ink` for text on the page, on a card or on the wash.
  */
 export function shadesOf(color, { isDark, card, page, pageWash }) {
-  const wash = Color(card)
-    .mix(Color(color), isDark ? 0.16 : 0.12)
-    .hex();
+  const wash = washOf(color, isDark);
   return {
     fill: color,
-    onFill: Color(color).contrast(Color(NAVY)) >= TEXT_CONTRAST ? NAVY : '#FFFFFF',
+    onFill: maxBy([NAVY, '#FFFFFF'], (text) => Color(color).contrast(Color(text))),
     wash,
     edge: withAlpha(color, isDark ? 0.4 : 0.55),
     ink: readableOn([wash, card, page, pageWash], color, isDark),

@@ -54,9 +54,10 @@ export function formatSpan(ms) {
     .join(' ');
 }
 
-/** "Just now", "12 min ago" or "3 h ago" */
+/** "Just now", "12 min ago", "1 h 35 min ago", then in whole hours and days */
 export function formatAge(moment, now) {
   const age = now - localTime(moment);
-  const unit = [DAY, HOUR, MINUTE].find((size) => age >= size);
-  return unit ? t('common.time.ago', { span: formatSpan(age - (age % unit)) }) : t('common.time.justNow');
+  if (age < MINUTE) return t('common.time.justNow');
+  const unit = [DAY, HOUR].find((size) => age >= 2 * size) ?? MINUTE;
+  return t('common.time.ago', { span: formatSpan(age - (age % unit)) });
 }

@@ -22,7 +22,7 @@ const CAST = [
 
 function Option({ icon, title, detail, onPress }) {
   return (
-    <Card aria-label={title} accessibilityHint={detail} onPress={onPress} style={{ paddingVertical: space.wide }}>
+    <Card onPress={onPress} style={{ paddingVertical: space.wide }}>
       <Inline $gap={space.base}>
         <IconTile icon={icon} size={52} />
         <Column $grow $gap={2}>

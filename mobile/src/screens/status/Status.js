@@ -5,7 +5,7 @@ import { useMe } from '../../api/me';
 import { useStatus } from '../../api/status';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
-import { InviteCard } from '../../components/InviteCard';
+import { InviteCard, InviteDetails } from '../../components/InviteCard';
 import { Column } from '../../components/Layout';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
@@ -20,7 +20,7 @@ function InviteButton() {
     <>
       <Button kind="quiet" icon="person-add-outline" label={t('status.invite.open')} onPress={() => setOpen(true)} />
       <Sheet open={isOpen} onClose={() => setOpen(false)} title={t('status.invite.open')}>
-        <InviteCard />
+        <InviteDetails />
       </Sheet>
     </>
   );
