@@ -1,10 +1,10 @@
 import { join, resolve } from 'node:path';
-import { number, object, string } from 'yup';
+import { object, string } from 'yup';
+import { amount, webAddress } from './config/fields.js';
+import { readMailConfig } from './config/mail.js';
+import { readStoresConfig } from './config/stores.js';
 
 const ROOT = resolve(import.meta.dirname, '..');
-const isWebAddress = (value) => value === undefined || (/^https?:\/\//i.test(value) && URL.canParse(value));
-const webAddress = () => string().trim().test('url', '${path} must start with http:// or https://', isWebAddress);
-const amount = () => number().typeError('${path} must be a number');
 
 const settings = object({
   HOST: string().trim().default('127.0.0.1'),
@@ -35,6 +35,8 @@ export function readConfig(environment = process.env) {
     dataDir: resolve(env.DATA_DIR),
     databaseUrl: env.DATABASE_URL,
     billing: env.BILLING,
+    stores: readStoresConfig(given),
+    mail: readMailConfig(given),
     rateLimitFactor: env.RATE_LIMIT_FACTOR,
     trustedProxies: env.TRUSTED_PROXIES,
     mapTileUrl: env.MAP_TILE_URL,

@@ -1,10 +1,18 @@
 import { Cron } from 'croner';
+import { jobs as billingJobs } from './services/billing.js';
 import { cleanUp } from './services/cleanup.js';
 import { jobs as entryJobs } from './services/entries/jobs.js';
 import { jobs as messageJobs } from './services/messages/jobs.js';
+import { jobs as linkJobs } from './services/signInLinks.js';
 
 // Every process runs every job, so each job claims its work in a transaction.
-const JOBS = [{ name: 'cleanup', pattern: '0 3 * * *', run: cleanUp }, ...entryJobs, ...messageJobs];
+const JOBS = [
+  { name: 'cleanup', pattern: '0 3 * * *', run: cleanUp },
+  ...entryJobs,
+  ...messageJobs,
+  ...billingJobs,
+  ...linkJobs,
+];
 
 /** Runs each job now and then by its pattern. Returns a function that stops them and waits for those under way. */
 export function startScheduler(context) {

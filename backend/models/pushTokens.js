@@ -5,3 +5,5 @@ export const savePushToken = (tx, userId, token) =>
     .values({ token, userId })
     .onConflict((conflict) => conflict.column('token').doUpdateSet({ userId }))
     .execute();
+
+export const deletePushTokensOf = (tx, userId) => tx.deleteFrom('pushTokens').where('userId', '=', userId).execute();

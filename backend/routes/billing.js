@@ -1,15 +1,23 @@
+import { purchaseSchema } from '@family/rules/billingSchemas';
 import { readBillingStatus, settlePurchase } from '../services/billing.js';
 
+// Each call costs a request to a store.
+const config = { perMinute: 10 };
+
 export default async function billingRoutes(api, { context }) {
-  api.get('/billing/status', { schema: { summary: "Read the family's plan" } }, ({ user }) =>
+  api.get('/billing/status', { schema: { summary: "Read the family's plan, and how it is sold" } }, ({ user }) =>
     readBillingStatus(context, user),
   );
 
-  api.post('/billing/purchase', { schema: { summary: 'Buy the regular plan' } }, ({ user, body }) =>
-    settlePurchase(context, user, 'purchase', body),
+  api.post(
+    '/billing/purchase',
+    { config, schema: { summary: 'Count a new purchase for the family', body: purchaseSchema } },
+    ({ user, body }) => settlePurchase(context, user, 'purchase', body),
   );
 
-  api.post('/billing/restore', { schema: { summary: 'Restore an earlier purchase' } }, ({ user, body }) =>
-    settlePurchase(context, user, 'restore', body),
+  api.post(
+    '/billing/restore',
+    { config, schema: { summary: 'Restore an earlier purchase', body: purchaseSchema } },
+    ({ user, body }) => settlePurchase(context, user, 'restore', body),
   );
 }

@@ -11,6 +11,7 @@ import { replaceInvite } from './invites.js';
 import { requireMember } from './members.js';
 import * as messages from './messages/leaving.js';
 import { disconnectSessions } from './sessions.js';
+import { forgetLinksTo } from './signInLinks.js';
 import { stopWatching } from './spots.js';
 
 const NO_FAMILY = { familyId: null, joinedAt: null, shareLocation: false, sharingSessionId: null };
@@ -59,6 +60,7 @@ export function deleteAccount(context, user) {
     await entries.accountDeleted(change, current);
     if (current.familyId) await takeOutOfFamily(change, current);
     await forgetSubscriber(change.tx, user.id);
+    await forgetLinksTo(change, current.email);
     disconnectSessions(change, await deleteSessionsOf(change.tx, user.id));
     await deleteUser(change.tx, user.id);
   }

@@ -20,4 +20,4 @@ export function sourceFiles(folder) {
 }
 
 export const isTest = (path) => path.endsWith('.test.js');
-export const isShipped = (path) => !isTest(path) && !path.includes('/testing/');
+export const isShipped = (path) => !isTest(path) && !/\/(testing|tests)\//.test(path);

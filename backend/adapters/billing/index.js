@@ -1,10 +1,13 @@
-import { Refusal } from '../../errors.js';
 import { localBilling } from './local.js';
+import { createStoreBilling } from './stores.js';
 
-async function refuse() {
-  throw new Refusal(403, 'no_store', 'This server is not set up to sell the regular plan. Ask its operator');
-}
-
-const noBilling = { kind: 'none', purchase: refuse, restore: refuse, status: async () => null };
-
-export const createBilling = (config) => (config.billing === 'local' ? localBilling : noBilling);
+/**
+ * The `Billing` interface. A purchase is `{ store, reference, expiresAt, replaces? }`.
+ * - `purchase(proof, familyId)` and `restore(proof, familyId)` turn what a phone sent into a purchase, or refuse it.
+ *   `restore` gives null if there is nothing to restore.
+ * - `status(purchase)` gives a purchase as it now stands, or null if there is nobody to ask. It throws if the store
+ *   does not answer.
+ * - `kind` and `shop` tell the phone how to buy.
+ */
+export const createBilling = (config) =>
+  config.billing === 'local' ? localBilling : createStoreBilling(config.stores);

@@ -1,0 +1,24 @@
+import { linkRequestSchema, linkSchema, redeemSchema } from '@family/rules/signInLinkSchemas';
+import { previewLink, redeemLink, requestLink } from '../services/signInLinks.js';
+
+const config = { access: 'public', perMinute: 20 };
+
+export default async function signInLinkRoutes(api, { context }) {
+  api.post(
+    '/auth/link',
+    { config, schema: { summary: 'Send a sign-in link to an address', body: linkRequestSchema } },
+    ({ body, ip }) => requestLink(context, body, ip),
+  );
+
+  api.post(
+    '/auth/link/preview',
+    { config, schema: { summary: 'See whose a sign-in link is, without using it', body: linkSchema } },
+    ({ body }) => previewLink(context, body),
+  );
+
+  api.post(
+    '/auth/link/redeem',
+    { config, schema: { summary: 'Sign in by link, and optionally set a password', body: redeemSchema } },
+    ({ body, ip }) => redeemLink(context, body, ip),
+  );
+}
