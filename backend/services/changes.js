@@ -10,7 +10,9 @@ export async function transact(context, work) {
   const effects = [];
   const afterCommit = (effect) => effects.push(effect);
   const result = await context.db.write((tx) => work({ context, tx, now: Date.now(), afterCommit }));
-  for (const effect of effects) effect();
+  // The change has happened, whatever becomes of these.
+  const report = (error) => context.log.error({ err: error }, 'could not follow up a change');
+  await Promise.all(effects.map(async (effect) => effect()).map((done) => done.catch(report)));
   await context.realtime.settled();
   return result;
 }
