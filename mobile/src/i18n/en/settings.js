@@ -1,1 +1,123 @@
-export const settings = {};
+export const settings = {
+  title: 'Settings',
+  locationAndAlerts: 'Location and alerts',
+  closedAppNote:
+    'Alerts come straight from your family’s server, with no push service. A phone on which the app is not running gets them late.',
+  spots: 'Spots',
+  badges: 'Badges and points',
+  app: 'App and account',
+  profile: { title: 'Profile', open: 'Profile of {{name}}' },
+  theme: { title: 'Theme', dark: 'Dark', light: 'Light', system: 'Follow the system' },
+  family: {
+    title: 'Family settings',
+    name: 'Family name',
+    rename: 'Rename the family',
+    members: 'Members',
+    organiser: 'Organiser',
+  },
+  timeZone: {
+    title: 'Time zone',
+    note: 'Alerts give their times in this zone, and points count by its months.',
+    search: 'City or country',
+    own: 'The zone of this device',
+    none: 'No time zone matches',
+    noneDetail: 'Try the country, or its largest city.',
+  },
+  newCode: {
+    action: 'Make a new code',
+    question: 'Replace the invite code?',
+    detail: 'The present code, its link and its QR code stop working. Members who have joined stay.',
+    confirm: 'Replace code',
+  },
+  removal: {
+    action: 'Remove {{name}}',
+    question: 'Remove {{name}} from the family?',
+    detail:
+      '{{name}} stops sharing and can no longer see the family. Their location history and scheduled messages are deleted, and they come off spots, plans and to-dos. The invite code is replaced.',
+    confirm: 'Remove member',
+  },
+  handOver: {
+    action: 'Hand over the organiser role',
+    title: 'Choose the organiser',
+    to: 'Make {{name}} the organiser',
+    question: 'Make {{name}} the organiser?',
+    detail: 'Only {{name}} can then remove members, you included, or give the role back.',
+    confirm: 'Hand over',
+    first: 'First hand over the organiser role',
+    firstDetail: 'A family needs an organiser, so choose another before you go.',
+    choose: 'Choose an organiser',
+  },
+  leaving: {
+    action: 'Leave the family',
+    question: 'Leave {{family}}?',
+    detail:
+      'You stop sharing and can no longer see the family. Your location history and scheduled messages are deleted, and you come off spots, plans and to-dos. Your account stays.',
+    lastMember: 'You are the last member, so {{family}} is deleted too, with its spots, plans, photos and messages.',
+    subscription:
+      'Leaving does not cancel your subscription. Cancel it in the store, or restore it in your next family.',
+    confirm: 'Leave for good',
+  },
+  signOut: {
+    action: 'Sign out',
+    question: 'Sign out?',
+    detail: 'Your family’s data is removed from this device, and stays on the server.',
+    stopsSharing: 'This device stops sharing your location.',
+    unsent_one: 'One change has not been sent yet, and will be lost.',
+    unsent_other: '{{count}} changes have not been sent yet, and will be lost.',
+  },
+  deletion: {
+    action: 'Delete your account',
+    question: 'Delete your account?',
+    detail:
+      'Your location history, messages, photos, points, badges and the plans and to-dos that are yours alone are deleted. Spots and shared entries stay with the family. This cannot be undone.',
+    subscription: 'This does not cancel your subscription. Cancel it in the store.',
+    confirm: 'Delete for good',
+    done: 'Your account is deleted',
+  },
+  credits: {
+    title: 'About and credits',
+    version: 'Version {{version}}',
+    server: 'Your family’s server',
+    thanks: 'Made with',
+    geonames: { title: 'GeoNames', detail: 'Place names, merged and indexed for this app. Licensed under CC BY 4.0.' },
+    licence: { title: 'Creative Commons Attribution 4.0', detail: 'The licence of the GeoNames data.' },
+    naturalEarth: { title: 'Natural Earth', detail: 'Coastlines and borders on the browser’s map. Public domain.' },
+    inter: { title: 'Inter', detail: 'The typeface, by Rasmus Andersson. SIL Open Font License 1.1.' },
+    ionicons: { title: 'Ionicons', detail: 'The icons, by Ionic. MIT licence.' },
+  },
+  link: {
+    title: 'Sign in by link',
+    pitch:
+      'You get a link that signs you in with no password. It also lets you set a new one if you have forgotten yours.',
+    noServer: 'Go back and choose your family’s server first.',
+    send: 'Send the link',
+    mail: {
+      title: 'Check your mail',
+      detail: 'A link is on its way to {{email}}. It works once, for {{minutes}} minutes.',
+    },
+    operator: {
+      title: 'Ask the server’s operator for your link',
+      detail:
+        'This server sends no mail. Whoever runs it finds the link for {{email}} in its mail folder. It works once, for {{minutes}} minutes.',
+    },
+    askAgain: 'Ask for another link',
+    stay: 'Stay signed in',
+    dead: 'This link does not work',
+    deadDetail: 'A link works once, for {{minutes}} minutes, and only if it was copied whole.',
+    account: 'Account',
+    otherServer: 'This app now uses another server, {{address}}. Go on only if you asked for this link.',
+    signedIn: 'This device is signed in as {{email}}. The link replaces that sign-in.',
+    password: 'Current password',
+    passwordHint: 'Asked only this once, to check that it was you who signed up with this address.',
+    newPassword: 'New password (optional)',
+    newPasswordHint: 'At least 8 characters. Changing it signs out your other devices.',
+    signIn: 'Sign in',
+    endPassword: {
+      action: 'I do not know the password',
+      question: 'Go on without the password?',
+      detail:
+        'That password stops working, and every device that is signed in to this account is signed out. If someone else made the account, look at its family before you share your location.',
+      confirm: 'End the password',
+    },
+  },
+};

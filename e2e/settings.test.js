@@ -1,0 +1,144 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { until } from '../backend/testing/until.js';
+import { assertAccessible, fill, goOffline, screenshot, see, seeNo, tap } from './testing/page.js';
+import { startWorld } from './testing/world.js';
+
+const { server, open } = await startWorld();
+
+const familyOf = async (member) => (await member.ok('GET', '/me')).family;
+const seeWelcome = (page) => see(page, 'Know they got there');
+const confirm = (page, name) => page.getByRole('dialog').getByRole('button', { name }).click();
+
+test('a change of profile reaches the family, and unsaved work is not dropped unasked', async (t) => {
+  const [ann, ben] = await server.family('Ann', 'Ben');
+  const watcher = await open(t, ben);
+  const page = await open(t, ann, { path: '/settings' });
+  await see(page, 'gets them late');
+  await assertAccessible(page);
+  await screenshot(page, 'settings');
+
+  await tap(page, 'Profile of Ann');
+  await fill(page, 'Nickname', '');
+  await tap(page, 'Save');
+  await see(page, 'Nickname is required');
+  await tap(page, 'Back');
+  await tap(page, 'Keep editing');
+  await fill(page, 'Nickname', ' Mum ');
+  await tap(page, 'Jade', 'radio');
+  await tap(page, 'Professor owl', 'radio');
+  await assertAccessible(page);
+  await screenshot(page, 'settings-profile');
+  await tap(page, 'Save');
+  await page.getByRole('button', { name: 'Profile of Mum' }).waitFor();
+  await see(watcher, 'Mum');
+  assert.equal((await ben.cardOf(ann)).character, 3);
+});
+
+test('the theme is kept over a reload, and the credits name their sources', async (t) => {
+  const page = await open(t, (await server.family('Ann'))[0], { path: '/settings' });
+  await tap(page, 'Light', 'radio');
+  await page.reload();
+  await page.getByRole('radio', { name: 'Light', checked: true }).waitFor();
+  await assertAccessible(page);
+  await tap(page, 'About and credits');
+  for (const credit of ['GeoNames', 'CC BY 4.0', 'Natural Earth', 'Rasmus Andersson']) await see(page, credit);
+  await screenshot(page, 'settings-credits-light');
+});
+
+test('signing out asks first, and ends the session on the server', async (t) => {
+  const [ann] = await server.family('Ann');
+  const page = await open(t, ann, { path: '/settings' });
+  await see(page, ann.credentials.email);
+  await tap(page, 'Sign out');
+  await see(page, 'This device stops sharing your location');
+  await confirm(page, 'Cancel');
+  await tap(page, 'Sign out');
+  await confirm(page, 'Sign out');
+  await seeWelcome(page);
+  assert.equal((await ann.call('GET', '/me')).status, 401);
+});
+
+test('signing out works offline, and deleting the account says that it cannot', async (t) => {
+  const [ann] = await server.family('Ann');
+  const page = await open(t, ann, { path: '/settings' });
+  await see(page, ann.credentials.email);
+  await goOffline(page);
+  await tap(page, 'Delete your account');
+  await confirm(page, 'Delete for good');
+  await page.getByRole('alert').filter({ hasText: /reach/ }).waitFor();
+  await tap(page, 'Sign out');
+  await confirm(page, 'Sign out');
+  await seeWelcome(page);
+});
+
+test("a member changes the family's name, time zone and invite code, but can remove nobody", async (t) => {
+  const [ann, ben] = await server.family('Ann', 'Ben');
+  const page = await open(t, ben, { path: '/settings/family' });
+  await see(page, 'Organiser');
+  assert.equal(await page.getByRole('button', { name: /Remove|Hand over/ }).count(), 0);
+
+  await tap(page, 'Family name');
+  await fill(page, 'Family name', 'The Okafors');
+  await tap(page, 'Save');
+  await see(page, 'The Okafors');
+  await tap(page, 'Time zone');
+  await fill(page, 'City or country', 'sao paulo');
+  await see(page, 'America/Sao Paulo');
+  await screenshot(page, 'settings-time-zone');
+  await tap(page, 'America/Sao Paulo', 'radio');
+  await seeNo(page, 'City or country');
+  await tap(page, 'Make a new code');
+  await confirm(page, 'Replace code');
+
+  await until(async () => (await familyOf(ann)).inviteCode !== ann.inviteCode, 'a new code');
+  const { name, timeZone, inviteCode } = await familyOf(ann);
+  assert.deepEqual([name, timeZone], ['The Okafors', 'America/Sao_Paulo']);
+  await see(page, inviteCode);
+});
+
+test('the organiser removes a member, whose app returns to Create or Join', async (t) => {
+  const [ann, ben] = await server.family('Ann', 'Ben', 'Bartholomew-Jonathan');
+  const removed = await open(t, ben);
+  await see(removed, 'Ann');
+  const page = await open(t, ann, { path: '/settings/family', size: 'small', theme: 'light' });
+  await see(page, 'Organiser');
+  await assertAccessible(page);
+  await screenshot(page, 'settings-family-small');
+  await tap(page, 'Remove Ben');
+  await see(page, 'Their location history and scheduled messages are deleted');
+  await confirm(page, 'Remove member');
+  await page.getByRole('button', { name: 'Remove Ben' }).waitFor({ state: 'detached' });
+  await see(removed, 'Create a family');
+});
+
+test('an organiser hands over the role, and only then can leave', async (t) => {
+  const [ann, ben] = await server.family('Ann', 'Ben');
+  const page = await open(t, ann, { path: '/settings/family' });
+  await see(page, 'Organiser');
+  await screenshot(page, 'settings-family');
+  await tap(page, 'Leave the family');
+  await confirm(page, 'Choose an organiser');
+  await tap(page, 'Make Ben the organiser');
+  await confirm(page, 'Hand over');
+  await seeNo(page, 'Hand over the organiser role');
+  await tap(page, 'Leave the family');
+  await see(page, 'Your account stays');
+  await confirm(page, 'Leave for good');
+  await see(page, 'Create a family');
+  assert.deepEqual([await familyOf(ann), (await familyOf(ben)).organiserId], [null, ben.id]);
+});
+
+test('the last member is told that the family goes with their account', async (t) => {
+  const [ann] = await server.family('Ann');
+  await ann.ok('POST', '/billing/purchase', {});
+  const page = await open(t, ann, { path: '/settings/family' });
+  await see(page, 'Organiser');
+  await tap(page, 'Delete your account');
+  await see(page, 'so The Testers is deleted too');
+  await see(page, 'This does not cancel your subscription');
+  await screenshot(page, 'settings-delete');
+  await confirm(page, 'Delete for good');
+  await seeWelcome(page);
+  assert.equal((await server.nobody.call('POST', '/auth/sign-in', ann.credentials)).status, 401);
+});

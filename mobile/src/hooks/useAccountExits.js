@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { deleteAccount, signOut } from '../api/account';
+import { useMe } from '../api/me';
+import { confirmThen } from '../components/confirmThen';
+import { showNotice } from '../components/notice';
+import { getOperations } from '../sync/queue';
+
+const countUnsent = () => getOperations().filter(({ kind }) => !kind.startsWith('sharing.')).length;
+
+/** Signing out and deleting the account. Each says what will go, and asks first. */
+export function useAccountExits() {
+  const { t } = useTranslation();
+  const { user, family } = useMe();
+
+  function askToSignOut() {
+    const unsent = countUnsent();
+    const sentences = [
+      t('settings.signOut.detail'),
+      user?.reporting === 'here' && t('settings.signOut.stopsSharing'),
+      unsent > 0 && t('settings.signOut.unsent', { count: unsent }),
+    ];
+    return confirmThen(
+      { title: t('settings.signOut.question'), confirmLabel: t('settings.signOut.action'), sentences },
+      signOut,
+    );
+  }
+
+  function askToDelete({ isLastMember = false } = {}) {
+    const sentences = [
+      t('settings.deletion.detail'),
+      isLastMember && t('settings.leaving.lastMember', { family: family.name }),
+      family && family.plan.subscriberId === user.id && t('settings.deletion.subscription'),
+    ];
+    return confirmThen(
+      { title: t('settings.deletion.question'), confirmLabel: t('settings.deletion.confirm'), sentences },
+      async () => {
+        await deleteAccount();
+        showNotice({ tone: 'good', title: t('settings.deletion.done') });
+      },
+    );
+  }
+
+  return { askToSignOut, askToDelete };
+}

@@ -1,0 +1,54 @@
+import { LINK_MINUTES, linkRequestSchema } from '@family/rules/signInLinkSchemas';
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { requestLink } from '../../api/account';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { FormFailure } from '../../components/FormFailure';
+import { FormField } from '../../components/FormField';
+import { Txt } from '../../components/Txt';
+import { useSession } from '../../stores/session';
+import { submitting } from '../../utils/formErrors';
+
+export function AskForLink() {
+  const { t } = useTranslation();
+  const hasServer = useSession((session) => Boolean(session.serverUrl));
+  const [sent, setSent] = useState(null);
+  const form = useForm({ resolver: yupResolver(linkRequestSchema), defaultValues: { email: '' } });
+  const ask = submitting(form, async ({ email }) => setSent({ email, delivery: await requestLink({ email }) }));
+
+  if (!hasServer) return <Banner message={t('settings.link.noServer')} />;
+  if (sent) {
+    return (
+      <EmptyState
+        icon={sent.delivery === 'mail' ? 'mail-unread' : 'person-circle'}
+        title={t(`settings.link.${sent.delivery}.title`)}
+        message={t(`settings.link.${sent.delivery}.detail`, { email: sent.email, minutes: LINK_MINUTES })}
+        actionLabel={t('settings.link.askAgain')}
+        onAction={() => setSent(null)}
+      />
+    );
+  }
+  return (
+    <>
+      <Txt tone="soft">{t('settings.link.pitch')}</Txt>
+      <FormField
+        control={form.control}
+        name="email"
+        icon="mail-outline"
+        label={t('onboarding.email')}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onSubmitEditing={ask}
+      />
+      <FormFailure control={form.control} />
+      <Button label={t('settings.link.send')} busy={form.formState.isSubmitting} onPress={ask} />
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { version } from '../../../package.json';
+import { Icon } from '../../components/Icon';
+import { showFailure } from '../../components/notice';
+import { Row } from '../../components/Row';
+import { RowGroup } from '../../components/RowGroup';
+import { Screen } from '../../components/Screen';
+import { useSession } from '../../stores/session';
+
+const SOURCES = {
+  geonames: 'https://www.geonames.org',
+  licence: 'https://creativecommons.org/licenses/by/4.0/',
+  naturalEarth: 'https://www.naturalearthdata.com',
+  inter: 'https://rsms.me/inter/',
+  ionicons: 'https://ionic.io/ionicons',
+};
+
+export function Credits() {
+  const { t } = useTranslation();
+  const serverUrl = useSession((session) => session.serverUrl);
+  return (
+    <Screen title={t('settings.credits.title')}>
+      <RowGroup>
+        <Row title={t('common.appName')} detail={t('settings.credits.version', { version })} />
+        <Row title={t('settings.credits.server')} detail={serverUrl} />
+      </RowGroup>
+      <RowGroup title={t('settings.credits.thanks')}>
+        {Object.entries(SOURCES).map(([source, address]) => (
+          <Row
+            key={source}
+            role="link"
+            title={t(`settings.credits.${source}.title`)}
+            detail={t(`settings.credits.${source}.detail`)}
+            trailing={<Icon name="open-outline" size={18} tone="soft" />}
+            onPress={() => Linking.openURL(address).catch(showFailure)}
+          />
+        ))}
+      </RowGroup>
+    </Screen>
+  );
+}

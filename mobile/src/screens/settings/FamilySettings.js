@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useReplaceInvite } from '../../api/family';
+import { useMe } from '../../api/me';
+import { Button } from '../../components/Button';
+import { confirmThen } from '../../components/confirmThen';
+import { InviteCard } from '../../components/InviteCard';
+import { QueryState } from '../../components/QueryState';
+import { Row } from '../../components/Row';
+import { RowGroup } from '../../components/RowGroup';
+import { Screen } from '../../components/Screen';
+import { DeleteAccountRow, LeaveFamilyRow } from './ExitRows';
+import { FamilyNameSheet } from './FamilyNameSheet';
+import { MemberList } from './MemberList';
+import { TimeZoneSheet } from './TimeZoneSheet';
+import { zoneLabel } from './timeZones';
+
+function NewCodeButton() {
+  const { t } = useTranslation();
+  const replacement = useReplaceInvite();
+  const question = {
+    title: t('settings.newCode.question'),
+    confirmLabel: t('settings.newCode.confirm'),
+    sentences: [t('settings.newCode.detail')],
+  };
+  return (
+    <Button
+      kind="link"
+      label={t('settings.newCode.action')}
+      busy={replacement.isPending}
+      onPress={() => confirmThen(question, replacement.mutateAsync)}
+    />
+  );
+}
+
+function FamilyDetails({ family }) {
+  const { t } = useTranslation();
+  const [sheet, setSheet] = useState(null);
+  const close = () => setSheet(null);
+  return (
+    <>
+      <RowGroup note={t('settings.timeZone.note')}>
+        <Row icon="home" title={t('settings.family.name')} detail={family.name} onPress={() => setSheet('name')} />
+        <Row
+          icon="globe"
+          title={t('settings.timeZone.title')}
+          detail={zoneLabel(family.timeZone)}
+          onPress={() => setSheet('zone')}
+        />
+      </RowGroup>
+      {sheet === 'name' && <FamilyNameSheet name={family.name} onClose={close} />}
+      {sheet === 'zone' && <TimeZoneSheet current={family.timeZone} onClose={close} />}
+    </>
+  );
+}
+
+export function FamilySettings() {
+  const { t } = useTranslation();
+  const me = useMe();
+  return (
+    <Screen title={t('settings.family.title')}>
+      <QueryState query={me}>
+        {({ user, family }) =>
+          family && (
+            <>
+              <MemberList user={user} family={family} />
+              <FamilyDetails family={family} />
+              <InviteCard>
+                <NewCodeButton />
+              </InviteCard>
+              <RowGroup>
+                <LeaveFamilyRow user={user} family={family} />
+                <DeleteAccountRow />
+              </RowGroup>
+            </>
+          )
+        }
+      </QueryState>
+    </Screen>
+  );
+}

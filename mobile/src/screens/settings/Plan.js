@@ -1,0 +1,63 @@
+import { DateTime } from 'luxon';
+import { useTranslation } from 'react-i18next';
+import { useBilling } from '../../api/billing';
+import { useMember } from '../../api/status';
+import { Card } from '../../components/Card';
+import { IconTile } from '../../components/IconTile';
+import { Column, Inline } from '../../components/Layout';
+import { MemberAvatar } from '../../components/MemberAvatar';
+import { QueryState } from '../../components/QueryState';
+import { Screen } from '../../components/Screen';
+import { Txt } from '../../components/Txt';
+import { useSession } from '../../stores/session';
+import { space } from '../../theme';
+import { localTime } from '../../utils/time';
+import { PlanOffer } from './PlanOffer';
+import { TierTable } from './TierTable';
+
+function CurrentPlan({ plan }) {
+  const { t } = useTranslation();
+  const isRegular = plan.tier === 'regular';
+  const subscriber = useMember(isRegular ? plan.subscriberId : null);
+  const isMine = useSession((session) => session.userId === subscriber?.id);
+  const date = plan.expiresAt && localTime(plan.expiresAt).toLocaleString(DateTime.DATE_FULL);
+  const who = subscriber && t(isMine ? 'plan.youSubscribe' : 'plan.subscribes', { name: subscriber.nickname });
+  const details = isRegular ? [who, t('plan.until', { date })] : [date && t('plan.ended', { date }), t('plan.pitch')];
+
+  return (
+    <Card color={subscriber?.color}>
+      <Inline $gap={space.snug}>
+        {subscriber ? (
+          <MemberAvatar member={subscriber} size={56} />
+        ) : (
+          <IconTile icon={isRegular ? 'star' : 'star-outline'} size={56} />
+        )}
+        <Column $grow $gap={2}>
+          <Txt variant="heading">{t(`plan.current.${plan.tier}`)}</Txt>
+          <Txt variant="caption">{details.filter(Boolean).join(' ')}</Txt>
+        </Column>
+      </Inline>
+    </Card>
+  );
+}
+
+export function Plan() {
+  const { t } = useTranslation();
+  const billing = useBilling();
+  return (
+    <Screen title={t('plan.title')} onRefresh={billing.refetch}>
+      <QueryState query={billing}>
+        {(status) => (
+          <>
+            <CurrentPlan plan={status.plan} />
+            <TierTable current={status.plan.tier} />
+            <PlanOffer status={status} />
+            <Txt variant="caption" tone="soft">
+              {t('plan.afterwards')}
+            </Txt>
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

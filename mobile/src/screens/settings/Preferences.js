@@ -1,0 +1,102 @@
+import { useTranslation } from 'react-i18next';
+import { useMe } from '../../api/me';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { Column, Inline } from '../../components/Layout';
+import { MemberAvatar } from '../../components/MemberAvatar';
+import { Pill } from '../../components/Pill';
+import { QueryState } from '../../components/QueryState';
+import { Row } from '../../components/Row';
+import { RowGroup } from '../../components/RowGroup';
+import { Screen } from '../../components/Screen';
+import { SectionLabel } from '../../components/SectionLabel';
+import { SharingSwitchRow } from '../../components/SharingSwitchRow';
+import { Txt } from '../../components/Txt';
+import { useAccountExits } from '../../hooks/useAccountExits';
+import { APPEARANCES, setAppearance, useAppearance } from '../../stores/appearance';
+import { space } from '../../theme';
+import { DeleteAccountRow } from './ExitRows';
+
+const APPEARANCE_ICONS = { dark: 'moon', light: 'sunny', system: 'contrast' };
+
+function ProfileCard({ user, onPress }) {
+  const { t } = useTranslation();
+  return (
+    <Card color={user.color} aria-label={t('settings.profile.open', { name: user.nickname })} onPress={onPress}>
+      <Inline $gap={space.snug}>
+        <MemberAvatar member={user} size={60} />
+        <Column $grow $gap={0}>
+          <Txt variant="heading">{user.nickname}</Txt>
+          <Txt variant="caption" numberOfLines={1}>
+            {user.email}
+          </Txt>
+        </Column>
+        <Icon name="chevron-forward" size={18} tone="soft" />
+      </Inline>
+    </Card>
+  );
+}
+
+function AppearanceChoice() {
+  const { t } = useTranslation();
+  const { appearance } = useAppearance();
+  return (
+    <Column $gap={space.hair}>
+      <SectionLabel>{t('settings.theme.title')}</SectionLabel>
+      <Inline $wrap role="radiogroup" aria-label={t('settings.theme.title')}>
+        {APPEARANCES.map((choice) => (
+          <Pill
+            key={choice}
+            role="radio"
+            icon={APPEARANCE_ICONS[choice]}
+            label={t(`settings.theme.${choice}`)}
+            selected={choice === appearance}
+            onPress={() => setAppearance(choice)}
+          />
+        ))}
+      </Inline>
+    </Column>
+  );
+}
+
+export function Preferences({ navigation }) {
+  const { t } = useTranslation();
+  const me = useMe();
+  const { askToSignOut } = useAccountExits();
+  const opens = (route) => () => navigation.navigate(route);
+
+  return (
+    <Screen title={t('settings.title')}>
+      <QueryState query={me}>
+        {({ user, family }) =>
+          family && (
+            <>
+              <ProfileCard user={user} onPress={opens('Profile')} />
+              <RowGroup title={t('settings.locationAndAlerts')} note={t('settings.closedAppNote')}>
+                <SharingSwitchRow />
+                <Row icon="notifications" title={t('alerts.toggles.title')} onPress={opens('AlertToggles')} />
+              </RowGroup>
+              <RowGroup title={family.name}>
+                <Row icon="people" title={t('settings.family.title')} onPress={opens('FamilySettings')} />
+                <Row icon="location" tone="good" title={t('settings.spots')} onPress={opens('Spots')} />
+                <Row icon="ribbon" tone="caution" title={t('settings.badges')} onPress={opens('Leaderboard')} />
+                <Row
+                  icon="star"
+                  title={t('plan.title')}
+                  value={t(`plan.tiers.${family.plan.tier}`)}
+                  onPress={opens('Plan')}
+                />
+              </RowGroup>
+            </>
+          )
+        }
+      </QueryState>
+      <AppearanceChoice />
+      <RowGroup title={t('settings.app')}>
+        <Row icon="information-circle" tone="neutral" title={t('settings.credits.title')} onPress={opens('Credits')} />
+        <Row icon="log-out" tone="neutral" title={t('settings.signOut.action')} onPress={askToSignOut} />
+        <DeleteAccountRow />
+      </RowGroup>
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../components/Screen';
+import { useSession } from '../../stores/session';
+import { AskForLink } from './AskForLink';
+import { RedeemLink } from './RedeemLink';
+
+/** With a `token` in its address it redeems a link, and without one it asks for a link. */
+export function SignInLink({ navigation, route }) {
+  const { t } = useTranslation();
+  const { token, server } = route.params ?? {};
+  const isSignedIn = useSession((session) => Boolean(session.userId));
+  const [isRedeemed, setRedeemed] = useState(false);
+  // A link opened in another tab signs this one in too.
+  const isDone = token ? isRedeemed : isSignedIn;
+
+  // The screen beneath exists only once the new session has been rendered.
+  useEffect(() => {
+    if (isDone) navigation.popToTop();
+  }, [isDone, navigation]);
+
+  return (
+    <Screen title={t('settings.link.title')}>
+      {token ? (
+        <RedeemLink
+          key={token}
+          token={token}
+          server={server}
+          onRedeemed={() => setRedeemed(true)}
+          onAskAgain={() => navigation.setParams({ token: undefined, server: undefined })}
+        />
+      ) : (
+        <AskForLink />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import uniq from 'lodash/uniq';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useUpdateFamily } from '../../api/family';
+import { Banner } from '../../components/Banner';
+import { EmptyState } from '../../components/EmptyState';
+import { Field } from '../../components/Field';
+import { Icon } from '../../components/Icon';
+import { Row } from '../../components/Row';
+import { RowGroup } from '../../components/RowGroup';
+import { Sheet } from '../../components/Sheet';
+import { deviceTimeZone } from '../../utils/time';
+import { describeZone, searchZones, zoneLabel } from './timeZones';
+
+export function TimeZoneSheet({ current, onClose }) {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const update = useUpdateFamily();
+  const own = deviceTimeZone();
+  const names = query.trim() ? searchZones(query) : uniq([current, own]);
+
+  return (
+    <Sheet open tall title={t('settings.timeZone.title')} onClose={onClose}>
+      <Field
+        icon="search"
+        label={t('settings.timeZone.search')}
+        value={query}
+        onChangeText={setQuery}
+        autoCorrect={false}
+      />
+      {update.error && <Banner tone="danger" message={update.error.message} />}
+      {names.length === 0 ? (
+        <EmptyState
+          icon="globe-outline"
+          title={t('settings.timeZone.none')}
+          message={t('settings.timeZone.noneDetail')}
+        />
+      ) : (
+        <RowGroup>
+          {names.map((timeZone) => (
+            <Row
+              key={timeZone}
+              role="radio"
+              aria-checked={timeZone === current}
+              title={zoneLabel(timeZone)}
+              detail={timeZone === own ? t('settings.timeZone.own') : describeZone(timeZone)}
+              trailing={timeZone === current && <Icon name="checkmark" tone="accent" />}
+              onPress={() => update.mutate({ timeZone }, { onSuccess: onClose })}
+            />
+          ))}
+        </RowGroup>
+      )}
+    </Sheet>
+  );
+}
