@@ -1,3 +1,4 @@
+const { withEntitlementsPlist } = require('expo/config-plugins');
 const { version } = require('./package.json');
 
 const APP_ID = process.env.APP_ID || 'org.familyplanner.app';
@@ -8,6 +9,13 @@ const NAVY = '#0F172A';
 const PURPLE = '#7C3AED';
 const NOTIFICATION_ICON = './assets/notification-icon.png';
 const MICROPHONE_USE = 'Record voice messages for your family.';
+
+// expo-notifications asks for Apple's push service, which this app does not use and a free Apple account cannot sign.
+const withoutPushEntitlement = (config) =>
+  withEntitlementsPlist(config, (entitlements) => {
+    delete entitlements.modResults['aps-environment'];
+    return entitlements;
+  });
 
 module.exports = {
   name: 'Family Planner',
@@ -35,6 +43,8 @@ module.exports = {
   },
   web: { output: 'single', favicon: './assets/favicon.png', themeColor: NAVY },
   plugins: [
+    // The first in this list has the last word.
+    withoutPushEntitlement,
     // Android cannot limit plain HTTP to address ranges, so src/utils/serverAddress.js does.
     ['expo-build-properties', { ios: { enableSceneSupport: true }, android: { usesCleartextTraffic: true } }],
     ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: NAVY }],

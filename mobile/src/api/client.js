@@ -31,6 +31,8 @@ export const http = create({ timeout: 20 * SECOND });
 
 http.interceptors.request.use(async (config) => {
   config.baseURL ??= apiUrl();
+  // Each platform labels an empty body differently, and the server takes only JSON.
+  if (config.method === 'post') config.data ??= {};
   // A call to another server, as when trying an address, carries nothing of this one's.
   if (config.baseURL !== apiUrl()) return config;
   config.headers.set(await authHeaders());

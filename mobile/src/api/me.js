@@ -1,4 +1,5 @@
-import { hashKey, useMutation, useQuery } from '@tanstack/react-query';
+import { hashKey, QueryObserver, useMutation, useQuery } from '@tanstack/react-query';
+import noop from 'lodash/noop';
 import { setFamilyId, useSession } from '../stores/session';
 import { createListeners } from '../utils/listeners';
 import { http, onFamilyDoubted } from './client';
@@ -21,6 +22,9 @@ export function useMe() {
   const query = useQuery({ ...meQuery, enabled });
   return { ...query, user: query.data?.user, family: query.data?.family };
 }
+
+/** Keeps the query live whatever is on screen, as a removal must stop sharing. Returns a function that ends this. */
+export const watchMe = () => new QueryObserver(queryClient, meQuery).subscribe(noop);
 
 export const cachedMe = () => queryClient.getQueryData(ME_KEY);
 

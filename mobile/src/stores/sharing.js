@@ -1,5 +1,7 @@
 import { create } from 'zustand';
 import { readStored, writeStored } from '../device/storage';
+import { onOtherTabWrite } from '../device/tabs';
+import { logFailure } from '../utils/logFailure';
 import { familyKey, familyScope, isInFamily, useSession } from './session';
 
 const KEY = 'sharing';
@@ -33,6 +35,12 @@ export async function saveSharing({ shareLocation, reporting }) {
   useSharingState.setState({ shareLocation, reporting });
   await writeStored(familyKey(KEY), { shareLocation, reporting });
 }
+
+onOtherTabWrite((key) => {
+  if (key !== familyKey(KEY)) return;
+  loadedScope = undefined;
+  restoreSharing().catch(logFailure('follow another tab'));
+});
 
 useSession.subscribe((session, before) => {
   if (familyScope(session) === familyScope(before)) return;

@@ -1,6 +1,6 @@
 import { SECOND } from '@family/rules/durations';
 import throttle from 'lodash/throttle';
-import { refreshMe } from '../api/me';
+import { refreshMe, watchMe } from '../api/me';
 import { queryClient, refetchTopics } from '../api/queryClient';
 import { onForeground } from '../device/appState';
 import { onNetworkChange } from '../device/network';
@@ -37,6 +37,7 @@ export function stayInSync() {
   const recover = throttle(resume, 3 * SECOND);
 
   const stops = [
+    watchMe(),
     onRealtime('changed', ({ topics }) => refetchTopics(topics)),
     onCatchUp(() => Promise.all([flushQueue(), queryClient.invalidateQueries()])),
     onForeground(resume),

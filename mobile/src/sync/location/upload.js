@@ -5,7 +5,7 @@ import { deliverUnacknowledged } from '../alerts/delivery';
 import { isClockTrusted, readClock, serverNow } from '../clock';
 import { defineOperation } from '../queue';
 import { armCapture } from './arming';
-import { discardBuffer, POINTS, restampBuffer, toPoint } from './buffer';
+import { POINTS, restampBuffer, toPoint } from './buffer';
 import { isSharingHere, LOCATION_LANE } from './choice';
 import { changeTrack } from './track';
 
@@ -24,7 +24,7 @@ async function upload({ rows, clock }, { signal }) {
 
   const { data } = await http.post('/locations', { points: rows.map(toPoint) }, { signal });
   // Sharing may have been switched off on another device while this one had no socket.
-  if (data.accepted === 0) await refreshMe();
+  if (data.accepted === 0) await refreshMe().catch(logFailure('check the switch'));
   await notePending(data.pending).catch(logFailure('change the pace of capture'));
   await deliverUnacknowledged(data.notifications).catch(logFailure('deliver alerts'));
 }
@@ -34,7 +34,7 @@ defineOperation(POINTS, {
   send: (batch, sending) =>
     upload(batch, sending).catch(async (error) => {
       if (error.code !== 'not_reporting') throw error;
-      await refreshMe();
-      await discardBuffer();
+      // The answer stops capture here, and says which device reports instead.
+      await refreshMe().catch(logFailure('check the switch'));
     }),
 });

@@ -1,0 +1,22 @@
+import { MINUTE } from '@family/rules/durations';
+import { bench } from '../../testing/hardware';
+import { askForNotifications, clearNotifications, replaceScheduledNotifications } from './notifications';
+
+const centre = bench.phone.parts.notifications;
+const inMinutes = (minutes) => ({ id: `in-${minutes}`, title: 'Swimming', at: Date.now() + minutes * MINUTE });
+
+test('the prompt appears, which on Android needs a channel first', async () => {
+  centre.status = 'undetermined';
+  expect(await askForNotifications()).toBe('granted');
+});
+
+test('the soonest 60 are scheduled, and a later call replaces them', async () => {
+  await replaceScheduledNotifications(Array.from({ length: 100 }, (_, index) => inMinutes(90 - index)));
+  expect([...centre.scheduled.keys()]).toEqual(Array.from({ length: 60 }, (_, index) => `in-${index + 1}`));
+
+  await replaceScheduledNotifications([{ ...inMinutes(5), title: 'Diving' }, inMinutes(200)]);
+  expect([...centre.scheduled.values()].map(({ content }) => content.title)).toEqual(['Diving', 'Swimming']);
+
+  await clearNotifications();
+  expect(centre.scheduled.size).toBe(0);
+});

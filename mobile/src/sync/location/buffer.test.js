@@ -1,0 +1,141 @@
+import { DAY, HOUR, MINUTE, SECOND } from '@family/rules/durations';
+import { offsetBy } from '@family/rules/geo';
+import { setUpHousehold } from '../../../testing/household';
+import { carryTo, runTask } from '../../../testing/system';
+import { until } from '../../../testing/until';
+
+const home = setUpHousehold(() => require('./recorder'));
+const north = (metres) => offsetBy({ lat: 35, lng: 135 }, metres);
+const position = ({ lat, lng }, timestamp) => ({
+  coords: { latitude: lat, longitude: lng, accuracy: 12.34 },
+  timestamp,
+});
+const buffered = (phone) => phone.app.getOperations('sharing.points').flatMap(({ payload }) => payload.rows);
+
+let phone, startedAt, metres;
+
+async function timesOnServer() {
+  const params = { from: new Date(startedAt).toISOString(), to: new Date(home.time.now() + 10 * MINUTE).toISOString() };
+  const { points } = (await home.kid.api.get(`/members/${home.kid.id}/route`, { params })).data;
+  return points.map(({ recordedAt }) => Math.round((Date.parse(recordedAt) - startedAt) / (3 * MINUTE)));
+}
+
+/** One point each 3 minutes, which `timesOnServer` gives back as 1, 2, 3 and so on. */
+async function walk(steps) {
+  for (let step = 0; step < steps; step += 1) {
+    await home.time.skipTo(startedAt + ((metres += 200) / 200) * 3 * MINUTE);
+    await runTask(phone, 'location', { data: { locations: [position(north(metres), Date.now())] } });
+  }
+}
+
+async function reconnect() {
+  phone.setSignal(true);
+  await phone.app.flushQueue();
+  expect(buffered(phone)).toEqual([]);
+}
+
+beforeEach(async () => {
+  await home.kid.api.post('/billing/purchase', {});
+  phone = await home.phoneOf(home.kid);
+  await phone.app.setSharing(true);
+  await phone.app.flushQueue();
+  phone.setAppState('background');
+  [startedAt, metres] = [home.time.now(), 0];
+});
+
+test("a day of driving with no signal fits Android's storage, survives a kill and arrives whole", async () => {
+  phone.setSignal(false);
+  const FIXES_AN_HOUR = 1800;
+  for (let hour = 0; hour < 23; hour += 1) {
+    await home.time.skipTo(startedAt + (hour + 1) * HOUR);
+    const locations = Array.from({ length: FIXES_AN_HOUR }, (_, index) =>
+      position(north((metres += 60)), startedAt + hour * HOUR + (index + 0.5) * 2 * SECOND),
+    );
+    await runTask(phone, 'location', { data: { locations } });
+  }
+  phone.kill();
+  await phone.launch();
+  expect(buffered(phone)).toHaveLength(23 * FIXES_AN_HOUR);
+  expect([...phone.parts.disk.items].flat().join('').length).toBeLessThan(2 * 1024 * 1024);
+
+  const uploads = [];
+  phone.app.http.interceptors.response.use((reply) => {
+    if (reply.config.url === '/locations')
+      uploads.push([JSON.parse(reply.config.data).points[0].recordedAt, reply.data.accepted]);
+    return reply;
+  });
+  await reconnect();
+  const starts = uploads.map(([start]) => start);
+  expect(starts).toEqual([...starts].sort());
+  expect(uploads.reduce((sum, [, accepted]) => sum + accepted, 0)).toBe(23 * FIXES_AN_HOUR);
+});
+
+test('points are kept for 24 hours', async () => {
+  phone.setSignal(false);
+  await walk(2);
+  phone.kill();
+  await home.time.pass(DAY + MINUTE);
+  await carryTo(phone, north(0));
+  expect(buffered(phone)).toHaveLength(1);
+});
+
+test('a point is deleted only once acknowledged, and a lost reply doubles nothing', async () => {
+  phone.setSignal(false);
+  await walk(3);
+  phone.kill();
+  await phone.launch();
+  phone.setSignal(true);
+  phone.radio.loseNextReply(/locations/);
+  await phone.app.flushQueue();
+  expect(buffered(phone)).toHaveLength(3);
+  await reconnect();
+  expect(await timesOnServer()).toEqual([1, 2, 3]);
+});
+
+test('the screen and the task can record at once, while uploads go out', async () => {
+  await home.time.pass(MINUTE);
+  const stamps = Array.from({ length: 20 }, (_, index) => Date.now() - 40 * SECOND + index * SECOND);
+  const runs = [];
+  for (const [index, stamp] of stamps.entries()) {
+    const place = north(index * 100);
+    runs.push(runTask(phone, 'location', { data: { locations: [position(place, stamp)] } }));
+    await phone.app.recordFixes([{ ...place, accuracyM: 12, stamp }]);
+  }
+  await Promise.all(runs);
+  await reconnect();
+  expect(await timesOnServer()).toHaveLength(stamps.length);
+});
+
+test('fixes that meet a full disk are saved by the next run', async () => {
+  phone.parts.disk.isFull = true;
+  await walk(2);
+  phone.parts.disk.isFull = false;
+  await walk(1);
+  await until(async () => expect(await timesOnServer()).toEqual([1, 2, 3]));
+});
+
+describe.each([
+  ['3 hours fast', 3 * HOUR],
+  ['3 hours slow', -3 * HOUR],
+])('a phone clock that is %s', (_, error) => {
+  test('is corrected, across a restart with no signal', async () => {
+    home.time.setPhoneClockOutBy(error);
+    await phone.app.pingServer();
+    await walk(1);
+    phone.setSignal(false);
+    phone.kill();
+    await walk(2);
+    await reconnect();
+    expect(await timesOnServer()).toEqual([1, 2, 3]);
+  });
+
+  test('loses nothing if it was set in the middle of an outage', async () => {
+    phone.setSignal(false);
+    await walk(2);
+    home.time.setPhoneClockOutBy(error);
+    await walk(2);
+    await reconnect();
+    await walk(1);
+    await until(async () => expect(await timesOnServer()).toEqual([1, 2, 3, 4, 5]));
+  });
+});
