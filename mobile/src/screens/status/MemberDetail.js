@@ -7,7 +7,9 @@ import { EmptyState } from '../../components/EmptyState';
 import { Inline } from '../../components/Layout';
 import { MemberSummary } from '../../components/MemberSummary';
 import { QueryState, Spinner } from '../../components/QueryState';
+import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
+import { SharingSwitchRow } from '../../components/SharingSwitchRow';
 import { EventLog } from './EventLog';
 import { useSpotMaker } from './useSpotMaker';
 
@@ -75,6 +77,11 @@ export function MemberDetail({ navigation, route }) {
         <MemberSummary member={member} />
         <Shortcuts member={member} isMe={isMe} navigation={navigation} />
       </Card>
+      {isMe && (
+        <RowGroup>
+          <SharingSwitchRow />
+        </RowGroup>
+      )}
       <EventLog key={member.id} member={member} />
     </Screen>
   );

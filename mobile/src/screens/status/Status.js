@@ -9,6 +9,7 @@ import { InviteCard, InviteDetails } from '../../components/InviteCard';
 import { Column } from '../../components/Layout';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
+import { SharingBanner } from '../../components/SharingBanner';
 import { Sheet } from '../../components/Sheet';
 import { useSession } from '../../stores/session';
 import { MemberCard } from './MemberCard';
@@ -46,6 +47,7 @@ export function Status({ navigation }) {
 
   return (
     <Screen title={t('status.title')} subtitle={family?.name} actions={actions} onRefresh={status.refetch}>
+      <SharingBanner />
       <QueryState query={status}>
         {({ members }) => (
           <Column>

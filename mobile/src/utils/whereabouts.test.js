@@ -1,0 +1,53 @@
+import { MINUTE } from '@family/rules/durations';
+import { Settings } from 'luxon';
+import { describePlace, describeTrouble, moodOf } from './whereabouts';
+
+Settings.defaultZone = 'UTC';
+
+const NOW = Date.parse('2030-01-31T12:00:00Z');
+const SCHOOL = { id: 's', name: 'School', since: '2030-01-31T08:12:00Z' };
+
+const seen = (minutesAgo, fields, batteryPct = null) => ({
+  shareLocation: true,
+  location: { recordedAt: new Date(NOW - minutesAgo * MINUTE).toISOString(), batteryPct },
+  placeName: 'Near Kyoto',
+  ...fields,
+});
+const hidden = { shareLocation: false, location: null, issue: 'permission' };
+
+test.each([
+  ['At School since 08:12', seen(30, { spot: SCHOOL })],
+  ['At School', seen(1, { spot: { ...SCHOOL, since: null } })],
+  ['Near Kyoto', seen(1)],
+  ['Last seen at School', seen(31, { spot: SCHOOL })],
+  ['Last seen: Near Kyoto', seen(31)],
+  ['No position yet', { shareLocation: true, location: null }],
+  ['Location hidden', hidden],
+])('the place reads "%s"', (text, member) => {
+  expect(describePlace(member, NOW)).toBe(text);
+});
+
+test('live, stale and hidden members look different', () => {
+  expect([seen(1), seen(31), hidden].map((member) => moodOf(member, NOW))).toEqual(['awake', 'dozing', 'incognito']);
+});
+
+test.each([
+  [/lost its location permission/, seen(1, { issue: 'permission' })],
+  [/signed out/, seen(1, { issue: 'signedOut' })],
+  [/only while the app is open/, seen(31, { issue: 'foregroundOnly' })],
+  [/battery was low/, seen(31, {}, 0)],
+  [/gone quiet/, seen(31, {}, 80)],
+  [/gone quiet/, seen(31)],
+])('the reason matches %s', (reason, member) => {
+  expect(describeTrouble(member, NOW)).toMatch(reason);
+});
+
+test('nothing is blamed on a live or a hidden member', () => {
+  for (const member of [seen(1, {}, 3), seen(1, { issue: 'foregroundOnly' }), hidden]) {
+    expect(describeTrouble(member, NOW)).toBeNull();
+  }
+});
+
+test("the reader's own lost connection is not blamed on the member's phone", () => {
+  expect(describeTrouble(seen(31), NOW, { isOffline: true })).toMatch(/You are offline/);
+});
