@@ -18,7 +18,7 @@ test('a change of profile reaches the family, and unsaved work is not dropped un
   await assertAccessible(page);
   await screenshot(page, 'settings');
 
-  await tap(page, 'Profile of Ann');
+  await tap(page, 'Edit your profile');
   await fill(page, 'Nickname', '');
   await tap(page, 'Save');
   await see(page, 'Nickname is required');
@@ -30,7 +30,7 @@ test('a change of profile reaches the family, and unsaved work is not dropped un
   await assertAccessible(page);
   await screenshot(page, 'settings-profile');
   await tap(page, 'Save');
-  await page.getByRole('button', { name: 'Profile of Mum' }).waitFor();
+  await page.getByRole('button', { name: /Mum.*Edit your profile/ }).waitFor();
   await see(watcher, 'Mum');
   assert.equal((await ben.cardOf(ann)).character, 3);
 });

@@ -6,7 +6,7 @@ export const settings = {
   spots: 'Spots',
   badges: 'Badges and points',
   app: 'App and account',
-  profile: { title: 'Profile', open: 'Profile of {{name}}' },
+  profile: { title: 'Profile', open: 'Edit your profile' },
   theme: { title: 'Theme', dark: 'Dark', light: 'Light', system: 'Follow the system' },
   family: {
     title: 'Family settings',

@@ -22,13 +22,16 @@ const APPEARANCE_ICONS = { dark: 'moon', light: 'sunny', system: 'contrast' };
 function ProfileCard({ user, onPress }) {
   const { t } = useTranslation();
   return (
-    <Card color={user.color} aria-label={t('settings.profile.open', { name: user.nickname })} onPress={onPress}>
+    <Card color={user.color} onPress={onPress}>
       <Inline $gap={space.snug}>
         <MemberAvatar member={user} size={60} />
         <Column $grow $gap={0}>
           <Txt variant="heading">{user.nickname}</Txt>
           <Txt variant="caption" numberOfLines={1}>
             {user.email}
+          </Txt>
+          <Txt variant="caption" weight="semibold">
+            {t('settings.profile.open')}
           </Txt>
         </Column>
         <Icon name="chevron-forward" size={18} tone="soft" />
