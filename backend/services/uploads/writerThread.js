@@ -7,7 +7,7 @@ export function startWriterThread({ config: { databaseUrl, dataDir }, db, log })
   let waiting;
 
   function start() {
-    return new Worker(new URL('worker.js', import.meta.url), { workerData: { databaseUrl, dataDir }, execArgv: [] })
+    return new Worker(new URL('worker.js', import.meta.url), { workerData: { databaseUrl, dataDir } })
       .on('message', ({ outcomes, error, warning }) => {
         if (warning) log.warn({ err: error }, warning);
         else if (error) waiting.reject(Object.assign(new Error(error.message), error));
