@@ -1,4 +1,3 @@
-import { DateTime } from 'luxon';
 import { MINUTE } from './durations.js';
 
 const LATE_AFTER_MS = 15 * MINUTE;
@@ -18,7 +17,14 @@ export function chooseAlerts(confirmations, notify, now) {
   return wanted.filter((alert) => !alert.late || newestLate.get(alert.spot.id) === alert);
 }
 
-export const clockIn = (zone, at) => DateTime.fromMillis(at, { zone, locale: 'en-GB' }).toFormat('HH:mm');
+const clocks = new Map();
+
+/** "17:05". A formatter is slow to make, so each zone's is kept. */
+export function clockIn(timeZone, at) {
+  const key = timeZone.toLowerCase();
+  if (!clocks.has(key)) clocks.set(key, new Intl.DateTimeFormat('en-GB', { timeZone, timeStyle: 'short' }));
+  return clocks.get(key).format(at);
+}
 
 export function wordAlert({ type, spot, at, late }, nickname, timeZone) {
   return {

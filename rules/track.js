@@ -41,8 +41,7 @@ export function rebaseSpot(track, spot) {
   return { ...track, presences: { ...others, ...silentPresences(track.lastUsable, [spot]) } };
 }
 
-function stepPresence(before, point, spot, jumpedAt) {
-  const distanceM = metresBetween(point, spot);
+function stepPresence(before, point, distanceM, spot, jumpedAt) {
   const { inside, leavingAt, event } = applySpotRule(before, point, distanceM, spot);
   const presence = { ...before, inside, leavingAt };
   if (before.guessed) {
@@ -80,7 +79,10 @@ export function advanceTrack(track, points, spots) {
       if (lastUsable && isImpossibleJump(lastUsable, point)) jumpedAt = point.recordedAt;
       const next = {};
       for (const spot of spots) {
-        const { presence, event, confirmed } = stepPresence(presences[spot.id] ?? AWAY, point, spot, jumpedAt);
+        const before = presences[spot.id] ?? AWAY;
+        const distanceM = metresBetween(point, spot);
+        if (before === AWAY && distanceM > spot.radiusM) continue;
+        const { presence, event, confirmed } = stepPresence(before, point, distanceM, spot, jumpedAt);
         if (!isPlainlyAway(presence)) next[spot.id] = presence;
         if (event) events.push({ spot, ...event });
         if (confirmed) confirmations.push({ spot, type: confirmed.type, at: confirmed.at, confirmedAt: newestAt });

@@ -6,33 +6,53 @@ import { LruMap } from 'toad-cache';
 
 export const sqliteFile = (dataDir) => join(dataDir, 'family.db');
 
+const PRAGMAS = [
+  // A commit writes each page that it touched, and an upload touches a few bytes on each of two.
+  'page_size = 2048',
+  'journal_mode = WAL',
+  // Not stored in the file, and better-sqlite3 lowers it in WAL mode. Without it a commit is not yet on disk.
+  'synchronous = FULL',
+  'wal_autocheckpoint = 8000',
+  'foreign_keys = ON',
+  'secure_delete = FAST',
+  'temp_store = MEMORY',
+];
+
 const bindable = (parameters) => parameters.map((value) => (typeof value === 'boolean' ? Number(value) : value));
 
-/** A connection as Kysely wants it, which also keeps its prepared statements and takes booleans. */
-function connect(file) {
-  const connection = new Sqlite(file);
-  connection.pragma('journal_mode = WAL');
-  // Not stored in the file, and better-sqlite3 lowers it in WAL mode. Without it a commit is not yet on disk.
-  connection.pragma('synchronous = FULL');
-  connection.pragma('foreign_keys = ON');
-  connection.pragma('secure_delete = FAST');
+/** A prepared statement as Kysely wants it. Naming the columns here is twice as fast as having the binding do it. */
+function adapt(statement) {
+  if (!statement.reader) return { reader: false, run: (parameters) => statement.run(bindable(parameters)) };
+  statement.raw();
+  const names = statement.columns().map(({ name }) => name);
+  const blank = Object.fromEntries(names.map((name) => [name, null]));
+  function toRow(values) {
+    const row = { ...blank };
+    for (let column = 0; column < names.length; column++) row[names[column]] = values[column];
+    return row;
+  }
+  return {
+    reader: true,
+    all: (parameters) => statement.all(bindable(parameters)).map(toRow),
+    *iterate(parameters) {
+      for (const values of statement.iterate(bindable(parameters))) yield toRow(values);
+    },
+  };
+}
 
-  const statements = new LruMap(500);
+function connect(file, cacheKb) {
+  const connection = new Sqlite(file);
+  for (const pragma of [...PRAGMAS, `cache_size = -${cacheKb}`]) connection.pragma(pragma);
+  const statements = new LruMap(400);
   function prepare(sql) {
-    if (!statements.get(sql)) statements.set(sql, connection.prepare(sql));
-    const statement = statements.get(sql);
-    return {
-      reader: statement.reader,
-      all: (parameters) => statement.all(bindable(parameters)),
-      run: (parameters) => statement.run(bindable(parameters)),
-      iterate: (parameters) => statement.iterate(bindable(parameters)),
-    };
+    if (!statements.get(sql)) statements.set(sql, adapt(connection.prepare(sql)));
+    return statements.get(sql);
   }
   return { prepare, close: () => connection.close(), isInTransaction: () => connection.inTransaction };
 }
 
-function openKysely(file) {
-  const database = connect(file);
+function openKysely(file, cacheKb) {
+  const database = connect(file, cacheKb);
 
   class Driver extends SqliteDriver {
     // A deferred transaction that reads first fails, rather than waits, when another process writes.
@@ -56,8 +76,8 @@ function openKysely(file) {
 /** Reads have a connection of their own, so they never wait for a commit or see half of one. */
 export function openSqlite(dataDir) {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  const writer = openKysely(sqliteFile(dataDir));
-  const reader = openKysely(sqliteFile(dataDir));
+  const writer = openKysely(sqliteFile(dataDir), 12_000);
+  const reader = openKysely(sqliteFile(dataDir), 2000);
   return {
     read: reader,
     write: (work) => writer.transaction().execute(work),

@@ -13,6 +13,8 @@ export async function up(db) {
     .addColumn('planExpiresAt', 'bigint')
     // The longest retention that any of the family's stored history was given.
     .addColumn('historyDays', 'integer', required)
+    // Counts changes to the family's spots, so that a copy of them can be checked cheaply.
+    .addColumn('spotsVersion', 'integer', (column) => column.notNull().defaultTo(0))
     .addColumn('createdAt', 'bigint', required)
     .execute();
   await addIndex(db, 'families', 'planSubscriberId');

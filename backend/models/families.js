@@ -1,8 +1,11 @@
 import { locking } from '../database/dialect.js';
+import { preparedQuery } from '../database/prepared.js';
 
 const families = (db) => db.selectFrom('families').selectAll();
 
-export const findFamily = (db, id) => families(db).where('id', '=', id).executeTakeFirst();
+const selectFamily = preparedQuery((db, { id }) => families(db).where('id', '=', id));
+
+export const findFamily = async (db, id) => (await selectFamily(db, { id }))[0];
 
 /** Every change to a family's data takes this lock first, so changes happen one after another in every process. */
 export const lockFamily = (tx, id) => locking(tx, families(tx).where('id', '=', id)).executeTakeFirst();

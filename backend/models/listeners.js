@@ -1,4 +1,4 @@
-import { bulkQuery } from '../database/bulk.js';
+import { bulkQuery } from '../database/prepared.js';
 
 const select = bulkQuery((db, sessionIds) =>
   db

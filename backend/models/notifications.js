@@ -1,4 +1,4 @@
-import { bulkQuery } from '../database/bulk.js';
+import { bulkQuery, preparedQuery } from '../database/prepared.js';
 
 const toNotification = (row) => ({ ...row, data: JSON.parse(row.data) });
 
@@ -20,8 +20,12 @@ export const listNotificationsBefore = async (db, userId, { id, now, limit }) =>
     toNotification,
   );
 
-export const listNotificationsAfter = async (db, userId, { id, now, limit }) =>
-  (await inboxOf(db, userId, now).where('id', '>', id).orderBy('id').limit(limit).execute()).map(toNotification);
+const selectAfter = preparedQuery((db, { userId, id, now, limit }) =>
+  inboxOf(db, userId, now).where('id', '>', id).orderBy('id').limit(limit),
+);
+
+export const listNotificationsAfter = async (db, userId, page) =>
+  (await selectAfter(db, { userId, ...page })).map(toNotification);
 
 export async function findNewestNotificationId(db, userId) {
   const { id } = await db

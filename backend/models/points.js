@@ -1,4 +1,4 @@
-import { bulkQuery } from '../database/bulk.js';
+import { bulkQuery } from '../database/prepared.js';
 
 // Seven decimals of a degree are about a centimetre.
 const E7 = 10_000_000;

@@ -1,15 +1,19 @@
+import { preparedQuery } from '../database/prepared.js';
 import { toUser } from './users.js';
 
 export const insertSession = (tx, session) => tx.insertInto('sessions').values(session).execute();
 
-export async function findSignIn(db, sessionId) {
-  const row = await db
+const selectSignIn = preparedQuery((db, { sessionId }) =>
+  db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .selectAll('users')
     .select(['lastUsedAt', 'acknowledgedId'])
-    .where('sessions.id', '=', sessionId)
-    .executeTakeFirst();
+    .where('sessions.id', '=', sessionId),
+);
+
+export async function findSignIn(db, sessionId) {
+  const [row] = await selectSignIn(db, { sessionId });
   if (!row) return undefined;
   const { lastUsedAt, acknowledgedId, ...user } = row;
   return { ...toUser(user), session: { id: sessionId, lastUsedAt, acknowledgedId } };
@@ -20,13 +24,25 @@ export const findSession = (db, id) => db.selectFrom('sessions').selectAll().whe
 export const updateSessions = (tx, ids, fields) =>
   tx.updateTable('sessions').set(fields).where('id', 'in', ids).execute();
 
-export const raiseAcknowledgedId = (tx, id, acknowledgedId) =>
-  tx
+const raiseAcknowledgedId = preparedQuery((db, { sessionId, userId, throughId }) =>
+  db
     .updateTable('sessions')
-    .set({ acknowledgedId })
-    .where('id', '=', id)
-    .where('acknowledgedId', '<', acknowledgedId)
-    .execute();
+    .set(({ fn, selectFrom }) => ({
+      acknowledgedId: fn.coalesce(
+        selectFrom('notifications')
+          .select((row) => row.fn.max('notifications.id').as('id'))
+          .where('notifications.userId', '=', userId)
+          .where('notifications.id', '<=', throughId)
+          .whereRef('notifications.id', '>', 'acknowledgedId'),
+        'acknowledgedId',
+      ),
+    }))
+    .where('id', '=', sessionId),
+);
+
+/** Moves only forwards, and only as far as what exists, or a wrong id would silence every later alert. */
+export const acknowledgeThrough = (tx, { sessionId, userId }, throughId) =>
+  raiseAcknowledgedId(tx, { sessionId, userId, throughId });
 
 const deleteWhere = async (tx, ...condition) =>
   (

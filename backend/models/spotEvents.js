@@ -1,17 +1,19 @@
-import { bulkQuery } from '../database/bulk.js';
+import { bulkQuery, preparedQuery } from '../database/prepared.js';
 
 export const insertSpotEvents = bulkQuery((db, rows) => db.insertInto('spotEvents').values(rows));
 
-/** Returns the event, unless it has expired and gone in the meantime. */
-export const confirmSpotEvent = (tx, { userId, spotId, at, confirmedAt }) =>
-  tx
+const confirm = preparedQuery((db, { userId, spotId, at, confirmedAt }) =>
+  db
     .updateTable('spotEvents')
     .set({ confirmedAt })
     .where('userId', '=', userId)
     .where('at', '=', at)
     .where('spotId', '=', spotId)
-    .returningAll()
-    .executeTakeFirst();
+    .returningAll(),
+);
+
+/** Returns the event, unless it has expired and gone in the meantime. */
+export const confirmSpotEvent = async (tx, event) => (await confirm(tx, event))[0];
 
 // Of two events at one instant, the departure happened first.
 const newestFirst = (db, userId, now) =>

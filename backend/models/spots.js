@@ -1,4 +1,4 @@
-import { bulkQuery } from '../database/bulk.js';
+import { bulkQuery } from '../database/prepared.js';
 
 const toSpot = (row) => ({
   ...row,
@@ -16,13 +16,24 @@ export const listSpotsOfFamilies = async (db, familyIds) => (await select(db, fa
 /** A family's spots, oldest first. */
 export const listSpots = (db, familyId) => listSpotsOfFamilies(db, [familyId]);
 
-export function saveSpot(tx, spot) {
+const countChange = (tx, familyId) =>
+  tx
+    .updateTable('families')
+    .set((row) => ({ spotsVersion: row('spotsVersion', '+', 1) }))
+    .where('id', '=', familyId)
+    .execute();
+
+export async function saveSpot(tx, spot) {
   const row = { ...spot, watchedUserIds: JSON.stringify(spot.watchedUserIds) };
-  return tx
+  await tx
     .insertInto('spots')
     .values(row)
     .onConflict((conflict) => conflict.column('id').doUpdateSet(row))
     .execute();
+  await countChange(tx, spot.familyId);
 }
 
-export const deleteSpot = (tx, id) => tx.deleteFrom('spots').where('id', '=', id).execute();
+export async function deleteSpot(tx, { id, familyId }) {
+  await tx.deleteFrom('spots').where('id', '=', id).execute();
+  await countChange(tx, familyId);
+}

@@ -1,4 +1,4 @@
-import { bulkQuery } from '../database/bulk.js';
+import { bulkQuery } from '../database/prepared.js';
 
 const toTrack = (row) => row && { ...row, state: JSON.parse(row.state) };
 

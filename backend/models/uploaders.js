@@ -1,4 +1,4 @@
-import { bulkQuery } from '../database/bulk.js';
+import { bulkQuery } from '../database/prepared.js';
 import { isPostgres } from '../database/dialect.js';
 
 const signIns = (db, sessionIds) =>
@@ -28,6 +28,7 @@ const select = bulkQuery((db, sessionIds) =>
       'sharingChangedAt',
       row('sharingSessionId', '=', row.ref('sessions.id')).as('isReporting'),
       'planExpiresAt',
+      'spotsVersion',
       'tracks.id as trackId',
       'tracks.state as trackState',
       row

@@ -1,5 +1,6 @@
 import { ALERT_TOGGLES } from '@family/rules/accountSchemas';
 import { locking } from '../database/dialect.js';
+import { preparedQuery } from '../database/prepared.js';
 
 const ALL_ON = Object.fromEntries(ALERT_TOGGLES.map((toggle) => [toggle, true]));
 
@@ -15,9 +16,12 @@ export const lockUser = async (tx, id) => toUser(await locking(tx, users(tx).whe
 export const findUserByEmail = async (db, email) =>
   toUser(await users(db).where('email', '=', email).executeTakeFirst());
 
+const selectMembers = preparedQuery((db, { familyId }) =>
+  users(db).where('familyId', '=', familyId).orderBy('joinedAt').orderBy('id'),
+);
+
 /** A family's members, in the order in which they joined. */
-export const listMembers = async (db, familyId) =>
-  (await users(db).where('familyId', '=', familyId).orderBy('joinedAt').orderBy('id').execute()).map(toUser);
+export const listMembers = async (db, familyId) => (await selectMembers(db, { familyId })).map(toUser);
 
 /** Returns the new user, or undefined if the address is taken. */
 export async function insertUser(tx, fields) {

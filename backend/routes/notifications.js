@@ -1,6 +1,7 @@
 import { cursor } from '@family/rules/fields';
 import { object } from 'yup';
-import { acknowledge, readInbox, readUnacknowledged } from '../services/inbox.js';
+import { readInbox, readUnacknowledged } from '../services/inbox.js';
+import { receiveAcknowledgement } from '../services/uploads/index.js';
 
 const config = { access: 'user' };
 const page = object({ cursor: cursor() });
@@ -23,9 +24,12 @@ export default async function notificationRoutes(api, { context }) {
 
   api.post(
     '/notifications/acknowledge',
-    { config, schema: { summary: 'Mark all up to an id as shown by this sign-in', body: acknowledgement } },
-    async ({ user, body }, reply) => {
-      await acknowledge(context, user, body.throughId);
+    {
+      config: { access: 'token' },
+      schema: { summary: 'Mark all up to an id as shown by this sign-in', body: acknowledgement },
+    },
+    async ({ sessionId, body }, reply) => {
+      await receiveAcknowledgement(context, sessionId, body.throughId);
       return reply.code(204).send();
     },
   );

@@ -1,6 +1,5 @@
 import { retentionMsAt } from '@family/rules/plans';
 import { insertNotifications, listNotificationsAfter, listNotificationsBefore } from '../models/notifications.js';
-import { raiseAcknowledgedId } from '../models/sessions.js';
 import { deliver } from './push.js';
 import { viewNotification } from './views.js';
 
@@ -41,10 +40,3 @@ export async function listUnacknowledged(db, { userId, acknowledgedId }, now) {
 
 export const readUnacknowledged = ({ db }, user) =>
   listUnacknowledged(db.read, { userId: user.id, ...user.session }, Date.now());
-
-export const acknowledge = ({ db }, user, throughId) =>
-  db.write(async (tx) => {
-    // Only as far as what exists, or a wrong id would silence every later alert.
-    const [last] = await listNotificationsBefore(tx, user.id, { id: throughId + 1, now: 0, limit: 1 });
-    if (last) await raiseAcknowledgedId(tx, user.session.id, last.id);
-  });

@@ -61,7 +61,7 @@ export const editSpot = (context, user, id, fields) =>
 
 export const removeSpot = (context, user, id) =>
   changeAsMember(context, user, async ({ tx, family, announce }) => {
-    await deleteSpot(tx, requireSpot(await listSpots(tx, family.id), id).id);
+    await deleteSpot(tx, requireSpot(await listSpots(tx, family.id), id));
     announce('spots', 'members');
   });
 

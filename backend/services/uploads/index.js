@@ -20,14 +20,23 @@ function announce(context, { moved: { userId, familyId, marker, spot }, news }) 
   for (const notification of news.notifications) deliver(context, notification);
 }
 
+async function submit({ uploads }, upload) {
+  const outcome = await uploads.submit(upload);
+  if (outcome.refusal) throw REFUSALS[outcome.refusal]();
+  return outcome;
+}
+
+/** Every alert is acknowledged by every phone in the family, so these share the uploads' transaction. */
+export const receiveAcknowledgement = (context, sessionId, throughId) =>
+  submit(context, { sessionId, points: [], throughId });
+
 /** A point's whole way: read, stored with its events and alerts, announced, and only then acknowledged. */
 export async function receiveUpload(context, sessionId, given) {
   if (!Array.isArray(given)) throw invalid('points must be a list', 'points');
   if (given.length > LIMITS.pointsPerUpload) {
     throw tooLarge(`An upload can have at most ${LIMITS.pointsPerUpload} points`);
   }
-  const outcome = await context.uploads.submit({ sessionId, points: readPoints(given, Date.now()) });
-  if (outcome.refusal) throw REFUSALS[outcome.refusal]();
+  const outcome = await submit(context, { sessionId, points: readPoints(given, Date.now()) });
   if (outcome.moved) announce(context, outcome);
   const { accepted, pending, sharing, notifications = [] } = outcome;
   return { accepted, pending, sharing, serverTime: iso(Date.now()), notifications };

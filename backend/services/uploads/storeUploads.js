@@ -1,38 +1,19 @@
 import { retentionMsAt } from '@family/rules/plans';
 import { advanceTrack, currentSpot, isPending, watches } from '@family/rules/track';
-import lodash from 'lodash';
 import { insertPoints, toPointRow } from '../../models/points.js';
-import { updateSessions } from '../../models/sessions.js';
-import { listSpotsOfFamilies } from '../../models/spots.js';
+import { acknowledgeThrough, updateSessions } from '../../models/sessions.js';
 import { saveTracks } from '../../models/tracks.js';
-import { lockUploaders } from '../../models/uploaders.js';
 import { listUnacknowledged } from '../inbox.js';
-import { isDueForTouch, isLive } from '../sessions.js';
+import { isDueForTouch } from '../sessions.js';
 import { recordEvents } from './recordEvents.js';
-
-const unique = (values) => [...new Set(values)];
-
-/** The batch's live senders by session id, each with its family's spots and, if it reports, its track. */
-async function loadSenders(tx, uploads, now) {
-  const rows = await lockUploaders(tx, unique(uploads.map(({ sessionId }) => sessionId)));
-  const senders = rows.filter((row) => isLive(row, now));
-  const reporters = senders.filter(({ shareLocation, isReporting }) => shareLocation && isReporting);
-  const familyIds = unique(reporters.map(({ familyId }) => familyId));
-  const spots = lodash.groupBy(await listSpotsOfFamilies(tx, familyIds), 'familyId');
-  for (const sender of reporters) {
-    sender.spots = spots[sender.familyId] ?? [];
-    sender.track = { id: sender.trackId, userId: sender.userId, state: JSON.parse(sender.trackState) };
-  }
-  return new Map(senders.map((sender) => [sender.sessionId, sender]));
-}
+import { loadSenders } from './senders.js';
 
 /** Runs one upload past the rules. Its new points, the bulk of the work, are left in `batch` to be written together. */
 async function applyUpload(tx, batch, sender, points, now) {
   const { userId, familyId, track, spots } = sender;
-  const [fresh, overtaken] = lodash.partition(
-    points.filter(({ recordedAt }) => recordedAt >= sender.sharingChangedAt),
-    ({ recordedAt }) => recordedAt > track.state.newestAt,
-  );
+  const shared = points.filter(({ recordedAt }) => recordedAt >= sender.sharingChangedAt);
+  const fresh = shared.filter(({ recordedAt }) => recordedAt > track.state.newestAt);
+  const overtaken = shared.slice(0, shared.length - fresh.length);
   const retentionMs = retentionMsAt(sender, now);
   const toRow = (point) => toPointRow(track.id, point, retentionMs);
   const isWatched = ({ spot }) => watches(spot, userId);
@@ -58,25 +39,33 @@ async function applyUpload(tx, batch, sender, points, now) {
   return outcome;
 }
 
+async function answer(tx, batch, sender, { points, throughId }, now) {
+  if (!sender) return { refusal: 'signed_out' };
+  if (throughId !== undefined) {
+    await acknowledgeThrough(tx, sender, throughId);
+    return {};
+  }
+  if (sender.shareLocation && !sender.isReporting) return { refusal: 'not_reporting' };
+  const outcome = sender.track ? await applyUpload(tx, batch, sender, points, now) : { accepted: 0, pending: false };
+  outcome.sharing = Boolean(sender.track);
+  if (sender.hasUnacknowledged) outcome.notifications = await listUnacknowledged(tx, sender, now);
+  return outcome;
+}
+
 /**
- * Stores uploads that arrived together, in one transaction and in order. Access is checked here, under the same lock
- * as the write, so there is no cache for a removal or a switch to outrun. Returns one outcome for each upload.
+ * Stores uploads that arrived together, in one transaction and in order, and returns an outcome for each. An upload
+ * holds `points`, or the `throughId` of alerts that its phone has shown. Access is checked here, under the same lock
+ * as the write, so that a removal or a switch counts at once.
  */
 export async function storeUploads(tx, uploads, now) {
-  const senders = await loadSenders(tx, uploads, now);
+  const senders = await loadSenders(
+    tx,
+    uploads.map(({ sessionId }) => sessionId),
+    now,
+  );
   const batch = { points: [], tracks: new Set() };
   const outcomes = [];
-  for (const { sessionId, points } of uploads) {
-    const sender = senders.get(sessionId);
-    if (!sender || (sender.shareLocation && !sender.isReporting)) {
-      outcomes.push({ refusal: sender ? 'not_reporting' : 'signed_out' });
-      continue;
-    }
-    const outcome = sender.track ? await applyUpload(tx, batch, sender, points, now) : { accepted: 0, pending: false };
-    outcome.sharing = Boolean(sender.track);
-    if (sender.hasUnacknowledged) outcome.notifications = await listUnacknowledged(tx, sender, now);
-    outcomes.push(outcome);
-  }
+  for (const upload of uploads) outcomes.push(await answer(tx, batch, senders.get(upload.sessionId), upload, now));
 
   await insertPoints(tx, batch.points);
   await saveTracks(tx, [...batch.tracks]);

@@ -14,7 +14,8 @@ parentPort.on('message', async ({ uploads, now, close }) => {
     return;
   }
   try {
-    parentPort.postMessage({ outcomes: await db.write((tx) => storeUploads(tx, uploads, now)) });
+    const outcomes = await db.write((tx) => storeUploads(tx, JSON.parse(uploads), now));
+    parentPort.postMessage({ outcomes: JSON.stringify(outcomes) });
   } catch (error) {
     parentPort.postMessage({ error: describe(error) });
   }

@@ -1,17 +1,23 @@
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 
+// A batch's garbage is small, and the default nursery would hold three times this.
+const HEAP = { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 256 };
+
 /** Hands one batch at a time to the upload thread, and replaces the thread if it dies. */
 export function startWriterThread({ config: { databaseUrl, dataDir }, db, log }) {
   let worker;
   let waiting;
 
   function start() {
-    return new Worker(new URL('worker.js', import.meta.url), { workerData: { databaseUrl, dataDir } })
+    return new Worker(new URL('worker.js', import.meta.url), {
+      workerData: { databaseUrl, dataDir },
+      resourceLimits: HEAP,
+    })
       .on('message', ({ outcomes, error, warning }) => {
         if (warning) log.warn({ err: error }, warning);
         else if (error) waiting.reject(Object.assign(new Error(error.message), error));
-        else waiting.resolve(outcomes);
+        else waiting.resolve(JSON.parse(outcomes));
       })
       .on('error', (error) => {
         log.error({ err: error }, 'the upload thread stopped');
@@ -24,7 +30,8 @@ export function startWriterThread({ config: { databaseUrl, dataDir }, db, log })
     new Promise((resolve, reject) => {
       waiting = { resolve, reject };
       worker ??= start();
-      worker.postMessage({ uploads, now: Date.now() });
+      // JSON crosses between threads faster than objects do.
+      worker.postMessage({ uploads: JSON.stringify(uploads), now: Date.now() });
     });
 
   worker = start();

@@ -1,0 +1,30 @@
+import { LruMap } from 'toad-cache';
+import { listSpotsOfFamilies } from '../../models/spots.js';
+import { lockUploaders } from '../../models/uploaders.js';
+import { isLive } from '../sessions.js';
+
+// Keyed by the family's count of spot changes, which is read under its lock, so a copy is never out of date.
+const rememberedSpots = new LruMap(5000);
+
+async function loadSpots(tx, reporters) {
+  const missing = new Map();
+  for (const reporter of reporters) {
+    const { familyId, spotsVersion } = reporter;
+    const known = missing.get(familyId) ?? rememberedSpots.get(familyId);
+    if (known?.spotsVersion !== spotsVersion) missing.set(familyId, { spotsVersion, spots: [] });
+    reporter.spots = (missing.get(familyId) ?? known).spots;
+  }
+  for (const spot of await listSpotsOfFamilies(tx, [...missing.keys()])) missing.get(spot.familyId).spots.push(spot);
+  for (const [familyId, loaded] of missing) rememberedSpots.set(familyId, loaded);
+}
+
+/** The live sign-ins among these, by id. Those that report their member's location have `track` and `spots`. */
+export async function loadSenders(tx, sessionIds, now) {
+  const senders = (await lockUploaders(tx, [...new Set(sessionIds)])).filter((sender) => isLive(sender, now));
+  const reporters = senders.filter(({ shareLocation, isReporting }) => shareLocation && isReporting);
+  await loadSpots(tx, reporters);
+  for (const reporter of reporters) {
+    reporter.track = { id: reporter.trackId, userId: reporter.userId, state: JSON.parse(reporter.trackState) };
+  }
+  return new Map(senders.map((sender) => [sender.sessionId, sender]));
+}
