@@ -18,8 +18,6 @@ function write(file, towns) {
   const db = new Database(file);
   const save = placeWriter(db);
   db.transaction(() => {
-    // Index in memory and write once: far faster than merging many small pieces.
-    db.exec("INSERT INTO words (words, rank) VALUES ('hashsize', 256000000)");
     // A town's id is its rank by population, here and in the tree, so "lowest id" always means "largest".
     towns.forEach((town, rank) => save({ ...town, id: rank }));
     db.exec('CREATE TABLE tree (data BLOB NOT NULL)');

@@ -20,11 +20,11 @@ const KINDS = [
 /** The file is not what GeoNames publishes. The message is for the operator. */
 export class GeoNamesError extends Error {}
 
-const decimal = (text) => (/^-?\d+(\.\d+)?(e-?\d+)?$/i.test(text.trim()) ? Number(text) : NaN);
+const decimal = (text) => (/^-?\d+(\.\d+)?(e[+-]?\d+)?$/i.test(text) ? Number(text) : NaN);
 
 function parseLine(line, lineNumber) {
   const refuse = (reason) => new GeoNamesError(`Line ${lineNumber} ${reason}.`);
-  const columns = line.split('\t');
+  const columns = line.split('\t').map((column) => column.trim());
   if (columns.length !== COLUMNS) throw refuse(`should have ${COLUMNS} tab-separated columns, not ${columns.length}`);
 
   const [id, name, , otherNames, latitude, longitude, featureClass, featureCode, country, , regionCode] = columns;
@@ -35,10 +35,10 @@ function parseLine(line, lineNumber) {
   if (!/^([A-Z]{2})?$/.test(country)) throw refuse(`has "${country}", not a country code`);
 
   const feature = `${featureClass}.${featureCode}`;
-  if (UNWANTED.test(feature) || !name.trim()) return null;
+  if (UNWANTED.test(feature) || !name) return null;
   return {
     id: Number(id),
-    name: name.trim(),
+    name,
     otherNames,
     ...position,
     kind: KINDS.find(([, pattern]) => pattern.test(feature))?.[0] ?? 'place',

@@ -1,9 +1,8 @@
-import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
 import lodash from 'lodash';
-import { openPlaceIndex } from './placeIndex.js';
+import { openPlaceIndex, openPlaceIndexIfMade } from './placeIndex.js';
 import { isSamePlace, rank } from './ranking.js';
 import { ensureTownsFile } from './townsFile.js';
 import { wordsOf } from './words.js';
@@ -30,7 +29,7 @@ export async function openGazetteer({ file = DEFAULT_FILE, importsFile } = {}) {
   const tree = KDBush.from(new Uint8Array(towns.db.prepare('SELECT data FROM tree').pluck().get()).buffer);
 
   let imports;
-  const imported = () => (imports ??= importsFile && existsSync(importsFile) ? openPlaceIndex(importsFile) : undefined);
+  const imported = () => (imports ??= importsFile && openPlaceIndexIfMade(importsFile));
 
   /** The largest town in each cell of a grid, so that a map's labels are spread over it. */
   function largestTowns({ south, west, north, east }) {

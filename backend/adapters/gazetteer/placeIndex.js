@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import Database from 'better-sqlite3';
 import { cellsAround, GRIDS } from './cells.js';
 
@@ -16,8 +17,7 @@ function textQuery([first, ...rest], suffix) {
 }
 
 /** Reads a file that `placeWriter` made. Each lookup touches a bounded number of rows. */
-export function openPlaceIndex(file) {
-  const db = new Database(file, { readonly: true, fileMustExist: true });
+function placeIndex(db) {
   db.pragma(`cache_size = -${CACHE_KB}`);
   const matching = (limit) =>
     `SELECT places.* FROM (SELECT rowid FROM words WHERE words MATCH @match ORDER BY rowid LIMIT ${limit}) AS found
@@ -45,4 +45,17 @@ export function openPlaceIndex(file) {
       return [...close, ...further, ...first.all({ match: inRegion }), ...anywhere];
     },
   };
+}
+
+const open = (file) => new Database(file, { readonly: true, fileMustExist: true });
+
+export const openPlaceIndex = (file) => placeIndex(open(file));
+
+/** Gives null until an import has made the file and its tables. */
+export function openPlaceIndexIfMade(file) {
+  if (!existsSync(file)) return null;
+  const db = open(file);
+  if (db.prepare("SELECT 1 FROM sqlite_master WHERE name = 'words'").get()) return placeIndex(db);
+  db.close();
+  return null;
 }

@@ -19,7 +19,7 @@ const TABLES = `
   );
   CREATE VIRTUAL TABLE IF NOT EXISTS words USING fts5(
     name, aliases, area, cells,
-    content='', contentless_delete=1, detail=column, tokenize=ascii, prefix='1 2 3'
+    content='', contentless_delete=1, detail=column, tokenize=ascii, prefix='1 2'
   );
 `;
 
@@ -38,17 +38,20 @@ function areaNamer() {
 /** Makes the tables if they are missing, and gives a function that saves a place, replacing any with its id. */
 export function placeWriter(db) {
   db.exec(TABLES);
-  const savePlace = db.prepare('INSERT OR REPLACE INTO places VALUES (?, ?, ?, ?, ?, ?, ?, ?)');
-  const saveWords = db.prepare(
-    'INSERT OR REPLACE INTO words (rowid, name, aliases, area, cells) VALUES (?, ?, ?, ?, ?)',
-  );
+  const savePlace = db.prepare('INSERT INTO places VALUES (?, ?, ?, ?, ?, ?, ?, ?)');
+  const saveWords = db.prepare('INSERT INTO words (rowid, name, aliases, area, cells) VALUES (?, ?, ?, ?, ?)');
+  const forgetPlace = db.prepare('DELETE FROM places WHERE id = ?');
+  const forgetWords = db.prepare('DELETE FROM words WHERE rowid = ?');
   const nameArea = areaNamer();
 
   return (place) => {
     const { id, name, lat, lng, kind, population, otherNames } = place;
     const { area, areaWords } = nameArea(place);
     const folded = fold(name);
-    const aliases = lodash.without(lodash.uniq(otherNames.split(',').map(fold)), folded, '').join(',');
+    const aliases = [...new Set(otherNames.split(',').map(fold))]
+      .filter((alias) => alias && alias !== folded)
+      .join(',');
+    if (forgetPlace.run(id).changes > 0) forgetWords.run(id);
     savePlace.run(id, name, lat, lng, kind, population, area, aliases);
     saveWords.run(id, folded, aliases, `${areaWords} ${kind}`, cellsOf(place).join(' '));
   };

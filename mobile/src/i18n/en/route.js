@@ -1,1 +1,21 @@
-export const route = {};
+export const route = {
+  title: 'Route',
+  map: 'Map of the routes',
+  day: 'Day',
+  members: 'Whose route to show',
+  time: 'Time of day',
+  from: 'From',
+  to: 'Until',
+  span: '{{from}} – {{to}}',
+  stampLabel: '{{nickname}} at {{time}}',
+  fit: 'Show the whole route',
+  noneChosen: 'Choose a member who is sharing their location.',
+  nothingThatDay: 'Nothing was recorded on this day. Try another.',
+  nothingThen: 'Nothing was recorded between these times.',
+  hidden: 'Location hidden: {{names}}',
+  locked: {
+    title: 'Routes come with the regular plan',
+    message: 'See where each member went, up to {{days}} days back. One plan covers the whole family.',
+    action: 'Upgrade',
+  },
+};

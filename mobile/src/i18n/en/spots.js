@@ -1,1 +1,49 @@
-export const spots = {};
+export const spots = {
+  title: 'Spots',
+  count: '{{used}} / {{limit}}',
+  add: 'Add a spot',
+  empty: {
+    title: 'No spots yet',
+    message: 'Mark home, school or the pool, and the family hears when someone arrives or leaves.',
+  },
+  alerts: { both: 'Arrivals and departures', arrive: 'Arrivals', depart: 'Departures', none: 'No alerts' },
+  nobody: 'Nobody triggers it',
+  isHere: '{{nickname}} is here',
+  readOnly: 'Read-only',
+  newTitle: 'New spot',
+  editTitle: 'Edit spot',
+  viewTitle: 'Spot',
+  search: 'Search',
+  name: 'Name',
+  namePlaceholder: 'Home, School, Grandma’s',
+  radius: 'Radius',
+  watched: 'Who triggers it',
+  everyoneHint: 'This includes members who join later.',
+  alertTitle: 'Alert the family',
+  alertNote: 'Arrival and departure times are logged either way.',
+  onArrival: 'On arrival',
+  onDeparture: 'On departure',
+  save: 'Save spot',
+  delete: 'Delete spot',
+  deleteTitle: 'Delete {{name}}?',
+  deleteMessage: 'Its alerts stop for the whole family. Past arrivals and departures stay in the log.',
+  gone: { title: 'This spot has been deleted', message: 'Go back to see the family’s spots.' },
+  limit: {
+    upgrade: 'Upgrade',
+    notNow: 'Not now',
+    full: {
+      title: 'The free plan has room for {{limit}} spots',
+      message: 'Upgrade for {{most}}, or delete one to make room.',
+    },
+    over: {
+      title: 'Some spots are read-only',
+      message:
+        'All of them still alert, but the free plan can edit only the oldest {{limit}}. Upgrade, or delete some.',
+    },
+    readOnly: {
+      title: 'This spot is read-only',
+      message: 'It still alerts. To edit it, upgrade, or delete spots until {{limit}} are left.',
+    },
+    highest: { title: 'All {{limit}} spots are in use', message: 'Delete one to make room.' },
+  },
+};

@@ -1,0 +1,34 @@
+import { existsSync, mkdirSync } from 'node:fs';
+import path from 'node:path';
+import Database from 'better-sqlite3';
+import { GeoNamesError, readGeoNames } from './geonames.js';
+import { placeWriter } from './placeWriter.js';
+
+/**
+ * Adds the places of a GeoNames file to `importsFile`: all of them, or none if any line is wrong. A place keeps its
+ * GeoNames id, so importing it again replaces it. Gives how many were `read`, and the `total` now held.
+ */
+export async function importPlaces({ source, importsFile, onProgress }) {
+  if (!existsSync(source)) throw new GeoNamesError('There is no such file.');
+  mkdirSync(path.dirname(importsFile), { recursive: true, mode: 0o700 });
+  const db = new Database(importsFile);
+  try {
+    // A running server keeps searching while the import is written.
+    db.pragma('journal_mode = WAL');
+    const save = placeWriter(db);
+    let read = 0;
+    db.exec('BEGIN IMMEDIATE');
+    for await (const { places, fraction } of readGeoNames(source)) {
+      places.forEach(save);
+      read += places.length;
+      onProgress?.({ read, fraction });
+    }
+    if (read === 0) throw new GeoNamesError('It lists no places.');
+    db.exec('COMMIT');
+    db.pragma('wal_checkpoint(TRUNCATE)');
+    return { read, total: db.prepare('SELECT count(*) FROM places').pluck().get() };
+  } finally {
+    // Closing rolls back an import that did not reach its commit.
+    db.close();
+  }
+}

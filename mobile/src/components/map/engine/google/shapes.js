@@ -1,0 +1,69 @@
+import { memo, useEffect, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { Circle, Marker, Polyline } from 'react-native-maps';
+import { useTheme } from 'styled-components/native';
+
+const SETTLE_MS = 400;
+
+const toCoordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
+
+/**
+ * Shows its children at a place. `anchorY` is the point of them, from 0 at the top to 1 at the foot, that stands on it.
+ * `look` must change whenever the children's appearance does, unless `label` does too.
+ */
+export function MapMarker({ place, label, look, anchorY = 1, layer, onPress, testID, children }) {
+  const marker = useRef(null);
+  // Google draws a picture of the children. Taking one for every frame drains the battery, so it stops once they settle.
+  const appearance = `${label} ${look} ${useTheme().isDark}`;
+  const [settled, setSettled] = useState(null);
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      marker.current.redraw();
+      setSettled(appearance);
+    }, SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, [appearance]);
+
+  return (
+    <Marker
+      ref={marker}
+      testID={testID}
+      accessibilityLabel={label}
+      coordinate={toCoordinate(place)}
+      anchor={{ x: 0.5, y: anchorY }}
+      zIndex={layer}
+      tracksViewChanges={settled !== appearance}
+      onPress={onPress && (() => onPress())}
+    >
+      {/* The picture ends at this view's edges, so shadows need room inside it. */}
+      <View collapsable={false} style={{ paddingHorizontal: 6 }}>
+        {children}
+      </View>
+    </Marker>
+  );
+}
+
+export function MapCircle({ place, radiusM, fill, outline, outlineWidth = 1, testID }) {
+  return (
+    <Circle
+      testID={testID}
+      center={toCoordinate(place)}
+      radius={radiusM}
+      fillColor={fill}
+      strokeColor={outline}
+      strokeWidth={outlineWidth}
+    />
+  );
+}
+
+export const MapLine = memo(function MapLine({ points, color, width, testID }) {
+  return (
+    <Polyline
+      testID={testID}
+      coordinates={points.map(toCoordinate)}
+      strokeColor={color}
+      strokeWidth={width}
+      zIndex={1}
+    />
+  );
+});

@@ -1,0 +1,2 @@
+export { MapCircle, MapLine, MapMarker } from './leaflet/shapes';
+export { MapSurface } from './leaflet/MapSurface';

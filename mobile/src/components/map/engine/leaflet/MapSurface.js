@@ -1,0 +1,112 @@
+import 'leaflet/dist/leaflet.css';
+import './map.css';
+import L from 'leaflet';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useTheme } from 'styled-components/native';
+import { font } from '../../../../theme';
+import { mapColorsIn } from '../../../../theme/mapColors';
+import { usesMiles } from '../../../../utils/distance';
+import { ZOOM } from '../../camera';
+import { Basemap } from './Basemap';
+import { LeafletMap } from './useLayer';
+
+const MOVING_HANDLERS = ['dragging', 'touchZoom', 'doubleClickZoom', 'scrollWheelZoom', 'boxZoom', 'keyboard'];
+
+function createMap(element, { camera, still, t }) {
+  const map = L.map(element, {
+    center: camera,
+    zoom: camera.zoom,
+    minZoom: ZOOM.min,
+    maxZoom: ZOOM.max,
+    zoomSnap: ZOOM.step,
+    zoomControl: false,
+    attributionControl: false,
+    // A covered screen has no size, so the frame says when to measure.
+    trackResize: false,
+    worldCopyJump: true,
+    renderer: L.svg({ padding: 0.5 }),
+    ...Object.fromEntries(MOVING_HANDLERS.map((handler) => [handler, !still])),
+  });
+  if (still) return map;
+  L.control.scale({ metric: !usesMiles, imperial: usesMiles, maxWidth: 90 }).addTo(map);
+  L.control.zoom({ position: 'topright', zoomInTitle: t('map.zoomIn'), zoomOutTitle: t('map.zoomOut') }).addTo(map);
+  return map;
+}
+
+function cssVariables(theme, inset) {
+  const { land, placeName, builtUp } = mapColorsIn(theme);
+  return {
+    '--land': land,
+    '--place-name': placeName,
+    '--built-up': builtUp,
+    '--control': theme.color.frost,
+    '--control-edge': theme.color.hairline,
+    '--control-ink': theme.color.ink,
+    '--font': font.medium,
+    '--inset-top': `${inset.top}px`,
+    '--inset-bottom': `${inset.bottom}px`,
+  };
+}
+
+const isOnButton = ({ target }) => Boolean(target.closest('button.map-marker'));
+
+export function MapSurface({ label, camera, frame, still, onPress, onGesture, onRest, children }) {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const element = useRef(null);
+  const isAiming = useRef(false);
+  const [map, setMap] = useState(null);
+
+  const create = useEffectEvent(() => createMap(element.current, { camera, still, t }));
+  const press = useEffectEvent(({ latlng, originalEvent }) => {
+    const { lat, lng } = latlng.wrap();
+    if (!isOnButton(originalEvent)) onPress?.({ lat, lng });
+  });
+  const rest = useEffectEvent(({ target }) => {
+    isAiming.current = false;
+    onRest({ ...target.getCenter(), zoom: target.getZoom() });
+  });
+  const move = useEffectEvent(({ type }) => (type === 'dragstart' || !isAiming.current) && onGesture());
+
+  useEffect(() => {
+    const created = create();
+    created.on('click', (event) => press(event));
+    created.on('movestart dragstart', (event) => move(event));
+    created.on('moveend', (event) => rest(event));
+    created.whenReady(() => setMap(created));
+    return () => {
+      // A zoom that is under way ends on a timer, which would otherwise touch the removed map.
+      created._animatingZoom = false;
+      created.remove();
+    };
+  }, []);
+
+  useEffect(() => {
+    map?.invalidateSize();
+  }, [map, frame.width, frame.height]);
+
+  useEffect(() => {
+    if (!map) return undefined;
+    const aim = () => {
+      isAiming.current = true;
+      map.setView(camera, camera.zoom);
+    };
+    // Leaflet ignores a new view while it is zooming.
+    if (map._animatingZoom) map.once('moveend', aim);
+    else aim();
+    return () => map.off('moveend', aim);
+  }, [map, camera]);
+
+  return (
+    <div className="map-surface" style={cssVariables(theme, frame.inset)}>
+      <div ref={element} role="group" aria-label={label} />
+      {map && (
+        <LeafletMap value={map}>
+          <Basemap still={still} />
+          {children}
+        </LeafletMap>
+      )}
+    </div>
+  );
+}

@@ -1,0 +1,52 @@
+import { formatCoordinates } from '@family/rules/coordinates';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useNearestTown } from '../../../api/places';
+import { useSpots } from '../../../api/spots';
+import { Button } from '../../Button';
+import { Field } from '../../Field';
+import { Screen } from '../../Screen';
+import { SpotLayer } from '../layers/SpotLayer';
+import { MapCanvas } from '../MapCanvas';
+import { PlacePin } from '../pins/PlacePin';
+import { useFamilyArea } from '../useFamilyArea';
+
+const LONGEST_NAME = 80;
+
+/** Puts a pin on the map and names it. It starts at `start`, if that is given. */
+export function PointPicker({ start, onPick, onBack }) {
+  const { t } = useTranslation();
+  const { spots } = useSpots();
+  const area = useFamilyArea();
+  const [opening] = useState(start ? [start] : area.places);
+  const [point, setPoint] = useState(start);
+  const [name, setName] = useState('');
+  const town = useNearestTown(point);
+  const defaultName = point && (town ? t('map.near', { town }) : formatCoordinates(point));
+  const pick = () => point && onPick({ ...point, name: name.trim() || defaultName });
+
+  const footer = (
+    <>
+      <Field
+        label={t('map.picker.name')}
+        placeholder={defaultName ?? ''}
+        value={name}
+        maxLength={LONGEST_NAME}
+        returnKeyType="done"
+        onChangeText={setName}
+        onSubmitEditing={pick}
+      />
+      <Button label={t('map.picker.usePlace')} disabled={!point} onPress={pick} />
+    </>
+  );
+  const subtitle = t(point ? 'map.tapToMove' : 'map.tapToPlace');
+
+  return (
+    <Screen title={t('map.picker.onMap')} subtitle={subtitle} onBack={onBack} scroll={false} footer={footer}>
+      <MapCanvas label={subtitle} places={opening} maxZoom={15} onPress={setPoint} style={{ flex: 1 }}>
+        <SpotLayer spots={spots} faint />
+        {point && <PlacePin place={point} icon="location" label={formatCoordinates(point)} />}
+      </MapCanvas>
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import { formatCoordinates, parseCoordinates } from '@family/rules/coordinates';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePlaceSearch } from '../../../api/places';
+import { EmptyState } from '../../EmptyState';
+import { QueryState, Spinner } from '../../QueryState';
+import { Row } from '../../Row';
+import { RowGroup } from '../../RowGroup';
+import { useFamilyArea } from '../useFamilyArea';
+import { PlaceRows } from './PlaceRows';
+
+const TYPING_PAUSE_MS = 150;
+const LONGEST_SEARCH = 200;
+
+function useAfterPause(text) {
+  const [settled, setSettled] = useState(text);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(text), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+  return settled;
+}
+
+function NamedPlaces({ text, onPick, onPoint }) {
+  const { t } = useTranslation();
+  const { here, near } = useFamilyArea();
+  const searched = useAfterPause(text);
+  const search = usePlaceSearch([...searched].slice(0, LONGEST_SEARCH).join(''), near);
+
+  const nothingFound = (
+    <EmptyState
+      icon="search"
+      title={t('map.picker.nothingFound')}
+      message={t('map.picker.nothingFoundHint')}
+      actionLabel={t('map.picker.onMap')}
+      onAction={() => onPoint(null)}
+    />
+  );
+  const isCurrent = searched === text && !search.isPlaceholderData;
+  return (
+    <QueryState query={search}>
+      {({ places }) => {
+        if (places.length === 0) return isCurrent ? nothingFound : <Spinner />;
+        return <PlaceRows places={places} here={here} onPick={onPick} note={t('map.picker.credit')} />;
+      }}
+    </QueryState>
+  );
+}
+
+/** What typed or pasted text leads to. A named place goes to `onPick`, and bare coordinates to `onPoint`. */
+export function SearchResults({ text, onPick, onPoint }) {
+  const { t } = useTranslation();
+  const point = parseCoordinates(text);
+  if (point) {
+    return (
+      <RowGroup>
+        <Row
+          icon="locate"
+          title={t('map.picker.useCoordinates')}
+          detail={formatCoordinates(point)}
+          onPress={() => onPoint(point)}
+        />
+      </RowGroup>
+    );
+  }
+  if (/https?:\/\//i.test(text)) {
+    return <EmptyState icon="link" title={t('map.picker.bareLink')} message={t('map.picker.bareLinkHint')} />;
+  }
+  return <NamedPlaces text={text} onPick={onPick} onPoint={onPoint} />;
+}

@@ -1,0 +1,100 @@
+import { metresBetween } from '@family/rules/geo';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSpots } from '../../api/spots';
+import { useStatus } from '../../api/status';
+import { MemberLayer } from '../../components/map/layers/MemberLayer';
+import { SpotLayer } from '../../components/map/layers/SpotLayer';
+import { MapCanvas } from '../../components/map/MapCanvas';
+import { QueryState } from '../../components/QueryState';
+import { Screen } from '../../components/Screen';
+import { useBottomClearance } from '../../hooks/useBottomClearance';
+import { space, TARGET } from '../../theme';
+import { MapControls } from './MapControls';
+import { MemberSheet } from './MemberSheet';
+import { MemberStrip } from './MemberStrip';
+
+// Members closer together than this are still one cluster at street level, so zooming in would not part them.
+const INSEPARABLE_M = 150;
+const SHEET_HEIGHT = 280;
+
+const overlay = { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' };
+const reachOf = ({ location }) => ({ lat: location.lat, lng: location.lng, radiusM: location.accuracyM });
+const canBeParted = (members) =>
+  members.some(({ location }) => metresBetween(location, members[0].location) > INSEPARABLE_M);
+
+function LoadedMap({ members, memberId, navigation }) {
+  const { t } = useTranslation();
+  const top = useSafeAreaInsets().top + space.tight;
+  const bottom = useBottomClearance() - space.hair;
+  const { spots } = useSpots();
+  const [layers, setLayers] = useState({ spots: true, entries: true });
+  const [stripHeight, setStripHeight] = useState(56);
+  const [focus, setFocus] = useState({ ids: [], turn: 0 });
+  const [listedIds, setListedIds] = useState([]);
+
+  const onMap = members.filter(({ shareLocation, location }) => shareLocation && location);
+  const focused = onMap.filter(({ id }) => (memberId ? id === memberId : focus.ids.includes(id)));
+  const framed = focused.length > 0 ? focused : onMap;
+  const listed = members.filter(({ id }) => listedIds.includes(id));
+
+  // The member in focus is in the address, so that other screens can ask for one and a reload keeps them.
+  function frame(ids) {
+    navigation.setParams({ memberId: ids.length === 1 ? ids[0] : undefined });
+    setFocus({ ids, turn: focus.turn + 1 });
+  }
+  function choose(chosen) {
+    const ids = chosen.map(({ id }) => id);
+    frame(ids);
+    if (chosen.length === 1 || !canBeParted(chosen) || ids.join() === focus.ids.join()) setListedIds(ids);
+  }
+
+  return (
+    <>
+      <MapCanvas
+        label={t('map.familyMap')}
+        places={framed.length > 0 ? framed.map(reachOf) : spots}
+        focusKey={`${memberId} ${focus.turn}`}
+        inset={{ top: top + TARGET, bottom: listed.length > 0 ? SHEET_HEIGHT : bottom + stripHeight }}
+        style={{ flex: 1 }}
+      >
+        {layers.spots && (
+          <SpotLayer spots={spots} onPress={({ id }) => navigation.navigate('SpotEditor', { spotId: id })} />
+        )}
+        <MemberLayer members={onMap} chosenId={memberId} onPress={choose} />
+      </MapCanvas>
+      <View style={[overlay, { top }]}>
+        <MapControls layers={layers} onLayers={setLayers} />
+      </View>
+      <View style={[overlay, { bottom }]} onLayout={({ nativeEvent }) => setStripHeight(nativeEvent.layout.height)}>
+        <MemberStrip
+          members={members}
+          isMapEmpty={onMap.length === 0}
+          chosenId={memberId}
+          onChoose={(member) => choose([member])}
+          onFit={() => frame([])}
+        />
+      </View>
+      <MemberSheet members={listed} onClose={() => setListedIds([])} />
+    </>
+  );
+}
+
+export function FamilyMap({ route, navigation }) {
+  const { t } = useTranslation();
+  const status = useStatus();
+  if (!status.data) {
+    return (
+      <Screen title={t('map.tab')}>
+        <QueryState query={status} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen scroll={false}>
+      <LoadedMap members={status.data.members} memberId={route.params?.memberId} navigation={navigation} />
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useMe } from '../../api/me';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Inline } from '../../components/Layout';
+import { MemberSummary } from '../../components/MemberSummary';
+import { Sheet } from '../../components/Sheet';
+import { useSpotMaker } from '../status/useSpotMaker';
+
+/** The member whose marker was tapped, or all those of a cluster that zooming would not part. */
+export function MemberSheet({ members, onClose }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { user, family } = useMe();
+  const [first] = members;
+  const makeSpot = useSpotMaker(first ?? {});
+  if (!first) return null;
+
+  const closing = (go) => () => {
+    onClose();
+    go();
+  };
+  const openDetail = ({ id }) => closing(() => navigation.navigate('MemberDetail', { memberId: id }));
+  const openRoute = () =>
+    family.plan.hasRoute ? navigation.navigate('RouteViewer', { memberId: first.id }) : navigation.navigate('Plan');
+  const action = (icon, label, onPress) => (
+    <Button compact kind="quiet" icon={icon} label={t(label)} style={{ flexGrow: 1 }} onPress={onPress} />
+  );
+
+  if (members.length > 1) {
+    return (
+      <Sheet open title={t('map.together', { count: members.length })} onClose={onClose}>
+        {members.map((member) => (
+          <Card key={member.id} color={member.color} onPress={openDetail(member)}>
+            <MemberSummary member={member} size={48} />
+          </Card>
+        ))}
+        {makeSpot && action('flag', 'status.makeSpot', closing(makeSpot))}
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet open onClose={onClose}>
+      <Card color={first.color}>
+        <MemberSummary member={first} />
+      </Card>
+      <Inline $wrap>
+        {action('person', 'map.openMember', openDetail(first))}
+        {(first.shareLocation || first.id === user.id) && action('footsteps', 'map.layers.route', closing(openRoute))}
+        {makeSpot && action('flag', 'status.makeSpot', closing(makeSpot))}
+      </Inline>
+    </Sheet>
+  );
+}

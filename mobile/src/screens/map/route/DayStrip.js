@@ -1,0 +1,30 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { Pill } from '../../../components/Pill';
+import { space } from '../../../theme';
+import { formatDay, localTime } from '../../../utils/time';
+
+/** Today, then each earlier day that history still covers, as ISO dates. */
+export const DayStrip = memo(function DayStrip({ today, retentionDays, value, onChange }) {
+  const { t } = useTranslation();
+  const days = Array.from({ length: retentionDays + 1 }, (_, back) =>
+    localTime(today).minus({ days: back }).toISODate(),
+  );
+  return (
+    <FlatList
+      horizontal
+      role="radiogroup"
+      aria-label={t('route.day')}
+      data={days}
+      extraData={value}
+      keyExtractor={(day) => day}
+      showsHorizontalScrollIndicator={false}
+      style={{ flexGrow: 0 }}
+      contentContainerStyle={{ gap: space.tight, paddingHorizontal: space.base }}
+      renderItem={({ item: day }) => (
+        <Pill role="radio" label={formatDay(day, today)} selected={day === value} onPress={() => onChange(day)} />
+      )}
+    />
+  );
+});

@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSpots } from '../../../api/spots';
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { IconButton } from '../../../components/IconButton';
+import { QueryState } from '../../../components/QueryState';
+import { Screen } from '../../../components/Screen';
+import { useKeyboardOpen } from '../../../hooks/useKeyboardOpen';
+import { space } from '../../../theme';
+import { LimitBanner } from './LimitBanner';
+import { SpotCard } from './SpotCard';
+import { SpotFields } from './SpotFields';
+import { SpotMap } from './SpotMap';
+import { useSpotForm } from './useSpotForm';
+
+function SpotForm({ spot, isGone, params }) {
+  const { t } = useTranslation();
+  const { spots, limit } = useSpots();
+  const isTyping = useKeyboardOpen();
+  const { control, values, placeError, isSaving, isDeleting, setPlace, save, remove } = useSpotForm(spot, params);
+  const readOnly = Boolean(spot?.readOnly);
+  const hint = t(values.lat === undefined ? 'map.tapToPlace' : 'map.tapToMove');
+
+  return (
+    <Screen
+      title={t(spot ? (readOnly ? 'spots.viewTitle' : 'spots.editTitle') : 'spots.newTitle')}
+      subtitle={readOnly ? undefined : hint}
+      scroll={false}
+      actions={spot && <IconButton icon="trash-outline" tone="danger" label={t('spots.delete')} onPress={remove} />}
+      footer={!readOnly && <Button label={t('spots.save')} busy={isSaving} disabled={isGone} onPress={save} />}
+    >
+      {/* The map gives its room to the keyboard. */}
+      <View style={[{ flex: 1 }, isTyping && { display: 'none' }]}>
+        <SpotMap spot={readOnly ? spot : values} error={placeError} readOnly={readOnly} onPlace={setPlace} />
+      </View>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={{ flex: 1 }}
+        contentContainerStyle={{ gap: space.base, padding: space.base, paddingTop: readOnly ? space.base : space.hair }}
+      >
+        {isGone && !isDeleting && <Banner title={t('spots.gone.title')} message={t('spots.gone.message')} />}
+        {!spot && !isSaving && spots.length >= limit && <LimitBanner reason="full" />}
+        {readOnly && <LimitBanner reason="readOnly" />}
+        {readOnly ? <SpotCard spot={spot} /> : <SpotFields control={control} />}
+      </ScrollView>
+    </Screen>
+  );
+}
+
+export function SpotEditor({ route: { params = {} } }) {
+  const { t } = useTranslation();
+  const query = useSpots();
+  const spot = query.spots.find(({ id }) => id === params.spotId);
+  // A spot that is deleted while it is open stays on screen, with a warning.
+  const [lastSeen, setLastSeen] = useState(spot);
+  if (spot && spot !== lastSeen) setLastSeen(spot);
+
+  if (!params.spotId || lastSeen)
+    return <SpotForm spot={lastSeen} isGone={Boolean(lastSeen && !spot)} params={params} />;
+  return (
+    <Screen title={t('spots.viewTitle')}>
+      <QueryState query={query}>
+        <EmptyState icon="flag" title={t('spots.gone.title')} message={t('spots.gone.message')} />
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,66 @@
+import { SPOT_RADIUS_M } from '@family/rules/spotSchemas';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useMembers } from '../../../api/status';
+import { FieldFrame } from '../../../components/FieldFrame';
+import { FormField } from '../../../components/FormField';
+import { MemberFilter } from '../../../components/MemberFilter';
+import { RowGroup } from '../../../components/RowGroup';
+import { Slider } from '../../../components/Slider';
+import { SwitchRow } from '../../../components/SwitchRow';
+import { formatDistance } from '../../../utils/distance';
+
+const RADIUS_STEP_M = 10;
+
+export function SpotFields({ control }) {
+  const { t } = useTranslation();
+  const members = useMembers();
+  const { field: radius } = useController({ control, name: 'radiusM' });
+  const { field: watched, fieldState: watchedState } = useController({ control, name: 'watchedUserIds' });
+  const { field: arrive } = useController({ control, name: 'notifyArrive' });
+  const { field: depart } = useController({ control, name: 'notifyDepart' });
+  // Someone may leave the family while the form is open.
+  const watchedIds = (watched.value ?? []).filter((id) => members.some((member) => member.id === id));
+
+  return (
+    <>
+      <FormField control={control} name="name" label={t('spots.name')} placeholder={t('spots.namePlaceholder')} />
+      <Slider
+        label={t('spots.radius')}
+        valueText={formatDistance(radius.value)}
+        value={radius.value}
+        min={SPOT_RADIUS_M.min}
+        max={SPOT_RADIUS_M.max}
+        step={RADIUS_STEP_M}
+        onChange={radius.onChange}
+      />
+      <FieldFrame
+        label={t('spots.watched')}
+        error={watchedState.error?.message}
+        hint={watched.value ? undefined : t('spots.everyoneHint')}
+      >
+        <MemberFilter
+          wrap
+          label={t('spots.watched')}
+          members={members}
+          value={watchedIds}
+          onChange={(ids) => watched.onChange(ids.length > 0 ? ids : null)}
+        />
+      </FieldFrame>
+      <RowGroup title={t('spots.alertTitle')} note={t('spots.alertNote')}>
+        <SwitchRow
+          icon="enter-outline"
+          title={t('spots.onArrival')}
+          value={arrive.value}
+          onValueChange={arrive.onChange}
+        />
+        <SwitchRow
+          icon="exit-outline"
+          title={t('spots.onDeparture')}
+          value={depart.value}
+          onValueChange={depart.onChange}
+        />
+      </RowGroup>
+    </>
+  );
+}

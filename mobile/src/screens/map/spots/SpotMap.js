@@ -1,0 +1,82 @@
+import { formatCoordinates } from '@family/rules/coordinates';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSpots } from '../../../api/spots';
+import { Button } from '../../../components/Button';
+import { Inline } from '../../../components/Layout';
+import { SpotCircle, SpotLayer } from '../../../components/map/layers/SpotLayer';
+import { MapCanvas } from '../../../components/map/MapCanvas';
+import { PlacePicker } from '../../../components/map/PlacePicker';
+import { PlacePin } from '../../../components/map/pins/PlacePin';
+import { useFamilyArea } from '../../../components/map/useFamilyArea';
+import { useWhereAmI } from '../../../components/map/useWhereAmI';
+import { Txt } from '../../../components/Txt';
+import { space } from '../../../theme';
+
+/** A spot's place and circle, with the three ways to set it: tap, search, or "where I am". */
+export function SpotMap({ spot, error, readOnly, onPlace }) {
+  const { t } = useTranslation();
+  const { spots } = useSpots();
+  const area = useFamilyArea();
+  const [isSearching, setSearching] = useState(false);
+  const [jumps, setJumps] = useState(0);
+  const isPlaced = spot.lat !== undefined;
+
+  function jumpTo(place) {
+    onPlace(place);
+    setJumps((count) => count + 1);
+  }
+  const whereAmI = useWhereAmI(jumpTo);
+  function tap(point) {
+    whereAmI.dismissFailure();
+    onPlace(point);
+  }
+  const hint = t(isPlaced ? 'map.tapToMove' : 'map.tapToPlace');
+  const trouble = whereAmI.failure ?? error;
+
+  return (
+    <>
+      <MapCanvas
+        label={readOnly ? t('map.previewOf', spot) : hint}
+        places={isPlaced ? [spot] : area.places}
+        focusKey={`${isPlaced} ${jumps}`}
+        onPress={readOnly ? undefined : tap}
+        style={{ flex: 1 }}
+      >
+        <SpotLayer spots={spots.filter(({ id }) => id !== spot.id)} faint />
+        {isPlaced && <SpotCircle spot={spot} testID="edited-circle" />}
+        {isPlaced && <PlacePin place={spot} label={formatCoordinates(spot)} />}
+      </MapCanvas>
+      {!readOnly && (
+        <View style={{ gap: 6, paddingHorizontal: space.base, paddingVertical: space.tight }}>
+          <Inline>
+            <Button
+              compact
+              kind="quiet"
+              icon="search"
+              label={t('spots.search')}
+              style={{ flex: 1 }}
+              onPress={() => setSearching(true)}
+            />
+            <Button
+              compact
+              kind="quiet"
+              icon="navigate"
+              label={t('map.whereAmI')}
+              busy={whereAmI.isFinding}
+              style={{ flex: 1 }}
+              onPress={whereAmI.find}
+            />
+          </Inline>
+          {trouble ? (
+            <Txt variant="caption" tone="danger" role="alert">
+              {trouble}
+            </Txt>
+          ) : null}
+        </View>
+      )}
+      <PlacePicker searchOnly visible={isSearching} onPick={jumpTo} onClose={() => setSearching(false)} />
+    </>
+  );
+}

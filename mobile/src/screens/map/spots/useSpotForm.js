@@ -1,0 +1,85 @@
+import { isOnGlobe } from '@family/rules/geo';
+import { spotSchema } from '@family/rules/spotSchemas';
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useNavigation } from '@react-navigation/native';
+import isEqual from 'lodash/isEqual';
+import pick from 'lodash/pick';
+import pickBy from 'lodash/pickBy';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useDeleteSpot, useSaveSpot } from '../../../api/spots';
+import { askToConfirm } from '../../../components/confirm';
+import { showFailure, showNotice } from '../../../components/notice';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useLimitWords } from './LimitBanner';
+
+const FIELDS = Object.keys(spotSchema.fields);
+
+function startingValues(spot, { lat, lng }) {
+  // A list is empty once all on it have left the family. The form has no "nobody", and offers everyone in its place.
+  if (spot) return { ...pick(spot, FIELDS), watchedUserIds: spot.watchedUserIds?.length ? spot.watchedUserIds : null };
+  const place = { lat: parseFloat(lat), lng: parseFloat(lng) };
+  return { ...spotSchema.getDefault(), name: '', ...(isOnGlobe(place) && place) };
+}
+
+/** The form for `spot`, or for a new one at the `{lat, lng}` in `params`, with all that can be done to it. */
+export function useSpotForm(spot, params) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [opened] = useState(spot);
+  const form = useForm({ resolver: yupResolver(spotSchema), defaultValues: startingValues(opened, params) });
+  const values = useWatch({ control: form.control });
+  const leave = useDiscardGuard(form.formState.isDirty);
+  const saving = useSaveSpot();
+  const deleting = useDeleteSpot();
+  const limit = useLimitWords('full');
+
+  async function offerUpgrade() {
+    const { title, message, upgrade, canUpgrade } = limit;
+    if (!canUpgrade) return showNotice({ tone: 'caution', title, message });
+    const isWanted = await askToConfirm({
+      title,
+      message,
+      confirmLabel: upgrade,
+      cancelLabel: t('spots.limit.notNow'),
+    });
+    if (isWanted) navigation.navigate('Plan');
+  }
+
+  function showRefusal(error) {
+    if (error.code === 'spot_limit') return offerUpgrade();
+    for (const [name, message] of Object.entries(error.fields ?? {})) form.setError(name, { message });
+    return showFailure(error);
+  }
+
+  const save = form.handleSubmit((fields) => {
+    // Only what was changed is sent, so that another member's edit of the rest stands.
+    const changes = pickBy(fields, (value, name) => !isEqual(value, opened?.[name]));
+    saving.mutate({ id: opened?.id, ...changes }, { onSuccess: () => leave(), onError: showRefusal });
+  });
+
+  async function remove() {
+    const question = { title: t('spots.deleteTitle', opened), message: t('spots.deleteMessage') };
+    if (!(await askToConfirm({ ...question, confirmLabel: t('common.delete'), danger: true }))) return;
+    deleting.mutate(opened.id, { onSuccess: () => leave(), onError: showFailure });
+  }
+
+  function setPlace({ name, lat, lng }) {
+    const options = { shouldDirty: true, shouldValidate: form.formState.isSubmitted };
+    form.setValue('lat', lat, options);
+    form.setValue('lng', lng, options);
+    if (name && !values.name.trim()) form.setValue('name', name, options);
+  }
+
+  return {
+    control: form.control,
+    values: { id: opened?.id, ...values },
+    placeError: form.formState.errors.lat?.message,
+    isSaving: saving.isPending,
+    isDeleting: deleting.isPending || deleting.isSuccess,
+    setPlace,
+    save,
+    remove,
+  };
+}
