@@ -8,11 +8,15 @@ import { createLog } from '../log.js';
 import { createMemoryRealtime } from '../realtime/memory.js';
 import { grantPlan } from '../services/billing.js';
 import { iso } from '../services/views.js';
+import { runCommand } from './runCommand.js';
 
-const USAGE = "Usage: grant-plan <a member's e-mail address> [days: 365 by default, 0 to end a grant]";
+const usage = `Gives a member's family the regular plan for some days from now. 0 days ends an earlier grant.
 
-async function grant([address, days = 365]) {
-  if (!address) throw new Error(USAGE);
+  npm run grant-plan -- <e-mail address> <days>
+
+Give it the same DATA_DIR and DATABASE_URL as the server, which can keep running.`;
+
+await runCommand({ usage, argumentCount: 2 }, async (address, days) => {
   const given = [email.validateSync(address), wholeBetween('Days', 0, 36_500).validateSync(days)];
   const config = readConfig();
   const db = openDatabase(config, createLog(config));
@@ -24,9 +28,4 @@ async function grant([address, days = 365]) {
   } finally {
     await db.close();
   }
-}
-
-await grant(process.argv.slice(2)).catch((error) => {
-  console.error(error.message);
-  process.exitCode = 1;
 });

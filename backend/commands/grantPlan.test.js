@@ -26,7 +26,7 @@ test('the operator grants a family the plan while the server runs, and can end t
 });
 
 test('a wrong call says what is wrong', async () => {
-  await assert.rejects(grant(), { code: 1, stderr: /Usage/ });
-  await assert.rejects(grant('nobody@example.com'), { code: 1, stderr: /No member of a family has the address/ });
+  await assert.rejects(grant(), { code: 2, stderr: /<e-mail address> <days>/ });
+  await assert.rejects(grant('nobody@example.com', '30'), { code: 1, stderr: /No member of a family has the address/ });
   await assert.rejects(grant('nobody@example.com', 'many'), { code: 1, stderr: /Days must be from 0/ });
 });

@@ -1,9 +1,7 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import { join } from 'node:path';
-import { ROOT } from './paths.js';
+import { readJson, ROOT } from './paths.js';
 import { runNpm, step, StepFailed } from './run.js';
-
-const readJson = (path) => JSON.parse(readFileSync(path, 'utf8'));
 
 /** npm records what it installed as its last act, so an interrupted install counts as none. */
 export function isInstalled(root) {

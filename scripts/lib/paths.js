@@ -1,4 +1,4 @@
-import { readdirSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { join, posix, resolve } from 'node:path';
 
 export const ROOT = resolve(import.meta.dirname, '../..');
@@ -21,3 +21,5 @@ export function sourceFiles(folder) {
 
 export const isTest = (path) => path.endsWith('.test.js');
 export const isShipped = (path) => !isTest(path) && !/\/(testing|tests)\//.test(path);
+
+export const readJson = (path) => JSON.parse(readFileSync(path, 'utf8'));

@@ -1,9 +1,8 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
-import { ROOT } from './paths.js';
+import { readJson, ROOT } from './paths.js';
 
 const PROGRESS_EVERY_MS = 15_000;
 
@@ -67,6 +66,6 @@ export function runNpm(args, options) {
 /** Runs an installed package's command with this Node, the same way on every system. */
 export function runTool(name, args, options = {}) {
   const manifest = createRequire(join(options.cwd ?? ROOT, 'package.json')).resolve(`${name}/package.json`);
-  const { bin } = JSON.parse(readFileSync(manifest, 'utf8'));
+  const { bin } = readJson(manifest);
   return runNode([join(dirname(manifest), bin[name] ?? bin), ...args], options);
 }
