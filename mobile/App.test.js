@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Linking, Share } from 'react-native';
+import { DeviceEventEmitter, Linking, Share } from 'react-native';
 import { App } from './App';
 import { tabs } from './src/navigation/routes';
 import { t } from './src/i18n';
@@ -8,15 +8,23 @@ import { PASSWORD, startServer } from './testing/server';
 
 let server;
 let phone;
+let logged;
 
 beforeAll(async () => {
-  // A real server answers when it likes, so its updates cannot be wrapped in `act`.
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   server = await startServer();
   phone = await thisPhone(server);
   await phone.app.restorePhone();
 });
-afterEach(() => phone.app.endSession());
+beforeEach(() => {
+  logged = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+});
+afterEach(async () => {
+  await phone.app.endSession();
+  // A real server answers when it likes, so its updates cannot be wrapped in `act`. Any other complaint is a fault.
+  const faults = logged.mock.calls.filter(([message]) => !String(message).includes('act(...)'));
+  logged.mockRestore();
+  expect(faults).toEqual([]);
+});
 afterAll(() => {
   phone.close();
   return server.stop();
@@ -88,4 +96,20 @@ test('an invite to another server asks first, and that server never sees the tok
     phone.app.http.interceptors.response.eject(watcher);
     await other.stop();
   }
+});
+
+test('the tab bar makes way for the keyboard, and the invite opens in a sheet', async () => {
+  const [mum] = await server.createFamily('Mum', 'Sam');
+  await phone.signIn(mum);
+  render(<App />);
+  await screen.findByRole('tab', { name: 'Status' });
+
+  const endCoordinates = { screenX: 0, screenY: 500, width: 390, height: 344 };
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates }));
+  expect(screen.queryByRole('tab')).toBeNull();
+  act(() => DeviceEventEmitter.emit('keyboardDidHide', { endCoordinates }));
+  expect(screen.getByRole('tab', { name: 'Status' })).toBeOnTheScreen();
+
+  await tap('Invite someone');
+  await screen.findByText(mum.family.inviteCode);
 });

@@ -1,4 +1,5 @@
 import { isUsable } from '@family/rules/position';
+import ceil from 'lodash/ceil';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useTheme } from 'styled-components/native';
@@ -6,6 +7,7 @@ import { useNow } from '../hooks/useNow';
 import { useConnection } from '../stores/connection';
 import { useSession } from '../stores/session';
 import { NARROW_WINDOW, space } from '../theme';
+import { formatDistance } from '../utils/distance';
 import { formatAge, formatMoment } from '../utils/time';
 import {
   describeEvent,
@@ -44,7 +46,9 @@ function PositionFacts({ location, isLive, now }) {
         {formatAge(recordedAt, now)}
       </IconLine>
       <IconLine icon="locate-outline" tone={isUsable(location) ? 'soft' : 'caution'}>
-        {accuracyM ? t('status.accuracy', { distance: `${Math.round(accuracyM)} m` }) : t('status.accuracyUnknown')}
+        {accuracyM
+          ? t('status.accuracy', { distance: formatDistance(ceil(accuracyM, -1)) })
+          : t('status.accuracyUnknown')}
       </IconLine>
       {Number.isFinite(batteryPct) && <Battery percent={batteryPct} />}
     </Inline>

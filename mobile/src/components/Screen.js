@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
-import { RefreshControl, ScrollView, View } from 'react-native';
+import { Platform, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
 import { useBottomClearance } from '../hooks/useBottomClearance';
@@ -18,6 +18,8 @@ function ScrollingBody({ bottom, onRefresh, scrollRef, children }) {
   return (
     <ScrollView
       ref={scrollRef}
+      // A browser's keyboard can scroll only what it can focus.
+      tabIndex={Platform.OS === 'web' ? 0 : undefined}
       keyboardShouldPersistTaps="handled"
       refreshControl={
         onRefresh && <RefreshControl refreshing={isRefreshing} onRefresh={refresh} tintColor={color.inkSoft} />

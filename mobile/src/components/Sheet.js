@@ -37,7 +37,9 @@ function Scrim(props) {
   );
 }
 
-function OpenSheet({ title, tall, onClose, children }) {
+const ClearScrim = (props) => <Scrim {...props} opacity={0} />;
+
+function OpenSheet({ title, tall, undimmed, onClose, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const modal = useRef(null);
@@ -58,7 +60,7 @@ function OpenSheet({ title, tall, onClose, children }) {
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={null}
-      backdropComponent={Scrim}
+      backdropComponent={undimmed ? ClearScrim : Scrim}
       backgroundComponent={SheetGround}
       handleComponent={SheetGrip}
     >
@@ -86,6 +88,7 @@ function OpenSheet({ title, tall, onClose, children }) {
 
 /**
  * A bottom sheet that fits its content, or fills the screen if `tall`, and scrolls what is left over.
+ * With `undimmed`, the screen behind stays bright.
  * It is drawn at the app's root, so its children see no context from the screen.
  */
 export function Sheet({ open, ...props }) {

@@ -1,3 +1,4 @@
+import { addEventListener, getLinkingURL } from 'expo-linking';
 import { area as badges } from '../screens/badges';
 import { area as entries } from '../screens/entries';
 import { area as map } from '../screens/map';
@@ -23,8 +24,16 @@ export const startAt = (stage) => (stage === 'member' ? 'Tabs' : screensAt(stage
 const pathsOf = (routes) => Object.fromEntries(routes.map(({ name, path }) => [name, path]));
 const paths = { Tabs: { screens: pathsOf(tabs) }, ...pathsOf(screens) };
 
+function subscribe(open) {
+  const listener = addEventListener('url', ({ url }) => open(url));
+  return () => listener.remove();
+}
+
 /** Whatever a link or a reload opens has the stage's start beneath it, so there is always a way back. */
 export const linkingAt = (stage) => ({
   prefixes: ['familyplanner://'],
+  // React Navigation's default gives up on the link that launched the app after 150 ms.
+  getInitialURL: getLinkingURL,
+  subscribe,
   config: { initialRouteName: startAt(stage), screens: paths },
 });

@@ -1,6 +1,7 @@
 import { NAMED_COLORS } from '@family/rules/palette';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { signOut } from '../../api/account';
 import { useMe } from '../../api/me';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -10,8 +11,8 @@ import { IconTile } from '../../components/IconTile';
 import { Column, Inline } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { Txt } from '../../components/Txt';
+import { useAccountExits } from '../../hooks/useAccountExits';
 import { dropInvite, usePendingCode } from '../../stores/pendingInvite';
-import { endSession } from '../../stores/session';
 import { space } from '../../theme';
 
 const CAST = [
@@ -40,6 +41,7 @@ function Option({ icon, title, detail, onPress }) {
 export function CreateOrJoin({ navigation }) {
   const { t } = useTranslation();
   const { user } = useMe();
+  const { askToDelete } = useAccountExits();
   const code = usePendingCode();
 
   useEffect(() => {
@@ -79,7 +81,10 @@ export function CreateOrJoin({ navigation }) {
         <Txt variant="caption" tone="soft" align="center">
           {user && t('onboarding.signedInAs', { email: user.email })}
         </Txt>
-        <Button compact kind="link" label={t('onboarding.signOut')} onPress={endSession} />
+        <Inline $wrap style={{ justifyContent: 'center' }}>
+          <Button compact kind="link" label={t('onboarding.signOut')} onPress={signOut} />
+          <Button compact kind="link" label={t('settings.deletion.action')} onPress={() => askToDelete()} />
+        </Inline>
       </Column>
     </Screen>
   );

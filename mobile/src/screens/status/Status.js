@@ -12,6 +12,7 @@ import { Screen } from '../../components/Screen';
 import { SharingBanner } from '../../components/SharingBanner';
 import { Sheet } from '../../components/Sheet';
 import { useSession } from '../../stores/session';
+import { FirstSpotBanner } from './FirstSpotBanner';
 import { MemberCard } from './MemberCard';
 
 function InviteButton() {
@@ -56,6 +57,7 @@ export function Status({ navigation }) {
               <MemberCard key={member.id} member={member} isMe={member.id === userId} />
             ))}
             {members.length > 1 ? <InviteButton /> : <InviteCard />}
+            <FirstSpotBanner />
           </Column>
         )}
       </QueryState>

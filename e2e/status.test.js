@@ -1,0 +1,144 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { MINUTE } from '@family/rules/durations';
+import { offsetBy } from '@family/rules/geo';
+import { NAMED_COLORS } from '@family/rules/palette';
+import { assertAccessible, goOffline, goOnline, moveTo, see, seeNo, shown, tap } from './testing/page.js';
+import { startWorld } from './testing/world.js';
+
+const { server, open } = await startWorld();
+
+const HOME = { lat: 35.01, lng: 135.76 };
+const PARK = offsetBy(HOME, 1500, 90);
+
+const cardOf = (page, nickname) => page.getByRole('group', { name: nickname, exact: true });
+const markerOf = (page, nickname) => page.getByLabel(`${nickname} on the map,`);
+const openMember = (page, nickname) => cardOf(page, nickname).getByRole('button').first().click();
+
+const pointAt = (place, minutesAgo, fields) => ({
+  ...place,
+  accuracyM: 10,
+  recordedAt: new Date(server.now() - minutesAgo * MINUTE).toISOString(),
+  ...fields,
+});
+
+test('acceptance 3: B is told that A arrived at Home, and Member Detail lists the event', async (t) => {
+  const [a, b] = await server.family('A', 'B');
+  await b.addSpot({ name: 'Home', ...HOME });
+  const phoneOfB = await open(t, b);
+  await see(cardOf(phoneOfB, 'A'), 'No position yet');
+  const phoneOfA = await open(t, a, { at: PARK });
+  await see(cardOf(phoneOfB, 'A'), '±10 m');
+
+  await moveTo(phoneOfA, HOME);
+  await see(phoneOfB, /A arrived at Home \d\d:\d\d/);
+  await see(cardOf(phoneOfB, 'A'), 'At Home since');
+  await openMember(phoneOfB, 'A');
+  await see(phoneOfB, /^Arrived at Home$/);
+});
+
+test('acceptance 4: with sharing off, A has no marker and Status says "Location hidden"', async (t) => {
+  const [a, b] = await server.family('A', 'B');
+  const phoneOfA = await open(t, a, { at: HOME });
+  const phoneOfB = await open(t, b, { at: PARK });
+  await see(cardOf(phoneOfB, 'A'), '±10 m');
+  await tap(phoneOfB, 'Map', 'tab');
+  await markerOf(phoneOfB, 'A').waitFor();
+
+  await tap(phoneOfA, 'Share my location', 'switch');
+  await markerOf(phoneOfB, 'A').waitFor({ state: 'detached' });
+  await markerOf(phoneOfB, 'B').waitFor();
+  await tap(phoneOfB, 'Status', 'tab');
+  await see(cardOf(phoneOfB, 'A'), 'Location hidden');
+  await seeNo(cardOf(phoneOfB, 'A'), '±10 m');
+});
+
+test('a change of colour reaches another member at once', async (t) => {
+  const [a, b] = await server.family('A', 'B');
+  const page = await open(t, b);
+  const figureIn = (color) => cardOf(page, 'A').locator(`svg [fill="${color}"]`).first();
+  await figureIn(NAMED_COLORS.tomato).waitFor();
+  await a.ok('PATCH', '/me', { color: NAMED_COLORS.lavender });
+  await figureIn(NAMED_COLORS.lavender).waitFor();
+});
+
+test('a stale position says how old it is and why, and is accessible in both themes', async (t) => {
+  const [a, b, c] = await server.family('A', 'B', 'C');
+  await b.addSpot({ name: 'Home', ...HOME });
+  await c.share(false);
+  await server.advance(60 * MINUTE);
+  await a.upload([pointAt(HOME, 45, { batteryPct: 3 })]);
+
+  for (const theme of ['dark', 'light']) {
+    const page = await open(t, b, { theme });
+    for (const text of ['Last seen at Home', /\d\d min ago/, '3%', 'The battery was low'])
+      await see(cardOf(page, 'A'), text);
+    await see(cardOf(page, 'C'), 'Location hidden');
+    await assertAccessible(page);
+  }
+});
+
+test('the log shows stays, folds unconfirmed events, and pages back to its start', async (t) => {
+  const [a, b] = await server.family('A', 'B');
+  await b.addSpot({ name: 'Home', ...HOME });
+  await server.advance(23 * 60 * MINUTE);
+  const VISITS = 40;
+  const visits = Array.from({ length: VISITS }, (_, i) => [pointAt(HOME, 1300 - 30 * i), pointAt(PARK, 1280 - 30 * i)]);
+  const wobble = [pointAt(HOME, 60), pointAt(offsetBy(HOME, 215), 30), pointAt(HOME, 29)];
+  await a.upload([pointAt(PARK, 1310), ...visits.flat(), ...wobble]);
+
+  const page = await open(t, b, { path: `/members/${a.id}` });
+  await see(page, /There for 1 h.* so far/);
+  await tap(page, 'unconfirmed');
+  await see(page, 'no alert was sent');
+  await assertAccessible(page);
+
+  const end = shown(page, 'History is kept for 3 days');
+  const earlier = page.locator('[aria-busy="false"]', { hasText: 'Show earlier' });
+  while (!(await end.isVisible())) {
+    await earlier.click();
+    await end.or(earlier).waitFor();
+  }
+  assert.equal(await shown(page, 'Stayed 20 min').count(), VISITS);
+});
+
+test('the back button, a reload and a member who has gone all lead somewhere', async (t) => {
+  const [a, b] = await server.family('A', 'B');
+  const page = await open(t, a, { size: 'desktop' });
+  await openMember(page, 'B');
+  await see(page, 'Arrivals and departures');
+  await page.goBack();
+  await cardOf(page, 'B').waitFor();
+
+  await page.goForward();
+  await page.reload();
+  await see(page, 'Arrivals and departures');
+  await a.ok('DELETE', `/members/${b.id}`);
+  await see(page, 'Not in your family');
+  await tap(page, 'Back');
+  await see(page, 'Invite your family');
+});
+
+test('the Offline banner comes and goes, over the cards that were loaded', async (t) => {
+  const [a] = await server.family('A', 'B');
+  const page = await open(t, a);
+  await cardOf(page, 'B').waitFor();
+  await goOffline(page);
+  await see(page, /^Offline$/);
+  await cardOf(page, 'B').waitFor();
+  await goOnline(page);
+  await seeNo(page, /^Offline$/);
+});
+
+test('the invite is copied where a browser has no share sheet', async (t) => {
+  const [a] = await server.family('A');
+  const page = await open(t, a, { permissions: ['clipboard-read', 'clipboard-write'] });
+  const clipboard = () => page.evaluate(() => navigator.clipboard.readText());
+  await page.evaluate(() => delete Navigator.prototype.share);
+  await tap(page, 'Copy code');
+  await see(page, 'Code copied');
+  assert.equal(await clipboard(), a.inviteCode);
+  await tap(page, 'Share invite');
+  await see(page, 'Invite copied');
+  assert.ok((await clipboard()).endsWith(`${server.url}/join?code=${a.inviteCode}`));
+});
