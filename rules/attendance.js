@@ -1,9 +1,11 @@
+import { dayIn } from './days.js';
 import { HOUR, MINUTE } from './durations.js';
 import { metresBetween } from './geo.js';
 import { PLACE_RADIUS_M, excludes, isStale, isTrustworthy } from './position.js';
+import { nextOccurrence } from './repeats.js';
 
 export const SHOWN_BEFORE_MS = 30 * MINUTE;
-export const LATE_AFTER_MS = 10 * MINUTE;
+const LATE_AFTER_MS = 10 * MINUTE;
 // A still phone reports only now and then, so a fresh position is worth a wait. Any later, and it is no longer news.
 const LATE_UNTIL_MS = 30 * MINUTE;
 const USUAL_LENGTH_MS = HOUR;
@@ -16,11 +18,18 @@ const endOf = ({ start, end }) => (end ? Date.parse(end) : Date.parse(start) + U
 export const isAttendanceShown = (occurrence, now) =>
   hasAttendance(occurrence.entry) && now >= Date.parse(occurrence.start) - SHOWN_BEFORE_MS && now <= endOf(occurrence);
 
-/** When an assignee can be reported late for an occurrence. It is empty for a plan that is over by then. */
-export function lateWindowOf(occurrence) {
+function lateWindowOf(occurrence) {
   const start = Date.parse(occurrence.start);
   const end = endOf(occurrence) > start ? endOf(occurrence) : Infinity;
-  return { from: start + LATE_AFTER_MS, until: Math.min(end, start + LATE_UNTIL_MS) };
+  return { date: occurrence.date, start, from: start + LATE_AFTER_MS, until: Math.min(end, start + LATE_UNTIL_MS) };
+}
+
+/** The present or next time, `from` and `until`, in which an assignee can be reported late for a plan's `start`. */
+export function nextLateWindow(entry, now) {
+  if (!entry.lateAlert || !hasAttendance(entry)) return undefined;
+  const isAhead = ({ from, until }) => until >= Math.max(from, now);
+  const occurrence = nextOccurrence(entry, dayIn(entry.timeZone, now - HOUR), (it) => isAhead(lateWindowOf(it)));
+  return occurrence && lateWindowOf(occurrence);
 }
 
 /** A place that is one of the family's spots is as large as that spot. */
@@ -49,7 +58,7 @@ export function isKnownLate({ member, points, place, start, spots }, now) {
     attendanceOf({ shareLocation: true, location }, place, location.recordedAt, spots).state === 'there';
   return (
     attendanceOf(member, place, now, spots).state === 'notThere' &&
-    member.location.recordedAt >= Date.parse(start) &&
+    member.location.recordedAt >= start &&
     !points.some(wasThere)
   );
 }

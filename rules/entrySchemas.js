@@ -36,7 +36,11 @@ export const ENTRY_DEFAULTS = {
 
 const isInRange = (value) => value >= '1900' && value < '3000';
 const isRealDay = (value) => isDay(value) && isInRange(value) && DateTime.fromISO(value, { zone: 'utc' }).isValid;
-const isRealInstant = (value) => ZONED_INSTANT.test(value) && isInRange(value) && DateTime.fromISO(value).isValid;
+const isRealInstant = (value) =>
+  typeof value === 'string' && ZONED_INSTANT.test(value) && isInRange(value) && DateTime.fromISO(value).isValid;
+
+export const uuid = (label) =>
+  verbatim(label).matches(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i, `${label} must be a UUID`);
 
 export const day = (label) =>
   verbatim(label).test('day', `${label} must be a date, such as 2030-01-31`, (value) => !value || isRealDay(value));

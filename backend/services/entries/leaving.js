@@ -1,3 +1,66 @@
-export async function memberLeft() {}
+import difference from 'lodash/difference.js';
+import partition from 'lodash/partition.js';
+import union from 'lodash/union.js';
+import without from 'lodash/without.js';
+import {
+  findRecord,
+  listFamilyIdsWithEntriesBy,
+  listRecordsCreatedBy,
+  listRecordsMentioning,
+} from '../../models/entries.js';
+import { deleteMediaOf, listImageAttachmentsOf } from '../../models/media.js';
+import { withFamily } from '../changes.js';
+import { abandonFolder, removeFilesAfterCommit } from '../media/files.js';
+import { bury, publish } from './records.js';
 
-export async function accountDeleted() {}
+const edited = (record, fields) => ({ ...record, entry: { ...record.entry, ...fields } });
+
+/** Takes the member off the family's entries. Their points and badges go with them. */
+export async function memberLeft(change, member, { isLast }) {
+  if (isLast) return abandonFolder(change);
+  const records = await listRecordsMentioning(change.tx, change.family.id, member.id);
+  await publish(
+    change,
+    records.map((record) => edited(record, { assigneeIds: without(record.entry.assigneeIds, member.id) })),
+  );
+}
+
+async function eraseAuthor(change, user) {
+  const records = await listRecordsCreatedBy(change.tx, change.family.id, user.id);
+  const [theirsAlone, shared] = partition(records, ({ entry }) => entry.assigneeIds.every((id) => id === user.id));
+  await bury(change, theirsAlone);
+  await publish(
+    change,
+    shared.map((record) => edited(record, { createdBy: null })),
+  );
+}
+
+async function eraseImages(change, attachments) {
+  const keys = attachments.map(({ mediaKey }) => mediaKey);
+  const records = [];
+  for (const id of new Set(attachments.map(({ holderId }) => holderId))) {
+    const record = await findRecord(change.tx, id);
+    if (record.entry) records.push(edited(record, { imageKeys: difference(record.entry.imageKeys, keys) }));
+  }
+  await publish(change, records);
+}
+
+/** Covers the families that the user has left, too. Points, badges and praise go with the user's row. */
+export async function accountDeleted(change, user) {
+  const { tx } = change;
+  const attachments = await listImageAttachmentsOf(tx, user.id);
+  const familyIds = union(
+    await listFamilyIdsWithEntriesBy(tx, user.id),
+    attachments.map(({ familyId }) => familyId),
+  );
+  for (const id of familyIds.sort()) {
+    const locked = await withFamily(change, id);
+    if (!locked.family) continue;
+    await eraseAuthor(locked, user);
+    await eraseImages(
+      locked,
+      attachments.filter(({ familyId }) => familyId === id),
+    );
+  }
+  removeFilesAfterCommit(change, await deleteMediaOf(tx, user.id));
+}

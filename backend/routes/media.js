@@ -1,0 +1,56 @@
+import { uuid } from '@family/rules/entrySchemas';
+import { LIMITS } from '@family/rules/limits';
+import multipart from '@fastify/multipart';
+import fastifyStatic from '@fastify/static';
+import { object } from 'yup';
+import { invalid } from '../errors.js';
+import { locateMedia } from '../services/media/download.js';
+import { fileTooLarge, storeUpload } from '../services/media/upload.js';
+
+const NO_FILE = 'Send the file as multipart form data, in the field "file"';
+const FORM_OVERHEAD_BYTES = 64 * 1024;
+
+async function readFilePart(request) {
+  if (request.headers['content-length'] > LIMITS.imageBytes + FORM_OVERHEAD_BYTES) throw fileTooLarge();
+  const part = await request.file().catch(() => undefined);
+  if (part?.fieldname !== 'file') throw invalid(NO_FILE, 'file');
+  return part.file;
+}
+
+export default async function mediaRoutes(api, { context }) {
+  await api.register(multipart, { limits: { fileSize: LIMITS.imageBytes, parts: 8, fieldSize: 1024 } });
+  // Only for `sendFile`, which answers the range requests that audio players make.
+  await api.register(fastifyStatic, { serve: false, cacheControl: false, contentType: false });
+
+  api.post(
+    '/media',
+    {
+      config: { perMinute: 120 },
+      schema: {
+        summary: 'Upload an image or a voice clip, as the multipart field `file`',
+        querystring: object({ key: uuid('key') }),
+      },
+      // The rest of a refused upload is read and dropped, or its sender would never get to read the refusal.
+      onError: async ({ raw }) => void raw.unpipe().resume(),
+    },
+    async (request, reply) => {
+      const key = await storeUpload(context, request.user, await readFilePart(request), request.query.key);
+      return reply.code(201).send({ key });
+    },
+  );
+
+  const send =
+    (options) =>
+    async ({ user, params }, reply) => {
+      const { folder, file, contentType } = await locateMedia(context, user, params.key, options);
+      return reply.type(contentType).header('x-content-type-options', 'nosniff').sendFile(file, folder);
+    };
+
+  api.get('/media/:key', { schema: { summary: 'Download an image or a voice clip' } }, send({ thumbnail: false }));
+
+  api.get(
+    '/media/:key/thumbnail',
+    { config: { perMinute: 2400 }, schema: { summary: "Download an image's thumbnail" } },
+    send({ thumbnail: true }),
+  );
+}

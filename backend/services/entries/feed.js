@@ -1,0 +1,43 @@
+import sortBy from 'lodash/sortBy.js';
+import { findCalendar } from '../../models/calendars.js';
+import { listRecordsInVersions } from '../../models/entries.js';
+import { listMarksInVersions } from '../../models/marks.js';
+import { iso } from '../views.js';
+
+const PAGE_SIZE = 500;
+
+// `changedAt` lets a phone date its own change after every one that it has seen.
+const viewRecord = ({ entry, history }) => ({ ...entry, changedAt: iso(Math.max(...Object.values(history.stamps))) });
+
+const viewMark = ({ entryId, slot, date, status, doneBy, doneAt, changedAt }) => ({
+  ...{ entryId, slot, date, status, doneBy },
+  doneAt: iso(doneAt),
+  changedAt: iso(changedAt),
+});
+
+/**
+ * The present state of all that changed after the version `cursor`. The reply's `after` repeats that version, or is 0
+ * if the cursor is ahead of a server that was restored from a backup, and the phone must start again.
+ */
+export async function readChanges({ db: { read } }, { familyId }, cursor = 0) {
+  // Read first: whatever changes during the next two queries moves past it, and comes with the next page.
+  const { version: upTo } = await findCalendar(read, familyId);
+  const versions = { after: cursor > upTo ? 0 : cursor, upTo, limit: PAGE_SIZE + 1 };
+  const [records, marks] = await Promise.all([
+    listRecordsInVersions(read, familyId, versions),
+    listMarksInVersions(read, familyId, versions),
+  ]);
+
+  const hasMore = records.length + marks.length > PAGE_SIZE;
+  const last = hasMore ? sortBy([...records, ...marks], 'version')[PAGE_SIZE - 1].version : upTo;
+  const onPage = ({ version }) => version <= last;
+  const changed = records.filter(onPage);
+  return {
+    entries: changed.filter(({ entry }) => entry).map(viewRecord),
+    deletedIds: changed.filter(({ entry }) => !entry).map(({ id }) => id),
+    marks: marks.filter(onPage).map(viewMark),
+    after: versions.after,
+    cursor: last,
+    hasMore,
+  };
+}

@@ -1,0 +1,58 @@
+import { clockIn } from '@family/rules/alerts';
+import { SHOWN_BEFORE_MS, isKnownLate, nextLateWindow } from '@family/rules/attendance';
+import { findRecord } from '../../models/entries.js';
+import { claimLateNotice, listDueLateChecks, setLateCheck } from '../../models/lateChecks.js';
+import { listPoints } from '../../models/points.js';
+import { listSpots } from '../../models/spots.js';
+import { findTrack } from '../../models/tracks.js';
+import { listMembers } from '../../models/users.js';
+import { changeFamily } from '../changes.js';
+import { notify } from '../inbox.js';
+
+// One a second, for the hour around a start.
+const MAX_POINTS = 3600;
+
+async function isLate({ tx, now }, { id, shareLocation }, plan) {
+  const track = await findTrack(tx, id);
+  const points = await listPoints(tx, track.id, {
+    from: plan.start - SHOWN_BEFORE_MS,
+    to: now,
+    now,
+    limit: MAX_POINTS,
+  });
+  return isKnownLate({ member: { shareLocation, location: track.state.marker }, points, ...plan }, now);
+}
+
+async function reportLateAssignees(change, entry, { date, start }) {
+  const { tx, family } = change;
+  const members = await listMembers(tx, family.id);
+  const plan = { place: entry.place, start, spots: await listSpots(tx, family.id) };
+  for (const member of members.filter(({ id }) => entry.assigneeIds.includes(id))) {
+    if (!(await isLate(change, member, plan))) continue;
+    if (!(await claimLateNotice(tx, { entryId: entry.id, userId: member.id, start }))) continue;
+    const others = members.filter(({ id }) => id !== member.id);
+    await notify(change, others, {
+      toggle: 'arrivals',
+      aboutUserId: member.id,
+      title: entry.title,
+      body: `${member.nickname} has not arrived at ${entry.place.name} for ${clockIn(family.timeZone, start)}`,
+      data: { kind: 'late', entryId: entry.id, date },
+    });
+  }
+}
+
+/** The entry is read again under the family's lock, since another process may have just checked or changed it. */
+async function checkEntry(change, id) {
+  const { entry, lateCheckAt } = await findRecord(change.tx, id);
+  const window = entry && nextLateWindow(entry, change.now);
+  if (window && window.from <= change.now) await reportLateAssignees(change, entry, window);
+  if ((window?.from ?? null) !== lateCheckAt) await setLateCheck(change.tx, id, window?.from ?? null);
+}
+
+/** Tells each family, once, of an assignee who is known not to have reached a plan that asks for it. */
+export async function checkLateArrivals(context) {
+  for (const { id, familyId } of await listDueLateChecks(context.db.read, Date.now())) {
+    if (context.stopping.aborted) return;
+    await changeFamily(context, familyId, (change) => checkEntry(change, id));
+  }
+}

@@ -1,0 +1,40 @@
+import { nextLateWindow } from '@family/rules/attendance';
+import { notFound } from '../../errors.js';
+import { takeVersions } from '../../models/calendars.js';
+import { deleteRowsUnder, findRecord, saveRecords } from '../../models/entries.js';
+import { detachAllImages } from '../media/attachments.js';
+
+export const entryNotFound = () => notFound('Entry not found');
+
+export const isLiveIn = (familyId, record) => record?.familyId === familyId && record.entry !== null;
+
+export async function requireRecord(db, familyId, id) {
+  const record = await findRecord(db, id);
+  if (!isLiveIn(familyId, record)) throw entryNotFound();
+  return record;
+}
+
+/** A phone's clock may run ahead, and a change from the future would beat every edit until then. */
+export const timeOfChange = (changedAt, now) => Math.min(changedAt ?? now, now);
+
+/** Saves records under new versions, so that every phone fetches them. */
+export async function publish({ tx, now, family, announce }, records, counts) {
+  if (records.length === 0) return;
+  const firstVersion = await takeVersions(tx, family.id, records.length, counts);
+  const versioned = records.map((record, index) => ({
+    ...record,
+    version: firstVersion + index,
+    lateCheckAt: record.entry && nextLateWindow(record.entry, now)?.from,
+  }));
+  if ((await saveRecords(tx, versioned)) < records.length) throw entryNotFound();
+  announce('entries');
+}
+
+/** Leaves only the fact that each was deleted. The points that they paid stay. */
+export async function bury(change, records) {
+  const ids = records.map(({ id }) => id);
+  await deleteRowsUnder(change.tx, ids);
+  await detachAllImages(change, ids);
+  const graves = records.map(({ id, familyId }) => ({ id, familyId, entry: null }));
+  await publish(change, graves, { addedEntries: -ids.length });
+}

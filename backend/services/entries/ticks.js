@@ -1,0 +1,79 @@
+import { ONLY_SLOT, findMark, slotOf } from '@family/rules/occurrenceStatus';
+import { occurrenceOn, repeats } from '@family/rules/repeats';
+import { replayTicks } from '@family/rules/scoring';
+import keyBy from 'lodash/keyBy.js';
+import { invalid } from '../../errors.js';
+import { takeVersions } from '../../models/calendars.js';
+import { insertTick, listMarksInSlots, listTicks, saveMark } from '../../models/marks.js';
+import { listMembers } from '../../models/users.js';
+import { changeAsMember } from '../changes.js';
+import { notify } from '../inbox.js';
+import { payPoints, reversePoints } from '../scores/points.js';
+import { viewOccurrence } from './occurrences.js';
+import { requireRecord, timeOfChange } from './records.js';
+
+function requireOccurrence(entry, date) {
+  if (entry.type !== 'todo') throw invalid('Only a to-do can be ticked', 'status');
+  if (repeats(entry) && !date) throw invalid('Say which date of the repeat', 'date');
+  const occurrence = occurrenceOn(entry, date);
+  if (!occurrence) throw invalid('This to-do is no longer on that date', 'date');
+  return occurrence;
+}
+
+const isResent = (tick, earlier) =>
+  tick.changeId
+    ? earlier.changeId === tick.changeId
+    : earlier.userId === tick.userId && earlier.status === tick.status && earlier.at === tick.at;
+
+async function tellFamily(change, entry, occurrence) {
+  const { context, tx, family, member } = change;
+  const others = (await listMembers(tx, family.id)).filter(({ id }) => id !== member.id);
+  await notify(change, others, {
+    toggle: 'todos',
+    aboutUserId: member.id,
+    title: 'To-do done',
+    body: `${member.nickname} completed ${entry.title}`,
+    data: { kind: 'todo', entryId: entry.id, date: occurrence.date },
+  });
+  const event = { ...occurrence, userId: member.id, title: entry.title };
+  change.afterCommit(() => context.realtime.toFamily(family.id, 'todo:done', event));
+}
+
+/** Adds a tick to the earlier ones, moves the points to whoever has now earned them, and gives the new mark. */
+async function applyTick(change, { entry, occurrence, ticks }, tick) {
+  const { tx, family } = change;
+  const paidBefore = replayTicks(ticks).paid;
+  const { done, paid } = replayTicks([...ticks, tick]);
+  if (paidBefore && paid !== paidBefore) await reversePoints(change, entry.id, tick.slot);
+  if (paid?.userId && paid !== paidBefore) await payPoints(change, entry, occurrence, paid);
+
+  const mark = {
+    ...{ entryId: entry.id, slot: tick.slot, familyId: family.id, date: occurrence.date },
+    ...{ status: done ? 'done' : 'open', doneBy: done?.userId ?? null, doneAt: done?.at ?? null },
+    changedAt: ticks.reduce((latest, { at }) => Math.max(latest, at), tick.at),
+    version: await takeVersions(tx, family.id, 1),
+  };
+  await insertTick(tx, tick);
+  await saveMark(tx, mark);
+  change.announce('entries');
+  return mark;
+}
+
+export const setStatus = (context, user, entryId, { status, date, changedAt, changeId }) =>
+  changeAsMember(context, user, async (change) => {
+    const { tx, now, family, member } = change;
+    const { entry } = await requireRecord(tx, family.id, entryId);
+    const occurrence = requireOccurrence(entry, date);
+    const marks = keyBy(await listMarksInSlots(tx, entryId, [ONLY_SLOT, occurrence.date]), 'slot');
+    const before = findMark(entry, occurrence.date, marks);
+
+    const slot = before?.slot ?? slotOf(entry, occurrence.date);
+    const ticks = await listTicks(tx, entryId, slot);
+    const tick = { entryId, slot, userId: member.id, status, at: timeOfChange(changedAt, now), changeId };
+    if (ticks.some((earlier) => isResent(tick, earlier))) return viewOccurrence(entry, occurrence, before, now);
+
+    const mark = await applyTick(change, { entry, occurrence, ticks }, tick);
+    const view = viewOccurrence(entry, occurrence, mark, now);
+    if (mark.status === 'done' && before?.status !== 'done') await tellFamily(change, entry, view);
+    return view;
+  });

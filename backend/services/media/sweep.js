@@ -1,0 +1,38 @@
+import { HOUR } from '@family/rules/durations';
+import { findFamily } from '../../models/families.js';
+import { deleteExpiredMedia, listAbandonedFolders, listMediaFiles } from '../../models/media.js';
+import { transact } from '../changes.js';
+import { removeAbandonedFolder, removeFilesAfterCommit } from './files.js';
+
+const ROWS_PER_BATCH = 200;
+// A file is on disk a moment before its row is.
+const UPLOAD_GRACE_MS = HOUR;
+
+const deleteSomeExpired = (context) =>
+  transact(context, async (change) => {
+    const rows = await deleteExpiredMedia(change.tx, change.now, ROWS_PER_BATCH);
+    removeFilesAfterCommit(change, rows);
+    return rows.length;
+  });
+
+async function removeStrayFiles({ db, media }, familyId) {
+  const files = await media.listFilesBefore(familyId, Date.now() - UPLOAD_GRACE_MS);
+  const known = new Set(await listMediaFiles(db.read, familyId));
+  for (const file of files) if (!known.has(file)) await media.remove(familyId, file);
+}
+
+/** Removes uploads that were never attached, and files that a crash left with no row. */
+export async function sweepMedia(context) {
+  const { db, media, stopping } = context;
+  let count;
+  do count = await deleteSomeExpired(context);
+  while (count === ROWS_PER_BATCH && !stopping.aborted);
+
+  for (const { familyId } of await listAbandonedFolders(db.read)) await removeAbandonedFolder(context, familyId);
+
+  for (const familyId of await media.listFamilyIds()) {
+    if (stopping.aborted) return;
+    // A server started on the wrong database, or on one that awaits a restore, must not take every file for stray.
+    if (await findFamily(db.read, familyId)) await removeStrayFiles(context, familyId);
+  }
+}

@@ -1,0 +1,56 @@
+import { dayIn, startOfDay } from '@family/rules/days';
+import { BADGES } from '@family/rules/scoring';
+import orderBy from 'lodash/orderBy.js';
+import { forbidden, noFamily, notFound } from '../../errors.js';
+import { insertPraise, listBadges } from '../../models/badges.js';
+import { findFamily } from '../../models/families.js';
+import { listScores } from '../../models/scores.js';
+import { changeAsMember } from '../changes.js';
+import { notify } from '../inbox.js';
+import { requireMember } from '../members.js';
+import { iso } from '../views.js';
+
+const viewBadge = ({ userId, badgeCode, awardedAt, praisedBy }) => ({
+  userId,
+  badgeCode,
+  awardedAt: iso(awardedAt),
+  praisedBy,
+});
+
+const startOfMonth = (zone, now) => startOfDay(`${dayIn(zone, now).slice(0, 7)}-01`, zone);
+
+/** Best first, by this month in the family's time zone. */
+export async function readLeaderboard({ db }, user) {
+  const family = await findFamily(db.read, user.familyId);
+  if (!family) throw noFamily();
+  const [scores, badges] = await Promise.all([
+    listScores(db.read, family.id, startOfMonth(family.timeZone, Date.now())),
+    listBadges(db.read, family.id),
+  ]);
+  return orderBy(scores, ['monthPoints', 'totalPoints'], ['desc', 'desc']).map((score) => ({
+    ...score,
+    badges: badges.filter(({ userId }) => userId === score.id).map(viewBadge),
+  }));
+}
+
+export const praiseBadge = (context, user, memberId, badgeCode) =>
+  changeAsMember(context, user, async (change) => {
+    const { tx, family, member } = change;
+    const owner = await requireMember(tx, family.id, memberId);
+    const badge = (await listBadges(tx, family.id)).find((it) => it.userId === owner.id && it.badgeCode === badgeCode);
+    if (!badge) throw notFound('Badge not found');
+    if (owner.id === member.id) throw forbidden('You cannot praise your own badge');
+    if (badge.praisedBy.includes(member.id)) return viewBadge(badge);
+
+    await insertPraise(tx, badge.id, member.id);
+    const { points } = BADGES.find((level) => level.badgeCode === badgeCode);
+    await notify(change, [owner], {
+      toggle: 'family',
+      aboutUserId: member.id,
+      title: 'Praise',
+      body: `${member.nickname} praised your ${points}-point badge`,
+      data: { kind: 'badge', badgeCode },
+    });
+    change.announce('badges');
+    return viewBadge({ ...badge, praisedBy: [...badge.praisedBy, member.id] });
+  });
