@@ -1,20 +1,38 @@
-import { View } from 'react-native';
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
-import { corner, space } from '../theme';
+import { corner, space, withAlpha } from '../theme';
 import { Tappable } from './Tappable';
 
+/** It fades out, because a card that is red or amber all over would pass for a warning. */
+function Tint({ wash }) {
+  return (
+    <LinearGradient
+      colors={[wash, withAlpha(wash, 0)]}
+      start={{ x: 0, y: 0.5 }}
+      end={{ x: 0.8, y: 0.5 }}
+      style={[StyleSheet.absoluteFill, { borderRadius: corner.card - 1, pointerEvents: 'none' }]}
+    />
+  );
+}
+
 /** A frosted card. It wears a member's `color` if given one, and is a button if given `onPress`. */
-export function Card({ color, padded = true, style, ...props }) {
+export function Card({ color, padded = true, style, children, ...props }) {
   const theme = useTheme();
   const shades = color && theme.memberShades(color);
   const Frame = props.onPress ? Tappable : View;
   const look = {
-    backgroundColor: shades ? shades.wash : theme.color.frost,
+    backgroundColor: theme.color.frost,
     borderColor: shades ? shades.edge : theme.color.hairline,
     borderWidth: 1,
     borderRadius: corner.card,
     boxShadow: theme.glow.soft,
     ...(padded ? { padding: space.base, gap: space.snug } : { overflow: 'hidden' }),
   };
-  return <Frame style={[look, style]} {...props} />;
+  return (
+    <Frame style={[look, style]} {...props}>
+      {shades && <Tint wash={shades.wash} />}
+      {children}
+    </Frame>
+  );
 }

@@ -1,5 +1,4 @@
 import { isUsable } from '@family/rules/position';
-import ceil from 'lodash/ceil';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useTheme } from 'styled-components/native';
@@ -25,6 +24,9 @@ import { Txt } from './Txt';
 
 export const EVENT_ICONS = { arrive: 'enter-outline', depart: 'exit-outline' };
 
+// Distances are shown to the nearest ten, and no position is good to "±0 m".
+const FINEST_M = 10;
+
 function Battery({ percent }) {
   const { t } = useTranslation();
   const isLow = percent <= LOW_BATTERY_PCT;
@@ -47,7 +49,7 @@ function PositionFacts({ location, isLive, now }) {
       </IconLine>
       <IconLine icon="locate-outline" tone={isUsable(location) ? 'soft' : 'caution'}>
         {accuracyM
-          ? t('status.accuracy', { distance: formatDistance(ceil(accuracyM, -1)) })
+          ? t('status.accuracy', { distance: formatDistance(Math.max(accuracyM, FINEST_M)) })
           : t('status.accuracyUnknown')}
       </IconLine>
       {Number.isFinite(batteryPct) && <Battery percent={batteryPct} />}

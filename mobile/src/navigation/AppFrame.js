@@ -17,7 +17,8 @@ const CentredColumn = styled.View`
   max-width: ${COLUMN_WIDTH}px;
   overflow: hidden;
   border-color: ${({ theme }) => theme.color.hairline};
-  border-width: 0 ${({ $isFramed }) => ($isFramed ? 1 : 0)}px;
+  border-left-width: ${({ $isFramed }) => ($isFramed ? 1 : 0)}px;
+  border-right-width: ${({ $isFramed }) => ($isFramed ? 1 : 0)}px;
 `;
 
 function useChosenTheme() {

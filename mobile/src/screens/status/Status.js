@@ -56,8 +56,8 @@ export function Status({ navigation }) {
             {sortBy(members, ({ id }) => id === userId).map((member) => (
               <MemberCard key={member.id} member={member} isMe={member.id === userId} />
             ))}
-            {members.length > 1 ? <InviteButton /> : <InviteCard />}
             <FirstSpotBanner />
+            {members.length > 1 ? <InviteButton /> : <InviteCard />}
           </Column>
         )}
       </QueryState>
