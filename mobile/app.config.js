@@ -80,7 +80,7 @@ module.exports = {
     ],
   ],
   extra: {
-    serverUrl: process.env.SERVER_URL,
+    serverUrl: process.env.SERVER_URL?.replace(/\/+$/, ''),
     hasGoogleMapsKey: { android: Boolean(GOOGLE_MAPS_ANDROID_KEY), ios: Boolean(GOOGLE_MAPS_IOS_KEY) },
   },
 };

@@ -1,13 +1,16 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
+import { onForeground } from '../device/appState';
 import { familyScope, isInFamily, useSession } from '../stores/session';
 import { stayInSync } from '../sync/live';
 import { restorePhone } from '../sync/restore';
 import { logFailure } from '../utils/logFailure';
 import { persistQueries, queryClient, restoreQueries } from './queryClient';
 
+const readStorage = () => restorePhone().catch(logFailure("read the phone's storage"));
+
 async function restore() {
-  await restorePhone().catch(logFailure("read the phone's storage"));
+  await readStorage();
   await restoreQueries().catch(logFailure('read the saved cache'));
   if (useSession.getState().status === 'starting') useSession.setState({ status: 'signedOut' });
 }
@@ -18,6 +21,8 @@ export function AccountData({ children }) {
   const scope = useSession((session) => isInFamily(session) && familyScope(session));
 
   useEffect(() => void restore().then(() => setRestored(true)), []);
+  // iOS can launch the app before the first unlock, when nothing can be read yet.
+  useEffect(() => onForeground(readStorage), []);
   useEffect(() => (isRestored ? persistQueries() : undefined), [isRestored]);
   useEffect(() => (isRestored && scope ? stayInSync() : undefined), [isRestored, scope]);
 

@@ -1,5 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
+import { onRealtime } from '../sync/socket';
 import { http } from './client';
+import { refetchTopics } from './queryClient';
 
 /** The inbox, newest first. */
 export const useInbox = () =>
@@ -12,6 +14,8 @@ export const useInbox = () =>
     select: ({ pages }) => pages.flatMap(({ notifications }) => notifications),
     meta: { persist: true, topics: ['inbox'] },
   });
+
+onRealtime('push', () => refetchTopics(['inbox']));
 
 export const fetchUnacknowledged = async () => (await http.get('/notifications/unacknowledged')).data.notifications;
 

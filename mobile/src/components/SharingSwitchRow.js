@@ -1,16 +1,25 @@
 import { useTranslation } from 'react-i18next';
+import { useConnection } from '../stores/connection';
+import { useSharingState } from '../stores/sharing';
 import { useSharingChoice } from '../sync/location/choice';
 import { setSharing, shareFromHere } from '../sync/location/sharingSwitch';
-import { useConnection } from '../stores/connection';
 import { showFailure } from './notice';
 import { SwitchRow } from './SwitchRow';
+
+function stateOf({ isOn, reporting, isWaiting, isBlocked }) {
+  if (!isOn) return isWaiting ? 'offUnsent' : 'off';
+  if (reporting !== 'here') return reporting;
+  if (isBlocked) return 'blocked';
+  return isWaiting ? 'onUnsent' : 'here';
+}
 
 /** The member's own sharing switch, for a RowGroup. */
 export function SharingSwitchRow() {
   const { t } = useTranslation();
   const { isOn, reporting, isUnsent } = useSharingChoice();
   const isWaiting = useConnection(({ offline }) => offline) && isUnsent;
-  const state = isWaiting ? (isOn ? 'onUnsent' : 'offUnsent') : isOn ? reporting : 'off';
+  const isBlocked = useSharingState(({ access }) => access?.canLocate === false);
+  const state = stateOf({ isOn, reporting, isWaiting, isBlocked });
 
   return (
     <SwitchRow

@@ -81,8 +81,7 @@ export const startLocationUpdatesAsync = native((name, options) => {
   }
   // From the background, Android leaves the service as it is.
   if (isAndroid && app.state === 'active') location.hasForegroundService = Boolean(options.foregroundService);
-  const { isDead } = tasks.registered.get(name) ?? {};
-  tasks.registered.set(name, { type: 'location', pausesUpdatesAutomatically: true, ...options, isDead });
+  tasks.registered.set(name, { type: 'location', pausesUpdatesAutomatically: true, ...options });
 });
 
 export const startGeofencingAsync = native((name, regions) => {

@@ -3,6 +3,7 @@ import { bench, nativeCalls, phonePart } from '../hardware';
 // `registered` maps a task's name to its options, and outlives the app. `defined` belongs to the run that loaded last.
 const tasks = phonePart('tasks', () => ({ registered: new Map() }));
 const native = nativeCalls();
+const { parts } = bench.phone;
 const defined = new Map();
 Object.assign(tasks, { defined, run: bench.run });
 
@@ -10,5 +11,6 @@ export const defineTask = (name, executor) => void defined.set(name, executor);
 export const isTaskRegisteredAsync = native((name) => tasks.registered.has(name));
 
 export const unregisterTaskAsync = native((name) => {
+  if (tasks.registered.get(name)?.type === 'location') parts.location.hasForegroundService = false;
   if (!tasks.registered.delete(name)) throw new Error(`Task '${name}' not found`);
 });

@@ -1,1 +1,2 @@
-module.exports = require('react-native-reanimated/mock');
+// The library's own mock leaves this hook out.
+module.exports = { ...require('react-native-reanimated/mock'), useReducedMotion: () => false };

@@ -16,6 +16,7 @@ export const alerts = {
   },
   inbox: {
     title: 'Inbox',
+    late: 'Came late, at {{time}}',
     choose: 'Choose alerts',
     emptyTitle: 'No alerts yet',
     emptyMessage: 'When someone arrives at or leaves one of your spots, it shows here.',

@@ -36,6 +36,7 @@ export const sharing = {
     here: 'Your family can see where you are',
     elsewhere: 'Shared from another device',
     nowhere: 'On, but no device is sharing',
+    blocked: 'On, but this device cannot find where you are',
     off: 'Hidden from your family',
     onUnsent: 'Recording. Your family sees it once you are online',
     offUnsent: 'Stopped. Your last position is hidden once you are online',

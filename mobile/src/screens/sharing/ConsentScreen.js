@@ -16,10 +16,11 @@ import { shareFromHere } from '../../sync/location/sharingSwitch';
 import { space } from '../../theme';
 import { Ripples } from './Ripples';
 
+// Background use comes first, so that it is read before agreeing even on a small screen.
 const PROMISES = [
+  { name: 'background', icon: IS_PHONE ? 'phone-portrait' : 'browsers' },
   { name: 'alerts', icon: 'notifications' },
   { name: 'control', icon: 'eye-off' },
-  { name: 'background', icon: IS_PHONE ? 'phone-portrait' : 'browsers' },
 ];
 
 async function answer(agrees) {
@@ -50,7 +51,7 @@ export function ConsentScreen() {
     <Screen footer={footer}>
       <Column $gap={space.tight} style={{ flexGrow: 1, alignItems: 'center', justifyContent: 'center' }}>
         <Ripples member={user} />
-        <Txt variant="title" role="heading" align="center">
+        <Txt variant="title" role="heading" align="center" style={{ marginTop: space.tight }}>
           {t('sharing.consent.title')}
         </Txt>
         <Txt tone="soft" align="center">

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { useTheme } from 'styled-components/native';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
@@ -10,29 +11,27 @@ import { iconOf } from './alertKinds';
 
 /** One alert, in the colour of the member whom it is about. */
 export function InboxRow({ alert: { title, body, data, createdAt }, member, onPress }) {
+  const { t } = useTranslation();
   const { ink } = useTheme().memberShades(member?.color);
   const time = formatClock(createdAt);
+  // A spot alert's own words already name the spot and the time.
+  const note = data.kind === 'spot' ? data.late && t('alerts.inbox.late', { time }) : `${title} · ${time}`;
+
   return (
-    <Card
-      color={member?.color}
-      aria-label={`${title}, ${body}, ${time}`}
-      onPress={onPress}
-      style={{ padding: space.snug, marginBottom: space.tight }}
-    >
+    <Card color={member?.color} onPress={onPress} style={{ padding: space.snug, marginBottom: space.tight }}>
       <Inline $gap={space.snug}>
         <MemberAvatar member={member} />
         <Column $grow $gap={2}>
-          <Inline $gap={6}>
-            <Icon name={iconOf(data)} size={15} color={ink} />
-            <Txt variant="caption" weight="semibold" color={ink} numberOfLines={1} style={{ flex: 1 }}>
-              {title}
+          <Txt weight="medium" numberOfLines={4}>
+            {body}
+          </Txt>
+          {note ? (
+            <Txt variant="caption" color={ink}>
+              {note}
             </Txt>
-            <Txt variant="caption" tone="soft">
-              {time}
-            </Txt>
-          </Inline>
-          <Txt numberOfLines={3}>{body}</Txt>
+          ) : null}
         </Column>
+        <Icon name={iconOf(data)} size={20} color={ink} />
       </Inline>
     </Card>
   );

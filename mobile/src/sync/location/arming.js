@@ -1,6 +1,7 @@
 import { paceOf, quietSince } from '@family/rules/capture';
 import isEqual from 'lodash/isEqual';
 import { http } from '../../api/client';
+import { isInForeground } from '../../device/appState';
 import { setFences, startTracking, stopTracking } from '../../device/background';
 import { readLocationAccess } from '../../device/locationAccess';
 import { useSharingState } from '../../stores/sharing';
@@ -36,8 +37,9 @@ async function arm({ afresh }) {
     armed = {};
     const since = pace && quietSince(track, serverNow());
     useSharingState.setState({ quietSince: since });
-    // A task can be dead while the system calls it started.
-    if (since) await stopTracking();
+    // A task can be dead while the system calls it started. In the background it is only started again, as stopping
+    // it would cost Android its foreground service.
+    if (since && isInForeground()) await stopTracking();
   }
 
   if (pace !== armed.pace) await (pace ? startTracking(pace) : stopTracking());

@@ -75,6 +75,7 @@ test('the periodic check revives a dead task and takes the point that is due', a
   taskOf(phone, 'location').isDead = true;
   await after(2 * HOUR, north(30));
   await runTask(phone, 'periodic');
+  expect(phone.parts.location.hasForegroundService).toBe(Platform.OS === 'android');
   expect(taskOf(phone, 'location').isDead).toBeUndefined();
   await until(async () => expect(metresBetween(await seenAt(), north(30))).toBeLessThan(2));
 });

@@ -1,0 +1,129 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { MINUTE } from '@family/rules/durations';
+import { metresBetween, offsetBy } from '@family/rules/geo';
+import { until } from '../backend/testing/until.js';
+import { assertAccessible, goOffline, goOnline, moveTo, see, seeNo, shown, tap } from './testing/page.js';
+import { startWorld } from './testing/world.js';
+
+const { server, open } = await startWorld();
+
+const SCHOOL = { lat: 35.01, lng: 135.76 };
+const north = (metres) => offsetBy(SCHOOL, metres);
+
+const seenAt = (viewer, member, place) =>
+  until(async () => {
+    const { location } = await viewer.cardOf(member);
+    return location && metresBetween(location, place) < 5;
+  }, 'the position');
+
+const pointsQueued = (page) =>
+  page.evaluate(() =>
+    Object.entries(localStorage)
+      .filter(([key]) => key.includes('/queue/'))
+      .flatMap(([, operation]) => JSON.parse(operation).payload.rows ?? []),
+  );
+
+async function moveUnsent(page, place) {
+  const { length } = await pointsQueued(page);
+  await moveTo(page, place);
+  await until(async () => (await pointsQueued(page)).length > length, 'a buffered point');
+}
+
+async function arriveAtSchool(member) {
+  const at = (place) => ({ ...place, accuracyM: 10, recordedAt: new Date(server.now()).toISOString() });
+  await member.upload([at(north(900))]);
+  await server.advance(10 * MINUTE);
+  await member.upload([at(SCHOOL)]);
+}
+
+test('a browser shares while it is open, says so calmly, and keeps its points through an outage and a reload', async (t) => {
+  const [mum, kid] = await server.family('Mum', 'Kid');
+  await mum.ok('POST', '/billing/purchase', {});
+  const page = await open(t, kid, { at: north(0), keepsOfflineCopy: true });
+  await see(page, 'Sharing while this page is open');
+  await seenAt(mum, kid, north(0));
+  await page.waitForFunction(() => Object.keys(localStorage).every((key) => !key.includes('/queue/')));
+
+  await goOffline(page);
+  await moveUnsent(page, north(100));
+  await page.reload();
+  await see(page, 'Offline');
+  await moveUnsent(page, north(200));
+  await goOnline(page);
+
+  await seenAt(mum, kid, north(200));
+  await seeNo(page, 'Offline');
+  const [from, to] = [-MINUTE * 10, MINUTE].map((ms) => new Date(server.now() + ms).toISOString());
+  const { points } = await mum.ok('GET', `/members/${kid.id}/route?from=${from}&to=${to}`);
+  assert.deepEqual(
+    points.map((point) => Math.round(metresBetween(point, SCHOOL) / 100)),
+    [0, 1, 2],
+  );
+});
+
+test('switching off while offline discards the unsent points, in every tab', async (t) => {
+  const [mum, kid] = await server.family('Mum', 'Kid');
+  const page = await open(t, kid, { at: north(0), path: '/settings' });
+  await seenAt(mum, kid, north(0));
+  const second = await page.context().newPage();
+  await second.goto('/settings');
+  await see(second, 'Your family can see where you are');
+
+  await goOffline(page);
+  await moveUnsent(page, north(500));
+  await tap(page, 'Share my location', 'switch');
+  await see(second, /Stopped\./);
+  await until(async () => (await pointsQueued(page)).length === 0, 'an empty buffer');
+
+  await goOnline(page);
+  await see(page, 'Hidden from your family');
+  await see(second, 'Hidden from your family');
+  assert.equal((await mum.cardOf(kid)).shareLocation, false);
+});
+
+test('a blocked location gets a banner, and the family is told why', async (t) => {
+  const [mum, kid] = await server.family('Mum', 'Kid');
+  const page = await open(t, kid);
+  await see(page, /Location is (blocked|not allowed yet)/);
+  await until(async () => (await mum.cardOf(kid)).issue === 'permission', 'the issue');
+
+  await moveTo(page, SCHOOL);
+  await page.context().grantPermissions(['geolocation']);
+  await seenAt(mum, kid, SCHOOL);
+});
+
+test('an alert shows as it happens, once, opens its member and stays in the inbox', async (t) => {
+  const [mum, kid] = await server.family('Mum', 'Kid');
+  await mum.addSpot({ name: 'School', ...SCHOOL });
+  const page = await open(t, await mum.signInAgain(), { path: '/inbox' });
+  await see(page, /Kid joined/);
+  await arriveAtSchool(kid);
+
+  const notice = page.getByRole('alert').filter({ hasText: 'Kid arrived at School' });
+  await notice.waitFor();
+  await page.getByRole('button', { name: /Kid arrived at School/ }).waitFor();
+  await notice.click();
+  await page.waitForURL(new RegExp(kid.id));
+
+  const collected = page.waitForResponse(/unacknowledged/);
+  await page.goto('/inbox');
+  assert.deepEqual((await (await collected).json()).notifications, []);
+  await see(page, /Kid arrived at School/);
+  assert.equal(await shown(page, /Kid arrived at School/).count(), 1);
+  await assertAccessible(page);
+});
+
+test('a toggle that is off stops that alert', async (t) => {
+  const [mum, kid] = await server.family('Mum', 'Kid');
+  await mum.addSpot({ name: 'School', ...SCHOOL });
+  const page = await open(t, mum, { path: '/notifications' });
+  await tap(page, 'Arrivals', 'switch');
+  await until(async () => !(await mum.ok('GET', '/me')).user.notify.arrivals, 'the toggle');
+  await page.getByRole('switch', { name: 'Arrivals', checked: false }).waitFor();
+  await assertAccessible(page);
+
+  await arriveAtSchool(kid);
+  assert.equal((await mum.cardOf(kid)).lastSpotEvent.type, 'arrive');
+  assert.deepEqual(await mum.inbox('spot'), []);
+});

@@ -1,0 +1,165 @@
+import { HOUR } from '@family/rules/durations';
+import { offsetBy } from '@family/rules/geo';
+import { act, cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Linking, Platform } from 'react-native';
+import { App } from '../../../App';
+import { thisPhone } from '../../../testing/phone';
+import { startServer } from '../../../testing/server';
+import { carryTo, tapNotification, taskOf } from '../../../testing/system';
+import { controlTime } from '../../../testing/time';
+import { until } from '../../../testing/until';
+import { routeOf } from './alertKinds';
+
+const SCHOOL = { lat: 35, lng: 135 };
+const ALLOWED = { hasServices: true, foreground: 'granted', background: 'granted', isPrecise: true, place: SCHOOL };
+
+let server, time, phone, mum, kid;
+
+const tap = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
+const kidsCard = async () => (await mum.api.get('/status')).data.members.find(({ id }) => id === kid.id);
+const gone = (text) => waitFor(() => expect(screen.queryByText(text)).toBeNull());
+
+function returnToApp() {
+  act(() => phone.setAppState('background'));
+  act(() => phone.setAppState('active'));
+}
+
+async function openSharing(location = {}) {
+  await kid.api.patch('/me', { shareLocation: true });
+  Object.assign(phone.parts.location, location);
+  await phone.signIn(kid);
+  render(<App />);
+}
+
+beforeAll(async () => {
+  // A real server answers when it likes, so its updates cannot be wrapped in `act`.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  jest.spyOn(console, 'warn').mockImplementation();
+  server = await startServer();
+  time = controlTime(server);
+  phone = await thisPhone(server);
+});
+beforeEach(async () => {
+  [mum, kid] = await server.createFamily('Mum', 'Kid');
+  Object.assign(phone.parts.location, ALLOWED);
+  Object.assign(phone.parts.notifications, { status: 'granted', shown: [] });
+  jest.clearAllMocks();
+});
+afterEach(() => {
+  cleanup();
+  return phone.app.endSession();
+});
+afterAll(() => {
+  time.release();
+  phone.close();
+  return server.stop();
+});
+
+test('agreeing at the permission step asks the system, starts the task and shares a first point', async () => {
+  Object.assign(phone.parts.location, { foreground: 'undetermined', background: 'undetermined' });
+  phone.parts.notifications.status = 'undetermined';
+  await phone.signIn(await server.signUp());
+  const profile = { inviteCode: mum.family.inviteCode, nickname: 'Gran', character: 2 };
+  const { data } = await phone.app.http.post('/families/join', profile);
+  phone.app.storeMe(data);
+  kid = data.user;
+  render(<App />);
+
+  await screen.findByText('Let your family see where you are');
+  expect(phone.parts.location.foreground).toBe('undetermined');
+  await tap('Share my location');
+  await screen.findByRole('tab', { name: 'Status' });
+  await until(async () => expect(await kidsCard()).toMatchObject({ location: SCHOOL, issue: null }));
+  expect([taskOf(phone, 'location'), taskOf(phone, 'periodic')]).not.toContain(undefined);
+  expect(phone.parts.notifications.status).toBe('granted');
+});
+
+test.each([
+  ['Location is blocked', { foreground: 'denied', background: 'denied' }],
+  ['Sharing only while the app is open', { background: 'denied' }],
+  ['Your location is only approximate', { isPrecise: false }],
+  ['Location services are off', { hasServices: false }],
+])('"%s" opens the settings, and goes once it is cured', async (title, state) => {
+  await openSharing(state);
+  await screen.findByText(title);
+  expect(screen.queryByText(/sharing\.problems/)).toBeNull();
+  await tap('Open settings');
+  const isSystemWide = Platform.OS === 'android' && state.hasServices === false;
+  await waitFor(() => expect(isSystemWide ? Linking.sendIntent : Linking.openSettings).toHaveBeenCalled());
+
+  Object.assign(phone.parts.location, ALLOWED);
+  returnToApp();
+  await gone(title);
+  await until(() => expect(taskOf(phone, 'location')).toBeDefined());
+});
+
+test('without background permission, it captures only while the app is open', async () => {
+  await openSharing({ background: 'denied' });
+  await until(async () => expect((await kidsCard()).location).toMatchObject(SCHOOL));
+  expect(taskOf(phone, 'location')).toBeUndefined();
+
+  await time.pass(1000);
+  act(() => phone.setAppState('background'));
+  await carryTo(phone, offsetBy(SCHOOL, 500));
+  act(() => phone.setAppState('active'));
+  await carryTo(phone, { lat: 35.01, lng: 135 });
+  await until(async () => expect((await kidsCard()).location.lat).toBe(35.01));
+  await mum.api.post('/billing/purchase', {});
+  const params = { from: new Date(time.now() - HOUR).toISOString(), to: new Date(time.now() + HOUR).toISOString() };
+  const { points } = (await kid.api.get(`/members/${kid.id}/route`, { params })).data;
+  expect(points.map(({ lat }) => lat)).toEqual([35, 35.01]);
+});
+
+test('a second phone says that another reports, and can take over', async () => {
+  await kid.api.patch('/me', { shareLocation: true });
+  await phone.signIn(await server.signInAgain(kid));
+  render(<App />);
+  await screen.findByText('Another device shares your location');
+  await tap('Share from this phone');
+  await gone('Another device shares your location');
+  await until(async () => expect((await kid.api.get('/me')).data.user.reporting).toBe('elsewhere'));
+});
+
+test('a task that went quiet is reported on opening', async () => {
+  await openSharing();
+  await until(async () => expect((await kidsCard()).location).not.toBeNull());
+  act(() => phone.setAppState('background'));
+  await time.pass(2 * HOUR);
+  act(() => phone.setAppState('active'));
+  await screen.findByText('Sharing went quiet, and has been restarted');
+});
+
+test('with notifications off there is a banner, and alerts are drawn in the app', async () => {
+  phone.parts.notifications.status = 'denied';
+  await openSharing();
+  await screen.findByText('Notifications are off');
+  await (
+    await server.signUp()
+  ).api.post('/families/join', { inviteCode: mum.family.inviteCode, nickname: 'Gran', character: 2 });
+  await screen.findByText(/Gran joined/);
+});
+
+test('tapping an alert opens its member, even when the tap launches the app', async () => {
+  await mum.api.patch('/me', { shareLocation: true });
+  await mum.api.post('/spots', { name: 'Office', ...SCHOOL });
+  await time.pass(HOUR);
+  const at = (place, ago) => ({ ...place, accuracyM: 10, recordedAt: new Date(time.now() - ago) });
+  await mum.api.post('/locations', { points: [at(offsetBy(SCHOOL, 900), HOUR / 2), at(SCHOOL, 0)] });
+  const [alert] = (await kid.api.get('/notifications')).data.notifications;
+
+  tapNotification(phone, alert);
+  await openSharing();
+  await screen.findByRole('heading', { name: 'Mum' });
+  expect(screen.getByRole('button', { name: 'Back' })).toBeTruthy();
+  expect(phone.parts.notifications.lastResponse).toBeNull();
+});
+
+test.each([
+  [{ kind: 'message', with: 'everyone' }, ['Thread', { with: 'everyone' }]],
+  [{ kind: 'todo', entryId: 'e', date: '2030-01-31' }, ['EntryDetail', { entryId: 'e', date: '2030-01-31' }]],
+  [{ kind: 'late', entryId: 'e', date: null }, ['EntryDetail', { entryId: 'e' }]],
+  [{ kind: 'badge', userId: 'u' }, ['Leaderboard']],
+  [{ kind: 'unheard of' }, ['Inbox']],
+])('an alert with %j opens %j', (data, route) => {
+  expect(routeOf(data)).toStrictEqual(route);
+});
