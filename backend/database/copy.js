@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { sql } from 'kysely';
-import { bulkQuery } from './bulk.js';
+import { bulkQuery } from './prepared.js';
 import { countRows, findLastMigration, readCounters, withReferencesCheckedLast, writeCounter } from './catalog.js';
 import { isPostgres } from './dialect.js';
 import { migrate } from './migrate.js';
