@@ -6,6 +6,8 @@ async function createEntries(db) {
   await clustered(db, db.schema.createTable('calendars'))
     .addColumn('familyId', 'text', (column) => ownedBy('families.id')(column).primaryKey())
     .addColumn('version', 'bigint', required)
+    // Versions count on from this time, so a cursor from before a restore is always below it.
+    .addColumn('floor', 'bigint', required)
     .addColumn('entryCount', 'integer', required)
     .execute();
 

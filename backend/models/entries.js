@@ -1,6 +1,6 @@
 import { lifeOf } from '@family/rules/repeats';
 import chunk from 'lodash/chunk.js';
-import { bulkQuery } from '../database/bulk.js';
+import { bulkQuery } from '../database/prepared.js';
 import { inVersions } from './calendars.js';
 
 // A record is `{id, familyId, version, lateCheckAt, entry, history}`. A deleted entry's has no `entry` or `history`.

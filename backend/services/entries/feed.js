@@ -17,12 +17,12 @@ const viewMark = ({ entryId, slot, date, status, doneBy, doneAt, changedAt }) =>
 
 /**
  * The present state of all that changed after the version `cursor`. The reply's `after` repeats that version, or is 0
- * if the cursor is ahead of a server that was restored from a backup, and the phone must start again.
+ * if the server has since been restored from a backup, and the phone must start again.
  */
 export async function readChanges({ db: { read } }, { familyId }, cursor = 0) {
   // Read first: whatever changes during the next two queries moves past it, and comes with the next page.
-  const { version: upTo } = await findCalendar(read, familyId);
-  const versions = { after: cursor > upTo ? 0 : cursor, upTo, limit: PAGE_SIZE + 1 };
+  const { version: upTo, floor } = await findCalendar(read, familyId);
+  const versions = { after: cursor > upTo || cursor < floor ? 0 : cursor, upTo, limit: PAGE_SIZE + 1 };
   const [records, marks] = await Promise.all([
     listRecordsInVersions(read, familyId, versions),
     listMarksInVersions(read, familyId, versions),

@@ -18,9 +18,9 @@ export async function requireRecord(db, familyId, id) {
 export const timeOfChange = (changedAt, now) => Math.min(changedAt ?? now, now);
 
 /** Saves records under new versions, so that every phone fetches them. */
-export async function publish({ tx, now, family, announce }, records, counts) {
+export async function publish({ tx, now, family, announce }, records, { addedEntries } = {}) {
   if (records.length === 0) return;
-  const firstVersion = await takeVersions(tx, family.id, records.length, counts);
+  const firstVersion = await takeVersions(tx, family.id, { now, versions: records.length, addedEntries });
   const versioned = records.map((record, index) => ({
     ...record,
     version: firstVersion + index,

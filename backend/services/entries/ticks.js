@@ -41,7 +41,7 @@ async function tellFamily(change, entry, occurrence) {
 
 /** Adds a tick to the earlier ones, moves the points to whoever has now earned them, and gives the new mark. */
 async function applyTick(change, { entry, occurrence, ticks }, tick) {
-  const { tx, family } = change;
+  const { tx, now, family } = change;
   const paidBefore = replayTicks(ticks).paid;
   const { done, paid } = replayTicks([...ticks, tick]);
   if (paidBefore && paid !== paidBefore) await reversePoints(change, entry.id, tick.slot);
@@ -51,7 +51,7 @@ async function applyTick(change, { entry, occurrence, ticks }, tick) {
     ...{ entryId: entry.id, slot: tick.slot, familyId: family.id, date: occurrence.date },
     ...{ status: done ? 'done' : 'open', doneBy: done?.userId ?? null, doneAt: done?.at ?? null },
     changedAt: ticks.reduce((latest, { at }) => Math.max(latest, at), tick.at),
-    version: await takeVersions(tx, family.id, 1),
+    version: await takeVersions(tx, family.id, { now }),
   };
   await insertTick(tx, tick);
   await saveMark(tx, mark);

@@ -22,16 +22,19 @@ const inImageTurn = limitBacklog({ atOnce: 1, waiting: 32 });
 const inClipTurn = limitBacklog({ atOnce: 2, waiting: 32 });
 
 export const fileTooLarge = () => tooLarge(`A file can be at most ${LIMITS.imageBytes / MB} MB`);
+const cutShort = () => invalid('The upload was cut short', 'file');
 
 async function receive(stream, path) {
-  const cutShort = new AbortController();
-  stream.once('limit', () => cutShort.abort());
+  // A pipeline would wait for ever on a part that broke off before it began.
+  if (stream.destroyed) throw cutShort();
+  const limit = new AbortController();
+  stream.once('limit', () => limit.abort());
   try {
-    await pipeline(stream, createWriteStream(path, { mode: 0o600 }), { signal: cutShort.signal });
+    await pipeline(stream, createWriteStream(path, { mode: 0o600 }), { signal: limit.signal });
   } catch (error) {
     // Only the disk's errors name a system call that writes. The rest are the sender's.
     if (['open', 'write'].includes(error.syscall)) throw error;
-    if (!stream.truncated) throw invalid('The upload was cut short', 'file');
+    if (!stream.truncated) throw cutShort();
   }
   if (stream.truncated) throw fileTooLarge();
 }
