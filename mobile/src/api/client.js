@@ -41,7 +41,8 @@ http.interceptors.request.use(async (config) => {
 
 function noteAnswer({ config, headers, status }) {
   const serverTime = Number(headers['x-server-time']);
-  if (!config.sent) return;
+  // A reply that may have come from a cache, such as an image, tells neither the time nor whether the server is there.
+  if (!config.sent || /max-age=[1-9]/.test(headers['cache-control'])) return;
   if (serverTime) noteServerTime(serverTime, config.sent.at);
   setOffline(status >= 500);
 }
