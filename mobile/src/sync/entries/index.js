@@ -1,1 +1,82 @@
-export {};
+import { ApiError, http } from '../../api/client';
+import { releaseUpload, uploadMedia } from '../../api/media';
+import { logFailure } from '../../utils/logFailure';
+import { amendOperation, defineOperation, discardOperation, flushQueue, getOperations } from '../queue';
+import { onCatchUp, onRealtime } from '../socket';
+import { ADD_IMAGE, ALL_KINDS, CHANGES, DELETE, REMOVE_IMAGE, SAVE, TICK, isFailed, operationsOn } from './kinds';
+import { onEntriesDeleted, pullChanges } from './replica';
+
+const iso = (time) => new Date(time).toISOString();
+
+/** What follows a refused creation fails with it, rather than make half an entry or be taken for a late edit. */
+function requireCreated(entryId) {
+  const refused = operationsOn(entryId, SAVE).find((operation) => operation.payload.isNew && isFailed(operation));
+  if (refused) throw new ApiError(refused.error);
+}
+
+/** An operation leaves the queue only once the replica shows its outcome, so nothing flickers back to how it was. */
+const sending = (request) => async (payload, attempt) => {
+  requireCreated(payload.entryId);
+  try {
+    await request(payload, attempt);
+  } catch (error) {
+    // The entry was deleted, which beats any change.
+    if (error.code !== 'not_found') throw error;
+  }
+  await pullChanges();
+};
+
+defineOperation(SAVE, {
+  send: sending(({ entryId, changes, changedAt, changeId }) =>
+    http.put(`/entries/${entryId}`, { ...changes, changedAt: iso(changedAt), changeId }),
+  ),
+});
+
+defineOperation(DELETE, { send: sending(({ entryId }) => http.delete(`/entries/${entryId}`)) });
+
+defineOperation(TICK, {
+  send: sending(({ entryId, date, status, changedAt }, { id }) =>
+    http.put(`/occurrences/${entryId}`, { date, status, changedAt: iso(changedAt), changeId: id }),
+  ),
+});
+
+defineOperation(REMOVE_IMAGE, {
+  send: sending(({ entryId, key }) => http.delete(`/entries/${entryId}/images/${key}`)),
+});
+
+/** The entry must exist, and a removal must have made room, before an image can join it. */
+async function waitForChanges(entryId) {
+  const isWaiting = () => !operationsOn(entryId, ...CHANGES).every(isFailed);
+  if (isWaiting()) await flushQueue(['changes']);
+  if (isWaiting()) throw new ApiError({ code: 'waiting' });
+}
+
+const uploadAndAttach = sending(async (payload, { id, signal, onProgress }) => {
+  await uploadMedia(payload.key, { signal, onProgress }).catch(async (error) => {
+    if (error.isTemporary && !payload.hasStalled) await amendOperation(id, { ...payload, hasStalled: true });
+    throw error;
+  });
+  await http.put(`/entries/${payload.entryId}/images/${payload.key}`, undefined, { signal });
+});
+
+defineOperation(ADD_IMAGE, {
+  lane: 'uploads',
+  async send(payload, attempt) {
+    await waitForChanges(payload.entryId);
+    await uploadAndAttach(payload, attempt);
+    await releaseUpload(payload.key);
+  },
+  onDiscard: ({ key }) => releaseUpload(key),
+});
+
+onEntriesDeleted(async (ids) => {
+  const moot = getOperations(...ALL_KINDS).filter(({ payload }) => ids.includes(payload.entryId));
+  for (const { id } of moot) await discardOperation(id);
+});
+
+/** Having no network is no fault: the banner says so, and its return sets off a catch-up. */
+export const refreshEntries = () =>
+  pullChanges().catch((error) => error.isTemporary || logFailure('fetch the entries')(error));
+
+onCatchUp(refreshEntries);
+onRealtime('changed', ({ topics }) => topics.includes('entries') && refreshEntries());

@@ -1,0 +1,64 @@
+import { MINUTE } from '@family/rules/durations';
+import orderBy from 'lodash/orderBy';
+import uniqBy from 'lodash/uniqBy';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { refreshEntries } from '../sync/entries';
+import { ADD_IMAGE } from '../sync/entries/kinds';
+import { findOccurrence, occurrencesIn, todosIn } from '../sync/entries/occurrences';
+import { useReplica } from '../sync/entries/replica';
+import { getView, onEntriesChange } from '../sync/entries/view';
+import { useOperations } from '../sync/queue';
+import { useNow } from './useNow';
+
+const RECENT_PLACES = 5;
+const QUARTER_HOUR = 15 * MINUTE;
+
+const useView = () => useSyncExternalStore(onEntriesChange, getView);
+
+/** Time changes a status only at a midnight, and in every zone that falls on a quarter of an hour. */
+function useQuarterHour() {
+  const now = useNow(MINUTE);
+  return now - (now % QUARTER_HOUR);
+}
+
+/** For `QueryState`: `data` is set once the calendar has come from the phone's disk or from the server. */
+export function useEntriesQuery() {
+  const { isReady } = useView();
+  const error = useReplica((replica) => replica.error);
+  const isMissing = useReplica(({ isLoaded, isComplete }) => isLoaded && !isComplete);
+  useEffect(() => void (isMissing && refreshEntries()), [isMissing]);
+  const isError = !isReady && Boolean(error);
+  return { data: isReady || undefined, isPending: !isReady && !isError, isError, error, refetch: refreshEntries };
+}
+
+export const useEntry = (id) => useSyncExternalStore(onEntriesChange, () => getView().entries.get(id));
+
+/** With no `date`, the next occurrence or the only one. */
+export function useOccurrence(entryId, date) {
+  const [view, now] = [useView(), useQuarterHour()];
+  return useMemo(() => findOccurrence(view, entryId, date, now), [view, entryId, date, now]);
+}
+
+/** Plans and dated to-dos that touch these days on this phone, in order. */
+export function useOccurrences(fromDay, toDay) {
+  const [view, now] = [useView(), useQuarterHour()];
+  return useMemo(() => occurrencesIn(view, fromDay, toDay, now), [view, fromDay, toDay, now]);
+}
+
+/** `{today, upcoming, done}` */
+export function useTodos() {
+  const [view, now] = [useView(), useQuarterHour()];
+  return useMemo(() => todosIn(view, now), [view, now]);
+}
+
+export function useRecentPlaces() {
+  const { entries } = useView();
+  return useMemo(() => {
+    const placed = [...entries.values()].filter(({ place }) => place);
+    const places = orderBy(placed, 'changedAt', 'desc').map(({ place }) => place);
+    return uniqBy(places, 'name').slice(0, RECENT_PLACES);
+  }, [entries]);
+}
+
+/** From 0 to 1 while the image is being sent. */
+export const useImageProgress = (key) => useOperations(ADD_IMAGE).find(({ payload }) => payload.key === key)?.progress;

@@ -1,0 +1,44 @@
+import { useSession } from '../../stores/session';
+import { serverNow } from '../clock';
+import { getOperations, onOperationsChange } from '../queue';
+import { ALL_KINDS } from './kinds';
+import { occurrencesIn } from './occurrences';
+import { overlay } from './overlay';
+import { loadReplica, useReplica } from './replica';
+
+let last = { inputs: [] };
+
+/** `{entries, marks, isReady}` as the member sees them. It is the same object until something in it changes. */
+export function getView() {
+  const replica = useReplica.getState();
+  const operations = getOperations(...ALL_KINDS);
+  // An upload's progress is left out, or each step of it would redraw the calendar.
+  const inputs = [
+    replica.entries,
+    replica.isComplete,
+    ...operations.flatMap(({ payload, status }) => [payload, status]),
+  ];
+  if (inputs.length !== last.inputs.length || inputs.some((input, index) => input !== last.inputs[index])) {
+    const view = { ...overlay(replica, operations, useSession.getState().userId), isReady: replica.isComplete };
+    last = { inputs, view };
+  }
+  return last.view;
+}
+
+/** Calls `listener` after each sync or local change that alters the view, until the returned function is called. */
+export function onEntriesChange(listener) {
+  let seen = getView();
+  function check() {
+    if (getView() === seen) return;
+    seen = getView();
+    listener();
+  }
+  const stops = [useReplica.subscribe(check), onOperationsChange(check)];
+  loadReplica();
+  return () => stops.forEach((stop) => stop());
+}
+
+/** False until the whole calendar has been read from the phone's disk or from the server. */
+export const getEntriesReady = () => getView().isReady;
+
+export const getOccurrences = (fromDay, toDay) => occurrencesIn(getView(), fromDay, toDay, serverNow());
