@@ -3,7 +3,7 @@ import { isWebm, measureWebmAudio } from './webm.js';
 
 // By the start of music-metadata's name for the container.
 const CONTENT_TYPES = [
-  [/^(M4A|mp4|isom|iso\d|3gp)/i, 'audio/mp4'],
+  [/^(M4A|mp4|isom|iso\d)/i, 'audio/mp4'],
   [/^ADTS/, 'audio/aac'],
   [/^MPEG/, 'audio/mpeg'],
   [/^Ogg/, 'audio/ogg'],
@@ -26,5 +26,6 @@ export async function identifyAudio(bytes) {
   const { format } = await parseBuffer(bytes, undefined, { duration: true, skipCovers: true }).catch(unreadable);
   const [, contentType] = CONTENT_TYPES.find(([name]) => name.test(format.container ?? '')) ?? [];
   if (!contentType || !format.hasAudio || format.hasVideo) return undefined;
-  return { contentType, seconds: isFragmentedMp4(bytes) || !(format.duration >= 0) ? undefined : format.duration };
+  if (isFragmentedMp4(bytes)) return { contentType, seconds: undefined };
+  return format.duration > 0 ? { contentType, seconds: format.duration } : undefined;
 }

@@ -17,6 +17,8 @@ const ID = {
 };
 const CONTAINERS = new Set([ID.segment, ID.info, ID.tracks, ID.trackEntry, ID.cluster, ID.blockGroup]);
 const AUDIO_TRACK = 2;
+// Four times what a minute of the shortest Opus frames needs. It bounds the time that a junk file can take.
+const MOST_ELEMENTS = 100_000;
 const NANOSECONDS_PER_SECOND = 1e9;
 
 const toNumber = (bytes, start = 0) => bytes.reduce((value, byte) => value * 256 + byte, start);
@@ -26,7 +28,7 @@ const widthAt = (bytes, offset) => Math.clz32(bytes[offset] ?? 0) - 23;
 
 /** Steps into containers instead of over them, so their sizes are never needed. */
 function* leafElements(bytes) {
-  for (let offset = 0; offset < bytes.length;) {
+  for (let offset = 0, count = 0; offset < bytes.length && count < MOST_ELEMENTS; count += 1) {
     const sizeAt = offset + widthAt(bytes, offset);
     const sizeWidth = widthAt(bytes, sizeAt);
     const id = toNumber(bytes.subarray(offset, sizeAt));

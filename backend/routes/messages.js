@@ -1,0 +1,43 @@
+import { uuid } from '@family/rules/entrySchemas';
+import { cursor, identifier } from '@family/rules/fields';
+import { EVERYONE, messageSchema } from '@family/rules/messageSchemas';
+import { object } from 'yup';
+import { markReadThrough, readThread, readThreads } from '../services/messages/reading.js';
+import { cancelMessage, acceptMessage } from '../services/messages/sending.js';
+
+const newId = object({ id: uuid('The id') });
+const page = object({ with: identifier('Thread').default(EVERYONE), cursor: cursor() });
+
+export default async function messageRoutes(api, { context }) {
+  api.get('/threads', { schema: { summary: 'List threads with their last message and unread count' } }, ({ user }) =>
+    readThreads(context, user),
+  );
+
+  api.get('/messages', { schema: { summary: 'Read a thread, newest first', querystring: page } }, ({ user, query }) =>
+    readThread(context, user, query),
+  );
+
+  api.put(
+    '/messages/:id',
+    { schema: { summary: 'Send or schedule a message', params: newId, body: messageSchema } },
+    async ({ user, params, body }) => ({ message: await acceptMessage(context, user, params.id, body) }),
+  );
+
+  api.delete(
+    '/messages/:id',
+    { schema: { summary: 'Cancel a scheduled message' } },
+    async ({ user, params }, reply) => {
+      await cancelMessage(context, user, params.id);
+      return reply.code(204).send();
+    },
+  );
+
+  api.post(
+    '/messages/:id/read',
+    { schema: { summary: 'Mark a thread as read up to this message' } },
+    async ({ user, params }, reply) => {
+      await markReadThrough(context, user, params.id);
+      return reply.code(204).send();
+    },
+  );
+}

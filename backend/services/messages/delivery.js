@@ -1,0 +1,37 @@
+import { threadOf } from '@family/rules/messageSchemas';
+import { findLastSent, updateMessage } from '../../models/messages.js';
+import { listMembers } from '../../models/users.js';
+import { notify } from '../inbox.js';
+import { maySee, viewMessage } from './threads.js';
+
+const PREVIEW_LENGTH = 200;
+
+function previewOf({ kind, text }) {
+  if (kind === 'voice') return 'Voice message';
+  const characters = [...text];
+  return characters.length > PREVIEW_LENGTH ? `${characters.slice(0, PREVIEW_LENGTH - 1).join('')}…` : text;
+}
+
+/** Puts a stored message at the end of its thread, and tells those who may see it by `event` and a push. */
+export async function deliverMessage(change, { id, thread }, event) {
+  const { context, tx, now, family, afterCommit } = change;
+  const last = await findLastSent(tx, family.id, thread);
+  const message = await updateMessage(tx, id, { status: 'sent', position: Math.max(now, (last?.position ?? 0) + 1) });
+
+  const audience = (await listMembers(tx, family.id)).filter((member) => maySee(message, member));
+  const sender = audience.find((member) => member.id === message.senderId);
+  const audienceIds = audience.map((member) => member.id);
+  afterCommit(() => context.realtime.toUsers(audienceIds, event, viewMessage(message)));
+  await notify(
+    change,
+    audience.filter((member) => member !== sender),
+    {
+      toggle: 'messages',
+      aboutUserId: sender.id,
+      title: sender.nickname,
+      body: previewOf(message),
+      data: { kind: 'message', messageId: id, with: threadOf(message, message.recipientId) },
+    },
+  );
+  return message;
+}

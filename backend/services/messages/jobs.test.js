@@ -1,0 +1,46 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { HOUR, SECOND } from '@family/rules/durations';
+import { Client } from '../../testing/client.js';
+import { fromNow, say, threadOf } from '../../testing/messages.js';
+import { findFreePort, startServerProcess } from '../../testing/serverProcess.js';
+import { until } from '../../testing/until.js';
+
+// More than one batch.
+const TEXTS = Array.from({ length: 70 }, (_, count) => `Message ${count}`);
+
+/** Schedules the texts for about an hour ahead, and gives the member who is to get them. */
+async function scheduleMany(server) {
+  const [ann, ben] = await server.family('Ann', 'Ben');
+  for (const [count, text] of TEXTS.entries()) await say(ann, text, { sendAt: fromNow(server, HOUR + count * SECOND) });
+  return ben;
+}
+
+const pushesTo = async (member) => (await member.inbox('message')).map(({ body }) => body);
+
+test('messages that fall due while the server is down go out once, though it is killed as it starts', async (t) => {
+  const server = await startServerProcess();
+  t.after(() => server.close());
+  const ben = await scheduleMany(server);
+
+  await server.stop();
+  server.aheadMs += 2 * HOUR;
+  await server.start();
+  await server.stop();
+  await server.start();
+
+  await until(async () => (await pushesTo(ben)).length >= TEXTS.length, 'the pushes');
+  assert.deepEqual(await pushesTo(ben), TEXTS);
+});
+
+test('two processes that both find messages due release each once', async (t) => {
+  const first = await startServerProcess();
+  const second = await startServerProcess({ ...first.env, PORT: await findFreePort() });
+  t.after(() => second.close().then(() => first.close()));
+  const ben = await scheduleMany(first);
+
+  await Promise.all([first, second].map((server) => server.advance(2 * HOUR)));
+  await Promise.all([first, second].map((server) => threadOf(new Client(server, { token: ben.token }))));
+
+  assert.deepEqual(await pushesTo(ben), TEXTS);
+});

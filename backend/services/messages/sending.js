@@ -1,0 +1,74 @@
+import { TOO_SOON, hasEnoughLead } from '@family/rules/messageSchemas';
+import { conflict, invalid, notFound } from '../../errors.js';
+import { findMessage, insertMessage, updateMessage } from '../../models/messages.js';
+import { listMarksIn } from '../../models/readMarks.js';
+import { announceTo, changeAsMember } from '../changes.js';
+import { attachMedia, detachClips } from '../media/attachments.js';
+import { requireMembers } from '../members.js';
+import { deliverMessage } from './delivery.js';
+import { threadKey, viewMessage } from './threads.js';
+
+// So that "a minute from now" still holds when the request arrives.
+const TRANSIT_MS = 500;
+
+function requireOwn(message, member) {
+  if (message?.senderId !== member.id || message.familyId !== member.familyId) throw notFound('Message not found');
+  return message;
+}
+
+async function checkRecipient({ tx, family, member }, recipientId) {
+  if (recipientId === member.id) throw invalid('Choose another member of your family', 'recipientId');
+  if (recipientId) await requireMembers(tx, family.id, [recipientId], 'recipientId');
+}
+
+/** A time that passed while the message waited offline means now. */
+function chooseSendAt({ sendAt, writtenAt }, now) {
+  if (!sendAt || sendAt <= now) return now;
+  if (!hasEnoughLead(sendAt, Math.min(writtenAt ?? now, now) - TRANSIT_MS)) throw invalid(TOO_SOON, 'sendAt');
+  return sendAt;
+}
+
+async function storeContent(change, id, { kind, text, audioKey, durationS }) {
+  if (kind === 'text') return { kind, text };
+  const clip = await attachMedia(change, { key: audioKey, kind: 'voice', holderId: id, field: 'audioKey' });
+  return { kind, audioKey, durationS: clip.durationS ?? durationS };
+}
+
+/** The phone makes the id, so a repeat changes nothing and gets the message as it now stands. */
+export const acceptMessage = (context, user, id, fields) =>
+  changeAsMember(context, user, async (change) => {
+    const { tx, now, family, member } = change;
+    const existing = await findMessage(tx, id);
+    if (existing) return viewMessage(requireOwn(existing, member), await listMarksIn(tx, family.id, existing.thread));
+
+    const { recipientId } = fields;
+    await checkRecipient(change, recipientId);
+    const inserted = await insertMessage(tx, {
+      ...{ id, familyId: family.id, senderId: member.id, recipientId, status: 'scheduled' },
+      thread: threadKey(member.id, recipientId),
+      sendAt: chooseSendAt(fields, now),
+      ...(await storeContent(change, id, fields)),
+    });
+    // Another family, under another lock, may have just taken the id.
+    const message = requireOwn(inserted, member);
+    if (message.sendAt === now) return viewMessage(await deliverMessage(change, message, 'message:new'));
+    announceTo(change, [member.id], 'messages');
+    return viewMessage(message);
+  });
+
+/** The emptied row stays, so that a late repeat of the request that made it cannot bring it back. */
+export async function withdraw(change, { id, senderId }) {
+  await updateMessage(change.tx, id, { status: 'cancelled', text: null, audioKey: null, durationS: null });
+  await detachClips(change, [id]);
+  announceTo(change, [senderId], 'messages');
+}
+
+export const cancelMessage = (context, user, id) =>
+  changeAsMember(context, user, async (change) => {
+    const message = requireOwn(await findMessage(change.tx, id), change.member);
+    if (message.status === 'cancelled') return;
+    if (message.status === 'sent' || message.sendAt <= change.now) {
+      throw conflict('already_sent', 'That message has already been sent');
+    }
+    await withdraw(change, message);
+  });
