@@ -127,3 +127,12 @@ test('a toggle that is off stops that alert', async (t) => {
   assert.equal((await mum.cardOf(kid)).lastSpotEvent.type, 'arrive');
   assert.deepEqual(await mum.inbox('spot'), []);
 });
+
+test('a browser that does not move sends the extra fix that settles a doubtful arrival', async (t) => {
+  const [mum, kid] = await server.family('Mum', 'Kid');
+  await mum.addSpot({ name: 'School', ...SCHOOL, radiusM: 100 });
+  await kid.upload([{ ...north(900), accuracyM: 10, recordedAt: new Date(server.now()).toISOString() }]);
+  await server.advance(10 * MINUTE);
+  await open(t, kid, { at: { ...SCHOOL, accuracyM: 300 } });
+  await until(async () => (await mum.inbox('spot')).length === 1, 'the alert', 2 * MINUTE);
+});
