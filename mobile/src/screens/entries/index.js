@@ -1,1 +1,17 @@
-export const area = {};
+import { EntryAlerts } from './alerts/EntryAlerts';
+import { Calendar } from './calendar/Calendar';
+import { EntryDetail } from './detail/EntryDetail';
+import { EntryEditor } from './editor/EntryEditor';
+import { Todos } from './todos/Todos';
+
+export const area = {
+  tabs: [
+    { name: 'Calendar', component: Calendar, path: 'calendar', icon: 'calendar', labelKey: 'entries.calendar.title' },
+    { name: 'Todos', component: Todos, path: 'todos', icon: 'checkbox', labelKey: 'entries.todos.title' },
+  ],
+  screens: [
+    { name: 'EntryDetail', component: EntryDetail, path: 'entries/:entryId' },
+    { name: 'EntryEditor', component: EntryEditor, path: 'entry-editor' },
+  ],
+  Runtime: EntryAlerts,
+};

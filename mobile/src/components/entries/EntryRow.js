@@ -1,0 +1,98 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { useMembers } from '../../api/status';
+import { t } from '../../i18n';
+import { space } from '../../theme';
+import { Card } from '../Card';
+import { IconLine } from '../IconLine';
+import { Column, Inline } from '../Layout';
+import { Tappable } from '../Tappable';
+import { Txt } from '../Txt';
+import { assigneesOf } from './assignees';
+import { AssigneeTags } from './AssigneeTags';
+import { ColorBar } from './ColorBar';
+import { RetryChip } from './RetryChip';
+import { StateTags } from './StateTags';
+import { Thumbnail } from './Thumbnail';
+import { TickBox } from './TickBox';
+import { toggleTodo } from './toggleTodo';
+import { describeTick, describeTimeOn, describeWhen, joinFacts } from './wording';
+
+const BODY = { flexDirection: 'row', gap: space.snug, padding: space.snug };
+
+function factsOf(occurrence, { day, now, members }) {
+  const { entry, status } = occurrence;
+  if (status === 'done') return describeTick(occurrence, members, now);
+  return joinFacts(
+    day ? describeTimeOn(day, occurrence) : describeWhen(occurrence, now),
+    entry.type === 'todo' && entry.points > 0 && t('entries.points', { count: entry.points }),
+    entry.repeat !== 'none' && t(`entries.repeats.${entry.repeat}`),
+  );
+}
+
+const Cover = ({ images: [first, ...others] }) => (
+  <Column $gap={2}>
+    <Thumbnail image={first} style={{ width: 52, height: 52 }} />
+    {others.length > 0 && (
+      <Txt variant="tiny" tone="soft" align="center">
+        {t('entries.photos.more', { count: others.length })}
+      </Txt>
+    )}
+  </Column>
+);
+
+/** One occurrence in a list. Under the heading of a `day`, it gives only the time. */
+export const EntryRow = memo(function EntryRow({ occurrence, day, now, style }) {
+  const navigation = useNavigation();
+  const members = useMembers();
+  const { entry, entryId, date } = occurrence;
+  const assignees = assigneesOf(entry, members);
+  const isTodo = entry.type === 'todo';
+  const isDone = occurrence.status === 'done';
+
+  return (
+    <Card padded={false} role="group" aria-label={entry.title} style={[{ flexDirection: 'row' }, style]}>
+      <ColorBar members={assignees} style={{ width: 6 }} />
+      {isTodo && (
+        <TickBox
+          label={entry.title}
+          color={assignees[0]?.color}
+          checked={isDone}
+          onPress={() => toggleTodo(occurrence, { offersUndo: true })}
+          style={{ width: 50 }}
+        />
+      )}
+      <View style={{ flex: 1 }}>
+        <Tappable
+          onPress={() => navigation.navigate('EntryDetail', { entryId, date })}
+          style={[BODY, isTodo && { paddingLeft: 0 }]}
+        >
+          <Column $grow $gap={2}>
+            <Txt
+              variant="strong"
+              numberOfLines={2}
+              tone={isDone ? 'soft' : undefined}
+              style={isDone && { textDecorationLine: 'line-through' }}
+            >
+              {entry.title}
+            </Txt>
+            <Txt variant="caption" tone="soft">
+              {factsOf(occurrence, { day, now, members })}
+            </Txt>
+            {entry.place && <IconLine icon="location-outline">{entry.place.name}</IconLine>}
+            <Inline $wrap $gap={space.hair} style={{ marginTop: space.hair }}>
+              <AssigneeTags occurrence={occurrence} assignees={assignees} now={now} />
+              <StateTags occurrence={occurrence} now={now} />
+            </Inline>
+          </Column>
+          {entry.images.length > 0 && <Cover images={entry.images} />}
+        </Tappable>
+        <RetryChip
+          entry={entry}
+          style={{ marginTop: -space.tight, marginBottom: space.hair, marginLeft: isTodo ? 0 : space.snug }}
+        />
+      </View>
+    </Card>
+  );
+});

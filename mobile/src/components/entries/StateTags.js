@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { Pill } from '../Pill';
+
+const isOnItsWay = ({ status }) => status !== 'saved' && status !== 'failed';
+
+function lateness({ entry, status, isUndated, startsAt }, now) {
+  if (status === 'missed') return 'entries.missed';
+  const isPastDue = entry.type === 'todo' && status === 'open' && !isUndated && !entry.allDay && startsAt < now;
+  return isPastDue && 'entries.overdue';
+}
+
+/** Small tags for a to-do that is late, and for whatever the family cannot see yet. */
+export function StateTags({ occurrence, now }) {
+  const { t } = useTranslation();
+  const { sync, images } = occurrence.entry;
+  const late = lateness(occurrence, now);
+  const hasFailed = sync?.status === 'failed';
+  const isPending = !hasFailed && (Boolean(sync) || occurrence.isPending || images.some(isOnItsWay));
+  return (
+    <>
+      {late && <Pill icon="alert-circle-outline" tone="danger" label={t(late)} />}
+      {hasFailed && <Pill icon="warning-outline" tone="danger" label={t('entries.sync.failed')} />}
+      {isPending && <Pill icon="cloud-upload-outline" tone="caution" label={t('entries.sync.pending')} />}
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import { daysBetween } from '@family/rules/days';
+import { MINUTE } from '@family/rules/durations';
+import { t } from '../../i18n';
+import { dayOf, formatClock, formatDay, formatMoment, formatSpan, localTime } from '../../utils/time';
+
+/** An all-day entry has no time to count back from, and midnight would wake people. */
+export const allDayAlertTime = (day) => localTime(day).set({ hour: 9 }).toMillis();
+
+export const joinFacts = (...facts) => facts.filter(Boolean).join(' · ');
+
+const range = (from, to) => (to && to !== from ? t('entries.when.range', { from, to }) : from);
+
+/** The time of an occurrence in a list of one `day`, which for a long plan may be any of its days. */
+export function describeTimeOn(day, { entry, startsAt, endsAt, firstDay, lastDay }) {
+  if (firstDay === lastDay) {
+    if (entry.allDay) return t('entries.when.allDay');
+    if (entry.type === 'todo') return t('entries.when.due', { time: formatClock(startsAt) });
+    return range(formatClock(startsAt), endsAt && formatClock(endsAt));
+  }
+  const edge =
+    (day === firstDay && t('entries.when.from', { time: formatClock(startsAt) })) ||
+    (day === lastDay && t('entries.when.until', { time: formatClock(endsAt) }));
+  return joinFacts(
+    (!entry.allDay && edge) || t('entries.when.allDay'),
+    t('entries.when.dayOfSpan', { day: daysBetween(firstDay, day) + 1, days: daysBetween(firstDay, lastDay) + 1 }),
+  );
+}
+
+/** The days and times of an occurrence, such as "Tomorrow 16:00 – 17:00". */
+export function describeWhen({ entry, isUndated, startsAt, endsAt, firstDay, lastDay }, now) {
+  if (isUndated) return joinFacts(entry.repeat !== 'none' && formatDay(firstDay, now), t('entries.when.anyTime'));
+  if (entry.allDay) return range(formatDay(firstDay, now), formatDay(lastDay, now));
+  const inFull = (moment) => `${formatDay(moment, now)} ${formatClock(moment)}`;
+  if (entry.type === 'todo' || !endsAt || endsAt === startsAt) return inFull(startsAt);
+  return range(inFull(startsAt), dayOf(endsAt) === dayOf(startsAt) ? formatClock(endsAt) : inFull(endsAt));
+}
+
+export function describeTick({ doneBy, doneAt }, members, now) {
+  const doer = members.find(({ id }) => id === doneBy);
+  const time = formatMoment(doneAt, now);
+  return doer ? t('entries.tick.by', { name: doer.nickname, time }) : t('entries.tick.byUnknown', { time });
+}
+
+export function describeAlert({ alertMinutes, allDay }) {
+  if (alertMinutes === null) return t('entries.alert.none');
+  const span = formatSpan(alertMinutes * MINUTE);
+  if (!allDay) return alertMinutes === 0 ? t('entries.alert.atTime') : t('entries.alert.before', { span });
+  const time = formatClock(allDayAlertTime(0) - alertMinutes * MINUTE);
+  const days = daysBetween(dayOf(allDayAlertTime(0) - alertMinutes * MINUTE), dayOf(0));
+  if (days === 0) return t('entries.alert.thatMorning', { time });
+  return t('entries.alert.beforeMorning', { span: t('common.time.days', { count: days }), time });
+}

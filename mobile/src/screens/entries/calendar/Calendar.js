@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Fab } from '../../../components/Fab';
+import { IconButton } from '../../../components/IconButton';
+import { QueryState } from '../../../components/QueryState';
+import { Screen } from '../../../components/Screen';
+import { useEntriesQuery } from '../../../hooks/useEntries';
+import { useNow } from '../../../hooks/useNow';
+import { dayOf } from '../../../utils/time';
+import { useFamilyLegend } from '../useFamilyLegend';
+import { AgendaView } from './AgendaView';
+import { MonthSwitcher } from './MonthSwitcher';
+import { MonthView } from './MonthView';
+
+export function Calendar({ navigation }) {
+  const { t } = useTranslation();
+  const query = useEntriesQuery();
+  const now = useNow();
+  const { memberIds, legend, newEntryParams } = useFamilyLegend();
+  const [isAgenda, setAgenda] = useState(false);
+  // With no day chosen the calendar follows today, past midnight too.
+  const [chosenDay, chooseDay] = useState(null);
+  const today = dayOf(now);
+  const day = chosenDay ?? today;
+
+  const actions = (
+    <>
+      {day !== today && (
+        <IconButton icon="today-outline" label={t('entries.calendar.goToToday')} onPress={() => chooseDay(null)} />
+      )}
+      <IconButton
+        icon={isAgenda ? 'grid-outline' : 'list-outline'}
+        label={t(isAgenda ? 'entries.calendar.showMonth' : 'entries.calendar.showAgenda')}
+        onPress={() => setAgenda(!isAgenda)}
+      />
+    </>
+  );
+  const add = () => navigation.navigate('EntryEditor', { type: 'plan', date: day, ...newEntryParams });
+
+  return (
+    <Screen
+      title={t('entries.calendar.title')}
+      scroll={false}
+      actions={actions}
+      fab={<Fab label={t('entries.calendar.add')} onPress={add} />}
+    >
+      {legend}
+      <MonthSwitcher day={day} today={today} onChoose={chooseDay} />
+      <QueryState query={query}>
+        {isAgenda ? (
+          <AgendaView key={day} day={day} now={now} memberIds={memberIds} />
+        ) : (
+          <MonthView day={day} today={today} now={now} memberIds={memberIds} onChoose={chooseDay} />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useMembers } from '../../../api/status';
+import { Txt } from '../../../components/Txt';
+import { localTime } from '../../../utils/time';
+import { DayCell } from './DayCell';
+
+const WEEK = { flexDirection: 'row' };
+
+export function MonthGrid({ weeks, byDay, day: chosenDay, today, onChoose }) {
+  const { t } = useTranslation();
+  const members = useMembers();
+  const month = chosenDay.slice(0, 'YYYY-MM'.length);
+  return (
+    // So little padding that seven targets of 44 fit the narrowest phone.
+    <View role="radiogroup" aria-label={t('entries.calendar.days')} style={{ paddingHorizontal: 6 }}>
+      <View aria-hidden style={[WEEK, { paddingBottom: 4 }]}>
+        {weeks[0].map((day) => (
+          <Txt key={day} variant="tiny" tone="soft" align="center" maxFontSizeMultiplier={1.3} style={{ flex: 1 }}>
+            {localTime(day).toLocaleString({ weekday: 'short' })}
+          </Txt>
+        ))}
+      </View>
+      {weeks.map((week) => (
+        <View key={week[0]} style={WEEK}>
+          {week.map((day) => (
+            <DayCell
+              key={day}
+              day={day}
+              occurrences={byDay.get(day)}
+              members={members}
+              isChosen={day === chosenDay}
+              isToday={day === today}
+              isInMonth={day.startsWith(month)}
+              onChoose={onChoose}
+            />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}

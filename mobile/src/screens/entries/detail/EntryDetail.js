@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { useMembers } from '../../../api/status';
+import { Button } from '../../../components/Button';
+import { assigneesOf } from '../../../components/entries/assignees';
+import { toggleTodo } from '../../../components/entries/toggleTodo';
+import { IconButton } from '../../../components/IconButton';
+import { Screen } from '../../../components/Screen';
+import { useOccurrence } from '../../../hooks/useEntries';
+import { useNow } from '../../../hooks/useNow';
+import { MissingEntry } from '../MissingEntry';
+import { Assignees } from './Assignees';
+import { Photos } from './Photos';
+import { Place } from './Place';
+import { RefusedChange } from './RefusedChange';
+import { Summary } from './Summary';
+
+export function EntryDetail({ navigation, route }) {
+  const { t } = useTranslation();
+  const { entryId, date } = route.params;
+  const members = useMembers();
+  const now = useNow();
+  const onThatDate = useOccurrence(entryId, date);
+  const next = useOccurrence(entryId);
+  // An edit may have moved a repeat off the date that was opened.
+  const occurrence = onThatDate ?? next;
+  if (!occurrence) return <MissingEntry />;
+
+  const { entry, status } = occurrence;
+  const assignees = assigneesOf(entry, members);
+  const isDone = status === 'done';
+  const edit = () => navigation.navigate('EntryEditor', { entryId });
+  function toggle() {
+    // Without its date, the screen would move on to the repeat's next occurrence.
+    navigation.setParams({ date: occurrence.date });
+    return toggleTodo(occurrence);
+  }
+
+  return (
+    <Screen
+      title={t(`entries.types.${entry.type}`)}
+      actions={<IconButton icon="create-outline" label={t('common.edit')} onPress={edit} />}
+      footer={
+        entry.type === 'todo' && (
+          <Button
+            kind={isDone ? 'quiet' : 'main'}
+            icon={isDone ? 'arrow-undo-outline' : 'checkmark'}
+            label={t(isDone ? 'entries.tick.unmark' : 'entries.tick.mark')}
+            onPress={toggle}
+          />
+        )
+      }
+    >
+      {entry.sync?.status === 'failed' && <RefusedChange entry={entry} />}
+      <Summary occurrence={occurrence} assignees={assignees} now={now} />
+      <Assignees occurrence={occurrence} assignees={assignees} now={now} />
+      {entry.images.length > 0 && <Photos entry={entry} />}
+      {entry.place && <Place place={entry.place} color={assignees[0]?.color} now={now} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,101 @@
+import { Image } from 'expo-image';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, StyleSheet, View } from 'react-native';
+import Gallery from 'react-native-awesome-gallery';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ThemeProvider } from 'styled-components/native';
+import { EmptyState } from '../../../components/EmptyState';
+import { IconButton } from '../../../components/IconButton';
+import { Inline } from '../../../components/Layout';
+import { Pill } from '../../../components/Pill';
+import { Spinner } from '../../../components/QueryState';
+import { useMediaSource } from '../../../hooks/useMediaSource';
+import { space, themes } from '../../../theme';
+
+function FullPhoto({ image, label, onSize }) {
+  const { t } = useTranslation();
+  const { source, isError, refetch } = useMediaSource(image.key);
+  return (
+    <View style={[StyleSheet.absoluteFill, { justifyContent: 'center' }]}>
+      {source && (
+        <Image
+          accessibilityLabel={label}
+          source={source}
+          contentFit="contain"
+          draggable={false}
+          onLoad={({ source: { width, height } }) => onSize({ width, height })}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {!source && !isError && <Spinner />}
+      {!source && isError && (
+        <EmptyState
+          icon="cloud-offline-outline"
+          tone="caution"
+          title={t('common.loadFailed')}
+          message={t('entries.photos.unavailable')}
+          actionLabel={t('common.retry')}
+          onAction={() => refetch()}
+        />
+      )}
+    </View>
+  );
+}
+
+/** An entry's images on black, to swipe through and pinch. The arrows serve a mouse and a screen reader. */
+export function PhotoGallery({ images, initialIndex, onClose }) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const gallery = useRef(null);
+  const [index, setIndex] = useState(initialIndex);
+  const labelOf = (position) => t('entries.photos.numbered', { number: position + 1, total: images.length });
+  const arrow = (step, icon, label) => (
+    <IconButton
+      icon={icon}
+      label={label}
+      disabled={!images[index + step]}
+      onPress={() => gallery.current.setIndex(index + step, true)}
+    />
+  );
+
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={t('entries.photos.title')}
+      onRequestClose={onClose}
+    >
+      <ThemeProvider theme={themes.dark}>
+        <Gallery
+          ref={gallery}
+          data={images}
+          keyExtractor={({ key }) => key}
+          initialIndex={initialIndex}
+          onIndexChange={setIndex}
+          onSwipeToClose={onClose}
+          style={{ overflow: 'hidden' }}
+          renderItem={({ item, index: position, setImageDimensions }) => (
+            <FullPhoto image={item} label={labelOf(position)} onSize={setImageDimensions} />
+          )}
+        />
+        <IconButton
+          icon="close"
+          label={t('common.close')}
+          onPress={onClose}
+          style={{ position: 'absolute', top: insets.top + space.base, right: space.base }}
+        />
+        {images.length > 1 && (
+          <Inline
+            $gap={space.base}
+            style={{ position: 'absolute', bottom: insets.bottom + space.wide, alignSelf: 'center' }}
+          >
+            {arrow(-1, 'chevron-back', t('entries.photos.previous'))}
+            <Pill aria-live="polite" label={labelOf(index)} />
+            {arrow(1, 'chevron-forward', t('entries.photos.next'))}
+          </Inline>
+        )}
+      </ThemeProvider>
+    </Modal>
+  );
+}

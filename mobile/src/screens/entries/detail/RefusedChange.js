@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { askToConfirm } from '../../../components/confirm';
+import { Column } from '../../../components/Layout';
+import { showFailure } from '../../../components/notice';
+import { discardEntryChanges, retryEntry } from '../../../sync/entries/actions';
+
+/** Why the server refused a change, with the choice to send it again or give it up. */
+export function RefusedChange({ entry }) {
+  const { t } = useTranslation();
+
+  async function discard() {
+    const isSure = await askToConfirm({
+      title: t('entries.sync.discardTitle'),
+      message: t('entries.sync.discardMessage'),
+      confirmLabel: t('common.discard.confirm'),
+      danger: true,
+    });
+    if (isSure) await discardEntryChanges(entry.id).catch(showFailure);
+  }
+
+  return (
+    <Column $gap={0}>
+      <Banner
+        tone="danger"
+        title={t('entries.sync.failedTitle')}
+        message={entry.sync.message}
+        actionLabel={t('common.retry')}
+        onAction={() => retryEntry(entry.id).catch(showFailure)}
+      />
+      <Button kind="link" label={t('entries.sync.discard')} onPress={discard} />
+    </Column>
+  );
+}

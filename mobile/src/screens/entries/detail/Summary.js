@@ -1,0 +1,58 @@
+import { hasAttendance } from '@family/rules/attendance';
+import { ON_TIME_BONUS } from '@family/rules/scoring';
+import { useTranslation } from 'react-i18next';
+import { useMembers } from '../../../api/status';
+import { Card } from '../../../components/Card';
+import { ColorBar } from '../../../components/entries/ColorBar';
+import { StateTags } from '../../../components/entries/StateTags';
+import { describeAlert, describeTick, describeWhen, joinFacts } from '../../../components/entries/wording';
+import { IconLine } from '../../../components/IconLine';
+import { Column, Inline } from '../../../components/Layout';
+import { Txt } from '../../../components/Txt';
+import { space } from '../../../theme';
+
+export function Summary({ occurrence, assignees, now }) {
+  const { t } = useTranslation();
+  const members = useMembers();
+  const { entry, status, isUndated } = occurrence;
+  const author = members.find(({ id }) => id === entry.createdBy);
+  const points = t('entries.points', { count: entry.points });
+  const facts = Object.entries({
+    repeat: entry.repeat !== 'none' && t(`entries.repeats.${entry.repeat}`),
+    'alarm-outline': entry.alertMinutes !== null && !isUndated && describeAlert(entry),
+    'star-outline':
+      entry.type === 'todo' && (isUndated ? points : t('entries.detail.bonus', { points, bonus: ON_TIME_BONUS })),
+    'megaphone-outline': entry.lateAlert && hasAttendance(entry) && t('entries.detail.lateAlert'),
+    'person-outline': author && t('entries.detail.addedBy', { name: author.nickname }),
+  }).filter(([, text]) => text);
+
+  return (
+    <Card padded={false} color={assignees.length === 1 ? assignees[0].color : undefined}>
+      <ColorBar members={assignees} style={{ height: 6, flexDirection: 'row' }} />
+      <Column $gap={space.tight} style={{ padding: space.base }}>
+        <Txt variant="subtitle" role="heading" aria-level={2} selectable>
+          {entry.title}
+        </Txt>
+        <Inline $wrap>
+          <Txt variant="strong" style={{ flexShrink: 1 }}>
+            {joinFacts(describeWhen(occurrence, now), entry.allDay && !isUndated && t('entries.when.allDay'))}
+          </Txt>
+          <StateTags occurrence={occurrence} now={now} />
+        </Inline>
+        {status === 'done' && (
+          <IconLine icon="checkmark-circle" tone="good">
+            {describeTick(occurrence, members, now)}
+          </IconLine>
+        )}
+        {entry.note ? <Txt selectable>{entry.note}</Txt> : null}
+        <Column $gap={space.hair}>
+          {facts.map(([icon, text]) => (
+            <IconLine key={icon} icon={icon}>
+              {text}
+            </IconLine>
+          ))}
+        </Column>
+      </Column>
+    </Card>
+  );
+}

@@ -1,0 +1,102 @@
+import { entryFormSchema } from '@family/rules/entrySchemas';
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useNavigation } from '@react-navigation/native';
+import isEqual from 'lodash/isEqual';
+import { useMemo, useState } from 'react';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { askToConfirm } from '../../../components/confirm';
+import { FormFailure } from '../../../components/FormFailure';
+import { FormField } from '../../../components/FormField';
+import { showFailure } from '../../../components/notice';
+import { Screen } from '../../../components/Screen';
+import { Txt } from '../../../components/Txt';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { deleteEntry } from '../../../sync/entries/actions';
+import { submitting } from '../../../utils/formErrors';
+import { AssigneesField, PointsField, RepeatAndAlertFields, TypeField } from './ChoiceFields';
+import { createSaver } from './createSaver';
+import { PhotosField } from './PhotosField';
+import { PlaceField } from './PlaceField';
+import { TimeFields } from './TimeFields';
+
+const resolver = yupResolver(entryFormSchema);
+
+/** Edits the `opened` draft of an `entry`, or with no entry, makes one. */
+export function EntryForm({ opened, entry, wasDeleted }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const form = useForm({ resolver, defaultValues: opened });
+  const { control, formState } = form;
+  const draft = useWatch({ control });
+  const leave = useDiscardGuard(!isEqual(draft, opened));
+  const [isDeleting, setDeleting] = useState(false);
+  const [picking, setPicking] = useState(null);
+  const entryId = entry?.id;
+  const save = useMemo(() => createSaver(entryId, opened), [entryId, opened]);
+
+  const submit = submitting(form, async (values) => {
+    await save(values);
+    leave(wasDeleted ? leaveDetailToo : undefined);
+  });
+
+  /** The entry's own screen, if it is beneath, would have nothing left to show. */
+  const leaveDetailToo = () => navigation.pop(navigation.getState().routes.at(-2)?.name === 'EntryDetail' ? 2 : 1);
+
+  async function remove() {
+    const isSure = await askToConfirm({
+      title: t('entries.editor.deleteTitle', { title: entry.title }),
+      message: t(entry.repeat === 'none' ? 'entries.editor.deleteMessage' : 'entries.editor.deleteSeriesMessage'),
+      confirmLabel: t('common.delete'),
+      danger: true,
+    });
+    if (!isSure) return;
+    setDeleting(true);
+    try {
+      await deleteEntry(entry.id);
+      leave(leaveDetailToo);
+    } catch (error) {
+      setDeleting(false);
+      showFailure(error);
+    }
+  }
+
+  const hasFieldErrors = formState.isSubmitted && Object.keys(formState.errors).some((name) => name !== 'root');
+  const footer = (
+    <>
+      <FormFailure control={control} />
+      {hasFieldErrors && (
+        <Txt variant="caption" tone="danger" align="center">
+          {t('entries.editor.fixErrors')}
+        </Txt>
+      )}
+      <Button label={t('common.save')} busy={formState.isSubmitting} disabled={Boolean(picking)} onPress={submit} />
+    </>
+  );
+
+  return (
+    <FormProvider {...form}>
+      <Screen title={t(`entries.editor.${entry || wasDeleted ? 'edit' : 'new'}.${draft.type}`)} footer={footer}>
+        {wasDeleted && !isDeleting && <Banner message={t('entries.editor.deletedMeanwhile')} />}
+        <TypeField />
+        <FormField
+          control={control}
+          name="title"
+          label={t('entries.editor.title')}
+          placeholder={t(`entries.editor.example.${draft.type}`)}
+          returnKeyType="done"
+        />
+        <AssigneesField />
+        <TimeFields />
+        <PlaceField />
+        <PhotosField entry={entry} picking={picking} onPicking={setPicking} />
+        <FormField control={control} name="note" label={t('entries.editor.note')} multiline />
+        <RepeatAndAlertFields isSeries={Boolean(entry) && opened.repeat !== 'none'} />
+        {draft.type === 'todo' && <PointsField />}
+        {entry && <Button kind="danger" icon="trash-outline" label={t('common.delete')} onPress={remove} />}
+      </Screen>
+    </FormProvider>
+  );
+}

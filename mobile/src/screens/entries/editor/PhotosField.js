@@ -1,0 +1,112 @@
+import { LIMITS } from '@family/rules/limits';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking, View } from 'react-native';
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { PhotoTile, Thumbnail } from '../../../components/entries/Thumbnail';
+import { UploadState } from '../../../components/entries/UploadState';
+import { FieldFrame } from '../../../components/FieldFrame';
+import { IconButton } from '../../../components/IconButton';
+import { Inline } from '../../../components/Layout';
+import { showFailure } from '../../../components/notice';
+import { choosePhotos, takePhoto } from '../../../device/photos';
+import { logFailure } from '../../../utils/logFailure';
+import { UploadTrouble } from '../UploadTrouble';
+import { useDraft } from './useDraft';
+
+const limit = LIMITS.imagesPerEntry;
+const TILE = { height: 104 };
+
+function DraftPhoto({ photo, image, removeLabel, onRemove }) {
+  return (
+    <View style={{ flexBasis: '47%', flexGrow: 1, maxWidth: '50%' }}>
+      {photo.uri ? (
+        <PhotoTile source={photo} style={TILE} />
+      ) : (
+        <Thumbnail image={photo} style={TILE}>
+          {image && <UploadState image={image} />}
+        </Thumbnail>
+      )}
+      <IconButton
+        icon="close"
+        label={removeLabel}
+        onPress={onRemove}
+        style={{ position: 'absolute', top: 4, right: 4 }}
+      />
+    </View>
+  );
+}
+
+/** `picking` is the source that photos are now coming from, if any: the form must not be saved without them. */
+export function PhotosField({ entry, picking, onPicking }) {
+  const { t } = useTranslation();
+  const { draft, change, getValues } = useDraft();
+  const [trouble, setTrouble] = useState(null);
+  const { photos } = draft;
+  const room = limit - photos.length;
+
+  function troubleWith(outcome) {
+    if (!outcome) {
+      const onAction = () => Linking.openSettings().catch(showFailure);
+      return { message: t('entries.photos.cameraDenied'), actionLabel: t('entries.photos.openSettings'), onAction };
+    }
+    if (outcome.unreadable > 0) return { message: t('entries.photos.unreadable', { count: outcome.unreadable }) };
+    return outcome.surplus > 0 ? { message: t('entries.photos.surplus', { limit }) } : null;
+  }
+
+  async function add(source, pick) {
+    onPicking(source);
+    try {
+      const outcome = await pick(room);
+      if (outcome) change({ photos: [...getValues('photos'), ...outcome.uris.map((uri) => ({ uri }))] });
+      setTrouble(troubleWith(outcome));
+    } catch (error) {
+      logFailure('pick a photo')(error);
+      setTrouble({ message: t('entries.photos.failed') });
+    }
+    onPicking(null);
+  }
+
+  const addButton = (source, icon, pick) => (
+    <Button
+      compact
+      kind="quiet"
+      icon={icon}
+      label={t(`entries.photos.${source}`)}
+      busy={picking === source}
+      disabled={Boolean(picking)}
+      onPress={() => add(source, pick)}
+      style={{ flex: 1 }}
+    />
+  );
+
+  return (
+    <FieldFrame label={t('entries.photos.count', { count: photos.length, limit })}>
+      {photos.length > 0 && (
+        <Inline $wrap>
+          {photos.map((photo, index) => (
+            <DraftPhoto
+              key={photo.key ?? photo.uri}
+              photo={photo}
+              image={entry?.images.find(({ key }) => key === photo.key)}
+              removeLabel={t('entries.photos.remove', { number: index + 1 })}
+              onRemove={() => {
+                change({ photos: photos.filter((other) => other !== photo) });
+                setTrouble(null);
+              }}
+            />
+          ))}
+        </Inline>
+      )}
+      {entry && <UploadTrouble entry={entry} />}
+      {trouble && <Banner {...trouble} />}
+      {room > 0 && (
+        <Inline style={{ alignItems: 'stretch' }}>
+          {addButton('choose', 'images-outline', choosePhotos)}
+          {addButton('take', 'camera-outline', takePhoto)}
+        </Inline>
+      )}
+    </FieldFrame>
+  );
+}

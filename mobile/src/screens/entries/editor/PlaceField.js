@@ -1,0 +1,72 @@
+import { hasAttendance, LATE_AFTER_MS } from '@family/rules/attendance';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMembers } from '../../../api/status';
+import { assigneesOf } from '../../../components/entries/assignees';
+import { FieldFrame } from '../../../components/FieldFrame';
+import { IconButton } from '../../../components/IconButton';
+import { Inline } from '../../../components/Layout';
+import { PlacePicker } from '../../../components/map/PlacePicker';
+import { PlacePreview } from '../../../components/map/PlacePreview';
+import { Row } from '../../../components/Row';
+import { RowGroup } from '../../../components/RowGroup';
+import { SwitchRow } from '../../../components/SwitchRow';
+import { useRecentPlaces } from '../../../hooks/useEntries';
+import { space } from '../../../theme';
+import { formatSpan } from '../../../utils/time';
+import { useDraft } from './useDraft';
+
+export function PlaceField() {
+  const { t } = useTranslation();
+  const { draft, errors, change } = useDraft();
+  const recent = useRecentPlaces();
+  const color = assigneesOf(draft, useMembers())[0]?.color;
+  const [isChoosing, setChoosing] = useState(false);
+  const { place } = draft;
+  const choose = () => setChoosing(true);
+
+  return (
+    <FieldFrame label={t('entries.editor.place')} error={(errors.place?.name ?? errors.place)?.message}>
+      <RowGroup>
+        {place && <PlacePreview place={place} color={color} height={120} />}
+        {place ? (
+          <Inline $gap={0} style={{ paddingRight: space.tight }}>
+            <Row
+              icon="location"
+              color={color}
+              title={place.name}
+              aria-label={t('entries.editor.changePlace', { name: place.name })}
+              trailing={null}
+              onPress={choose}
+              style={{ flex: 1, paddingRight: 0 }}
+            />
+            <IconButton
+              plain
+              icon="close"
+              tone="soft"
+              label={t('entries.editor.removePlace')}
+              onPress={() => change({ place: null, lateAlert: false })}
+            />
+          </Inline>
+        ) : (
+          <Row icon="location-outline" title={t('entries.editor.addPlace')} onPress={choose} />
+        )}
+        {hasAttendance(draft) && (
+          <SwitchRow
+            icon="megaphone-outline"
+            title={t('entries.editor.lateAlert')}
+            detail={t('entries.editor.lateAlertDetail', { span: formatSpan(LATE_AFTER_MS) })}
+            value={draft.lateAlert}
+            onValueChange={(lateAlert) => change({ lateAlert })}
+          />
+        )}
+      </RowGroup>
+      <PlacePicker
+        visible={isChoosing}
+        recent={recent}
+        onPick={({ name, lat, lng }) => change({ place: { name, lat, lng } })}
+        onClose={() => setChoosing(false)}
+      />
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,84 @@
+import { addDays, daysBetween, isDay } from '@family/rules/days';
+import { HOUR } from '@family/rules/durations';
+import { ENTRY_DEFAULTS } from '@family/rules/entrySchemas';
+import pick from 'lodash/pick';
+import { dayOf, localTime } from '../../../utils/time';
+
+// A draft is the form's values: an entry's fields, and `photos`, each with the `key` of an image or the `uri` of a new one.
+// The functions that change its times give only the fields to change.
+
+const FIELDS = ['type', 'title', 'assigneeIds', ...Object.keys(ENTRY_DEFAULTS)];
+const USUAL_HOUR = { plan: 9, todo: 18 };
+
+const toInstant = (moment) => new Date(Number(moment)).toISOString();
+
+/** A moment as a draft holds it. */
+export const toTime = (moment, { allDay }) => (allDay ? dayOf(moment) : toInstant(moment));
+
+function timesFrom(moment, { type, allDay }) {
+  const time = toTime(moment, { allDay });
+  if (type === 'todo') return { start: null, end: null, due: time };
+  return { start: time, end: allDay ? time : toInstant(moment + HOUR), due: null };
+}
+
+/** Times to begin with on `day`: the usual hour, or today, once that has passed, the next full one. */
+export function usualTimes(kind, day, now) {
+  const usual = localTime(day).set({ hour: USUAL_HOUR[kind.type] }).toMillis();
+  const hasPassed = !kind.allDay && day === dayOf(now) && usual <= now;
+  return timesFrom(hasPassed ? localTime(now).startOf('hour').toMillis() + HOUR : usual, kind);
+}
+
+/** `type` and `date` come from a link, so they may be anything. */
+export function blankDraft({ type, date, assigneeId }, now) {
+  const kind = { type: type === 'todo' ? type : 'plan' };
+  const day = isDay(date) && localTime(date).isValid ? date : dayOf(now);
+  return {
+    ...ENTRY_DEFAULTS,
+    ...kind,
+    ...usualTimes(kind, day, now),
+    title: '',
+    assigneeIds: [assigneeId],
+    photos: [],
+  };
+}
+
+export const draftOf = (entry) => ({ ...pick(entry, FIELDS), photos: entry.images.map(({ key }) => ({ key })) });
+
+export const fieldsOf = (draft) => pick(draft, FIELDS);
+
+/** A plan's start and a to-do's due time turn into each other. */
+export function withType({ start, due, allDay }, type, now) {
+  const kind = { type, allDay };
+  const time = start ?? due;
+  return { type, ...(time ? timesFrom(localTime(time).toMillis(), kind) : usualTimes(kind, dayOf(now), now)) };
+}
+
+/** Switching back from all-day keeps the days, and restores the hours of the `timed` draft that it came from. */
+export function withAllDay(draft, allDay, timed = {}) {
+  function convert(field, usualHour) {
+    if (!draft[field]) return null;
+    // A plan that ends at midnight is not on the day that begins then.
+    if (allDay) return dayOf(localTime(draft[field]) - (field === 'end' && draft.end > draft.start ? 1 : 0));
+    const clock = timed[field] ? pick(localTime(timed[field]), 'hour', 'minute') : { hour: usualHour };
+    return toInstant(localTime(draft[field]).set(clock));
+  }
+  const start = convert('start', USUAL_HOUR.plan);
+  const end = convert('end', USUAL_HOUR.plan + 1);
+  const isBackwards = !allDay && start && end && end < start;
+  return {
+    allDay,
+    start,
+    end: isBackwards ? toInstant(Date.parse(start) + HOUR) : end,
+    due: convert('due', USUAL_HOUR.todo),
+  };
+}
+
+/** Moving the start keeps the plan's length. An end that is before the start stays, as the start may be on its way to it. */
+export function withStart(draft, moment) {
+  const start = toTime(moment, draft);
+  if (!draft.start || !draft.end || draft.end < draft.start) return { start };
+  const end = draft.allDay
+    ? addDays(start, daysBetween(draft.start, draft.end))
+    : toInstant(moment + Date.parse(draft.end) - Date.parse(draft.start));
+  return { start, end };
+}

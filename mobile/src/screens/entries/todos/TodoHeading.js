@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { Icon } from '../../../components/Icon';
+import { IconLine } from '../../../components/IconLine';
+import { Column } from '../../../components/Layout';
+import { Tappable } from '../../../components/Tappable';
+import { Txt } from '../../../components/Txt';
+import { space, TARGET } from '../../../theme';
+
+const BAR = { flexDirection: 'row', alignItems: 'center', minHeight: TARGET, marginBottom: -space.tight };
+
+/** A section folds away, so that the next is within reach however long this one is. */
+export function TodoHeading({ section: { name, count, isOpen }, onPress }) {
+  const { t } = useTranslation();
+  const label = t('entries.todos.section', { name: t(`entries.todos.sections.${name}`), count });
+  return (
+    <Column $gap={space.tight}>
+      <Tappable aria-label={label} aria-expanded={isOpen} onPress={onPress} style={BAR}>
+        <Txt variant="label" tone="soft" style={{ flex: 1 }}>
+          {label}
+        </Txt>
+        <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={16} tone="soft" />
+      </Tappable>
+      {count === 0 && isOpen && (
+        <IconLine icon="checkmark-circle" tone="good">
+          {t('entries.todos.clearToday')}
+        </IconLine>
+      )}
+    </Column>
+  );
+}
