@@ -1,6 +1,7 @@
 import { addDays, daysBetween, isDay } from '@family/rules/days';
 import { HOUR } from '@family/rules/durations';
 import { ENTRY_DEFAULTS } from '@family/rules/entrySchemas';
+import isMatch from 'lodash/isMatch';
 import pick from 'lodash/pick';
 import { dayOf, localTime } from '../../../utils/time';
 
@@ -53,25 +54,25 @@ export function withType({ start, due, allDay }, type, now) {
   return { type, ...(time ? timesFrom(localTime(time).toMillis(), kind) : usualTimes(kind, dayOf(now), now)) };
 }
 
-/** Switching back from all-day keeps the days, and restores the hours of the `timed` draft that it came from. */
-export function withAllDay(draft, allDay, timed = {}) {
-  function convert(field, usualHour) {
-    if (!draft[field]) return null;
-    // A plan that ends at midnight is not on the day that begins then.
-    if (allDay) return dayOf(localTime(draft[field]) - (field === 'end' && draft.end > draft.start ? 1 : 0));
-    const clock = timed[field] ? pick(localTime(timed[field]), 'hour', 'minute') : { hour: usualHour };
-    return toInstant(localTime(draft[field]).set(clock));
-  }
-  const start = convert('start', USUAL_HOUR.plan);
-  const end = convert('end', USUAL_HOUR.plan + 1);
-  const isBackwards = !allDay && start && end && end < start;
+function daysOf({ start, end, due }) {
+  // A plan that ends at midnight is not on the day that begins then.
+  const lastMoment = end && Date.parse(end) - (end > start ? 1 : 0);
+  return { start: start && dayOf(start), end: end && dayOf(lastMoment), due: due && dayOf(due) };
+}
+
+function hoursOn(days, timed) {
+  const keepsItsDays = timed && isMatch(days, daysOf(timed));
+  if (keepsItsDays) return pick(timed, 'start', 'end', 'due');
+  const on = (day, hour) => day && toInstant(localTime(day).set({ hour }));
   return {
-    allDay,
-    start,
-    end: isBackwards ? toInstant(Date.parse(start) + HOUR) : end,
-    due: convert('due', USUAL_HOUR.todo),
+    start: on(days.start, USUAL_HOUR.plan),
+    end: on(days.end, USUAL_HOUR.plan + 1),
+    due: on(days.due, USUAL_HOUR.todo),
   };
 }
+
+/** Switching all-day on and off again restores the hours of the `timed` draft that it came from. */
+export const withAllDay = (draft, allDay, timed) => ({ allDay, ...(allDay ? daysOf(draft) : hoursOn(draft, timed)) });
 
 /** Moving the start keeps the plan's length. An end that is before the start stays, as the start may be on its way to it. */
 export function withStart(draft, moment) {

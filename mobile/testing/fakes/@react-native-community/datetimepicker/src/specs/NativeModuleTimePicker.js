@@ -1,0 +1,3 @@
+import { dialogModule } from '../../../../../pickerDialog';
+
+export default dialogModule('timeSetAction');

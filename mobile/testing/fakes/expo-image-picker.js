@@ -1,0 +1,22 @@
+import { nativeCalls, phonePart } from '../hardware';
+
+// `chosen` is the assets that the user picks next, or null to cancel.
+const picker = phonePart('imagePicker', () => ({ chosen: null, allowsCamera: true }));
+const native = nativeCalls();
+
+const result = (assets) => ({ canceled: assets === null, assets });
+
+// Some Android galleries ignore `selectionLimit`.
+export const launchImageLibraryAsync = native(({ allowsMultipleSelection }) =>
+  result(picker.chosen && (allowsMultipleSelection ? picker.chosen : picker.chosen.slice(0, 1))),
+);
+
+export const requestCameraPermissionsAsync = native(() => {
+  picker.isCameraGranted = picker.allowsCamera;
+  return { granted: picker.allowsCamera, status: picker.allowsCamera ? 'granted' : 'denied' };
+});
+
+export const launchCameraAsync = native(() => {
+  if (!picker.isCameraGranted) throw new Error('Missing camera or camera roll permission');
+  return result(picker.chosen);
+});
