@@ -3,9 +3,9 @@ import { Pill } from '../Pill';
 
 const isOnItsWay = ({ status }) => status !== 'saved' && status !== 'failed';
 
-function lateness({ entry, status, isUndated, startsAt }, now) {
+function lateness({ entry, status, startsAt }, now) {
   if (status === 'missed') return 'entries.missed';
-  const isPastDue = entry.type === 'todo' && status === 'open' && !isUndated && !entry.allDay && startsAt < now;
+  const isPastDue = entry.type === 'todo' && status === 'open' && startsAt !== null && !entry.allDay && startsAt < now;
   return isPastDue && 'entries.overdue';
 }
 

@@ -12,6 +12,7 @@ const range = (from, to) => (to && to !== from ? t('entries.when.range', { from,
 
 /** The time of an occurrence in a list of one `day`, which for a long plan may be any of its days. */
 export function describeTimeOn(day, { entry, startsAt, endsAt, firstDay, lastDay }) {
+  if (startsAt === null) return t('entries.when.anyTime');
   if (firstDay === lastDay) {
     if (entry.allDay) return t('entries.when.allDay');
     if (entry.type === 'todo') return t('entries.when.due', { time: formatClock(startsAt) });
@@ -28,7 +29,7 @@ export function describeTimeOn(day, { entry, startsAt, endsAt, firstDay, lastDay
 
 /** The days and times of an occurrence, such as "Tomorrow 16:00 – 17:00". */
 export function describeWhen({ entry, isUndated, startsAt, endsAt, firstDay, lastDay }, now) {
-  if (isUndated) return joinFacts(entry.repeat !== 'none' && formatDay(firstDay, now), t('entries.when.anyTime'));
+  if (startsAt === null) return joinFacts(!isUndated && formatDay(firstDay, now), t('entries.when.anyTime'));
   if (entry.allDay) return range(formatDay(firstDay, now), formatDay(lastDay, now));
   const inFull = (moment) => `${formatDay(moment, now)} ${formatClock(moment)}`;
   if (entry.type === 'todo' || !endsAt || endsAt === startsAt) return inFull(startsAt);

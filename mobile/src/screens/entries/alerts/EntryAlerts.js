@@ -1,4 +1,3 @@
-import { addDays } from '@family/rules/days';
 import { HOUR } from '@family/rules/durations';
 import debounce from 'lodash/debounce';
 import { useEffect } from 'react';
@@ -6,22 +5,18 @@ import { onForeground } from '../../../device/appState';
 import { replaceScheduledNotifications } from '../../../device/notifications';
 import { isInFamily, useSession } from '../../../stores/session';
 import { serverNow } from '../../../sync/clock';
-import { getEntriesReady, getOccurrences, onEntriesChange } from '../../../sync/entries/view';
+import { getView, onEntriesChange } from '../../../sync/entries/view';
 import { logFailure } from '../../../utils/logFailure';
-import { dayOf } from '../../../utils/time';
 import { alertsFor } from './alertsFor';
 
-const MOST_ALERTS = 60;
-const DAYS_AHEAD = 90;
 // A sync or a save is a burst of changes.
 const SETTLE_MS = 300;
 
 async function putAlertsRight() {
+  const view = getView();
   // Until the saved entries are read, scheduling would cancel good alerts.
-  if (!isInFamily() || !getEntriesReady()) return;
-  const now = serverNow();
-  const occurrences = getOccurrences(dayOf(now), addDays(dayOf(now), DAYS_AHEAD));
-  const alerts = alertsFor(useSession.getState().userId, occurrences, { now, most: MOST_ALERTS });
+  if (!isInFamily() || !view.isReady) return;
+  const alerts = alertsFor(useSession.getState().userId, view, serverNow());
   const phoneAhead = Date.now() - serverNow();
   await replaceScheduledNotifications(alerts.map((alert) => ({ ...alert, at: alert.at + phoneAhead })));
 }

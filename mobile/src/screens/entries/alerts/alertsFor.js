@@ -1,10 +1,12 @@
+import { addDays } from '@family/rules/days';
 import { MINUTE } from '@family/rules/durations';
 import { allDayAlertTime, joinFacts } from '../../../components/entries/wording';
 import { t } from '../../../i18n';
-import { formatDay, formatMoment } from '../../../utils/time';
+import { occurrencesIn } from '../../../sync/entries/occurrences';
+import { dayOf, formatDay, formatMoment } from '../../../utils/time';
 
-const isWanted = ({ entry, status, isUndated }, userId) =>
-  entry.alertMinutes !== null && entry.assigneeIds.includes(userId) && status === 'open' && !isUndated;
+const MOST_ALERTS = 60;
+const DAYS_AHEAD = 90;
 
 function timeOf({ entry, firstDay, startsAt }) {
   return (entry.allDay ? allDayAlertTime(firstDay) : startsAt) - entry.alertMinutes * MINUTE;
@@ -18,12 +20,17 @@ function toAlert({ key, entry, entryId, date, firstDay, startsAt }, at) {
   return { id: `reminder ${key}`, title: entry.title, body: joinFacts(when, entry.place?.name), at, data };
 }
 
-/** The soonest `most` alerts after `now` for one member. */
-export const alertsFor = (userId, occurrences, { now, most }) =>
-  occurrences
-    .filter((occurrence) => isWanted(occurrence, userId))
+/** One member's soonest alerts after `now`, from the phone's `view` of the entries. */
+export function alertsFor(userId, view, now) {
+  const wanted = [...view.entries].filter(
+    ([, entry]) => entry.alertMinutes !== null && entry.assigneeIds.includes(userId),
+  );
+  const today = dayOf(now);
+  return occurrencesIn({ ...view, entries: new Map(wanted) }, today, addDays(today, DAYS_AHEAD), now)
+    .filter(({ status, startsAt }) => status === 'open' && startsAt !== null)
     .map((occurrence) => ({ occurrence, at: timeOf(occurrence) }))
     .filter(({ at }) => at > now)
     .sort((a, b) => a.at - b.at)
-    .slice(0, most)
+    .slice(0, MOST_ALERTS)
     .map(({ occurrence, at }) => toAlert(occurrence, at));
+}

@@ -19,10 +19,7 @@ export function EntryDetail({ navigation, route }) {
   const { entryId, date } = route.params;
   const members = useMembers();
   const now = useNow();
-  const onThatDate = useOccurrence(entryId, date);
-  const next = useOccurrence(entryId);
-  // An edit may have moved a repeat off the date that was opened.
-  const occurrence = onThatDate ?? next;
+  const occurrence = useOccurrence(entryId, date);
   if (!occurrence) return <MissingEntry />;
 
   const { entry, status } = occurrence;

@@ -14,7 +14,8 @@ import { space } from '../../../theme';
 export function Summary({ occurrence, assignees, now }) {
   const { t } = useTranslation();
   const members = useMembers();
-  const { entry, status, isUndated } = occurrence;
+  const { entry, status } = occurrence;
+  const isUndated = occurrence.startsAt === null;
   const author = members.find(({ id }) => id === entry.createdBy);
   const points = t('entries.points', { count: entry.points });
   const facts = Object.entries({
