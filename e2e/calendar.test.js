@@ -95,7 +95,7 @@ test("a plan with a place says who is there, who is on the way and who can't be 
   await moveTo(kid, offsetBy(POOL, 1200, 0));
   const page = await openTab(await open(t, mum, { locale: 'en-IE' }), 'Calendar');
 
-  await see(page, 'Kid: not there yet');
+  await see(page, 'Not there yet · Kid');
   assert.equal(await rowOf(page, 'Gala').getByText('there').count(), 0);
   await openEntry(page, 'Swimming');
   await see(page, 'Not there yet · 1.2 km away');

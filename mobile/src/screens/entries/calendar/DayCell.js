@@ -51,16 +51,17 @@ export const DayCell = memo(function DayCell({ day, occurrences, members, isChos
     count: occurrences.length,
   });
   const tone = (isChosen && 'onAccent') || (isToday && 'accent') || (isInMonth ? undefined : 'soft');
+  const weight = ((isChosen || isToday) && 'extrabold') || (isInMonth ? 'semibold' : 'regular');
   return (
     <Tappable
       role="radio"
       aria-checked={isChosen}
       aria-label={[summary, ...dots.flatMap(({ nickname }) => nickname ?? [])].join(', ')}
       onPress={() => onChoose(day)}
-      style={{ flex: 1, minHeight: 50, alignItems: 'center', gap: 2, paddingVertical: 2 }}
+      style={{ flex: 1, minHeight: 46, alignItems: 'center', gap: 2, paddingVertical: 2 }}
     >
       <Disc $ground={(isChosen && color.accent) || (isToday ? tones.accent.wash : 'transparent')}>
-        <Txt tone={tone} weight={isChosen || isToday ? 'extrabold' : 'medium'} maxFontSizeMultiplier={1.4}>
+        <Txt tone={tone} weight={weight} maxFontSizeMultiplier={1.4}>
           {date.day}
         </Txt>
       </Disc>

@@ -21,7 +21,7 @@ export function Place({ place, color, now }) {
 
   return (
     <RowGroup title={t('entries.detail.place')}>
-      <PlacePreview place={place} color={color} />
+      <PlacePreview place={place} color={color} style={{ borderRadius: 0, borderWidth: 0 }} />
       <Row
         icon="location"
         color={color}

@@ -20,7 +20,7 @@ const TILE = { height: 104 };
 
 function DraftPhoto({ photo, image, removeLabel, onRemove }) {
   return (
-    <View style={{ flexBasis: '47%', flexGrow: 1, maxWidth: '50%' }}>
+    <View style={{ flexBasis: '47%', flexGrow: 1, maxWidth: '49%' }}>
       {photo.uri ? (
         <PhotoTile source={photo} style={TILE} />
       ) : (

@@ -1,4 +1,4 @@
-import { hasAttendance, LATE_AFTER_MS } from '@family/rules/attendance';
+import { hasAttendance } from '@family/rules/attendance';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMembers } from '../../../api/status';
@@ -13,7 +13,6 @@ import { RowGroup } from '../../../components/RowGroup';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { useRecentPlaces } from '../../../hooks/useEntries';
 import { space } from '../../../theme';
-import { formatSpan } from '../../../utils/time';
 import { useDraft } from './useDraft';
 
 export function PlaceField() {
@@ -28,7 +27,7 @@ export function PlaceField() {
   return (
     <FieldFrame label={t('entries.editor.place')} error={(errors.place?.name ?? errors.place)?.message}>
       <RowGroup>
-        {place && <PlacePreview place={place} color={color} height={120} />}
+        {place && <PlacePreview place={place} color={color} height={120} style={{ borderRadius: 0, borderWidth: 0 }} />}
         {place ? (
           <Inline $gap={0} style={{ paddingRight: space.tight }}>
             <Row
@@ -55,7 +54,7 @@ export function PlaceField() {
           <SwitchRow
             icon="megaphone-outline"
             title={t('entries.editor.lateAlert')}
-            detail={t('entries.editor.lateAlertDetail', { span: formatSpan(LATE_AFTER_MS) })}
+            detail={t('entries.editor.lateAlertDetail')}
             value={draft.lateAlert}
             onValueChange={(lateAlert) => change({ lateAlert })}
           />
