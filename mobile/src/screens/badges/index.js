@@ -1,1 +1,3 @@
-export const area = {};
+import { BadgesAndPoints } from './BadgesAndPoints';
+
+export const area = { screens: [{ name: 'Leaderboard', component: BadgesAndPoints, path: 'badges' }] };

@@ -1,0 +1,176 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { HOUR, MINUTE } from '@family/rules/durations';
+import { DateTime } from 'luxon';
+import { say, textsOf, threadOf } from '../backend/testing/messages.js';
+import { until } from '../backend/testing/until.js';
+import { assertAccessible, fill, goOffline, goOnline, see, seeNo, shown, tap } from './testing/page.js';
+import { startWorld } from './testing/world.js';
+
+const { server, open } = await startWorld();
+
+const EVERYONE = { path: '/messages/everyone' };
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+
+async function send(page, text) {
+  await fill(page, 'Message', text);
+  await button(page, 'Send').click();
+}
+
+async function schedule(page, text, aheadMs) {
+  const time = DateTime.fromMillis(server.now() + aheadMs, { zone: 'Asia/Tokyo' });
+  await fill(page, 'Message', text);
+  await tap(page, 'Send later');
+  await fill(page, 'Send at: date', time.toISODate());
+  await fill(page, 'Send at: time', time.toFormat('HH:mm'));
+  await button(page, 'Schedule').click();
+}
+
+/** Holds the record button until the timer reaches `seconds`. The caller lets go. */
+async function holdRecord(page, seconds) {
+  await button(page, 'Record a voice message').hover();
+  await page.mouse.down();
+  await see(page, new RegExp(`0:0[${seconds}-9] / 1:00`));
+}
+
+test('a message shows as unread on the tab, on Status and in the list until its thread is opened', async (t) => {
+  const [ann, ben] = await server.family('Ann', 'Ben');
+  const annsPage = await open(t, ann, { path: '/messages' });
+  const bensPage = await open(t, ben);
+  await see(bensPage, 'Ann');
+
+  await tap(annsPage, /^Ben/);
+  await send(annsPage, '<b>Back at 6</b>');
+
+  await bensPage.getByRole('group', { name: 'Ann' }).getByText('1 unread message').waitFor();
+  await tap(bensPage, 'Messages, 1 unread', 'tab');
+  await assertAccessible(bensPage);
+  await tap(bensPage, /^Ann, 1 unread/);
+  await send(bensPage, 'See you');
+  await see(annsPage, 'See you');
+  await assertAccessible(annsPage);
+  await button(bensPage, 'Back').click();
+  await bensPage.getByRole('tab', { name: 'Messages', exact: true }).waitFor();
+  const [, first] = await threadOf(ann, ben);
+  assert.deepEqual([first.text, first.readBy], ['<b>Back at 6</b>', [ben.id]]);
+});
+
+test('acceptance 9: a scheduled message appears at its time and not before, and a cancelled one never does', async (t) => {
+  const [ann, ben] = await server.family('Ann', 'Ben');
+  const annsPage = await open(t, ann, EVERYONE);
+  const bensPage = await open(t, ben, EVERYONE);
+  await see(bensPage, 'Say hello');
+
+  await schedule(annsPage, 'Too soon', -MINUTE);
+  await see(annsPage, 'Pick a time at least a minute from now');
+  await button(annsPage, 'Close').last().click();
+  await schedule(annsPage, 'Dinner at 7', 5 * MINUTE);
+  await see(annsPage, '1 scheduled');
+  await schedule(annsPage, 'Never mind', 4 * MINUTE);
+  await until(async () => (await threadOf(ann)).length === 2, 'both to reach the server');
+
+  await tap(annsPage, /2 scheduled/);
+  await see(annsPage, 'Never mind');
+  await annsPage
+    .getByRole('button', { name: /^Cancel the message for/ })
+    .first()
+    .click();
+  await button(annsPage, 'Cancel message').click();
+  await seeNo(annsPage, 'Never mind');
+
+  await server.advance(2 * MINUTE);
+  await say(ann, 'On my way');
+  await see(bensPage, 'On my way');
+  assert.equal(await shown(bensPage, 'Dinner at 7').count(), 0);
+
+  await server.advance(3 * MINUTE);
+  await see(bensPage, 'Dinner at 7');
+  await seeNo(annsPage, /1 scheduled/);
+  await server.advance(HOUR);
+  assert.deepEqual(await textsOf(ben), ['Dinner at 7', 'On my way']);
+});
+
+test('a message written offline waits through a reload, beside the saved thread, and goes out once', async (t) => {
+  const [ann, ben] = await server.family('Ann', 'Ben');
+  await say(ben, 'Where are you?');
+  const page = await open(t, ann, { ...EVERYONE, keepsOfflineCopy: true });
+  await see(page, 'Where are you?');
+  await page.waitForFunction(() => Object.values(localStorage).some((value) => value.includes('"pageParams"')));
+
+  await goOffline(page);
+  await send(page, 'In a tunnel');
+  await see(page, 'Waiting to send');
+  await page.reload();
+  await see(page, 'Where are you?');
+  await see(page, 'In a tunnel');
+  assert.deepEqual(await textsOf(ben), ['Where are you?']);
+
+  await goOnline(page);
+  await seeNo(page, /Waiting to send|Sending/);
+  assert.deepEqual(await textsOf(ben), ['In a tunnel', 'Where are you?']);
+  assert.equal(await shown(page, 'In a tunnel').count(), 1);
+});
+
+test('a voice message is recorded by holding, and the other member plays it to the end', async (t) => {
+  const [ann, ben] = await server.family('Ann', 'Ben');
+  const annsPage = await open(t, ann, { path: `/messages/${ben.id}`, permissions: ['microphone'] });
+  const bensPage = await open(t, ben, { path: `/messages/${ann.id}` });
+  await bensPage.evaluate(() => {
+    window.playedSeconds = 0;
+    const { play } = HTMLMediaElement.prototype;
+    HTMLMediaElement.prototype.play = function watched() {
+      this.addEventListener(
+        'timeupdate',
+        () => (window.playedSeconds = Math.max(window.playedSeconds, this.currentTime)),
+      );
+      return play.call(this);
+    };
+  });
+
+  await holdRecord(annsPage, 1);
+  await annsPage.mouse.move(100, 800);
+  await annsPage.mouse.up();
+  await seeNo(annsPage, '/ 1:00');
+  await holdRecord(annsPage, 2);
+  await annsPage.mouse.up();
+
+  await tap(bensPage, /^Play voice message/);
+  await button(bensPage, 'Pause voice message').waitFor();
+  await bensPage.getByRole('button', { name: /^Play voice message/ }).waitFor();
+  const messages = await threadOf(ben, ann);
+  assert.deepEqual([messages.length, messages[0].kind, messages[0].durationS >= 2], [1, 'voice', true]);
+  assert.ok(await bensPage.evaluate(() => window.playedSeconds > 1.5));
+});
+
+test('a voice message can be recorded from the keyboard, with no holding', async (t) => {
+  const [ann] = await server.family('Ann');
+  const page = await open(t, ann, { ...EVERYONE, permissions: ['microphone'] });
+
+  await button(page, 'Record a voice message').press('Enter');
+  await see(page, /0:0[1-9] \/ 1:00/);
+  await assertAccessible(page);
+  await page.keyboard.press('Enter');
+
+  await until(async () => (await threadOf(ann))[0]?.kind === 'voice', 'the voice message');
+});
+
+test('a denied microphone says how to allow it', async (t) => {
+  const [ann] = await server.family('Ann');
+  const page = await open(t, ann, EVERYONE);
+
+  await tap(page, 'Record a voice message');
+
+  await see(page, "allow the microphone in this site's settings");
+});
+
+test('scrolling back loads earlier messages', async (t) => {
+  const [ann, ben] = await server.family('Ann', 'Ben');
+  for (let count = 1; count <= 60; count += 1) await say(ben, `Message ${count}.`);
+  const page = await open(t, ann, EVERYONE);
+
+  await shown(page, 'Message 60.').hover();
+  await until(async () => {
+    await page.mouse.wheel(0, -600);
+    return shown(page, 'Message 1.').count();
+  }, 'the first message');
+});

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+import { styled, useTheme } from 'styled-components/native';
+import { Txt } from '../../components/Txt';
+import { corner, font, space } from '../../theme';
+
+const Well = styled.View`
+  flex: 1;
+  flex-direction: row;
+  align-items: flex-end;
+  padding-right: 2px;
+  border-radius: ${corner.large}px;
+  border-width: 1px;
+  border-color: ${({ theme, $invalid }) => ($invalid ? theme.tones.danger.ink : theme.color.hairline)};
+  background-color: ${({ theme }) => theme.color.frost};
+`;
+
+const LETTERING = {
+  paddingLeft: space.base,
+  paddingTop: space.snug,
+  paddingBottom: space.snug,
+  fontFamily: font.regular,
+  // Safari zooms the page to any smaller input.
+  fontSize: 16,
+  lineHeight: 22,
+};
+
+const OVER_THE_COPY = {
+  position: 'absolute',
+  inset: 0,
+  textAlignVertical: 'top',
+  outlineStyle: 'solid',
+  outlineWidth: 0,
+};
+
+/** Grows with its text up to five lines. `trailing` stands inside it, at the end. */
+export function MessageField({ value, invalid, trailing, ...props }) {
+  const { t } = useTranslation();
+  const { color, isDark } = useTheme();
+  return (
+    <Well $invalid={invalid}>
+      <View style={{ flex: 1, maxHeight: 134, overflow: 'hidden' }}>
+        {/* A browser's text area does not grow by itself, so an unseen copy of the text gives it its height. */}
+        <Txt aria-hidden style={[LETTERING, { opacity: 0 }]}>
+          {value}{' '}
+        </Txt>
+        <TextInput
+          multiline
+          aria-label={t('messages.field')}
+          aria-invalid={invalid}
+          value={value}
+          placeholder={t('messages.field')}
+          placeholderTextColor={color.inkSoft}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          maxFontSizeMultiplier={2}
+          style={[LETTERING, OVER_THE_COPY, { color: color.ink }]}
+          {...props}
+        />
+      </View>
+      {trailing}
+    </Well>
+  );
+}

@@ -1,0 +1,79 @@
+import { MINUTE } from '@family/rules/durations';
+import { useTranslation } from 'react-i18next';
+import { FlatList, ScrollView, View } from 'react-native';
+import { useMembers } from '../../api/status';
+import { Button } from '../../components/Button';
+import { QueryState } from '../../components/QueryState';
+import { Txt } from '../../components/Txt';
+import { useNow } from '../../hooks/useNow';
+import { useSession } from '../../stores/session';
+import { space } from '../../theme';
+import { dayOf, formatDay, localTime } from '../../utils/time';
+import { MessageRow } from './MessageRow';
+
+const RUN_GAP_MS = 5 * MINUTE;
+
+const isSameDay = (earlier, later) => Boolean(earlier && later) && dayOf(earlier.sendAt) === dayOf(later.sendAt);
+
+/** Messages sent by one member in quick succession share one name, character and time. */
+const isSameRun = (earlier, later) =>
+  isSameDay(earlier, later) &&
+  earlier.senderId === later.senderId &&
+  !earlier.operation === !later.operation &&
+  localTime(later.sendAt) - localTime(earlier.sendAt) < RUN_GAP_MS;
+
+/** `messages` run newest first. `empty` shows when the thread has loaded and holds none. */
+export function MessageList({ ref, query, messages, namesSenders, empty }) {
+  const { t } = useTranslation();
+  const members = useMembers();
+  const myId = useSession((session) => session.userId);
+  const now = useNow();
+  const loadEarlier = () => query.hasNextPage && !query.isFetching && query.fetchNextPage();
+
+  if (messages.length === 0) {
+    return (
+      <ScrollView contentContainerStyle={{ flexGrow: 1, justifyContent: 'center' }}>
+        <QueryState query={query}>{empty}</QueryState>
+      </ScrollView>
+    );
+  }
+
+  const renderItem = ({ item, index }) => (
+    <View>
+      {!isSameDay(messages[index + 1], item) && (
+        <Txt variant="label" tone="soft" align="center" style={{ marginTop: space.base }}>
+          {formatDay(item.sendAt, now)}
+        </Txt>
+      )}
+      <MessageRow
+        message={item}
+        sender={members.find(({ id }) => id === item.senderId)}
+        isMine={item.senderId === myId}
+        namesSender={namesSenders}
+        opensRun={!isSameRun(messages[index + 1], item)}
+        closesRun={!isSameRun(item, messages[index - 1])}
+      />
+    </View>
+  );
+
+  return (
+    // Inverted, the newest message stays by the composer as the keyboard moves. FlashList 2.0 cannot be inverted.
+    <FlatList
+      ref={ref}
+      inverted
+      data={messages}
+      renderItem={renderItem}
+      initialNumToRender={20}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingHorizontal: space.base, paddingVertical: space.hair }}
+      onEndReached={loadEarlier}
+      ListFooterComponent={
+        <QueryState query={query}>
+          {query.hasNextPage && (
+            <Button kind="link" label={t('messages.earlier')} busy={query.isFetchingNextPage} onPress={loadEarlier} />
+          )}
+        </QueryState>
+      }
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import { SECOND } from '@family/rules/durations';
+import { LIMITS } from '@family/rules/limits';
+import { useTranslation } from 'react-i18next';
+import { styled } from 'styled-components/native';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { Txt } from '../../components/Txt';
+import { corner, space } from '../../theme';
+import { clipLength } from './wording';
+
+const Bar = styled.View`
+  flex: 1;
+  flex-direction: row;
+  align-items: center;
+  gap: ${space.tight}px;
+  min-height: 48px;
+  padding-left: ${space.snug}px;
+  padding-right: 2px;
+  border-radius: ${corner.large}px;
+  border-width: 1px;
+  border-color: ${({ theme }) => theme.tones.danger.edge};
+  background-color: ${({ theme }) => theme.tones.danger.wash};
+`;
+
+/** Stands in for the text field while there is a recording. */
+export function RecordingBar({ recording: { phase, ms, discard }, isHeld }) {
+  const { t } = useTranslation();
+  return (
+    <Bar>
+      <Icon name={phase === 'recording' ? 'radio-button-on' : 'ellipse-outline'} size={16} tone="danger" />
+      <Txt variant="caption" weight="semibold" role="timer" style={{ fontVariant: ['tabular-nums'] }}>
+        {clipLength(ms / SECOND)} / {clipLength(LIMITS.voiceSeconds)}
+      </Txt>
+      <Txt variant="caption" tone="soft" aria-live="polite" numberOfLines={2} style={{ flex: 1 }}>
+        {t(`messages.voice.${isHeld && phase === 'recording' ? 'held' : phase}`)}
+      </Txt>
+      {!isHeld && (
+        <IconButton plain icon="trash-outline" tone="danger" label={t('messages.voice.discard')} onPress={discard} />
+      )}
+    </Bar>
+  );
+}

@@ -1,0 +1,206 @@
+import { randomUUID } from 'node:crypto';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { App } from '../../../App';
+import { thisPhone } from '../../../testing/phone';
+import { startServer } from '../../../testing/server';
+import { until } from '../../../testing/until';
+
+const RECORD = 'Record a voice message';
+const touchAt = (pageX) => ({ nativeEvent: { pageX } });
+
+let server, phone, audio, mum, kid;
+
+const button = (name) => screen.findByRole('button', { name });
+const tap = async (name) => void fireEvent.press(await button(name));
+const thread = async () => (await kid.api.get('/messages?with=everyone')).data.messages;
+const messagesOnceThereAre = (count) =>
+  until(async () => {
+    const messages = await thread();
+    expect(messages).toHaveLength(count);
+    return messages;
+  });
+const recordingEnds = () => waitFor(() => expect(screen.queryAllByText(/\/ 1:00/).length).toBe(0));
+
+async function hold() {
+  const record = await button(RECORD);
+  fireEvent(record, 'pressIn', touchAt(350));
+  fireEvent(record, 'longPress', touchAt(350));
+}
+
+const letGoAt = async (pageX) => fireEvent(await button(RECORD), 'pressOut', touchAt(pageX));
+
+async function speakFor(ms) {
+  await waitFor(() => expect(audio.recorder?.state).toBe('recording'));
+  await screen.findByText(/^(Recording|Slide left to cancel)$/);
+  audio.recordedMs = ms;
+}
+
+async function sendClip() {
+  await hold();
+  await speakFor(2000);
+  await letGoAt(340);
+  await recordingEnds();
+}
+
+beforeAll(async () => {
+  // A real server answers when it likes, so its updates cannot be wrapped in `act`.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  server = await startServer();
+  phone = await thisPhone(server);
+  ({ audio } = phone.parts);
+});
+beforeEach(async () => {
+  Object.assign(audio, { answer: 'granted', recorder: null, players: [] });
+  [mum, kid] = await server.createFamily('Mum', 'Kid');
+  await phone.signIn(mum);
+  render(<App />);
+  fireEvent.press(await screen.findByRole('tab', { name: 'Messages' }));
+  await tap(/^Everyone/);
+  await screen.findByText('Say hello');
+});
+afterEach(() => {
+  phone.setSignal(true);
+  phone.setAppState('active');
+  phone.parts.files.isFull = false;
+  return phone.app.endSession();
+});
+afterAll(() => {
+  phone.close();
+  return server.stop();
+});
+
+test('holding records AAC and letting go sends it, while a slide or a slip sends nothing', async () => {
+  await hold();
+  await speakFor(3000);
+  await letGoAt(200);
+  await recordingEnds();
+  await hold();
+  await speakFor(100);
+  await letGoAt(350);
+  await screen.findByText(/too short/);
+  await sendClip();
+
+  const [message] = await messagesOnceThereAre(1);
+  expect(message).toMatchObject({ kind: 'voice', durationS: 2, senderId: mum.id });
+  expect((await kid.api.get(`/media/${message.audioKey}`)).headers['content-type']).toBe('audio/mp4');
+  expect(audio.recorder.options).toMatchObject({ extension: '.m4a', numberOfChannels: 1 });
+  expect(audio.mode.allowsRecording).toBe(false);
+});
+
+test.each([
+  ['reaches 60 seconds', () => (audio.recordedMs = 60_040)],
+  ['leaves the front', () => phone.setAppState('background')],
+])('a recording started by a tap stops when it %s, and waits to be sent', async (_, interrupt) => {
+  await tap(RECORD);
+  await speakFor(2000);
+  interrupt();
+
+  await screen.findByText('Ready to send');
+  await waitFor(() => expect(audio.recorder.state).toBe('idle'));
+  expect(await thread()).toEqual([]);
+  await tap('Send voice message');
+  await messagesOnceThereAre(1);
+});
+
+test('letting go to answer the permission prompt leaves the microphone off', async () => {
+  let allow;
+  audio.answer = new Promise((resolve) => (allow = () => resolve('granted')));
+  await hold();
+  await screen.findByText('Starting');
+  await letGoAt(350);
+  allow();
+
+  await recordingEnds();
+  expect(audio.recorder).toBeNull();
+});
+
+test('a denied microphone leads to Settings', async () => {
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  audio.answer = 'denied';
+
+  await tap(RECORD);
+  await screen.findByText('The microphone is off');
+  await tap('Open Settings');
+
+  expect(openSettings).toHaveBeenCalled();
+});
+
+test('a clip that cannot be saved waits to be sent again', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
+  await tap(RECORD);
+  await speakFor(60_000);
+  await screen.findByText('Ready to send');
+  await waitFor(() => expect(audio.recorder.state).toBe('idle'));
+  phone.parts.files.isFull = true;
+
+  await tap('Send voice message');
+  await screen.findByText('The message could not be saved on this device');
+  phone.parts.files.isFull = false;
+  await tap('Send voice message');
+
+  await messagesOnceThereAre(1);
+});
+
+test('clips play from the server with the token, one at a time, and a failure is shown', async () => {
+  await sendClip();
+  await sendClip();
+  const [newest] = await messagesOnceThereAre(2);
+  await waitFor(() => expect(phone.app.getOperations()).toEqual([]));
+  const playFirstIdle = () => fireEvent.press(screen.getAllByRole('button', { name: 'Play voice message, 0:02' })[0]);
+
+  playFirstIdle();
+  await waitFor(() => expect(audio.players[0]?.isPlaying).toBe(true));
+  expect(audio.players[0].source).toMatchObject({
+    uri: expect.stringContaining(`/api/media/${newest.audioKey}`),
+    headers: { Authorization: `Bearer ${mum.token}` },
+  });
+  expect(audio.mode.playsInSilentMode).toBe(true);
+
+  playFirstIdle();
+  await waitFor(() => expect(audio.players[1]?.isPlaying).toBe(true));
+  expect(audio.players[0]).toMatchObject({ isPlaying: false, isReleased: true });
+
+  await tap('Pause voice message');
+  await waitFor(() => expect(audio.players[1]).toMatchObject({ isPlaying: false, isReleased: false }));
+  audio.players[1].report({ error: 'Source error' });
+  await screen.findByText(/could not be played/);
+});
+
+test('text that is too long is kept, with its error, and a draft outlasts leaving the thread', async () => {
+  fireEvent.changeText(screen.getByLabelText('Message'), 'x'.repeat(1001));
+  await screen.findByText('A message can have at most 1000 characters');
+  expect(await button('Send')).toBeDisabled();
+
+  fireEvent.changeText(screen.getByLabelText('Message'), 'Half a thought');
+  await tap('Back');
+  await tap(/^Everyone/);
+  await tap('Send');
+
+  expect(await messagesOnceThereAre(1)).toMatchObject([{ text: 'Half a thought' }]);
+});
+
+test('a message that arrives while the app is behind stays unread until it comes to the front', async () => {
+  phone.setAppState('background');
+  await kid.api.put(`/messages/${randomUUID()}`, { text: 'Hello?' });
+  await screen.findByText('Hello?');
+  expect(await thread()).toMatchObject([{ readBy: [] }]);
+
+  phone.setAppState('active');
+
+  await until(async () => expect(await thread()).toMatchObject([{ readBy: [mum.id] }]));
+});
+
+test('a refused message says why, and can be deleted', async () => {
+  await phone.app.enqueue('message.send', {
+    ...{ id: randomUUID(), senderId: mum.id, recipientId: null, kind: 'voice', audioKey: randomUUID(), durationS: 3 },
+    writtenAt: new Date().toISOString(),
+  });
+
+  await screen.findByText(/^Not sent\. Voice clip not found/);
+  await tap('Delete');
+  await screen.findByText('Delete this message?');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1));
+
+  await screen.findByText('Say hello');
+});

@@ -1,0 +1,15 @@
+import { AccentFill } from '../../components/AccentFill';
+import { Icon } from '../../components/Icon';
+import { MemberAvatar } from '../../components/MemberAvatar';
+
+/** The member at the other end of a thread or, with none, the whole family. */
+export function ThreadAvatar({ member, size }) {
+  if (member) return <MemberAvatar member={member} size={size} />;
+  return (
+    <AccentFill
+      style={{ width: size, height: size, borderRadius: size / 2, alignItems: 'center', justifyContent: 'center' }}
+    >
+      <Icon name="people" size={size / 2} tone="onAccent" />
+    </AccentFill>
+  );
+}

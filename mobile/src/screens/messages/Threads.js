@@ -1,0 +1,40 @@
+import { EVERYONE, threadOf } from '@family/rules/messageSchemas';
+import orderBy from 'lodash/orderBy';
+import { useTranslation } from 'react-i18next';
+import { useMembers } from '../../api/status';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { QueryState } from '../../components/QueryState';
+import { RowGroup } from '../../components/RowGroup';
+import { Screen } from '../../components/Screen';
+import { useThreads } from '../../hooks/useThreads';
+import { SEND } from '../../sync/messages';
+import { useOperations } from '../../sync/queue';
+import { ThreadRow } from './ThreadRow';
+
+export function Threads() {
+  const { t } = useTranslation();
+  const { query, threads } = useThreads();
+  const members = useMembers();
+  const unsent = useOperations(SEND);
+
+  function rowFor(thread) {
+    const own = unsent.filter(({ payload }) => threadOf(payload, payload.senderId) === thread.with);
+    const operation = own.find(({ status }) => status === 'failed') ?? own.at(-1);
+    return <ThreadRow key={thread.with} thread={thread} members={members} unsent={operation} />;
+  }
+
+  const direct = threads.filter((thread) => members.some(({ id }) => id === thread.with));
+  const latestFirst = orderBy(direct, (thread) => thread.lastMessage?.sendAt ?? '', 'desc');
+  return (
+    <Screen title={t('messages.title')} onRefresh={query.refetch}>
+      <QueryState query={query}>
+        <Card padded={false}>{threads.filter((thread) => thread.with === EVERYONE).map(rowFor)}</Card>
+        {direct.length > 0 && <RowGroup title={t('messages.members')}>{latestFirst.map(rowFor)}</RowGroup>}
+        {members.length === 1 && (
+          <EmptyState icon="people-outline" title={t('messages.alone.title')} message={t('messages.alone.message')} />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

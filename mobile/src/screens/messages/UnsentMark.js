@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { askToConfirm } from '../../components/confirm';
+import { IconLine } from '../../components/IconLine';
+import { Inline } from '../../components/Layout';
+import { showFailure } from '../../components/notice';
+import { Pill } from '../../components/Pill';
+import { useConnection } from '../../stores/connection';
+import { discardOperation, retryOperation } from '../../sync/queue';
+
+/** Says that a queued message is on its way or, if the server refused it, why, with what can be done. */
+export function UnsentMark({ operation: { id, status, error } }) {
+  const { t } = useTranslation();
+  const isOffline = useConnection((connection) => connection.offline);
+  if (status !== 'failed') {
+    return <IconLine icon="time-outline">{t(`messages.state.${isOffline ? 'waiting' : 'sending'}`)}</IconLine>;
+  }
+
+  async function discard() {
+    const question = { title: t('messages.remove.title'), message: t('messages.remove.message') };
+    if (await askToConfirm({ ...question, confirmLabel: t('common.delete'), danger: true })) await discardOperation(id);
+  }
+
+  return (
+    <>
+      <IconLine icon="alert-circle" tone="danger">
+        {t('messages.state.failed', { reason: error.message })}
+      </IconLine>
+      <Inline $wrap>
+        <Pill icon="refresh" label={t('common.retry')} onPress={() => retryOperation(id).catch(showFailure)} />
+        <Pill icon="trash-outline" label={t('common.delete')} onPress={() => discard().catch(showFailure)} />
+      </Inline>
+    </>
+  );
+}

@@ -1,0 +1,102 @@
+import { SECOND } from '@family/rules/durations';
+import { LIMITS } from '@family/rules/limits';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { showNotice } from '../../components/notice';
+import { isInForeground } from '../../device/appState';
+import { askForMicrophone, useMicrophone } from '../../device/microphone';
+import { t } from '../../i18n';
+import { logFailure } from '../../utils/logFailure';
+import { barPlayback } from './usePlayback';
+
+const TICK_MS = 100;
+// Anything shorter is a slip of the finger, and Android cannot finish a file that holds no sound.
+const SHORTEST_MS = 500;
+const LONGEST_MS = LIMITS.voiceSeconds * SECOND;
+const IDLE = { phase: 'idle', ms: 0 };
+
+function reportFailure(error) {
+  logFailure('record')(error);
+  showNotice({ tone: 'danger', title: t('messages.voice.failed') });
+}
+
+async function readClip(microphone) {
+  const ms = Math.min(microphone.recordedMs(), LONGEST_MS);
+  return { ms, uri: await microphone.close() };
+}
+
+const closeOnce = (microphone, take) => (take.clip ??= readClip(microphone).catch(reportFailure));
+
+/**
+ * One voice clip at a time. `phase` goes from "idle" through "starting" to "recording", or to "denied". At the limit, or
+ * when the app leaves the front, it becomes "stopped", and the clip waits. `finish(keep)` hands `{uri, durationS}` to `keep`,
+ * and holds on to the clip unless that resolves to true. `discard` drops it.
+ */
+export function useRecording() {
+  const microphone = useMicrophone();
+  const [state, setState] = useState(IDLE);
+  // The attempt under way: `{isOpen, isEnding, clip}`. Presses can arrive faster than renders.
+  const take = useRef(null);
+  const isActive = !['idle', 'denied'].includes(state.phase);
+  useEffect(() => (isActive ? barPlayback() : undefined), [isActive]);
+
+  async function begin() {
+    if (take.current) return;
+    const mine = (take.current = {});
+    const giveUp = (phase) => {
+      take.current = null;
+      setState({ ...IDLE, phase });
+    };
+    setState({ ...IDLE, phase: 'starting' });
+    try {
+      if (!(await askForMicrophone())) return giveUp('denied');
+      if (mine.isEnding) return giveUp('idle');
+      await microphone.open();
+      if (mine.isEnding) return await microphone.close().then(() => giveUp('idle'));
+      mine.isOpen = true;
+      setState({ ...IDLE, phase: 'recording' });
+    } catch (error) {
+      giveUp('idle');
+      reportFailure(error);
+    }
+  }
+
+  async function finish(keep) {
+    const mine = take.current;
+    if (!mine || mine.isEnding) return;
+    mine.isEnding = true;
+    if (!mine.isOpen) return;
+    const clip = await closeOnce(microphone, mine);
+    if (keep && clip && clip.ms < SHORTEST_MS) showNotice({ icon: 'mic', title: t('messages.voice.tooShort') });
+    else if (keep && clip && !(await keep({ uri: clip.uri, durationS: Math.round(clip.ms / SECOND) }))) {
+      mine.isEnding = false;
+      setState({ phase: 'stopped', ms: clip.ms });
+      return;
+    }
+    take.current = null;
+    setState(IDLE);
+  }
+
+  useEffect(() => {
+    if (state.phase !== 'recording') return undefined;
+    const timer = setInterval(() => {
+      if (!take.current || take.current.clip) return;
+      const ms = Math.min(microphone.recordedMs(), LONGEST_MS);
+      const goesOn = ms < LONGEST_MS && isInForeground();
+      if (!goesOn) closeOnce(microphone, take.current);
+      setState({ phase: goesOn ? 'recording' : 'stopped', ms });
+    }, TICK_MS);
+    return () => clearInterval(timer);
+  }, [state.phase, microphone]);
+
+  // A browser would keep the microphone on. This runs before the effect in which a phone releases the recorder.
+  useLayoutEffect(
+    () => () => {
+      if (!take.current) return;
+      take.current.isEnding = true;
+      if (take.current.isOpen && !take.current.clip) microphone.close().catch(logFailure('stop recording'));
+    },
+    [microphone],
+  );
+
+  return { ...state, isActive, begin, finish, discard: () => finish(), dismiss: () => setState(IDLE) };
+}
