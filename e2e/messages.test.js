@@ -154,6 +154,23 @@ test('a voice message can be recorded from the keyboard, with no holding', async
   await until(async () => (await threadOf(ann))[0]?.kind === 'voice', 'the voice message');
 });
 
+test('on a touch screen, a hold records and lifting the finger sends', async (t) => {
+  const [ann] = await server.family('Ann');
+  const page = await open(t, ann, { ...EVERYONE, permissions: ['microphone'], hasTouch: true, isMobile: true });
+  const browser = await page.context().newCDPSession(page);
+  const touch = (type, ...touchPoints) => browser.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const { x, y } = await button(page, 'Record a voice message').boundingBox();
+
+  await touch('touchStart', { x: x + 20, y: y + 20 });
+  await see(page, /0:0[1-9] \/ 1:00/);
+  await touch('touchMove', { x, y: y - 40 });
+  await see(page, 'Slide left to cancel');
+  await touch('touchEnd');
+
+  await until(async () => (await threadOf(ann))[0]?.kind === 'voice', 'the voice message');
+  await seeNo(page, '/ 1:00');
+});
+
 test('a denied microphone says how to allow it', async (t) => {
   const [ann] = await server.family('Ann');
   const page = await open(t, ann, EVERYONE);

@@ -30,7 +30,6 @@ export function AwardRow({ award: { member, badgeCode, awardedAt, praisedBy } })
   const myId = useSession((session) => session.userId);
   const praisers = useMembers().filter(({ id }) => praisedBy.includes(id));
   const praise = usePraise(member.id, badgeCode);
-  const { points } = BADGES.find((badge) => badge.badgeCode === badgeCode);
   const words = { nickname: member.nickname, badge: t(`badges.names.${badgeCode}`) };
   const hasPraised = praisedBy.includes(myId);
 
@@ -40,7 +39,7 @@ export function AwardRow({ award: { member, badgeCode, awardedAt, praisedBy } })
       <Column $grow $gap={1}>
         <Txt weight="medium">{t('badges.award', words)}</Txt>
         <Txt variant="caption" tone="soft">
-          {t('badges.points', { count: points })} · {formatDay(awardedAt, now)}
+          {formatDay(awardedAt, now)}
         </Txt>
         {praisers.length > 0 && (
           <IconLine icon="heart">

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
@@ -11,7 +12,7 @@ const Well = styled.View`
   padding-right: 2px;
   border-radius: ${corner.large}px;
   border-width: 1px;
-  border-color: ${({ theme, $invalid }) => ($invalid ? theme.tones.danger.ink : theme.color.hairline)};
+  border-color: ${({ theme, $tone }) => ($tone ? theme.tones[$tone].ink : theme.color.hairline)};
   background-color: ${({ theme }) => theme.color.frost};
 `;
 
@@ -37,8 +38,9 @@ const OVER_THE_COPY = {
 export function MessageField({ value, invalid, trailing, ...props }) {
   const { t } = useTranslation();
   const { color, isDark } = useTheme();
+  const [isFocused, setFocused] = useState(false);
   return (
-    <Well $invalid={invalid}>
+    <Well $tone={invalid ? 'danger' : isFocused && 'accent'}>
       <View style={{ flex: 1, maxHeight: 134, overflow: 'hidden' }}>
         {/* A browser's text area does not grow by itself, so an unseen copy of the text gives it its height. */}
         <Txt aria-hidden style={[LETTERING, { opacity: 0 }]}>
@@ -54,6 +56,8 @@ export function MessageField({ value, invalid, trailing, ...props }) {
           keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={2}
           style={[LETTERING, OVER_THE_COPY, { color: color.ink }]}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
           {...props}
         />
       </View>

@@ -38,7 +38,7 @@ export function MessageList({ ref, query, messages, namesSenders, empty }) {
     );
   }
 
-  const renderItem = ({ item, index }) => (
+  const drawMessage = ({ item, index }) => (
     <View>
       {!isSameDay(messages[index + 1], item) && (
         <Txt variant="label" tone="soft" align="center" style={{ marginTop: space.base }}>
@@ -62,7 +62,7 @@ export function MessageList({ ref, query, messages, namesSenders, empty }) {
       ref={ref}
       inverted
       data={messages}
-      renderItem={renderItem}
+      renderItem={drawMessage}
       initialNumToRender={20}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingHorizontal: space.base, paddingVertical: space.hair }}

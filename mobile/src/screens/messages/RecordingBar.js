@@ -8,7 +8,7 @@ import { Txt } from '../../components/Txt';
 import { corner, space } from '../../theme';
 import { clipLength } from './wording';
 
-const Bar = styled.View`
+const RedWell = styled.View`
   flex: 1;
   flex-direction: row;
   align-items: center;
@@ -26,7 +26,7 @@ const Bar = styled.View`
 export function RecordingBar({ recording: { phase, ms, discard }, isHeld }) {
   const { t } = useTranslation();
   return (
-    <Bar>
+    <RedWell>
       <Icon name={phase === 'recording' ? 'radio-button-on' : 'ellipse-outline'} size={16} tone="danger" />
       <Txt variant="caption" weight="semibold" role="timer" style={{ fontVariant: ['tabular-nums'] }}>
         {clipLength(ms / SECOND)} / {clipLength(LIMITS.voiceSeconds)}
@@ -37,6 +37,6 @@ export function RecordingBar({ recording: { phase, ms, discard }, isHeld }) {
       {!isHeld && (
         <IconButton plain icon="trash-outline" tone="danger" label={t('messages.voice.discard')} onPress={discard} />
       )}
-    </Bar>
+    </RedWell>
   );
 }

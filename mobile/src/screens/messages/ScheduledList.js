@@ -23,7 +23,7 @@ function ScheduledRow({ message, now }) {
   const [isCancelling, setCancelling] = useState(false);
   const moment = sendTime(message.sendAt, now);
 
-  async function cancel() {
+  async function askAndCancel() {
     const isSure = await askToConfirm({
       title: t('messages.schedule.ask.title'),
       message: t('messages.schedule.ask.message'),
@@ -54,7 +54,7 @@ function ScheduledRow({ message, now }) {
         label={t('common.cancel')}
         aria-label={t('messages.schedule.cancel', { moment })}
         busy={isCancelling}
-        onPress={cancel}
+        onPress={askAndCancel}
       />
     </Inline>
   );

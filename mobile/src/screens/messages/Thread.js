@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useMembers, useStatus } from '../../api/status';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryState, Spinner } from '../../components/QueryState';
+import { Hairline } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { useSession } from '../../stores/session';
 import { Composer } from './Composer';
@@ -36,6 +37,7 @@ function OpenThread({ other }) {
         </>
       }
     >
+      <Hairline />
       <MessageList
         ref={list}
         query={query}
