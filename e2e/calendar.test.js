@@ -4,7 +4,7 @@ import { until } from '../backend/testing/until.js';
 import { offsetBy } from '../rules/geo.js';
 import { MEMBER_COLORS } from '../rules/palette.js';
 import { addEntry, march, openEntry, openTab, rowOf, setClock } from './testing/entries.js';
-import { assertAccessible, see, seeNo, shown, tap } from './testing/page.js';
+import { assertAccessible, fill, see, seeNo, shown, tap } from './testing/page.js';
 import { startWorld } from './testing/world.js';
 
 const { server, open } = await startWorld();
@@ -118,4 +118,28 @@ test('an entry that is deleted while it is open says so', async (t) => {
   await see(page, 'Picnic');
   await mum.ok('DELETE', `/entries/${id}`);
   await see(page, 'This is no longer here');
+});
+
+test('a long list draws only the rows in view, and keeps its place under an entry that changes', async (t) => {
+  const [mum] = await server.family('Mum');
+  for (let hour = 10; hour < 22; hour++)
+    await addEntry(mum, { title: `Round ${hour}`, start: march(12, `${hour}:00`), repeat: 'daily' });
+  const page = await openTab(await open(t, mum), 'Calendar');
+  await tap(page, 'Show the agenda');
+  await rowOf(page, 'Round 10').first().hover();
+  await page.mouse.wheel(0, 1500);
+  await shown(page, 'Today').waitFor({ state: 'detached' });
+
+  const inView = async () => {
+    const row = await page.evaluateHandle(() => document.elementFromPoint(200, 400).closest('[role=group]'));
+    return row.asElement()?.getAttribute('aria-label');
+  };
+  const title = await until(inView, 'a row in the middle of the screen');
+  await page.mouse.click(200, 400);
+  await tap(page, 'Edit');
+  await fill(page, 'Title', 'Tea');
+  await tap(page, 'Save');
+  await tap(page, 'Back');
+  await until(async () => (await inView()) === 'Tea', `"${title}" to be where it was`);
+  assert.ok((await page.getByRole('group').count()) < 50);
 });

@@ -61,7 +61,7 @@ test('a failed upload leaves the entry saved, with a retry chip that outlasts a 
   const [mum] = await server.family('Mum');
   const page = await openTab(await open(t, mum), 'Calendar');
   const error = { code: 'media_full', message: 'The family has no room for more photos' };
-  await page.route('**/api/media', (route) => route.fulfill({ status: 413, json: { error } }));
+  await page.route('**/api/media?key=*', (route) => route.fulfill({ status: 413, json: { error } }));
   await startPlan(page, 'Zoo', [await picture('orange')]);
   await see(page, 'Photos · 1 of 4');
   await tap(page, 'Save');
@@ -71,7 +71,7 @@ test('a failed upload leaves the entry saved, with a retry chip that outlasts a 
   await page.reload();
   await openEntry(page, 'Zoo');
   await see(page, error.message);
-  await page.unroute('**/api/media');
+  await page.unroute('**/api/media?key=*');
   await tap(page, 'Retry upload');
   await storedImages(mum, 1);
   await seeNo(page, 'Retry upload');

@@ -4,7 +4,7 @@ import { describeImage, photoAsset } from '../../testing/photos';
 import { choosePhotos, takePhoto } from './photos';
 
 const { imagePicker, imageManipulator } = bench.phone.parts;
-const describeAll = ({ uris }) => Promise.all(uris.map(async (uri) => describeImage(await new File(uri).bytes())));
+const describeAll = ({ uris }) => Promise.all(uris.map((uri) => describeImage(new File(uri).bytesSync())));
 
 afterEach(() => expect(imageManipulator.held).toBe(0));
 

@@ -21,7 +21,7 @@ function manipulate(uri) {
       return context;
     },
     renderAsync: native(async () => {
-      const image = require('sharp')(Buffer.from(await new File(uri).bytes())).resize(size);
+      const image = require('sharp')(new File(uri).bytesSync()).resize(size);
       const { width, height } = (await image.clone().toBuffer({ resolveWithObject: true })).info;
       const saveAsync = native(async ({ format, compress }) => {
         const file = new File(Paths.cache, `${randomUUID()}.${format}`);

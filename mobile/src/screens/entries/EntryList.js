@@ -2,10 +2,11 @@ import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useRef } from 'react';
 import { View } from 'react-native';
+import { EntryRow } from '../../components/entries/EntryRow';
+import { FAB_CLEARANCE } from '../../components/Fab';
+import { WhileShown } from '../../components/WhileShown';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
 import { space } from '../../theme';
-import { FAB_CLEARANCE } from '../../components/Fab';
-import { EntryRow } from '../../components/entries/EntryRow';
 
 const keyOf = ({ key }) => key;
 const typeOf = ({ occurrence }) => occurrence?.entry.type ?? 'heading';
@@ -18,19 +19,21 @@ export function EntryList({ rows, now, renderHeading, ...props }) {
   const paddingBottom = useBottomClearance() + FAB_CLEARANCE;
   useScrollToTop(list);
   return (
-    <FlashList
-      ref={list}
-      data={rows}
-      keyExtractor={keyOf}
-      getItemType={typeOf}
-      maintainVisibleContentPosition={FREE_SCROLLING}
-      contentContainerStyle={{ paddingBottom }}
-      renderItem={({ item }) => (
-        <View style={{ paddingHorizontal: space.base, paddingBottom: space.tight }}>
-          {item.occurrence ? <EntryRow occurrence={item.occurrence} day={item.day} now={now} /> : renderHeading(item)}
-        </View>
-      )}
-      {...props}
-    />
+    <WhileShown>
+      <FlashList
+        ref={list}
+        data={rows}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        maintainVisibleContentPosition={FREE_SCROLLING}
+        contentContainerStyle={{ paddingBottom }}
+        renderItem={({ item }) => (
+          <View style={{ paddingHorizontal: space.base, paddingBottom: space.tight }}>
+            {item.occurrence ? <EntryRow occurrence={item.occurrence} day={item.day} now={now} /> : renderHeading(item)}
+          </View>
+        )}
+        {...props}
+      />
+    </WhileShown>
   );
 }
