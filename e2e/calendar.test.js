@@ -128,7 +128,7 @@ test('a long list draws only the rows in view, and keeps its place under an entr
   await tap(page, 'Show the agenda');
   await rowOf(page, 'Round 10').first().hover();
   await page.mouse.wheel(0, 1500);
-  await shown(page, 'Today').waitFor({ state: 'detached' });
+  await page.waitForFunction(() => [...document.querySelectorAll('div')].some(({ scrollTop }) => scrollTop === 1500));
 
   const inView = async () => {
     const row = await page.evaluateHandle(() => document.elementFromPoint(200, 400).closest('[role=group]'));
