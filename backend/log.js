@@ -20,6 +20,8 @@ export function createLog({ logLevel }) {
     failure = undefined;
     log.warn({ code }, 'the log could not be written for a while');
   });
+  // `console.log` shares that file, and its failure would end the process.
+  process.stdout.on('error', (error) => (failure = error));
   // pino's own flush at exit would retry a full disk or a closed pipe for ever.
   process.prependOnceListener('exit', () => {
     destination.flushSync = () => {};

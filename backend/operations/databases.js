@@ -12,7 +12,13 @@ const quiet = { warn: () => {} };
 /** Runs `work` on the database that these settings name, creating a SQLite file if need be. */
 export async function withDatabase(settings, work) {
   const db = openDatabase(settings, quiet);
-  return work(db.schemaOwner).finally(db.close);
+  try {
+    // Kysely closes only a connection that it has used, and one left open keeps SQLite's last changes in its log.
+    await sql`select 1`.execute(db.read);
+    return await work(db.schemaOwner);
+  } finally {
+    await db.close();
+  }
 }
 
 /** Runs `work` on a SQLite file that exists. With `alone`, no server may have it open, or open it meanwhile. */

@@ -4,6 +4,7 @@ import { basename, join } from 'node:path';
 import { writeCounter } from '../database/catalog.js';
 import { migrate } from '../database/migrate.js';
 import { sqliteFile } from '../database/sqlite.js';
+import { restartFeeds } from '../models/calendars.js';
 import { moveToPostgres, withDatabase } from './databases.js';
 import { copyNewFiles, listFiles, mediaFolder, syncFiles, withWorkFolder } from './files.js';
 import { verifyBackup } from './manifest.js';
@@ -18,8 +19,11 @@ async function refuseToOverwrite({ databaseUrl, dataDir }) {
 
 async function prepare(db) {
   await migrate({ schemaOwner: db });
-  // Phones remember ids that were given out after the backup, and would take a new alert for one already shown.
-  await db.transaction().execute((tx) => writeCounter(tx, 'notifications', Date.now()));
+  // Phones remember ids and versions that were given out after the backup, and would skip what reused them.
+  await db.transaction().execute(async (tx) => {
+    await writeCounter(tx, 'notifications', Date.now());
+    await restartFeeds(tx, Date.now());
+  });
 }
 
 /** Fills an empty installation from a backup, which it only reads. Returns the backup's manifest. */

@@ -1,18 +1,26 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import lodash from 'lodash';
 import { listListeners } from '../models/listeners.js';
 import { roomsOf } from './rooms.js';
 
 const AUDIT_EVERY_MS = 10_000;
+const NEWS_TRAVELS_MS = 1000;
 
-async function audit(io, db) {
-  const sockets = [...io.sockets.sockets.values()];
+async function findMisplaced(db, sockets) {
   const sessionIds = lodash.uniq(sockets.map(({ data }) => data.sessionId));
   const listeners = lodash.keyBy(await listListeners(db.read, sessionIds), 'sessionId');
-  for (const socket of sockets) {
-    const listener = listeners[socket.data.sessionId];
-    const isRight = listener && lodash.xor([...socket.rooms], [socket.id, ...roomsOf(listener)]).length === 0;
-    if (!isRight) socket.conn.close();
-  }
+  return sockets.filter(({ id, rooms, data }) => {
+    const listener = listeners[data.sessionId];
+    return !listener || lodash.xor([...rooms], [id, ...roomsOf(listener)]).length > 0;
+  });
+}
+
+async function audit(io, db) {
+  const suspects = await findMisplaced(db, [...io.sockets.sockets.values()]);
+  if (suspects.length === 0) return;
+  // The change may have only just been committed, with word of it on the way.
+  await sleep(NEWS_TRAVELS_MS, undefined, { ref: false });
+  for (const socket of await findMisplaced(db, suspects)) socket.conn.close();
 }
 
 /**

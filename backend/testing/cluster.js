@@ -24,5 +24,3 @@ export async function startCluster(env = {}) {
 /** The same sign-in, calling another process. */
 export const through = (server, { id, token, credentials, familyId }) =>
   new Client(server, { id, token, credentials, familyId });
-
-export const payloadsOf = (heard, name) => heard.filter(({ event }) => event === name).map(({ payload }) => payload);

@@ -1,0 +1,59 @@
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { test } from 'node:test';
+import lodash from 'lodash';
+import pino from 'pino';
+import { io } from 'socket.io-client';
+import { openDatabase } from '../database/index.js';
+import { migrate } from '../database/migrate.js';
+import { requirePostgres } from '../testing/cluster.js';
+import { createStorage } from '../testing/storage.js';
+import { until } from '../testing/until.js';
+import { createSockets } from '../realtime/sockets.js';
+
+requirePostgres();
+
+/** Two linked Socket.IO servers. Returns a function that emits on one, and what a client of the other hears. */
+async function linkTwo(t) {
+  const storage = await createStorage();
+  const log = pino({ level: 'warn' }, process.stderr);
+  const db = openDatabase({ databaseUrl: storage.env.DATABASE_URL }, log);
+  await migrate(db);
+  // No account stands behind the client, which the periodic audit would notice.
+  t.mock.timers.enable({ apis: ['setInterval'] });
+  const [sender, receiver] = [createSockets({ db, log }), createSockets({ db, log })];
+  const server = createServer().listen(0, '127.0.0.1');
+  receiver.attach(server, async () => ({ id: 'reader', familyId: 'family', session: { id: 'session' } }));
+  await once(server, 'listening');
+
+  const client = io(`http://127.0.0.1:${server.address().port}`, { transports: ['websocket'], reconnection: false });
+  t.after(async () => {
+    client.close();
+    await Promise.all([sender.close(), receiver.close(), once(server.close(), 'close')]);
+    await db.close();
+    await storage.remove();
+  });
+  const heard = [];
+  await once(
+    client.on('news', (payload) => heard.push(payload)),
+    'connect',
+  );
+  return { emit: (payload) => sender.toFamily('family', 'news', payload), heard };
+}
+
+test('a burst of events reaches another process in order', async (t) => {
+  const { emit, heard } = await linkTwo(t);
+  const burst = lodash.range(2000);
+  burst.forEach(emit);
+  await until(() => heard.length === burst.length, 'the burst');
+  assert.deepEqual(heard, burst);
+});
+
+test("events of every length around PostgreSQL's limit, and far past it, reach another process", async (t) => {
+  const { emit, heard } = await linkTwo(t);
+  const lengths = [...lodash.range(7700, 8001), 100_000];
+  for (const length of lengths) emit('x'.repeat(length));
+  await until(() => heard.length === lengths.length, 'every event');
+  assert.deepEqual(lodash.sortBy(lodash.map(heard, 'length')), lengths);
+});
