@@ -153,16 +153,13 @@ test('a change that the server refuses is marked on the entry, and can be given 
   const page = await openTab(await open(t, mum), 'Calendar');
   await edit(page, 'Cinema');
   await goOffline(page);
-  await page.route('**/api/entries/*', (route) =>
-    route.request().method() === 'PUT'
-      ? route.fulfill({ status: 400, json: { error: { code: 'invalid', message: 'Dad is not in this family' } } })
-      : route.fallback(),
-  );
-  await tap(page, dad.nickname, 'checkbox');
+  await tap(page, 'Dad', 'checkbox');
   await tap(page, 'Save');
+  await see(page, 'Pending');
+  await mum.ok('DELETE', `/members/${dad.id}`);
   await goOnline(page);
 
-  await see(page, 'Dad is not in this family');
+  await see(page, 'This change was not saved for the family');
   await tap(page, 'Back');
   await rowOf(page, 'Cinema').getByText('Not saved').click();
   await tap(page, 'Discard the change');

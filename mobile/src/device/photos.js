@@ -45,7 +45,7 @@ export async function choosePhotos(room) {
 }
 
 /** As `choosePhotos`, or null if the camera is not allowed. */
-export async function takePhoto() {
+export async function photoFromCamera() {
   if (!(await requestCameraPermissionsAsync()).granted) return null;
   return prepare(await launchCameraAsync({ mediaTypes: ['images'] }), 1);
 }

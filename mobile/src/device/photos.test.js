@@ -1,7 +1,7 @@
 import { File } from 'expo-file-system';
 import { bench } from '../../testing/hardware';
 import { describeImage, photoAsset } from '../../testing/photos';
-import { choosePhotos, takePhoto } from './photos';
+import { choosePhotos, photoFromCamera } from './photos';
 
 const { imagePicker, imageManipulator } = bench.phone.parts;
 const describeAll = ({ uris }) => Promise.all(uris.map((uri) => describeImage(new File(uri).bytesSync())));
@@ -30,7 +30,7 @@ test('cancelling gives nothing', async () => {
 test('the camera is asked for first, and a refusal is told apart from cancelling', async () => {
   imagePicker.chosen = [await photoAsset(40, 30)];
   imagePicker.allowsCamera = false;
-  expect(await takePhoto()).toBeNull();
+  expect(await photoFromCamera()).toBeNull();
   imagePicker.allowsCamera = true;
-  expect(await describeAll(await takePhoto())).toEqual(['jpeg 40x30']);
+  expect(await describeAll(await photoFromCamera())).toEqual(['jpeg 40x30']);
 });

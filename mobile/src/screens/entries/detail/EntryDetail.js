@@ -26,7 +26,7 @@ export function EntryDetail({ navigation, route }) {
   const assignees = assigneesOf(entry, members);
   const isDone = status === 'done';
   const edit = () => navigation.navigate('EntryEditor', { entryId });
-  function toggle() {
+  function tickOrUntick() {
     // Without its date, the screen would move on to the repeat's next occurrence.
     navigation.setParams({ date: occurrence.date });
     return toggleTodo(occurrence);
@@ -42,7 +42,7 @@ export function EntryDetail({ navigation, route }) {
             kind={isDone ? 'quiet' : 'main'}
             icon={isDone ? 'arrow-undo-outline' : 'checkmark'}
             label={t(isDone ? 'entries.tick.unmark' : 'entries.tick.mark')}
-            onPress={toggle}
+            onPress={tickOrUntick}
           />
         )
       }

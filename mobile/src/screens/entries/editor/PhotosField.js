@@ -10,7 +10,7 @@ import { FieldFrame } from '../../../components/FieldFrame';
 import { IconButton } from '../../../components/IconButton';
 import { Inline } from '../../../components/Layout';
 import { showFailure } from '../../../components/notice';
-import { choosePhotos, takePhoto } from '../../../device/photos';
+import { choosePhotos, photoFromCamera } from '../../../device/photos';
 import { logFailure } from '../../../utils/logFailure';
 import { UploadTrouble } from '../UploadTrouble';
 import { useDraft } from './useDraft';
@@ -104,7 +104,7 @@ export function PhotosField({ entry, picking, onPicking }) {
       {room > 0 && (
         <Inline style={{ alignItems: 'stretch' }}>
           {addButton('choose', 'images-outline', choosePhotos)}
-          {addButton('take', 'camera-outline', takePhoto)}
+          {addButton('take', 'camera-outline', photoFromCamera)}
         </Inline>
       )}
     </FieldFrame>
