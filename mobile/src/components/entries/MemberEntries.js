@@ -11,7 +11,6 @@ import { dayOf } from '../../utils/time';
 import { Button } from '../Button';
 import { Column } from '../Layout';
 import { QueryState } from '../QueryState';
-import { SectionLabel } from '../SectionLabel';
 import { Txt } from '../Txt';
 import { assignedTo } from './assignees';
 import { EntryRow } from './EntryRow';
@@ -32,7 +31,9 @@ export function MemberEntries({ member }) {
 
   return (
     <Column $gap={space.tight}>
-      <SectionLabel>{t('entries.member.title')}</SectionLabel>
+      <Txt variant="heading" role="heading" aria-level={2}>
+        {t('entries.member.title')}
+      </Txt>
       <QueryState query={query}>
         {occurrences.length === 0 && <Txt tone="soft">{t('entries.member.empty')}</Txt>}
         {occurrences.slice(0, shown).map((occurrence) => (

@@ -3,7 +3,7 @@ import { retryImage } from '../../sync/entries/actions';
 import { showFailure } from '../notice';
 import { Pill } from '../Pill';
 
-export const needsRetry = ({ status }) => status === 'failed' || status === 'stalled';
+const needsRetry = ({ status }) => status === 'failed' || status === 'stalled';
 
 /** Shown for as long as any of an entry's images has failed to upload. */
 export function RetryChip({ entry, style }) {
