@@ -45,7 +45,7 @@ test('a message shows as unread on the tab, on Status and in the list until its 
   await bensPage.getByRole('group', { name: 'Ann' }).getByText('1 unread message').waitFor();
   await tap(bensPage, 'Messages, 1 unread', 'tab');
   await assertAccessible(bensPage);
-  await tap(bensPage, /^Ann, 1 unread/);
+  await tap(bensPage, /^Ann, .*, 1 unread$/);
   await send(bensPage, 'See you');
   await see(annsPage, 'See you');
   await assertAccessible(annsPage);

@@ -42,10 +42,10 @@ export function ThreadRow({ thread, members, unsent }) {
   const { lead, color, gist } = describe();
   const at = lastMessage?.sendAt;
   const when = at && (dayOf(at) === dayOf(now) ? formatClock(at) : formatDay(at, now));
-  const heading = unread ? t('common.withUnread', { label: name, count: unread }) : name;
+  const label = [name, when, lead, gist].filter(Boolean).join(', ');
   return (
     <Tappable
-      aria-label={[heading, lead, gist, when].filter(Boolean).join(', ')}
+      aria-label={unread ? t('common.withUnread', { label, count: unread }) : label}
       style={SHAPE}
       onPress={() => navigation.navigate('Thread', { with: thread.with })}
     >
