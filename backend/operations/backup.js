@@ -5,7 +5,7 @@ import { countRows, listTables } from '../database/catalog.js';
 import { copyDatabase } from '../database/copy.js';
 import { sqliteFile } from '../database/sqlite.js';
 import { snapshotSqlite, withDatabase, withSqliteFile } from './databases.js';
-import { copyNewFiles, isInside, listFiles, mediaFolder, syncFiles, withWorkFolder } from './files.js';
+import { copyNewFiles, isInside, listFiles, mediaFolder, syncFiles, syncFolder, withWorkFolder } from './files.js';
 import { writeManifest } from './manifest.js';
 
 async function saveDatabase({ databaseUrl, dataDir }, folder) {
@@ -19,9 +19,19 @@ async function saveDatabase({ databaseUrl, dataDir }, folder) {
   });
 }
 
+const countMissingMedia = (folder) =>
+  withSqliteFile(sqliteFile(folder), {}, async (db) => {
+    let count = 0;
+    for await (const { familyId, file } of db.selectFrom('media').select(['familyId', 'file']).stream()) {
+      if (!existsSync(join(mediaFolder(folder), familyId, file))) count += 1;
+    }
+    return count;
+  });
+
 /**
  * Saves an installation, running or not, as a new folder that appears only once it is whole. The database is a SQLite
- * file whichever kind it came from, so any backup restores to either. Returns its manifest.
+ * file whichever kind it came from, so any backup restores to either. Returns its manifest, and how many of the
+ * files that its database refers to were not found.
  */
 export async function backUp(config, destination) {
   if (isInside(destination, mediaFolder(config.dataDir)))
@@ -37,9 +47,11 @@ export async function backUp(config, destination) {
     if (existsSync(config.placesFile)) {
       await snapshotSqlite(config.placesFile, join(folder, basename(config.placesFile)));
     }
+    const missingMedia = await countMissingMedia(folder);
     const manifest = await writeManifest(folder, rows);
     await syncFiles(folder);
     await rename(folder, destination);
-    return manifest;
+    await syncFolder(dirname(destination));
+    return { ...manifest, missingMedia };
   });
 }

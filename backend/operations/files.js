@@ -30,11 +30,20 @@ export async function copyNewFiles(from, to) {
   }
 }
 
+async function sync(path, flags) {
+  const handle = await open(path, flags);
+  await handle.sync().finally(() => handle.close());
+}
+
+/** Puts a folder's list of names on disk. Windows cannot open a folder, and does that by itself. */
+export const syncFolder = async (folder) => process.platform !== 'win32' && sync(folder, 'r');
+
 export async function syncFiles(folder) {
-  for (const path of await listFiles(folder)) {
-    const file = await open(join(folder, path), 'r+');
-    await file.sync().finally(() => file.close());
-  }
+  const files = (await listFiles(folder)).map((path) => join(folder, path));
+  for (const file of files) await sync(file, 'r+');
+  const holders = new Set(files.map(dirname));
+  for (const holder of holders) await syncFolder(holder);
+  if (holders.size > 0) await syncFolder(folder);
 }
 
 /** Gives `work` an owner-only folder inside `parent`, from which finished files can be renamed into place. */

@@ -6,7 +6,7 @@ import { migrate } from '../database/migrate.js';
 import { sqliteFile } from '../database/sqlite.js';
 import { restartFeeds } from '../models/calendars.js';
 import { moveToPostgres, withDatabase } from './databases.js';
-import { copyNewFiles, listFiles, mediaFolder, syncFiles, withWorkFolder } from './files.js';
+import { copyNewFiles, listFiles, mediaFolder, syncFiles, syncFolder, withWorkFolder } from './files.js';
 import { verifyBackup } from './manifest.js';
 
 async function refuseToOverwrite({ databaseUrl, dataDir }) {
@@ -46,6 +46,7 @@ export async function restore(config, backup) {
     for (const file of [placesFile, ...(databaseUrl ? [] : [sqliteFile(dataDir)])]) {
       if (existsSync(join(folder, basename(file)))) await rename(join(folder, basename(file)), file);
     }
+    await syncFolder(dataDir);
   });
   return manifest;
 }

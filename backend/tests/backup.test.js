@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { appendFile, mkdtemp, readdir, rm, stat } from 'node:fs/promises';
+import { appendFile, mkdtemp, readdir, rename, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
@@ -136,4 +136,11 @@ test('a backup never replaces another, and one that fails leaves nothing behind'
   assert.match(await refusalOf('backup', await emptyInstallation(t), join(shelf, 'none')), /Check DATA/);
   assert.match(await refusalOf('backup', server.env), /npm run backup -- <folder>/);
   assert.deepEqual(await readdir(shelf), before);
+});
+
+test('a backup that could not find the media says so', async (t) => {
+  const media = join(server.env.DATA_DIR, 'media');
+  await rename(media, `${media}-unmounted`);
+  t.after(() => rename(`${media}-unmounted`, media));
+  assert.match(await refusalOf('backup', server.env, join(shelf, 'bare')), /lacks \d+ media files/);
 });

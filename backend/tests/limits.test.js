@@ -115,9 +115,23 @@ test('a flood of sign-ups is served or shed', async () => {
   assert.deepEqual(lodash.without(lodash.uniq(statuses), 503), [201]);
 });
 
-test(`through all of that, the server stayed up and within ${MEMORY_CAP_MB} MB`, async () => {
+test('a flood of full uploads and writes is served or shed', async () => {
+  const points = lodash.times(LIMITS.pointsPerUpload, (index) => fixAt(index, server.now() + 60_000 + index));
+  const statuses = new Set();
+  async function phone() {
+    for (let round = 0; round < 2; round++) {
+      statuses.add((await member.call('POST', '/locations', { points })).status);
+      statuses.add((await member.call('PUT', `/messages/${randomUUID()}`, { text: 'x'.repeat(1000) })).status);
+    }
+  }
+  await Promise.all(lodash.times(400, phone));
+  assert.deepEqual(lodash.without([...statuses], 503), [200]);
+});
+
+test(`through all of that, the server stayed up and within ${MEMORY_CAP_MB} MB`, async (t) => {
   await server.advance(0);
   const [, megabytes] = await until(() => /peak memory: (\d+)/.exec(server.output), 'the report');
+  t.diagnostic(`Peak memory: ${megabytes} MB`);
   assert.ok(megabytes < MEMORY_CAP_MB, `it took ${megabytes} MB`);
   assert.doesNotMatch(server.output, /"level":50/);
 });
