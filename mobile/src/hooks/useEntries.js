@@ -21,6 +21,21 @@ function useQuarterHour() {
   return now - (now % QUARTER_HOUR);
 }
 
+/** Every member's card asks the same of a view, so the callers of `derive(view, ...details, now)` share one answer. */
+function shared(derive) {
+  const answersByView = new WeakMap();
+  return (view, now, ...details) => {
+    // Each caller's clock ticks by itself, so one may still be in the quarter that another has left.
+    if (!(answersByView.get(view)?.now >= now)) answersByView.set(view, { now, answers: new Map() });
+    const { now: latest, answers } = answersByView.get(view);
+    const question = details.join();
+    if (!answers.has(question)) answers.set(question, derive(view, ...details, latest));
+    return answers.get(question);
+  };
+}
+
+const [sharedOccurrence, sharedOccurrences, sharedTodos] = [findOccurrence, occurrencesIn, todosIn].map(shared);
+
 /** For `QueryState`: `data` is set once the calendar has come from the phone's disk or from the server. */
 export function useEntriesQuery() {
   const { isReady } = useView();
@@ -34,22 +49,13 @@ export function useEntriesQuery() {
 export const useEntry = (id) => useSyncExternalStore(onEntriesChange, () => getView().entries.get(id));
 
 /** With no `date`, the next occurrence or the only one. */
-export function useOccurrence(entryId, date) {
-  const [view, now] = [useView(), useQuarterHour()];
-  return useMemo(() => findOccurrence(view, entryId, date, now), [view, entryId, date, now]);
-}
+export const useOccurrence = (entryId, date) => sharedOccurrence(useView(), useQuarterHour(), entryId, date);
 
 /** Plans and dated to-dos that touch these days on this phone, in order. */
-export function useOccurrences(fromDay, toDay) {
-  const [view, now] = [useView(), useQuarterHour()];
-  return useMemo(() => occurrencesIn(view, fromDay, toDay, now), [view, fromDay, toDay, now]);
-}
+export const useOccurrences = (fromDay, toDay) => sharedOccurrences(useView(), useQuarterHour(), fromDay, toDay);
 
 /** `{today, upcoming, done}` */
-export function useTodos() {
-  const [view, now] = [useView(), useQuarterHour()];
-  return useMemo(() => todosIn(view, now), [view, now]);
-}
+export const useTodos = () => sharedTodos(useView(), useQuarterHour());
 
 export function useRecentPlaces() {
   const { entries } = useView();

@@ -56,7 +56,7 @@ const uploadAndAttach = sending(async (payload, { id, signal, onProgress }) => {
     if (error.isTemporary && !payload.hasStalled) await amendOperation(id, { ...payload, hasStalled: true });
     throw error;
   });
-  await http.put(`/entries/${payload.entryId}/images/${payload.key}`, undefined, { signal });
+  await http.put(`/entries/${payload.entryId}/images/${payload.key}`, {}, { signal });
 });
 
 defineOperation(ADD_IMAGE, {

@@ -1,14 +1,15 @@
 import { useSession } from '../../stores/session';
-import { serverNow } from '../clock';
 import { getOperations, onOperationsChange } from '../queue';
 import { ALL_KINDS } from './kinds';
-import { occurrencesIn } from './occurrences';
 import { overlay } from './overlay';
 import { loadReplica, useReplica } from './replica';
 
 let last = { inputs: [] };
 
-/** `{entries, marks, isReady}` as the member sees them. It is the same object until something in it changes. */
+/**
+ * `{entries, marks}` as the member sees them, and whether the whole calendar `isReady`, from disk or from the server.
+ * It is the same object until something in it changes.
+ */
 export function getView() {
   const replica = useReplica.getState();
   const operations = getOperations(...ALL_KINDS);
@@ -37,8 +38,3 @@ export function onEntriesChange(listener) {
   loadReplica();
   return () => stops.forEach((stop) => stop());
 }
-
-/** False until the whole calendar has been read from the phone's disk or from the server. */
-export const getEntriesReady = () => getView().isReady;
-
-export const getOccurrences = (fromDay, toDay) => occurrencesIn(getView(), fromDay, toDay, serverNow());
