@@ -12,7 +12,10 @@ await main(async () => {
   const demo = await openDemo();
   const stop = () => demo.close().then(() => process.exit(0));
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, stop);
-  const [you, ...others] = await step('Moving the demo family in', demo.moveIn);
+  const [you, ...others] = await step('Moving the demo family in', demo.moveIn).catch(async (error) => {
+    await demo.close();
+    throw error;
+  });
 
   console.log(`
 The demo is running at ${demo.url}
