@@ -5,7 +5,7 @@ const RADIANS = Math.PI / 180;
 const MAX_LATITUDE = 85;
 // Room around the outermost places for their pins, which stand above them.
 const MARGIN = { side: 64, top: 88, bottom: 32 };
-const WORLD = { lat: 25, lng: 10, zoom: 1 };
+const INHABITED_WORLD = { lat: 25, lng: 10 };
 
 export const ZOOM = { min: 0, max: 18, step: 0.25 };
 
@@ -55,7 +55,7 @@ function clearPart({ width, height, inset }, share = 1) {
 
 /** The `{lat, lng, zoom}` that shows all the places, with any `radiusM` of theirs, in a `{width, height, inset}` frame. */
 export function cameraFor(places, frame, maxZoom) {
-  if (places.length === 0) return WORLD;
+  if (places.length === 0) return { ...INHABITED_WORLD, zoom: Math.max(1, Math.ceil(Math.log2(frame.height / worldSize(0)))) };
   const [box, room] = [boxAround(places), clearPart(frame)];
   const fitting = Math.min(
     (room.right - room.left) / (box.right - box.left),

@@ -3,7 +3,7 @@ export const map = {
   familyMap: 'Map of the family',
   previewOf: 'Map of {{name}}',
   near: 'Near {{town}}',
-  credit: '© GeoNames, Natural Earth',
+  credit: '© GeoNames',
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
   fit: 'Show the whole family',

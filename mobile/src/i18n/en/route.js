@@ -7,7 +7,7 @@ export const route = {
   from: 'From',
   to: 'Until',
   span: '{{from}} – {{to}}',
-  stampLabel: '{{nickname}} at {{time}}',
+  stampLabel: '{{names}} at {{time}}',
   fit: 'Show the whole route',
   noneChosen: 'Choose a member who is sharing their location.',
   nothingThatDay: 'Nothing was recorded on this day. Try another.',

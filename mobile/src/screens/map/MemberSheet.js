@@ -30,7 +30,7 @@ export function MemberSheet({ members, onClose }) {
 
   if (members.length > 1) {
     return (
-      <Sheet open title={t('map.together', { count: members.length })} onClose={onClose}>
+      <Sheet open undimmed title={t('map.together', { count: members.length })} onClose={onClose}>
         {members.map((member) => (
           <Card key={member.id} color={member.color} onPress={openDetail(member)}>
             <MemberSummary member={member} size={48} />
@@ -41,7 +41,7 @@ export function MemberSheet({ members, onClose }) {
     );
   }
   return (
-    <Sheet open onClose={onClose}>
+    <Sheet open undimmed onClose={onClose}>
       <Card color={first.color}>
         <MemberSummary member={first} />
       </Card>

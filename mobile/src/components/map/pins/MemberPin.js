@@ -1,10 +1,10 @@
-import { MINUTE } from '@family/rules/durations';
+import { DAY, HOUR, MINUTE } from '@family/rules/durations';
 import { isStale } from '@family/rules/position';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { corner } from '../../../theme';
-import { formatAge, localTime } from '../../../utils/time';
+import { formatAge, formatSpan, localTime } from '../../../utils/time';
 import { moodOf } from '../../../utils/whereabouts';
 import { Icon } from '../../Icon';
 import { MemberAvatar } from '../../MemberAvatar';
@@ -29,11 +29,14 @@ function Face({ member, now, size, style }) {
 function Age({ location, now }) {
   const { t } = useTranslation();
   const isOld = isStale(location, now);
+  const age = now - localTime(location.recordedAt);
+  // A pin has room for only the largest unit.
+  const unit = [DAY, HOUR, MINUTE].find((size) => age >= size);
   return (
     <>
       {isOld && <Icon name="time" size={11} tone="caution" />}
       <TagText keepsWhole weight="medium" tone={isOld ? 'caution' : 'soft'}>
-        {now - localTime(location.recordedAt) < MINUTE ? t('map.now') : formatAge(location.recordedAt, now)}
+        {unit ? formatSpan(age - (age % unit)) : t('map.now')}
       </TagText>
     </>
   );
@@ -78,13 +81,8 @@ export function ClusterPin({ place, members, now, onPress }) {
   const names = members.map(({ nickname }) => nickname).join(', ');
   const faces = members.length > MOST_FACES ? members.slice(0, MOST_FACES - 1) : members;
   const oldest = members.map(({ location }) => location).reduce((a, b) => (a.recordedAt < b.recordedAt ? a : b));
-  const plate = {
-    gap: 4,
-    padding: 6,
-    borderRadius: corner.large,
-    backgroundColor: theme.color.card,
-    boxShadow: shadowIn(theme),
-  };
+  const { card, track } = theme.color;
+  const plate = { gap: 4, padding: 5, borderRadius: corner.large, borderWidth: 1.5, borderColor: track, backgroundColor: card, boxShadow: shadowIn(theme) };
 
   return (
     <MapMarker
@@ -117,7 +115,7 @@ export function ClusterPin({ place, members, now, onPress }) {
             ))}
           </Stripes>
         </View>
-        <Tip $color={theme.color.card} />
+        <Tip $color={track} style={{ marginTop: -1 }} />
       </Stack>
     </MapMarker>
   );

@@ -13,7 +13,7 @@ export const Tag = styled.View(({ theme, $edge, $ground }) => ({
   flexDirection: 'row',
   alignItems: 'center',
   gap: space.hair,
-  maxWidth: 190,
+  maxWidth: 170,
   paddingVertical: 3,
   paddingHorizontal: space.tight,
   borderRadius: corner.full,

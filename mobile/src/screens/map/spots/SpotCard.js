@@ -32,10 +32,10 @@ export function SpotCard({ spot, onPress }) {
         <Column $grow $gap={2}>
           <Txt variant="heading">{spot.name}</Txt>
           <Txt variant="caption" tone="soft">
-            {`${t(`spots.alerts.${alertsKey(spot)}`)} · ${formatDistance(spot.radiusM)}`}
+            {t(`spots.alerts.${alertsKey(spot)}`)}
           </Txt>
           <Txt variant="caption" tone="soft" numberOfLines={2}>
-            {watched}
+            {`${formatDistance(spot.radiusM)} · ${watched}`}
           </Txt>
         </Column>
         {onPress && <Icon name="chevron-forward" size={18} tone="soft" />}

@@ -5,6 +5,7 @@ import { useSpots } from '../../../api/spots';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
+import { FormFailure } from '../../../components/FormFailure';
 import { IconButton } from '../../../components/IconButton';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
@@ -30,10 +31,10 @@ function SpotForm({ spot, isGone, params }) {
       subtitle={readOnly ? undefined : hint}
       scroll={false}
       actions={spot && <IconButton icon="trash-outline" tone="danger" label={t('spots.delete')} onPress={remove} />}
-      footer={!readOnly && <Button label={t('spots.save')} busy={isSaving} disabled={isGone} onPress={save} />}
+      footer={!readOnly && <><FormFailure control={control} /><Button label={t('spots.save')} busy={isSaving} disabled={isGone} onPress={save} /></>}
     >
-      {/* The map gives its room to the keyboard. */}
-      <View style={[{ flex: 1 }, isTyping && { display: 'none' }]}>
+      {/* The map gives its room to the keyboard. It stays mounted, as its search may be what is being typed in. */}
+      <View style={isTyping ? { height: 0, overflow: 'hidden' } : { flex: 1 }}>
         <SpotMap spot={readOnly ? spot : values} error={placeError} readOnly={readOnly} onPlace={setPlace} />
       </View>
       <ScrollView

@@ -12,6 +12,7 @@ import { useDeleteSpot, useSaveSpot } from '../../../api/spots';
 import { askToConfirm } from '../../../components/confirm';
 import { showFailure, showNotice } from '../../../components/notice';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { submitting } from '../../../utils/formErrors';
 import { useLimitWords } from './LimitBanner';
 
 const FIELDS = Object.keys(spotSchema.fields);
@@ -47,22 +48,25 @@ export function useSpotForm(spot, params) {
     if (isWanted) navigation.navigate('Plan');
   }
 
-  function showRefusal(error) {
-    if (error.code === 'spot_limit') return offerUpgrade();
-    for (const [name, message] of Object.entries(error.fields ?? {})) form.setError(name, { message });
-    return showFailure(error);
-  }
+  // The member may have gone back while the server was slow.
+  const leaveIfOpen = () => navigation.isFocused() && leave();
 
-  const save = form.handleSubmit((fields) => {
+  const save = submitting(form, async (fields) => {
     // Only what was changed is sent, so that another member's edit of the rest stands.
     const changes = pickBy(fields, (value, name) => !isEqual(value, opened?.[name]));
-    saving.mutate({ id: opened?.id, ...changes }, { onSuccess: () => leave(), onError: showRefusal });
+    try {
+      await saving.mutateAsync({ id: opened?.id, ...changes });
+      leaveIfOpen();
+    } catch (error) {
+      if (error.code !== 'spot_limit') throw error;
+      await offerUpgrade();
+    }
   });
 
   async function remove() {
     const question = { title: t('spots.deleteTitle', opened), message: t('spots.deleteMessage') };
     if (!(await askToConfirm({ ...question, confirmLabel: t('common.delete'), danger: true }))) return;
-    deleting.mutate(opened.id, { onSuccess: () => leave(), onError: showFailure });
+    deleting.mutate(opened.id, { onSuccess: leaveIfOpen, onError: showFailure });
   }
 
   function setPlace({ name, lat, lng }) {
@@ -76,7 +80,7 @@ export function useSpotForm(spot, params) {
     control: form.control,
     values: { id: opened?.id, ...values },
     placeError: form.formState.errors.lat?.message,
-    isSaving: saving.isPending,
+    isSaving: saving.isPending || saving.isSuccess,
     isDeleting: deleting.isPending || deleting.isSuccess,
     setPlace,
     save,

@@ -56,14 +56,15 @@ export function MapCircle({ place, radiusM, fill, outline, outlineWidth = 1, tes
   );
 }
 
-export const MapLine = memo(function MapLine({ points, color, width, testID }) {
+/** A line that `isBeneath` lies under all others, as their outline. */
+export const MapLine = memo(function MapLine({ points, color, width, isBeneath, testID }) {
   return (
     <Polyline
       testID={testID}
       coordinates={points.map(toCoordinate)}
       strokeColor={color}
       strokeWidth={width}
-      zIndex={1}
+      zIndex={isBeneath ? 1 : 2}
     />
   );
 });

@@ -35,9 +35,14 @@
   color: var(--place-name);
   font-size: 11px;
   letter-spacing: 0.3px;
+  transition: opacity 0.2s;
   text-shadow:
     0 0 3px var(--land),
     0 0 6px var(--land);
+}
+
+.map-surface .town-name[data-covered] {
+  opacity: 0;
 }
 
 .map-surface .town-name.large {

@@ -48,9 +48,12 @@ export function MapCircle({ place: { lat, lng }, radiusM, fill, outline, outline
   return null;
 }
 
-export const MapLine = memo(function MapLine({ points, color, width, testID }) {
+export const MapLine = memo(function MapLine({ points, color, width, isBeneath, testID }) {
   const line = useLayer(() => L.polyline(points, PASSIVE));
   useTestId(line, testID);
+  useLayoutEffect(() => {
+    if (isBeneath) line.bringToBack();
+  }, [line, isBeneath]);
   useLayoutEffect(() => {
     line.setLatLngs(points).setStyle({ color, weight: width });
   }, [line, points, color, width]);

@@ -1,0 +1,82 @@
+import { isStay } from '@family/rules/route';
+import maxBy from 'lodash/maxBy';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { styled, useTheme } from 'styled-components/native';
+import { MapMarker } from '../../../components/map/engine';
+import { LAYER } from '../../../components/map/mapView';
+import { Stack, Tag, TagText, Tip } from '../../../components/map/pins/parts';
+import { MemberAvatar } from '../../../components/MemberAvatar';
+import { formatClock } from '../../../utils/time';
+
+const MOST_FACES = 6;
+
+const Dot = styled.View(({ theme, $color }) => ({
+  width: 12,
+  height: 12,
+  marginTop: 2,
+  borderRadius: 6,
+  borderWidth: 3,
+  borderColor: $color,
+  backgroundColor: theme.color.card,
+}));
+
+const timeOf = ({ at, until }, t) =>
+  isStay({ at, until }) ? t('route.span', { from: formatClock(at), to: formatClock(until) }) : formatClock(at);
+
+/** A time on a member's line, or the hours of a stay. */
+export const Stamp = memo(function Stamp({ lat, lng, at, until, member }) {
+  const { t } = useTranslation();
+  const shades = useTheme().memberShades(member.color);
+  const time = timeOf({ at, until }, t);
+  return (
+    <MapMarker
+      testID="route-stamp"
+      place={{ lat, lng }}
+      label={t('route.stampLabel', { names: member.nickname, time })}
+      look={member.color}
+      // The middle of the dot, not its foot, is on the line.
+      anchorY={0.85}
+      layer={LAYER.stamp}
+    >
+      <Stack>
+        <Tag $ground={shades.wash} $edge={shades.edge}>
+          <TagText color={shades.ink}>{time}</TagText>
+        </Tag>
+        <Dot $color={shades.fill} />
+      </Stack>
+    </MapMarker>
+  );
+});
+
+/** Where routes stand at the end of the span. Most days end at home, so one pin may hold several members. */
+export function RouteEnd({ place, steps, membersById }) {
+  const { t } = useTranslation();
+  const members = steps.map(({ memberId }) => membersById[memberId]);
+  const isAlone = members.length === 1;
+  const shades = useTheme().memberShades(isAlone ? members[0].color : null);
+  const time = isAlone ? timeOf(steps[0], t) : formatClock(maxBy(steps, 'until').until);
+  return (
+    <MapMarker
+      testID="route-end"
+      place={place}
+      label={t('route.stampLabel', { names: members.map(({ nickname }) => nickname).join(', '), time })}
+      look={members.map(({ color, character }) => [color, character]).join()}
+      layer={LAYER.member}
+    >
+      <Stack>
+        <Tag $ground={shades.wash} $edge={shades.edge} style={{ marginBottom: 3 }}>
+          <TagText color={shades.ink}>{time}</TagText>
+          {members.length > MOST_FACES && <TagText>{t('map.more', { count: members.length - MOST_FACES })}</TagText>}
+        </Tag>
+        <View style={{ flexDirection: 'row' }}>
+          {members.slice(0, MOST_FACES).map((member, index) => (
+            <MemberAvatar key={member.id} member={member} size={38} style={index > 0 && { marginLeft: -14 }} />
+          ))}
+        </View>
+        <Tip $color={shades.fill} />
+      </Stack>
+    </MapMarker>
+  );
+}
