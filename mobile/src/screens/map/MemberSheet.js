@@ -33,7 +33,7 @@ export function MemberSheet({ members, onClose }) {
       <Sheet open undimmed title={t('map.together', { count: members.length })} onClose={onClose}>
         {members.map((member) => (
           <Card key={member.id} color={member.color} onPress={openDetail(member)}>
-            <MemberSummary member={member} size={48} />
+            <MemberSummary member={member} />
           </Card>
         ))}
         {makeSpot && action('flag', 'status.makeSpot', closing(makeSpot))}

@@ -38,7 +38,7 @@ export function SpotMap({ spot, error, readOnly, onPlace }) {
   return (
     <>
       <MapCanvas
-        label={readOnly ? t('map.previewOf', spot) : hint}
+        label={readOnly ? t('map.previewOf', { name: spot.name }) : hint}
         places={isPlaced ? [spot] : area.places}
         focusKey={`${isPlaced} ${jumps}`}
         onPress={readOnly ? undefined : tap}

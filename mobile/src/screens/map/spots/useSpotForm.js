@@ -64,7 +64,7 @@ export function useSpotForm(spot, params) {
   });
 
   async function remove() {
-    const question = { title: t('spots.deleteTitle', opened), message: t('spots.deleteMessage') };
+    const question = { title: t('spots.deleteTitle', { name: opened.name }), message: t('spots.deleteMessage') };
     if (!(await askToConfirm({ ...question, confirmLabel: t('common.delete'), danger: true }))) return;
     deleting.mutate(opened.id, { onSuccess: leaveIfOpen, onError: showFailure });
   }

@@ -18,16 +18,15 @@ export function MapMarker({ place: { lat, lng }, label, anchorY = 1, layer, onPr
 
   const shared = {
     className: 'map-marker',
-    'aria-label': label,
     'data-testid': testID,
     style: { transform: `translate(-50%, ${-100 * anchorY}%)` },
-    children,
+    children: <div aria-hidden>{children}</div>,
   };
   return createPortal(
     onPress ? (
-      <button type="button" onClick={() => onPress()} {...shared} />
+      <button type="button" title={label} onClick={() => onPress()} {...shared} />
     ) : (
-      <div role={label && 'img'} aria-hidden={!label} {...shared} />
+      <div role={label && 'img'} aria-label={label} aria-hidden={!label} {...shared} />
     ),
     element,
   );

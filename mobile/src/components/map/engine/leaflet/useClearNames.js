@@ -8,7 +8,7 @@ const overlap = (a, b) => a.left < b.right && b.left < a.right && a.top < b.bott
 
 function hideCoveredNames(pane) {
   const boxOf = (element) => element.getBoundingClientRect();
-  const pins = [...pane.querySelectorAll('.map-marker[aria-label] > *')].map(boxOf);
+  const pins = [...pane.querySelectorAll('.map-marker:not([aria-hidden="true"]) > *')].map(boxOf);
   const names = [...pane.querySelectorAll('.town-name')].map((name) => [name, boxOf(name)]);
   for (const [name, box] of names) name.toggleAttribute('data-covered', pins.some((pin) => overlap(pin, box)));
 }
