@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { test } from 'node:test';
 import { HOUR } from '@family/rules/durations';
 import { offsetBy } from '@family/rules/geo';
+import { DateTime } from 'luxon';
 import { until } from '../backend/testing/until.js';
 import { assertAccessible, screenshot, see, tap } from './testing/page.js';
 import { startWorld } from './testing/world.js';
@@ -12,7 +14,9 @@ const { server, open } = await startWorld();
 const HOME = { lat: 35.0216, lng: 135.7556 };
 
 const report = (member, place, agoMs = 0) =>
-  member.upload([{ ...place, accuracyM: 25, batteryPct: 64, recordedAt: new Date(server.now() - agoMs).toISOString() }]);
+  member.upload([
+    { ...place, accuracyM: 25, batteryPct: 64, recordedAt: new Date(server.now() - agoMs).toISOString() },
+  ]);
 const pin = (page, name) => page.getByRole('button', { name });
 
 async function isOnScreen(locator) {
@@ -70,6 +74,32 @@ test('the map follows live movement until it is dragged, and fits the family aga
 
   await tap(page, 'Show the whole family');
   await until(() => isOnScreen(pin(page, /^Kid on the map/)), 'the map to fit');
+});
+
+test("today's entries are a layer, and a pin opens its entry", async (t) => {
+  const [mum, kid] = await server.family('Mum', 'Kid');
+  const noon = DateTime.fromMillis(server.now(), { zone: 'Asia/Tokyo' }).plus({ days: 1 }).set({ hour: 12 });
+  await server.advance(noon - server.now());
+  await report(mum, HOME);
+  await report(kid, offsetBy(HOME, 1500));
+  const place = { name: 'Pool', ...offsetBy(HOME, 800, 20) };
+  const plan = (title, assigneeIds, hours) => {
+    const [start, end] = [hours, hours + 1].map((later) => noon.plus({ hours: later }).toISO());
+    return mum.ok('PUT', `/entries/${randomUUID()}`, { type: 'plan', title, assigneeIds, start, end, place });
+  };
+  await plan('Swimming', [kid.id], 2);
+  await plan('Sauna', [mum.id], 4);
+  await plan('Gala', [kid.id], 24);
+  const page = await open(t, mum, { path: '/map' });
+
+  await pin(page, /^Today: Swimming, Sauna$/).waitFor();
+  await screenshot(page, 'map-entries');
+  await tap(page, 'Today', 'checkbox');
+  await page.getByTestId('entry-pin').waitFor({ state: 'detached' });
+  await tap(page, 'Today', 'checkbox');
+  await tap(page, /^Today: Swimming/);
+  await tap(page, /^Sauna/);
+  await page.waitForURL(/entr/);
 });
 
 test('the map draws coasts and names without asking any other host', async (t) => {

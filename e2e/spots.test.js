@@ -17,7 +17,9 @@ const map = (page) => page.getByTestId('map').filter({ visible: true });
 
 async function fillInGym(page) {
   await tap(page, 'Add a spot');
-  await map(page).getByRole('group').click({ position: { x: 90, y: 90 } });
+  await map(page)
+    .getByRole('group')
+    .click({ position: { x: 90, y: 90 } });
   await page.getByTestId('edited-circle').waitFor();
   await fill(page, 'Name', 'Gym');
 }
@@ -138,7 +140,10 @@ test("an edit survives a failed save and keeps another member's change; a delete
 
   await goOffline(page);
   await tap(page, 'Save spot');
-  await page.getByRole('alert').filter({ hasText: /server/i }).waitFor();
+  await page
+    .getByRole('alert')
+    .filter({ hasText: /server/i })
+    .waitFor();
   await goOnline(page);
   await tap(page, 'Save spot');
   await see(page, '450 m · Everyone');

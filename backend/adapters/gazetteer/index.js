@@ -47,6 +47,18 @@ export async function openGazetteer({ file = DEFAULT_FILE, importsFile } = {}) {
     return places.filter(({ lat, lng }) => lat >= south && lat <= north && lng >= west && lng <= east);
   }
 
+  // The towns' ids go by size, so their first matches are the largest, which may outrank nearer ones.
+  const townMatches = (words, near) => [
+    ...(near ? towns.nearestMatches(words, near) : []),
+    ...towns.firstMatches(words, near),
+  ];
+
+  function importedMatches(words, near) {
+    if (!imported()) return [];
+    const nearest = near ? imports.nearestMatches(words, near) : [];
+    return nearest.length < RESULTS ? [...nearest, ...imports.firstMatches(words)] : nearest;
+  }
+
   return {
     /** The nearest town's name, or null at sea or in the wilderness. */
     nearestTown({ lat, lng }) {
@@ -58,9 +70,8 @@ export async function openGazetteer({ file = DEFAULT_FILE, importsFile } = {}) {
     search(query, near) {
       const words = wordsOf(query).slice(0, MOST_WORDS);
       if (words.length === 0) return [];
-      const candidates = lodash
-        .compact([towns, imported()])
-        .flatMap((index) => lodash.uniqBy(index.candidates(words, near), 'id'));
+      const found = [townMatches(words, near), importedMatches(words, near)];
+      const candidates = found.flatMap((places) => lodash.uniqBy(places, 'id'));
       return rank(candidates, words, near).slice(0, RESULTS).map(published);
     },
 

@@ -32,17 +32,19 @@ function placeIndex(db) {
     db,
     around: ({ lat, lng }) => nearest.all({ match: inCells({ lat, lng }, GRIDS.neighbourhood), lat, lng }),
 
-    /** Places worth ranking: the largest matches anywhere, the largest in the region, and the nearest. */
-    candidates(words, near) {
-      const prefixes = textQuery(words, '*');
-      const anywhere = [...first.all({ match: prefixes }), ...first.all({ match: textQuery(words, '') })];
-      if (!near) return anywhere;
+    /** The nearest matches: in the neighbourhood, and in the region too if that gives few. */
+    nearestMatches(words, { lat, lng }) {
+      const within = (grid) =>
+        nearest.all({ match: `${textQuery(words, '*')} AND ${inCells({ lat, lng }, grid)}`, lat, lng });
+      const close = within(GRIDS.neighbourhood);
+      return close.length < CANDIDATES ? [...close, ...within(GRIDS.region)] : close;
+    },
 
-      const { lat, lng } = near;
-      const inRegion = `${prefixes} AND ${inCells(near, GRIDS.region)}`;
-      const close = nearest.all({ match: `${prefixes} AND ${inCells(near, GRIDS.neighbourhood)}`, lat, lng });
-      const further = close.length < CANDIDATES ? nearest.all({ match: inRegion, lat, lng }) : [];
-      return [...close, ...further, ...first.all({ match: inRegion }), ...anywhere];
+    /** The matches with the lowest ids: by prefix and by whole word anywhere, and by prefix in the region of `near`. */
+    firstMatches(words, near) {
+      const prefixes = textQuery(words, '*');
+      const inRegion = near ? [`${prefixes} AND ${inCells(near, GRIDS.region)}`] : [];
+      return [...inRegion, prefixes, textQuery(words, '')].flatMap((match) => first.all({ match }));
     },
   };
 }

@@ -55,7 +55,8 @@ function clearPart({ width, height, inset }, share = 1) {
 
 /** The `{lat, lng, zoom}` that shows all the places, with any `radiusM` of theirs, in a `{width, height, inset}` frame. */
 export function cameraFor(places, frame, maxZoom) {
-  if (places.length === 0) return { ...INHABITED_WORLD, zoom: Math.max(1, Math.ceil(Math.log2(frame.height / worldSize(0)))) };
+  if (places.length === 0)
+    return { ...INHABITED_WORLD, zoom: Math.max(1, Math.ceil(Math.log2(frame.height / worldSize(0)))) };
   const [box, room] = [boxAround(places), clearPart(frame)];
   const fitting = Math.min(
     (room.right - room.left) / (box.right - box.left),

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSpots } from '../../api/spots';
 import { useStatus } from '../../api/status';
+import { useTodaysPlaces } from '../../components/entries/useToday';
 import { MemberLayer } from '../../components/map/layers/MemberLayer';
 import { SpotLayer } from '../../components/map/layers/SpotLayer';
 import { MapCanvas } from '../../components/map/MapCanvas';
@@ -12,6 +13,8 @@ import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
 import { space, TARGET } from '../../theme';
+import { EntryLayer } from './EntryLayer';
+import { EntrySheet } from './EntrySheet';
 import { MapControls } from './MapControls';
 import { MemberSheet } from './MemberSheet';
 import { MemberStrip } from './MemberStrip';
@@ -34,6 +37,9 @@ function LoadedMap({ members, memberId, navigation }) {
   const [stripHeight, setStripHeight] = useState(56);
   const [focus, setFocus] = useState({ ids: [], turn: 0 });
   const [listedIds, setListedIds] = useState([]);
+  const todays = useTodaysPlaces();
+  const [listedEntries, setListedEntries] = useState([]);
+  const entries = layers.entries ? todays : [];
 
   const onMap = members.filter(({ shareLocation, location }) => shareLocation && location);
   const focused = onMap.filter(({ id }) => (memberId ? id === memberId : focus.ids.includes(id)));
@@ -50,6 +56,11 @@ function LoadedMap({ members, memberId, navigation }) {
     frame(ids);
     if (chosen.length === 1 || !canBeParted(chosen) || ids.join() === focus.ids.join()) setListedIds(ids);
   }
+  function openEntry({ entryId, date }) {
+    setListedEntries([]);
+    navigation.navigate('EntryDetail', { entryId, date });
+  }
+  const chooseEntry = (chosen) => (chosen.length === 1 ? openEntry(chosen[0]) : setListedEntries(chosen));
 
   return (
     <>
@@ -61,12 +72,17 @@ function LoadedMap({ members, memberId, navigation }) {
         style={{ flex: 1 }}
       >
         {layers.spots && (
-          <SpotLayer spots={spots} onPress={({ id }) => navigation.navigate('SpotEditor', { spotId: id })} />
+          <SpotLayer
+            spots={spots}
+            avoiding={entries.map(({ entry }) => entry.place)}
+            onPress={({ id }) => navigation.navigate('SpotEditor', { spotId: id })}
+          />
         )}
+        <EntryLayer occurrences={entries} members={members} onPress={chooseEntry} />
         <MemberLayer members={onMap} chosenId={memberId} onPress={choose} />
       </MapCanvas>
       <View style={[overlay, { top }]}>
-        <MapControls layers={layers} onLayers={setLayers} />
+        <MapControls hasEntries={todays.length > 0} layers={layers} onLayers={setLayers} />
       </View>
       <View style={[overlay, { bottom }]} onLayout={({ nativeEvent }) => setStripHeight(nativeEvent.layout.height)}>
         <MemberStrip
@@ -77,6 +93,12 @@ function LoadedMap({ members, memberId, navigation }) {
           onFit={() => frame([])}
         />
       </View>
+      <EntrySheet
+        occurrences={listedEntries}
+        members={members}
+        onOpen={openEntry}
+        onClose={() => setListedEntries([])}
+      />
       <MemberSheet members={listed} onClose={() => setListedIds([])} />
     </>
   );

@@ -16,14 +16,20 @@ let phone;
 let mum;
 let kid;
 
+jest.mock('expo-constants', () => ({ __esModule: true, ...jest.requireActual('expo-constants'), default: {} }));
+
 const buildWithKey = (hasKey) =>
-  jest.replaceProperty(Constants, 'expoConfig', { extra: { hasGoogleMapsKey: { [Platform.OS]: hasKey } } });
+  Object.assign(Constants, {
+    expoConfig: { scheme: 'familyplanner', extra: { hasGoogleMapsKey: { [Platform.OS]: hasKey } } },
+  });
 const tap = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
 const pointOf = ({ latitude, longitude }) => ({ lat: latitude, lng: longitude });
 const googleMap = () => screen.getByTestId('google-map');
 
 function report(member, place, at = Date.now()) {
-  return member.api.post('/locations', { points: [{ ...place, accuracyM: 30, recordedAt: new Date(at).toISOString() }] });
+  return member.api.post('/locations', {
+    points: [{ ...place, accuracyM: 30, recordedAt: new Date(at).toISOString() }],
+  });
 }
 
 async function layOutMap() {
@@ -138,7 +144,8 @@ test("a route is a polyline in the member's colour, which the slider cuts by tou
   const walkStart = new Date().setHours(24 + 12, 0, 0, 0);
   await server.shiftClock(walkStart + 60 * MINUTE - Date.now());
   await mum.api.post('/billing/purchase', {});
-  for (let minute = 0; minute <= 20; minute++) await report(kid, offsetBy(HOME, 80 * minute), walkStart + minute * MINUTE);
+  for (let minute = 0; minute <= 20; minute++)
+    await report(kid, offsetBy(HOME, 80 * minute), walkStart + minute * MINUTE);
   await openMap();
   await tap('Route');
   await screen.findByText('Time of day');

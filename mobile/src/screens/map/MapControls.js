@@ -7,7 +7,7 @@ import { Pill } from '../../components/Pill';
 import { space } from '../../theme';
 
 /** The row over the top of the map: its layers, the way to routes, and the way to the list of spots. */
-export function MapControls({ layers, onLayers }) {
+export function MapControls({ layers, hasEntries, onLayers }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasRoute = useMe().family?.plan.hasRoute;
@@ -25,6 +25,7 @@ export function MapControls({ layers, onLayers }) {
   return (
     <Inline $gap={6} style={{ paddingHorizontal: space.base, pointerEvents: 'box-none' }}>
       {layerPill('spots', 'flag')}
+      {hasEntries && layerPill('entries')}
       <Pill
         icon={hasRoute ? 'footsteps' : 'lock-closed'}
         label={t('map.layers.route')}

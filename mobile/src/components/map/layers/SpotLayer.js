@@ -23,13 +23,18 @@ export function SpotCircle({ spot, faint, testID }) {
   );
 }
 
-/** Spots as circles. Each name hangs from the foot of its circle, clear of whoever is inside. */
-export function SpotLayer({ spots, faint, onPress }) {
+/**
+ * Spots as circles. Each name hangs from the foot of its circle, clear of whoever is inside, and gives way to
+ * labels at the places in `avoiding`.
+ */
+export function SpotLayer({ spots, avoiding = [], faint, onPress }) {
   const { t } = useTranslation();
   const { accent } = useTheme().tones;
   const { zoom } = useMapView();
   const feet = spots.map((spot) => ({ ...offsetBy(spot, spot.radiusM, 180), spot }));
-  const named = declutter(feet, zoom, ({ spot }) => tagSize(spot.name, { padding: 40 }));
+  const named = declutter([...avoiding, ...feet], zoom, (label) =>
+    tagSize((label.spot ?? label).name, { padding: 40 }),
+  ).filter(({ spot }) => spot);
 
   return (
     <>

@@ -82,7 +82,15 @@ export function ClusterPin({ place, members, now, onPress }) {
   const faces = members.length > MOST_FACES ? members.slice(0, MOST_FACES - 1) : members;
   const oldest = members.map(({ location }) => location).reduce((a, b) => (a.recordedAt < b.recordedAt ? a : b));
   const { card, track } = theme.color;
-  const plate = { gap: 4, padding: 5, borderRadius: corner.large, borderWidth: 1.5, borderColor: track, backgroundColor: card, boxShadow: shadowIn(theme) };
+  const plate = {
+    gap: 4,
+    padding: 5,
+    borderRadius: corner.large,
+    borderWidth: 1.5,
+    borderColor: track,
+    backgroundColor: card,
+    boxShadow: shadowIn(theme),
+  };
 
   return (
     <MapMarker

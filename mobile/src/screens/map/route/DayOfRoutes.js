@@ -1,6 +1,6 @@
 import { MINUTE } from '@family/rules/durations';
 import keyBy from 'lodash/keyBy';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useRoutes } from '../../../api/route';
@@ -51,10 +51,8 @@ export function DayOfRoutes({ members, date, fitKey, children }) {
   const momentAt = (step) => Math.min(day.from + step * STEP_MS, day.to);
   const clockAt = (step) => formatClock(momentAt(step));
 
-  // The thumbs move at once, and the map follows as fast as it can.
-  const from = useDeferredValue(momentAt(range[0]));
-  const to = useDeferredValue(momentAt(range[1]));
-  const drawing = useMemo(() => drawRoutes(prepared, { from, to }), [prepared, from, to]);
+  const [from, to] = range.map(momentAt);
+  const drawing = drawRoutes(prepared, { from, to });
   const hasRecord = corners.length > 0;
   const notice = useRouteNotice({ members, query, hasRecord, isSpanEmpty: drawing.last.length === 0 });
 

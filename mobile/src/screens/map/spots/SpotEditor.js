@@ -31,7 +31,14 @@ function SpotForm({ spot, isGone, params }) {
       subtitle={readOnly ? undefined : hint}
       scroll={false}
       actions={spot && <IconButton icon="trash-outline" tone="danger" label={t('spots.delete')} onPress={remove} />}
-      footer={!readOnly && <><FormFailure control={control} /><Button label={t('spots.save')} busy={isSaving} disabled={isGone} onPress={save} /></>}
+      footer={
+        !readOnly && (
+          <>
+            <FormFailure control={control} />
+            <Button label={t('spots.save')} busy={isSaving} disabled={isGone} onPress={save} />
+          </>
+        )
+      }
     >
       {/* The map gives its room to the keyboard. It stays mounted, as its search may be what is being typed in. */}
       <View style={isTyping ? { height: 0, overflow: 'hidden' } : { flex: 1 }}>

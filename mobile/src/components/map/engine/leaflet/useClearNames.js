@@ -10,7 +10,11 @@ function hideCoveredNames(pane) {
   const boxOf = (element) => element.getBoundingClientRect();
   const pins = [...pane.querySelectorAll('.map-marker:not([aria-hidden="true"]) > *')].map(boxOf);
   const names = [...pane.querySelectorAll('.town-name')].map((name) => [name, boxOf(name)]);
-  for (const [name, box] of names) name.toggleAttribute('data-covered', pins.some((pin) => overlap(pin, box)));
+  for (const [name, box] of names)
+    name.toggleAttribute(
+      'data-covered',
+      pins.some((pin) => overlap(pin, box)),
+    );
 }
 
 /** Fades the name of a town while one of the family's pins stands on it. */

@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { useTheme } from 'styled-components/native';
+import { assigneesOf } from '../../components/entries/assignees';
+import { Icon } from '../../components/Icon';
+import { clusterAt } from '../../components/map/clusters';
+import { MapMarker } from '../../components/map/engine';
+import { LAYER, useMapView } from '../../components/map/mapView';
+import { Stack, Stripe, Stripes, Tag, TagText } from '../../components/map/pins/parts';
+import { MemberAvatar } from '../../components/MemberAvatar';
+
+const MOST_FACES = 3;
+
+/** It hangs below its place, so that a member who has arrived stands above it. */
+function EntryPin({ place, occurrences, members, onPress }) {
+  const { t } = useTranslation();
+  const [{ entry }, ...others] = occurrences;
+  const assignees = assigneesOf({ assigneeIds: occurrences.flatMap((it) => it.entry.assigneeIds) }, members);
+  const shades = useTheme().memberShades(assignees.length === 1 ? assignees[0].color : null);
+  return (
+    <MapMarker
+      testID="entry-pin"
+      place={place}
+      anchorY={0}
+      layer={LAYER.entry}
+      label={t('map.entryLabel', { title: occurrences.map((it) => it.entry.title).join(', ') })}
+      look={assignees.map(({ color, character }) => [color, character]).join()}
+      onPress={onPress}
+    >
+      <Stack>
+        <Tag $ground={shades.wash} $edge={shades.fill}>
+          <Icon name={entry.type === 'todo' ? 'checkbox' : 'calendar'} size={12} color={shades.ink} />
+          <TagText color={shades.ink}>{entry.title}</TagText>
+          {others.length > 0 && <TagText keepsWhole>{t('map.more', { count: others.length })}</TagText>}
+          {assignees.slice(0, MOST_FACES).map((member) => (
+            <MemberAvatar key={member.id} member={member} size={20} style={{ marginRight: -4 }} />
+          ))}
+        </Tag>
+        {assignees.length > 1 && (
+          <Stripes style={{ width: 56, marginTop: 2 }}>
+            {assignees.map(({ id, color }) => (
+              <Stripe key={id} $color={color} />
+            ))}
+          </Stripes>
+        )}
+      </Stack>
+    </MapMarker>
+  );
+}
+
+/** Today's plans and to-dos at their places. `onPress` gets all the occurrences under one pin. */
+export function EntryLayer({ occurrences, members, onPress }) {
+  return clusterAt(occurrences, useMapView().zoom, ({ entry }) => entry.place).map(({ items, ...place }) => (
+    <EntryPin key={items[0].key} place={place} occurrences={items} members={members} onPress={() => onPress(items)} />
+  ));
+}

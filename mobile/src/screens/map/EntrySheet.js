@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { assigneesOf } from '../../components/entries/assignees';
+import { describeWhen } from '../../components/entries/wording';
+import { MemberAvatar } from '../../components/MemberAvatar';
+import { Row } from '../../components/Row';
+import { RowGroup } from '../../components/RowGroup';
+import { Sheet } from '../../components/Sheet';
+import { useNow } from '../../hooks/useNow';
+
+/** The choice between several of today's entries that share one pin. */
+export function EntrySheet({ occurrences, members, onOpen, onClose }) {
+  const { t } = useTranslation();
+  const now = useNow();
+  return (
+    <Sheet open={occurrences.length > 0} undimmed title={t('map.layers.entries')} onClose={onClose}>
+      <RowGroup>
+        {occurrences.map((occurrence) => {
+          const assignees = assigneesOf(occurrence.entry, members);
+          return (
+            <Row
+              key={occurrence.key}
+              leading={<MemberAvatar member={assignees[0]} />}
+              title={occurrence.entry.title}
+              detail={[describeWhen(occurrence, now), ...assignees.map(({ nickname }) => nickname)].join(' · ')}
+              onPress={() => onOpen(occurrence)}
+            />
+          );
+        })}
+      </RowGroup>
+    </Sheet>
+  );
+}
