@@ -63,6 +63,7 @@ test('what is damaged, too large or not an image is refused clearly, and leaves 
   const padded = (bytes) => Buffer.concat([jpeg], bytes);
   const cases = [
     [formWith(noisy.subarray(0, noisy.length / 2)), 400, /damaged/],
+    [formWith((await picture(4000, 3000).jpeg().toBuffer()).subarray(0, 5000)), 400, /damaged/],
     [formWith(jpeg.subarray(0, 20)), 400, /damaged/],
     [formWith('<svg xmlns="http://www.w3.org/2000/svg"><script>alert(1)</script></svg>'), 400, /JPEG, PNG or WebP/],
     [formWith(''), 400, /JPEG, PNG or WebP/],
