@@ -17,6 +17,7 @@ import {
   presenceOf,
 } from '../utils/whereabouts';
 import { Character } from './Character';
+import { usePlanWhereabouts } from './entries/useToday';
 import { IconLine } from './IconLine';
 import { Column, Inline } from './Layout';
 import { Pill } from './Pill';
@@ -57,8 +58,8 @@ function PositionFacts({ location, isLive, now }) {
   );
 }
 
-/** Who a member is, where they are and how sure that is. `place` stands in for the usual words for a live position. */
-export function MemberSummary({ member, place }) {
+/** Who a member is, where they are and how sure that is. */
+export function MemberSummary({ member }) {
   const { t } = useTranslation();
   const now = useNow();
   const size = useWindowDimensions().width < NARROW_WINDOW ? 52 : 68;
@@ -68,6 +69,7 @@ export function MemberSummary({ member, place }) {
   const presence = presenceOf(member, now);
   const isLive = presence === 'live';
   const trouble = describeTrouble(member, now, { isOffline });
+  const plan = usePlanWhereabouts(member);
   const event = member.lastSpotEvent;
 
   return (
@@ -81,7 +83,7 @@ export function MemberSummary({ member, place }) {
           {isMe && <Pill label={t('common.you')} color={member.color} style={{ flexShrink: 0 }} />}
         </Inline>
         <Txt variant="strong" tone={isLive ? undefined : 'soft'}>
-          {(isLive && place) || describePlace(member, now)}
+          {plan ?? describePlace(member, now)}
         </Txt>
         {(isLive || presence === 'stale') && <PositionFacts location={member.location} isLive={isLive} now={now} />}
         {trouble && (

@@ -15,7 +15,11 @@ const CLOCK = hourCycle === 'h23' ? DateTime.TIME_24_SIMPLE : { ...DateTime.TIME
 export const deviceTimeZone = () => getCalendars()[0].timeZone ?? 'UTC';
 
 /** The first day of the phone's week, from 1 for Monday to 7 for Sunday. */
-export const firstWeekday = () => (((calendar.firstWeekday ?? SUNDAY) + 5) % 7) + 1;
+export function firstWeekday() {
+  // In a browser only the locale knows. Hermes has no week info, so phones keep their own setting.
+  const tag = Intl.Locale && new Intl.Locale(locale);
+  return (tag?.getWeekInfo?.() ?? tag?.weekInfo)?.firstDay ?? (((calendar.firstWeekday ?? SUNDAY) + 5) % 7) + 1;
+}
 
 /** Epoch milliseconds, an ISO instant or date, a Date or a DateTime, in the phone's zone and locale. */
 export function localTime(moment) {

@@ -8,6 +8,8 @@ beforeAll(() => {
   Settings.defaultZone = 'Europe/London';
 });
 
+afterEach(() => jest.restoreAllMocks());
+
 /** The module as it loads on a phone with these settings. */
 function timeOn(languageTag, calendar) {
   let time;
@@ -29,6 +31,8 @@ test.each([
 
 test('the week starts on the phone’s first day, counted from Monday', () => {
   const [sunday, monday, saturday] = [1, 2, 7];
+  // As on Hermes.
+  jest.replaceProperty(globalThis, 'Intl', Object.create(Intl, { Locale: { value: undefined } }));
   expect([sunday, monday, saturday].map((firstWeekday) => timeOn('en-US', { firstWeekday }).firstWeekday())).toEqual([
     7, 1, 6,
   ]);

@@ -28,7 +28,6 @@ export const status = {
   event: { arrive: 'Arrived at {{spot}}', depart: 'Left {{spot}}' },
   todos: '{{done}}/{{total}} to-dos',
   noTodos: 'No to-dos today',
-  unread: '{{count}} unread',
   makeSpot: 'Make a spot here',
   showOnMap: 'Map',
   route: 'Route',

@@ -4,12 +4,14 @@ import { useMember, useStatus } from '../../api/status';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { MemberEntries } from '../../components/entries/MemberEntries';
 import { Inline } from '../../components/Layout';
 import { MemberSummary } from '../../components/MemberSummary';
 import { QueryState, Spinner } from '../../components/QueryState';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { SharingSwitchRow } from '../../components/SharingSwitchRow';
+import { MemberBadges } from '../badges/MemberBadges';
 import { EventLog } from './EventLog';
 import { useSpotMaker } from './useSpotMaker';
 
@@ -83,6 +85,8 @@ export function MemberDetail({ navigation, route }) {
         </RowGroup>
       )}
       <EventLog key={member.id} member={member} />
+      <MemberEntries member={member} />
+      <MemberBadges memberId={member.id} />
     </Screen>
   );
 }
