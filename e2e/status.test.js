@@ -12,7 +12,7 @@ const HOME = { lat: 35.01, lng: 135.76 };
 const PARK = offsetBy(HOME, 1500, 90);
 
 const cardOf = (page, nickname) => page.getByRole('group', { name: nickname, exact: true });
-const markerOf = (page, nickname) => page.getByLabel(`${nickname} on the map,`);
+const markerOf = (page, nickname) => page.getByRole('button', { name: `${nickname} on the map,` });
 const openMember = (page, nickname) => cardOf(page, nickname).getByRole('button').first().click();
 
 const pointAt = (place, minutesAgo, fields) => ({
