@@ -14,7 +14,8 @@ const stageJson = (path, value) => writeFileSync(join(STAGE, path), JSON.stringi
 function lockedDependencies() {
   const { packages } = readOwn('package-lock.json');
   const versionOf = (name) => (packages[`backend/node_modules/${name}`] ?? packages[`node_modules/${name}`]).version;
-  const wanted = { ...packages.rules.dependencies, ...packages.backend.dependencies };
+  // A package's own `overrides` do not apply, so this one is listed: Fastify's newer choice of it needs Node 22.
+  const wanted = { ...packages.rules.dependencies, ...packages.backend.dependencies, 'light-my-request': '*' };
   return Object.fromEntries(Object.entries(wanted).map(([name, range]) => [name, versionOf(name) ?? range]));
 }
 
