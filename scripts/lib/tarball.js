@@ -14,8 +14,7 @@ const stageJson = (path, value) => writeFileSync(join(STAGE, path), JSON.stringi
 function lockedDependencies() {
   const { packages } = readOwn('package-lock.json');
   const versionOf = (name) => (packages[`backend/node_modules/${name}`] ?? packages[`node_modules/${name}`]).version;
-  // A package's own `overrides` do not apply, so this one is listed: Fastify's newer choice of it needs Node 22.
-  const wanted = { ...packages.rules.dependencies, ...packages.backend.dependencies, 'light-my-request': '*' };
+  const wanted = { ...packages.rules.dependencies, ...packages.backend.dependencies };
   return Object.fromEntries(Object.entries(wanted).map(([name, range]) => [name, versionOf(name) ?? range]));
 }
 
@@ -29,9 +28,10 @@ export async function makeTarball(destination) {
   cpSync(join(ROOT, 'README.md'), join(STAGE, 'README.md'));
   cpSync(WEB_BUILD, join(STAGE, 'mobile/dist'), { recursive: true });
 
-  const { name, version, description, type, engines, allowScripts } = readOwn('package.json');
+  const { name, version, description, type, engines, allowScripts, overrides } = readOwn('package.json');
   const bin = { [name]: 'backend/cli.js' };
-  const dependencies = lockedDependencies();
+  // A package's own `overrides` do not apply, so this one is listed: Fastify's newer choice of it needs Node 22.
+  const dependencies = { ...lockedDependencies(), 'light-my-request': overrides['light-my-request'] };
   stageJson('package.json', {
     name,
     version,
