@@ -8,7 +8,7 @@ import { useNow } from '../hooks/useNow';
 import { corner, space } from '../theme';
 import { formatMoment } from '../utils/time';
 import { Button } from './Button';
-import { Card } from './Card';
+import { Pane } from './Pane';
 import { Column, Inline } from './Layout';
 import { showNotice } from './notice';
 import { QueryState } from './QueryState';
@@ -92,12 +92,12 @@ export function InviteDetails() {
 export function InviteCard({ children }) {
   const { t } = useTranslation();
   return (
-    <Card>
+    <Pane>
       <Txt variant="heading" align="center" role="heading" aria-level={2} style={{ marginBottom: -space.tight }}>
         {t('status.invite.title')}
       </Txt>
       <InviteDetails />
       {children}
-    </Card>
+    </Pane>
   );
 }

@@ -1,7 +1,7 @@
 import { Children, Fragment } from 'react';
 import { styled } from 'styled-components/native';
 import { space } from '../theme';
-import { Card } from './Card';
+import { Pane } from './Pane';
 import { Column } from './Layout';
 import { SectionLabel } from './SectionLabel';
 import { Txt } from './Txt';
@@ -16,14 +16,14 @@ export function RowGroup({ title, note, style, children }) {
   return (
     <Column $gap={space.tight} style={style}>
       {title ? <SectionLabel>{title}</SectionLabel> : null}
-      <Card padded={false}>
+      <Pane padded={false}>
         {Children.toArray(children).map((row, index) => (
           <Fragment key={row.key}>
             {index > 0 && <Hairline />}
             {row}
           </Fragment>
         ))}
-      </Card>
+      </Pane>
       {note ? (
         <Txt variant="caption" tone="soft">
           {note}

@@ -1,6 +1,6 @@
 import { styled } from 'styled-components/native';
 import { corner } from '../theme';
-import { Row } from './Row';
+import { ListRow } from './ListRow';
 
 // Drawn, since the whole row is the switch: the platform's own would be a second control nested inside it.
 const Track = styled.View`
@@ -18,10 +18,10 @@ const Thumb = styled.View`
   background-color: ${({ theme }) => theme.color.onAccent};
 `;
 
-/** A Row that switches `value` wherever it is tapped. */
+/** A ListRow that switches `value` wherever it is tapped. */
 export function SwitchRow({ value, onValueChange, ...props }) {
   return (
-    <Row
+    <ListRow
       role="switch"
       aria-checked={Boolean(value)}
       onPress={() => onValueChange(!value)}

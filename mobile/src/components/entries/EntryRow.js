@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useMembers } from '../../api/status';
 import { t } from '../../i18n';
 import { space } from '../../theme';
-import { Card } from '../Card';
+import { Pane } from '../Pane';
 import { IconLine } from '../IconLine';
 import { Column, Inline } from '../Layout';
 import { Tappable } from '../Tappable';
@@ -52,7 +52,7 @@ export const EntryRow = memo(function EntryRow({ occurrence, day, now, style }) 
   const isDone = occurrence.status === 'done';
 
   return (
-    <Card padded={false} role="group" aria-label={entry.title} style={[{ flexDirection: 'row' }, style]}>
+    <Pane padded={false} role="group" aria-label={entry.title} style={[{ flexDirection: 'row' }, style]}>
       <ColorBar members={assignees} style={{ width: 6 }} />
       {isTodo && (
         <TickBox
@@ -93,6 +93,6 @@ export const EntryRow = memo(function EntryRow({ occurrence, day, now, style }) 
           style={{ marginTop: -space.tight, marginBottom: space.hair, marginLeft: isTodo ? 0 : space.snug }}
         />
       </View>
-    </Card>
+    </Pane>
   );
 });

@@ -4,7 +4,7 @@ import { KeyboardAvoidingView, Modal, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { TabBarCover } from '../../hooks/useBottomClearance';
 import { COLUMN_WIDTH } from '../../theme';
-import { Field } from '../Field';
+import { LabelledInput } from '../LabelledInput';
 import { Screen } from '../Screen';
 import { PlaceChoices } from './picker/PlaceChoices';
 import { PointPicker } from './picker/PointPicker';
@@ -30,7 +30,7 @@ function OpenPicker({ recent = [], searchOnly, onPick, onClose }) {
 
   const list = (
     <Screen title={t('map.picker.title')} onBack={back}>
-      <Field
+      <LabelledInput
         icon="search"
         aria-label={t('map.picker.search')}
         placeholder={t('map.picker.search')}

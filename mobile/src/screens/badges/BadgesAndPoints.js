@@ -1,9 +1,9 @@
 import { BADGES } from '@family/rules/scoring';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/Card';
+import { Pane } from '../../components/Pane';
 import { Column } from '../../components/Layout';
 import { QueryState } from '../../components/QueryState';
-import { Row } from '../../components/Row';
+import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
@@ -32,16 +32,16 @@ export function BadgesAndPoints() {
         {me && (
           <Column $gap={space.tight}>
             <SectionLabel>{t('badges.gallery')}</SectionLabel>
-            <Card>
+            <Pane>
               <BadgeShelf member={me} />
-            </Card>
+            </Pane>
           </Column>
         )}
         <RowGroup title={t('badges.recent')}>
           {recent.map((award) => (
             <AwardRow key={award.key} award={award} />
           ))}
-          {recent.length === 0 && <Row icon="ribbon-outline" title={t('badges.noneYet', { points: firstLevel })} />}
+          {recent.length === 0 && <ListRow icon="ribbon-outline" title={t('badges.noneYet', { points: firstLevel })} />}
         </RowGroup>
       </QueryState>
     </Screen>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { assigneesOf } from '../../components/entries/assignees';
 import { describeWhen } from '../../components/entries/wording';
 import { MemberAvatar } from '../../components/MemberAvatar';
-import { Row } from '../../components/Row';
+import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Sheet } from '../../components/Sheet';
 import { useNow } from '../../hooks/useNow';
@@ -17,7 +17,7 @@ export function EntrySheet({ occurrences, members, onOpen, onClose }) {
         {occurrences.map((occurrence) => {
           const assignees = assigneesOf(occurrence.entry, members);
           return (
-            <Row
+            <ListRow
               key={occurrence.key}
               leading={<MemberAvatar member={assignees[0]} />}
               title={occurrence.entry.title}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../api/me';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
+import { Pane } from '../../components/Pane';
 import { Inline } from '../../components/Layout';
 import { MemberSummary } from '../../components/MemberSummary';
 import { Sheet } from '../../components/Sheet';
@@ -32,9 +32,9 @@ export function MemberSheet({ members, onClose }) {
     return (
       <Sheet open undimmed title={t('map.together', { count: members.length })} onClose={onClose}>
         {members.map((member) => (
-          <Card key={member.id} color={member.color} onPress={openDetail(member)}>
+          <Pane key={member.id} color={member.color} onPress={openDetail(member)}>
             <MemberSummary member={member} />
-          </Card>
+          </Pane>
         ))}
         {makeSpot && action('flag', 'status.makeSpot', closing(makeSpot))}
       </Sheet>
@@ -42,9 +42,9 @@ export function MemberSheet({ members, onClose }) {
   }
   return (
     <Sheet open undimmed onClose={onClose}>
-      <Card color={first.color}>
+      <Pane color={first.color}>
         <MemberSummary member={first} />
-      </Card>
+      </Pane>
       <Inline $wrap>
         {action('person', 'map.openMember', openDetail(first))}
         {(first.shareLocation || first.id === user.id) && action('footsteps', 'map.layers.route', closing(openRoute))}

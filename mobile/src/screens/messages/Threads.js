@@ -2,7 +2,7 @@ import { EVERYONE, threadOf } from '@family/rules/messageSchemas';
 import orderBy from 'lodash/orderBy';
 import { useTranslation } from 'react-i18next';
 import { useMembers } from '../../api/status';
-import { Card } from '../../components/Card';
+import { Pane } from '../../components/Pane';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryState } from '../../components/QueryState';
 import { RowGroup } from '../../components/RowGroup';
@@ -29,7 +29,7 @@ export function Threads() {
   return (
     <Screen title={t('messages.title')} onRefresh={query.refetch}>
       <QueryState query={query}>
-        <Card padded={false}>{threads.filter((thread) => thread.with === EVERYONE).map(rowFor)}</Card>
+        <Pane padded={false}>{threads.filter((thread) => thread.with === EVERYONE).map(rowFor)}</Pane>
         {direct.length > 0 && <RowGroup title={t('messages.members')}>{latestFirst.map(rowFor)}</RowGroup>}
         {members.length === 1 && (
           <EmptyState icon="people-outline" title={t('messages.alone.title')} message={t('messages.alone.message')} />

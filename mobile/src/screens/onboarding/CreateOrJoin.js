@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { signOut } from '../../api/account';
 import { useMe } from '../../api/me';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
+import { Pane } from '../../components/Pane';
 import { Character } from '../../components/Character';
 import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
@@ -23,7 +23,7 @@ const CAST = [
 
 function Option({ icon, title, detail, onPress }) {
   return (
-    <Card onPress={onPress} style={{ paddingVertical: space.wide }}>
+    <Pane onPress={onPress} style={{ paddingVertical: space.wide }}>
       <Inline $gap={space.base}>
         <IconTile icon={icon} size={52} />
         <Column $grow $gap={2}>
@@ -34,7 +34,7 @@ function Option({ icon, title, detail, onPress }) {
         </Column>
         <Icon name="chevron-forward" tone="soft" />
       </Inline>
-    </Card>
+    </Pane>
   );
 }
 

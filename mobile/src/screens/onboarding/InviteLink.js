@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { switchServer } from '../../api/signIn';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
+import { Pane } from '../../components/Pane';
 import { askToConfirm } from '../../components/confirm';
 import { EmptyState } from '../../components/EmptyState';
 import { FieldFrame } from '../../components/FieldFrame';
@@ -70,7 +70,7 @@ export function InviteLink({ navigation, route }) {
   return (
     <Screen title={t('onboarding.invite.title')}>
       <Txt tone="soft">{t('onboarding.invite.pitch')}</Txt>
-      <Card>
+      <Pane>
         <FieldFrame label={t('onboarding.join.code')}>
           <Txt variant="hero" style={{ letterSpacing: 6 }}>
             {invite.code}
@@ -79,7 +79,7 @@ export function InviteLink({ navigation, route }) {
         <FieldFrame label={t('onboarding.invite.server')}>
           <Txt variant="strong">{invite.serverUrl}</Txt>
         </FieldFrame>
-      </Card>
+      </Pane>
       {acceptance.error && <Banner tone="danger" message={acceptance.error.message} />}
       {isInFamily(session) && !isElsewhere ? (
         <Banner tone="accent" message={t('onboarding.invite.alreadyMember')} />

@@ -4,7 +4,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFamilyPreview } from '../../api/family';
 import { Button } from '../../components/Button';
-import { Field } from '../../components/Field';
+import { LabelledInput } from '../../components/LabelledInput';
 import { Screen } from '../../components/Screen';
 import { font } from '../../theme';
 import { JoinProfile } from './JoinProfile';
@@ -28,7 +28,7 @@ export function JoinByCode({ navigation, route }) {
   }
   return (
     <Screen title={t('onboarding.choose.join')}>
-      <Field
+      <LabelledInput
         label={t('onboarding.join.code')}
         placeholder={t('onboarding.join.codeExample')}
         hint={t('onboarding.join.codeHint')}

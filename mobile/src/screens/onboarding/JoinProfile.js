@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { joinFamily } from '../../api/family';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
+import { Pane } from '../../components/Pane';
 import { FormFailure } from '../../components/FormFailure';
 import { IconButton } from '../../components/IconButton';
 import { IconTile } from '../../components/IconTile';
@@ -50,7 +50,7 @@ export function JoinProfile({ code, preview, onOtherCode }) {
         </>
       }
     >
-      <Card>
+      <Pane>
         <Inline $gap={space.snug}>
           <IconTile icon="home" size={44} />
           <Column $grow $gap={0}>
@@ -61,7 +61,7 @@ export function JoinProfile({ code, preview, onOtherCode }) {
           </Column>
           <IconButton plain icon="close" tone="soft" label={t('onboarding.join.otherCode')} onPress={onOtherCode} />
         </Inline>
-      </Card>
+      </Pane>
       <ProfileFields control={form.control} taken={takenColors} />
     </Screen>
   );

@@ -3,7 +3,7 @@ import { Linking } from 'react-native';
 import { version } from '../../../package.json';
 import { Icon } from '../../components/Icon';
 import { showFailure } from '../../components/notice';
-import { Row } from '../../components/Row';
+import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { useSession } from '../../stores/session';
@@ -22,12 +22,12 @@ export function Credits() {
   return (
     <Screen title={t('settings.credits.title')}>
       <RowGroup>
-        <Row title={t('common.appName')} detail={t('settings.credits.version', { version })} />
-        <Row title={t('settings.credits.server')} detail={serverUrl} />
+        <ListRow title={t('common.appName')} detail={t('settings.credits.version', { version })} />
+        <ListRow title={t('settings.credits.server')} detail={serverUrl} />
       </RowGroup>
       <RowGroup title={t('settings.credits.thanks')}>
         {Object.entries(SOURCES).map(([source, address]) => (
-          <Row
+          <ListRow
             key={source}
             role="link"
             title={t(`settings.credits.${source}.title`)}

@@ -5,7 +5,7 @@ import { useMe } from '../../api/me';
 import { useMembers } from '../../api/status';
 import { askToConfirm } from '../../components/confirm';
 import { confirmThen } from '../../components/confirmThen';
-import { Row } from '../../components/Row';
+import { ListRow } from '../../components/ListRow';
 import { useAccountExits } from '../../hooks/useAccountExits';
 
 /** An organiser with others in the family cannot go. `unlessOrganiser(ask)` shows them the way to hand over instead. */
@@ -47,7 +47,9 @@ export function LeaveFamilyRow({ user, family }) {
       () => removal.mutateAsync(user.id),
     );
 
-  return <Row icon="exit" tone="danger" title={t('settings.leaving.action')} onPress={unlessOrganiser(askToLeave)} />;
+  return (
+    <ListRow icon="exit" tone="danger" title={t('settings.leaving.action')} onPress={unlessOrganiser(askToLeave)} />
+  );
 }
 
 export function DeleteAccountRow() {
@@ -55,5 +57,5 @@ export function DeleteAccountRow() {
   const { isLastMember, unlessOrganiser } = useWayOut();
   const { askToDelete } = useAccountExits();
   const onPress = unlessOrganiser(() => askToDelete({ isLastMember }));
-  return <Row icon="trash" tone="danger" title={t('settings.deletion.action')} onPress={onPress} />;
+  return <ListRow icon="trash" tone="danger" title={t('settings.deletion.action')} onPress={onPress} />;
 }

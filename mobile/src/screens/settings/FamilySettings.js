@@ -6,7 +6,7 @@ import { Button } from '../../components/Button';
 import { confirmThen } from '../../components/confirmThen';
 import { InviteCard } from '../../components/InviteCard';
 import { QueryState } from '../../components/QueryState';
-import { Row } from '../../components/Row';
+import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { DeleteAccountRow, LeaveFamilyRow } from './ExitRows';
@@ -40,8 +40,8 @@ function FamilyDetails({ family }) {
   return (
     <>
       <RowGroup note={t('settings.timeZone.note')}>
-        <Row icon="home" title={t('settings.family.name')} detail={family.name} onPress={() => setSheet('name')} />
-        <Row
+        <ListRow icon="home" title={t('settings.family.name')} detail={family.name} onPress={() => setSheet('name')} />
+        <ListRow
           icon="globe"
           title={t('settings.timeZone.title')}
           detail={zoneLabel(family.timeZone)}

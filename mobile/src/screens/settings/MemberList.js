@@ -6,7 +6,7 @@ import { confirmThen } from '../../components/confirmThen';
 import { IconButton } from '../../components/IconButton';
 import { MemberAvatar } from '../../components/MemberAvatar';
 import { QueryState } from '../../components/QueryState';
-import { Row } from '../../components/Row';
+import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Sheet } from '../../components/Sheet';
 
@@ -48,7 +48,7 @@ function HandOverRow({ others }) {
 
   return (
     <>
-      <Row
+      <ListRow
         icon="swap-horizontal"
         title={t('settings.handOver.action')}
         onPress={() => navigation.setParams({ handOver: 'yes' })}
@@ -56,7 +56,7 @@ function HandOverRow({ others }) {
       <Sheet open={isOpen} title={t('settings.handOver.title')} onClose={close}>
         <RowGroup>
           {others.map((member) => (
-            <Row
+            <ListRow
               key={member.id}
               leading={<MemberAvatar member={member} />}
               title={member.nickname}
@@ -82,7 +82,7 @@ export function MemberList({ user, family }) {
       {({ members }) => (
         <RowGroup title={t('settings.family.members')}>
           {members.map((member) => (
-            <Row
+            <ListRow
               key={member.id}
               leading={<MemberAvatar member={member} />}
               title={member.nickname}

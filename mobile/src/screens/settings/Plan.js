@@ -2,7 +2,7 @@ import { DateTime } from 'luxon';
 import { useTranslation } from 'react-i18next';
 import { useBilling } from '../../api/billing';
 import { useMember } from '../../api/status';
-import { Card } from '../../components/Card';
+import { Pane } from '../../components/Pane';
 import { IconTile } from '../../components/IconTile';
 import { Column, Inline } from '../../components/Layout';
 import { MemberAvatar } from '../../components/MemberAvatar';
@@ -25,7 +25,7 @@ function CurrentPlan({ plan }) {
   const details = isRegular ? [who, t('plan.until', { date })] : [date && t('plan.ended', { date }), t('plan.pitch')];
 
   return (
-    <Card color={subscriber?.color}>
+    <Pane color={subscriber?.color}>
       <Inline $gap={space.snug}>
         {subscriber ? (
           <MemberAvatar member={subscriber} size={56} />
@@ -37,7 +37,7 @@ function CurrentPlan({ plan }) {
           <Txt variant="caption">{details.filter(Boolean).join(' ')}</Txt>
         </Column>
       </Inline>
-    </Card>
+    </Pane>
   );
 }
 

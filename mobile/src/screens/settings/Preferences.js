@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../api/me';
-import { Card } from '../../components/Card';
+import { Pane } from '../../components/Pane';
 import { Icon } from '../../components/Icon';
 import { Column, Inline } from '../../components/Layout';
 import { MemberAvatar } from '../../components/MemberAvatar';
 import { Pill } from '../../components/Pill';
 import { QueryState } from '../../components/QueryState';
-import { Row } from '../../components/Row';
+import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
@@ -22,7 +22,7 @@ const APPEARANCE_ICONS = { dark: 'moon', light: 'sunny', system: 'contrast' };
 function ProfileCard({ user, onPress }) {
   const { t } = useTranslation();
   return (
-    <Card color={user.color} onPress={onPress}>
+    <Pane color={user.color} onPress={onPress}>
       <Inline $gap={space.snug}>
         <MemberAvatar member={user} size={60} />
         <Column $grow $gap={0}>
@@ -36,7 +36,7 @@ function ProfileCard({ user, onPress }) {
         </Column>
         <Icon name="chevron-forward" size={18} tone="soft" />
       </Inline>
-    </Card>
+    </Pane>
   );
 }
 
@@ -77,13 +77,13 @@ export function Preferences({ navigation }) {
               <ProfileCard user={user} onPress={opens('Profile')} />
               <RowGroup title={t('settings.locationAndAlerts')} note={t('settings.closedAppNote')}>
                 <SharingSwitchRow />
-                <Row icon="notifications" title={t('alerts.toggles.title')} onPress={opens('AlertToggles')} />
+                <ListRow icon="notifications" title={t('alerts.toggles.title')} onPress={opens('AlertToggles')} />
               </RowGroup>
               <RowGroup title={family.name}>
-                <Row icon="people" title={t('settings.family.title')} onPress={opens('FamilySettings')} />
-                <Row icon="location" tone="good" title={t('settings.spots')} onPress={opens('Spots')} />
-                <Row icon="ribbon" tone="caution" title={t('settings.badges')} onPress={opens('Leaderboard')} />
-                <Row
+                <ListRow icon="people" title={t('settings.family.title')} onPress={opens('FamilySettings')} />
+                <ListRow icon="location" tone="good" title={t('settings.spots')} onPress={opens('Spots')} />
+                <ListRow icon="ribbon" tone="caution" title={t('settings.badges')} onPress={opens('Leaderboard')} />
+                <ListRow
                   icon="star"
                   title={t('plan.title')}
                   value={t(`plan.tiers.${family.plan.tier}`)}
@@ -96,8 +96,13 @@ export function Preferences({ navigation }) {
       </QueryState>
       <AppearanceChoice />
       <RowGroup title={t('settings.app')}>
-        <Row icon="information-circle" tone="neutral" title={t('settings.credits.title')} onPress={opens('Credits')} />
-        <Row icon="log-out" tone="neutral" title={t('settings.signOut.action')} onPress={askToSignOut} />
+        <ListRow
+          icon="information-circle"
+          tone="neutral"
+          title={t('settings.credits.title')}
+          onPress={opens('Credits')}
+        />
+        <ListRow icon="log-out" tone="neutral" title={t('settings.signOut.action')} onPress={askToSignOut} />
         <DeleteAccountRow />
       </RowGroup>
     </Screen>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useLinkPreview } from '../../api/account';
 import { useMe } from '../../api/me';
 import { Banner } from '../../components/Banner';
-import { Card } from '../../components/Card';
+import { Pane } from '../../components/Pane';
 import { EmptyState } from '../../components/EmptyState';
 import { FieldFrame } from '../../components/FieldFrame';
 import { OpenInAppButton } from '../../components/OpenInAppButton';
@@ -51,14 +51,14 @@ function LinkDetails({ link, onRedeemed, onAskAgain }) {
     <QueryState query={preview}>
       {({ email, asksPassword }) => (
         <>
-          <Card>
+          <Pane>
             <FieldFrame label={t('settings.link.account')}>
               <Txt variant="heading">{email}</Txt>
             </FieldFrame>
             <FieldFrame label={t('onboarding.invite.server')}>
               <Txt variant="strong">{link.serverUrl}</Txt>
             </FieldFrame>
-          </Card>
+          </Pane>
           {currentServer && currentServer !== link.serverUrl ? (
             <Banner message={t('settings.link.otherServer', { address: currentServer })} />
           ) : null}

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useUpdateFamily } from '../../api/family';
 import { Banner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
-import { Field } from '../../components/Field';
+import { LabelledInput } from '../../components/LabelledInput';
 import { Icon } from '../../components/Icon';
-import { Row } from '../../components/Row';
+import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Sheet } from '../../components/Sheet';
 import { deviceTimeZone } from '../../utils/time';
@@ -21,7 +21,7 @@ export function TimeZoneSheet({ current, onClose }) {
 
   return (
     <Sheet open tall title={t('settings.timeZone.title')} onClose={onClose}>
-      <Field
+      <LabelledInput
         icon="search"
         label={t('settings.timeZone.search')}
         value={query}
@@ -38,7 +38,7 @@ export function TimeZoneSheet({ current, onClose }) {
       ) : (
         <RowGroup>
           {names.map((timeZone) => (
-            <Row
+            <ListRow
               key={timeZone}
               role="radio"
               aria-checked={timeZone === current}

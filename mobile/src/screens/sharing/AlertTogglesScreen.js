@@ -4,7 +4,7 @@ import { useMe, useUpdateMe } from '../../api/me';
 import { showFailure } from '../../components/notice';
 import { NotificationsBanner } from '../../components/NotificationsBanner';
 import { QueryState } from '../../components/QueryState';
-import { Row } from '../../components/Row';
+import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { SwitchRow } from '../../components/SwitchRow';
@@ -48,7 +48,7 @@ export function AlertTogglesScreen() {
         )}
       </QueryState>
       <RowGroup>
-        <Row
+        <ListRow
           icon="time"
           tone="neutral"
           title={t('alerts.delay.title', { context: DEVICE_KIND })}

@@ -4,7 +4,7 @@ import { useMe } from '../../api/me';
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Layout';
 import { showFailure } from '../../components/notice';
-import { Row } from '../../components/Row';
+import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { Txt } from '../../components/Txt';
@@ -60,7 +60,7 @@ export function ConsentScreen() {
       </Column>
       <RowGroup>
         {PROMISES.map(({ name, icon }) => (
-          <Row
+          <ListRow
             key={name}
             icon={icon}
             title={t(`sharing.consent.${name}.title`, { context: DEVICE_KIND })}

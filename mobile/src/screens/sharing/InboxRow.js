@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useTheme } from 'styled-components/native';
-import { Card } from '../../components/Card';
+import { Pane } from '../../components/Pane';
 import { Icon } from '../../components/Icon';
 import { Column, Inline } from '../../components/Layout';
 import { MemberAvatar } from '../../components/MemberAvatar';
@@ -18,7 +18,7 @@ export function InboxRow({ alert: { title, body, data, createdAt }, member, onPr
   const note = data.kind === 'spot' ? data.late && t('alerts.inbox.late', { time }) : `${title} · ${time}`;
 
   return (
-    <Card color={member?.color} onPress={onPress} style={{ padding: space.snug, marginBottom: space.tight }}>
+    <Pane color={member?.color} onPress={onPress} style={{ padding: space.snug, marginBottom: space.tight }}>
       <Inline $gap={space.snug}>
         <MemberAvatar member={member} />
         <Column $grow $gap={2}>
@@ -33,6 +33,6 @@ export function InboxRow({ alert: { title, body, data, createdAt }, member, onPr
         </Column>
         <Icon name={iconOf(data)} size={20} color={ink} />
       </Inline>
-    </Card>
+    </Pane>
   );
 }

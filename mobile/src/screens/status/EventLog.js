@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useMe } from '../../api/me';
 import { useSpotEvents } from '../../api/status';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
+import { Pane } from '../../components/Pane';
 import { EmptyState } from '../../components/EmptyState';
 import { Column } from '../../components/Layout';
 import { showFailure } from '../../components/notice';
@@ -38,9 +38,9 @@ function Days({ log, member }) {
       nickname: member.nickname,
     });
     return (
-      <Card padded={false}>
+      <Pane padded={false}>
         <EmptyState icon="footsteps-outline" title={t('status.log.empty', { count })} message={message} />
-      </Card>
+      </Pane>
     );
   }
 

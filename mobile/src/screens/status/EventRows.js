@@ -4,7 +4,7 @@ import { Icon } from '../../components/Icon';
 import { IconLine } from '../../components/IconLine';
 import { Column, Inline } from '../../components/Layout';
 import { EVENT_ICONS } from '../../components/MemberSummary';
-import { Row } from '../../components/Row';
+import { ListRow } from '../../components/ListRow';
 import { Tappable } from '../../components/Tappable';
 import { Txt } from '../../components/Txt';
 import { space, TARGET } from '../../theme';
@@ -19,7 +19,7 @@ export function EventRow({ event, member, now }) {
     ? t('status.log.staying', { span: formatSpan(now - Date.parse(event.at)) })
     : event.stayMs !== undefined && t('status.log.stayed', { span: formatSpan(event.stayMs) });
   return (
-    <Row
+    <ListRow
       icon={EVENT_ICONS[event.type]}
       color={member.color}
       title={describeEvent(event)}

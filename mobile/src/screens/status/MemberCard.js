@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/Card';
+import { Pane } from '../../components/Pane';
 import { useTodoProgress } from '../../components/entries/useToday';
 import { Column, Inline } from '../../components/Layout';
 import { MemberSummary } from '../../components/MemberSummary';
@@ -26,7 +26,7 @@ export const MemberCard = memo(function MemberCard({ member, isMe }) {
   const navigation = useNavigation();
   const makeSpot = useSpotMaker(member);
   return (
-    <Card color={member.color} padded={false} role="group" aria-label={member.nickname}>
+    <Pane color={member.color} padded={false} role="group" aria-label={member.nickname}>
       <Tappable
         style={{ padding: space.base }}
         onPress={() => navigation.navigate('MemberDetail', { memberId: member.id })}
@@ -50,6 +50,6 @@ export const MemberCard = memo(function MemberCard({ member, isMe }) {
           <SharingSwitchRow />
         </>
       )}
-    </Card>
+    </Pane>
   );
 });

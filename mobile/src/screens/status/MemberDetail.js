@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useMe } from '../../api/me';
 import { useMember, useStatus } from '../../api/status';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
+import { Pane } from '../../components/Pane';
 import { EmptyState } from '../../components/EmptyState';
 import { MemberEntries } from '../../components/entries/MemberEntries';
 import { Inline } from '../../components/Layout';
@@ -75,10 +75,10 @@ export function MemberDetail({ navigation, route }) {
       subtitle={member.id === family?.organiserId && t('status.organiser')}
       onRefresh={status.refetch}
     >
-      <Card color={member.color}>
+      <Pane color={member.color}>
         <MemberSummary member={member} />
         <Shortcuts member={member} isMe={isMe} navigation={navigation} />
-      </Card>
+      </Pane>
       {isMe && (
         <RowGroup>
           <SharingSwitchRow />

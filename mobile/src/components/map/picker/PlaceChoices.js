@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useSpots } from '../../../api/spots';
 import { Banner } from '../../Banner';
-import { Row } from '../../Row';
+import { ListRow } from '../../ListRow';
 import { RowGroup } from '../../RowGroup';
 import { useFamilyArea } from '../useFamilyArea';
 import { useWhereAmI } from '../useWhereAmI';
@@ -22,13 +22,13 @@ export function PlaceChoices({ recent, onPick, onPoint }) {
     <>
       {whereAmI.failure && <Banner tone="danger" message={whereAmI.failure} />}
       <RowGroup>
-        <Row
+        <ListRow
           icon="navigate"
           title={t('map.whereAmI')}
           trailing={whereAmI.isFinding ? <ActivityIndicator aria-label={t('common.loading')} /> : undefined}
           onPress={whereAmI.find}
         />
-        <Row icon="map" title={t('map.picker.onMap')} onPress={() => onPoint(null)} />
+        <ListRow icon="map" title={t('map.picker.onMap')} onPress={() => onPoint(null)} />
       </RowGroup>
       <PlaceRows title={t('map.picker.spots')} kind="spot" places={spots} here={here} onPick={onPick} />
       <PlaceRows title={t('map.picker.recent')} kind="recent" places={otherRecent} here={here} onPick={onPick} />

@@ -1,6 +1,6 @@
 import { metresBetween } from '@family/rules/geo';
 import { formatDistance } from '../../../utils/distance';
-import { Row } from '../../Row';
+import { ListRow } from '../../ListRow';
 import { RowGroup } from '../../RowGroup';
 
 const ICONS = {
@@ -19,7 +19,7 @@ export function PlaceRows({ places, kind, here, onPick, ...group }) {
   return (
     <RowGroup {...group}>
       {places.map((place, index) => (
-        <Row
+        <ListRow
           key={`${index} ${place.name}`}
           icon={ICONS[kind ?? place.kind] ?? 'location'}
           tone={(kind ?? place.kind) === 'spot' ? 'accent' : 'neutral'}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useNearestTown } from '../../../api/places';
 import { useSpots } from '../../../api/spots';
 import { Button } from '../../Button';
-import { Field } from '../../Field';
+import { LabelledInput } from '../../LabelledInput';
 import { Screen } from '../../Screen';
 import { SpotLayer } from '../layers/SpotLayer';
 import { MapCanvas } from '../MapCanvas';
@@ -27,7 +27,7 @@ export function PointPicker({ start, onPick, onBack }) {
 
   const footer = (
     <>
-      <Field
+      <LabelledInput
         label={t('map.picker.name')}
         placeholder={defaultName ?? ''}
         value={name}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { usePlaceSearch } from '../../../api/places';
 import { EmptyState } from '../../EmptyState';
 import { QueryState, Spinner } from '../../QueryState';
-import { Row } from '../../Row';
+import { ListRow } from '../../ListRow';
 import { RowGroup } from '../../RowGroup';
 import { useFamilyArea } from '../useFamilyArea';
 import { PlaceRows } from './PlaceRows';
@@ -54,7 +54,7 @@ export function SearchResults({ text, onPick, onPoint }) {
   if (point) {
     return (
       <RowGroup>
-        <Row
+        <ListRow
           icon="locate"
           title={t('map.picker.useCoordinates')}
           detail={formatCoordinates(point)}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSpots } from '../../../api/spots';
 import { Icon } from '../../../components/Icon';
 import { MemberAvatar } from '../../../components/MemberAvatar';
-import { Row } from '../../../components/Row';
+import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { formatDistance } from '../../../utils/distance';
 
@@ -27,9 +27,9 @@ export function Assignees({ occurrence, assignees, now }) {
 
   return (
     <RowGroup title={t('entries.detail.assignees')}>
-      {assignees.length === 0 && <Row icon="people" tone="neutral" title={t('entries.anyone')} />}
+      {assignees.length === 0 && <ListRow icon="people" tone="neutral" title={t('entries.anyone')} />}
       {assignees.map((member) => (
-        <Row
+        <ListRow
           key={member.id}
           leading={<MemberAvatar member={member} />}
           title={member.nickname}

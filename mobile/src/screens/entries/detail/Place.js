@@ -6,7 +6,7 @@ import { useMember } from '../../../api/status';
 import { Button } from '../../../components/Button';
 import { PlacePreview } from '../../../components/map/PlacePreview';
 import { showFailure } from '../../../components/notice';
-import { Row } from '../../../components/Row';
+import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { findMyPosition } from '../../../device/whereAmI';
 import { useSession } from '../../../stores/session';
@@ -22,7 +22,7 @@ export function Place({ place, color, now }) {
   return (
     <RowGroup title={t('entries.detail.place')}>
       <PlacePreview place={place} color={color} style={{ borderRadius: 0, borderWidth: 0 }} />
-      <Row
+      <ListRow
         icon="location"
         color={color}
         title={place.name}

@@ -2,7 +2,7 @@ import { hasAttendance } from '@family/rules/attendance';
 import { ON_TIME_BONUS } from '@family/rules/scoring';
 import { useTranslation } from 'react-i18next';
 import { useMembers } from '../../../api/status';
-import { Card } from '../../../components/Card';
+import { Pane } from '../../../components/Pane';
 import { ColorBar } from '../../../components/entries/ColorBar';
 import { StateTags } from '../../../components/entries/StateTags';
 import { describeAlert, describeTick, describeWhen, joinFacts } from '../../../components/entries/wording';
@@ -28,7 +28,7 @@ export function Summary({ occurrence, assignees, now }) {
   }).filter(([, text]) => text);
 
   return (
-    <Card padded={false} color={assignees.length === 1 ? assignees[0].color : undefined}>
+    <Pane padded={false} color={assignees.length === 1 ? assignees[0].color : undefined}>
       <ColorBar members={assignees} style={{ height: 6, flexDirection: 'row' }} />
       <Column $gap={space.tight} style={{ padding: space.base }}>
         <Txt variant="subtitle" role="heading" aria-level={2} selectable>
@@ -54,6 +54,6 @@ export function Summary({ occurrence, assignees, now }) {
           ))}
         </Column>
       </Column>
-    </Card>
+    </Pane>
   );
 }

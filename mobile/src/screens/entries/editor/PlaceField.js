@@ -8,7 +8,7 @@ import { IconButton } from '../../../components/IconButton';
 import { Inline } from '../../../components/Layout';
 import { PlacePicker } from '../../../components/map/PlacePicker';
 import { PlacePreview } from '../../../components/map/PlacePreview';
-import { Row } from '../../../components/Row';
+import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { useRecentPlaces } from '../../../hooks/useEntries';
@@ -30,7 +30,7 @@ export function PlaceField() {
         {place && <PlacePreview place={place} color={color} height={120} style={{ borderRadius: 0, borderWidth: 0 }} />}
         {place ? (
           <Inline $gap={0} style={{ paddingRight: space.tight }}>
-            <Row
+            <ListRow
               icon="location"
               color={color}
               title={place.name}
@@ -48,7 +48,7 @@ export function PlaceField() {
             />
           </Inline>
         ) : (
-          <Row icon="location-outline" title={t('entries.editor.addPlace')} onPress={choose} />
+          <ListRow icon="location-outline" title={t('entries.editor.addPlace')} onPress={choose} />
         )}
         {hasAttendance(draft) && (
           <SwitchRow

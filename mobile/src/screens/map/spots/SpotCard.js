@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useMembers } from '../../../api/status';
-import { Card } from '../../../components/Card';
+import { Pane } from '../../../components/Pane';
 import { Icon } from '../../../components/Icon';
 import { IconTile } from '../../../components/IconTile';
 import { Column, Inline } from '../../../components/Layout';
@@ -26,7 +26,7 @@ export function SpotCard({ spot, onPress }) {
   const watched = spot.watchedUserIds ? names.join(', ') || t('spots.nobody') : t('common.everyone');
 
   return (
-    <Card onPress={onPress}>
+    <Pane onPress={onPress}>
       <Inline $gap={space.snug}>
         <IconTile icon={spot.readOnly ? 'lock-closed' : 'flag'} tone={spot.readOnly ? 'neutral' : 'accent'} size={44} />
         <Column $grow $gap={2}>
@@ -53,6 +53,6 @@ export function SpotCard({ spot, onPress }) {
           ))}
         </Inline>
       )}
-    </Card>
+    </Pane>
   );
 }

@@ -17,7 +17,7 @@ function Tint({ wash }) {
 }
 
 /** A frosted card. It wears a member's `color` if given one, and is a button if given `onPress`. */
-export function Card({ color, padded = true, style, children, ...props }) {
+export function Pane({ color, padded = true, style, children, ...props }) {
   const theme = useTheme();
   const shades = color && theme.memberShades(color);
   const Frame = props.onPress ? Tappable : View;

@@ -33,7 +33,19 @@ const INPUT = {
 };
 
 /** A labelled text input. Other props, and `ref`, go to the input. A `secret` gets a show-and-hide button. */
-export function Field({ label, error, hint, icon, secret, trailing, onFocus, onBlur, style, inputStyle, ...props }) {
+export function LabelledInput({
+  label,
+  error,
+  hint,
+  icon,
+  secret,
+  trailing,
+  onFocus,
+  onBlur,
+  style,
+  inputStyle,
+  ...props
+}) {
   const { t } = useTranslation();
   const { color, isDark } = useTheme();
   const [isFocused, setFocused] = useState(false);

@@ -19,7 +19,7 @@ const SHAPE = {
  * One line of a RowGroup: an `icon` tile (in a `tone` or `color`) or any `leading` element, a `title` over a `detail`,
  * then a `value` and a `trailing` element, which is a chevron by default if the row has `onPress`.
  */
-export function Row({ icon, tone, color, leading, title, detail, value, trailing, style, ...props }) {
+export function ListRow({ icon, tone, color, leading, title, detail, value, trailing, style, ...props }) {
   const Frame = props.onPress ? Tappable : View;
   const chevron = props.onPress && <Icon name="chevron-forward" size={18} tone="soft" />;
   return (
