@@ -3,7 +3,6 @@ import { initReactI18next } from 'react-i18next';
 import { en } from './en';
 
 // Hermes has no Intl.PluralRules. Without it i18next tells "one" from "other", which is all that English needs.
-// eslint-disable-next-line import/no-named-as-default-member -- React's lint rules take the named `use` for a hook.
 i18next.use(initReactI18next).init({
   lng: 'en',
   resources: { en: { translation: en } },
