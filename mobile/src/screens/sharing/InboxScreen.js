@@ -9,6 +9,7 @@ import { IconButton } from '../../components/IconButton';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
+import { WhileShown } from '../../components/WhileShown';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
 import { useNow } from '../../hooks/useNow';
 import { space } from '../../theme';
@@ -69,17 +70,19 @@ export function InboxScreen({ navigation }) {
     <Screen scroll={false} title={t('alerts.inbox.title')} actions={toggles}>
       <QueryState query={inbox}>
         {(alerts) => (
-          <FlashList
-            data={underDays(alerts)}
-            keyExtractor={({ id }) => id}
-            getItemType={({ day }) => (day ? 'day' : 'alert')}
-            renderItem={renderItem}
-            // By default the list would hold its place, and a new alert would arrive out of sight above it.
-            maintainVisibleContentPosition={{ disabled: true }}
-            ListEmptyComponent={empty}
-            ListFooterComponent={more}
-            contentContainerStyle={{ paddingHorizontal: space.base, paddingBottom }}
-          />
+          <WhileShown>
+            <FlashList
+              data={underDays(alerts)}
+              keyExtractor={({ id }) => id}
+              getItemType={({ day }) => (day ? 'day' : 'alert')}
+              renderItem={renderItem}
+              // By default the list would hold its place, and a new alert would arrive out of sight above it.
+              maintainVisibleContentPosition={{ disabled: true }}
+              ListEmptyComponent={empty}
+              ListFooterComponent={more}
+              contentContainerStyle={{ paddingHorizontal: space.base, paddingBottom }}
+            />
+          </WhileShown>
         )}
       </QueryState>
     </Screen>
