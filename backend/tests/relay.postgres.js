@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { test } from 'node:test';
+import { after, test } from 'node:test';
 import lodash from 'lodash';
 import pino from 'pino';
 import { io } from 'socket.io-client';
@@ -13,6 +13,9 @@ import { until } from '../testing/until.js';
 import { createSockets } from '../realtime/sockets.js';
 
 requirePostgres();
+
+// A closed adapter can leave a timer running. The server exits outright after closing, and so must this file.
+after(() => setTimeout(() => process.exit(), 5000).unref());
 
 /** Two linked Socket.IO servers. Returns a function that emits on one, and what a client of the other hears. */
 async function linkTwo(t) {
