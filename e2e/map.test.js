@@ -12,6 +12,7 @@ import { startWorld } from './testing/world.js';
 
 const { server, open } = await startWorld();
 const HOME = { lat: 35.0216, lng: 135.7556 };
+const ZOOMING = '.leaflet-zoom-anim';
 
 const report = (member, place, agoMs = 0) =>
   member.upload([
@@ -22,6 +23,26 @@ const pin = (page, name) => page.getByRole('button', { name });
 async function isOnScreen(locator) {
   const box = await locator.boundingBox();
   return box.x > 0 && box.x + box.width < 390 && box.y > 0 && box.y + box.height < 844;
+}
+
+/** Runs in the page, since a zoom is over too soon for Playwright's mouse to be sure of catching it. */
+function dragDuringNextZoom(zooming) {
+  const map = document.querySelector('.leaflet-container');
+  const send = (type, clientY) =>
+    map.dispatchEvent(new MouseEvent(type, { bubbles: true, cancelable: true, clientX: 200, clientY }));
+  const dragged = new Promise((resolve) => {
+    const observer = new MutationObserver(() => {
+      if (!document.querySelector(zooming)) return;
+      observer.disconnect();
+      send('pointerdown', 200);
+      send('mousedown', 200);
+      send('mousemove', 240);
+      send('mouseup', 240);
+      resolve();
+    });
+    observer.observe(map, { subtree: true, attributeFilter: ['class'] });
+  });
+  return { dragged };
 }
 
 test('markers show age and staleness, cluster, and open a sheet', async (t) => {
@@ -55,7 +76,7 @@ test('markers show age and staleness, cluster, and open a sheet', async (t) => {
   await page.getByTestId('spot-circle').waitFor({ state: 'detached' });
 });
 
-test('the map follows live movement until it is dragged, and fits the family again on request', async (t) => {
+test('the map follows live movement until it is dragged, even in mid-move, and fits the family again on request', async (t) => {
   const [mum, kid] = await server.family('Mum', 'Kid');
   await report(mum, HOME);
   await report(kid, HOME);
@@ -64,13 +85,16 @@ test('the map follows live movement until it is dragged, and fits the family aga
 
   await report(kid, offsetBy(HOME, 3000, 90));
   await until(() => isOnScreen(pin(page, /^Kid on the map/)), 'the map to follow');
+  await page.locator(ZOOMING).waitFor({ state: 'detached' });
 
-  await page.mouse.move(200, 200);
-  await page.mouse.down();
-  await page.mouse.move(200, 240, { steps: 4 });
-  await page.mouse.up();
-  await report(kid, offsetBy(HOME, 7000, 90));
-  await until(async () => !(await isOnScreen(pin(page, /^Kid on the map/))), 'the map to stay put');
+  const watcher = await page.evaluateHandle(dragDuringNextZoom, ZOOMING);
+  await report(kid, offsetBy(HOME, 6000, 90));
+  await watcher.evaluate(({ dragged }) => dragged);
+  const mumAfterDrag = await pin(page, /^Mum on the map/).boundingBox();
+  await report(kid, offsetBy(HOME, 12_000, 90));
+  await until(async () => !(await isOnScreen(pin(page, /^Kid on the map/))), 'Kid to leave the map');
+  await pin(page, /^Mum on the map/).hover();
+  assert.deepEqual(await pin(page, /^Mum on the map/).boundingBox(), mumAfterDrag);
 
   await tap(page, 'Show the whole family');
   await until(() => isOnScreen(pin(page, /^Kid on the map/)), 'the map to fit');

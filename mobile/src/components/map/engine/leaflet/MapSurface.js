@@ -12,6 +12,8 @@ import { Basemap } from './Basemap';
 import { LeafletMap } from './useLayer';
 
 const MOVING_HANDLERS = ['dragging', 'touchZoom', 'doubleClickZoom', 'scrollWheelZoom', 'boxZoom', 'keyboard'];
+// The app's own moves raise no `movestart`, so every one that is raised is the user's.
+const UNANNOUNCED = { pan: { noMoveStart: true }, zoom: { noMoveStart: true } };
 
 function createMap(element, { camera, still, t }) {
   const map = L.map(element, {
@@ -29,6 +31,8 @@ function createMap(element, { camera, still, t }) {
     ...Object.fromEntries(MOVING_HANDLERS.map((handler) => [handler, !still])),
   });
   if (still) return map;
+  // Leaflet ignores a drag or a pinch that starts during a zoom, so a touch first brings the zoom to its end.
+  element.addEventListener('pointerdown', () => map._onZoomTransitionEnd(), { capture: true });
   L.control.scale({ metric: !usesMiles, imperial: usesMiles, maxWidth: 90 }).addTo(map);
   L.control.zoom({ position: 'topright', zoomInTitle: t('map.zoomIn'), zoomOutTitle: t('map.zoomOut') }).addTo(map);
   return map;
@@ -55,7 +59,6 @@ export function MapSurface({ label, camera, frame, still, onPress, onGesture, on
   const { t } = useTranslation();
   const theme = useTheme();
   const element = useRef(null);
-  const isAiming = useRef(false);
   const [map, setMap] = useState(null);
 
   const create = useEffectEvent(() => createMap(element.current, { camera, still, t }));
@@ -63,16 +66,13 @@ export function MapSurface({ label, camera, frame, still, onPress, onGesture, on
     const { lat, lng } = latlng.wrap();
     if (!isOnButton(originalEvent)) onPress?.({ lat, lng });
   });
-  const rest = useEffectEvent(({ target }) => {
-    isAiming.current = false;
-    onRest({ ...target.getCenter(), zoom: target.getZoom() });
-  });
-  const move = useEffectEvent(({ type }) => (type === 'dragstart' || !isAiming.current) && onGesture());
+  const rest = useEffectEvent(({ target }) => onRest({ ...target.getCenter(), zoom: target.getZoom() }));
+  const takeOver = useEffectEvent(() => onGesture());
 
   useEffect(() => {
     const created = create();
     created.on('click', (event) => press(event));
-    created.on('movestart dragstart', (event) => move(event));
+    created.on('movestart', () => takeOver());
     created.on('moveend', (event) => rest(event));
     created.whenReady(() => setMap(created));
     return () => {
@@ -88,10 +88,7 @@ export function MapSurface({ label, camera, frame, still, onPress, onGesture, on
 
   useEffect(() => {
     if (!map) return undefined;
-    const aim = () => {
-      isAiming.current = true;
-      map.setView(camera, camera.zoom);
-    };
+    const aim = () => map.setView(camera, camera.zoom, UNANNOUNCED);
     // Leaflet ignores a new view while it is zooming.
     if (map._animatingZoom) map.once('moveend', aim);
     else aim();
