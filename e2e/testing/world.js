@@ -22,6 +22,11 @@ function storedState(origin, member, theme) {
   return { cookies: [], origins: [{ origin, localStorage }] };
 }
 
+async function setTextSize(page, scale) {
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Page.setFontSizes', { fontSizes: { standard: Math.round(16 * scale) } });
+}
+
 /** Chromium for the rest of this test file. Returns `open`, which gives a page on the server at `url`. */
 export async function startBrowser(url) {
   const executablePath = await findChromium();
@@ -33,12 +38,14 @@ export async function startBrowser(url) {
    * A phone of its own, signed in as `member` (as the same sign-in), or fresh if that is null. It closes with the
    * test `t`, which fails if the page threw an error.
    * - `at`: `{ lat, lng, accuracyM? }`, where the phone is. It also grants the location permission.
+   * - `size`: a key of `SIZES`. `textScale`: the browser's text size setting, where 2 is the largest that counts.
    * - `permissions`: more of them, such as `microphone` or `clipboard-read`.
    * - `keepsOfflineCopy`: lets the service worker run, for a reload while offline.
    * - Anything else, such as `locale` or `timezoneId`, goes to Playwright's `newContext`.
    */
   return async function open(t, member, options = {}) {
-    const { path = '/', at, theme = 'dark', size = 'phone', permissions = [], keepsOfflineCopy, ...rest } = options;
+    const { path = '/', theme = 'dark', size = 'phone', textScale, ...device } = options;
+    const { at, permissions = [], keepsOfflineCopy, ...rest } = device;
     const context = await browser.newContext({
       baseURL: url,
       viewport: SIZES[size],
@@ -54,6 +61,7 @@ export async function startBrowser(url) {
     const errors = [];
     context.on('weberror', (event) => errors.push(event.error().stack ?? event.error().message));
     const page = await context.newPage();
+    if (textScale) await setTextSize(page, textScale);
 
     t.after(async () => {
       if (t.passed === false && !page.isClosed()) await screenshot(page, `failed ${t.name} ${member?.nickname ?? ''}`);

@@ -3,7 +3,7 @@ import { useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, TextInput } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
-import { corner, font, space } from '../theme';
+import { corner, font, growingText, space } from '../theme';
 import { FieldFrame } from './FieldFrame';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -62,14 +62,13 @@ export function LabelledInput({
           aria-invalid={Boolean(error)}
           placeholderTextColor={color.inkSoft}
           keyboardAppearance={isDark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={2}
           secureTextEntry={secret && !isRevealed}
-          style={[
+          {...growingText([
             INPUT,
             { color: color.ink },
             props.multiline && { minHeight: 96, textAlignVertical: 'top' },
             inputStyle,
-          ]}
+          ])}
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);

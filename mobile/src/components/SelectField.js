@@ -2,7 +2,7 @@ import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
 import { Platform } from 'react-native';
 import { useTheme } from 'styled-components/native';
-import { corner, font, space } from '../theme';
+import { corner, font, space, useTextScale } from '../theme';
 import { ControlWell } from './ControlWell';
 import { FieldFrame } from './FieldFrame';
 import { Icon } from './Icon';
@@ -14,6 +14,7 @@ const FACE = { minHeight: 50, paddingHorizontal: space.snug };
 
 function Choices({ label, options, chosen, onChange }) {
   const { isDark, color } = useTheme();
+  const textScale = useTextScale();
   const look = Platform.select({
     android: { color: color.ink },
     web: {
@@ -26,7 +27,7 @@ function Choices({ label, options, chosen, onChange }) {
       color: color.ink,
       colorScheme: isDark ? 'dark' : 'light',
       fontFamily: font.regular,
-      fontSize: 16,
+      fontSize: 16 * textScale,
     },
   });
   // Browsers and iOS hand back text, so positions stand in for values such as null.

@@ -1,6 +1,6 @@
 import { Text } from 'react-native';
 import { useTheme } from 'styled-components/native';
-import { font } from '../theme';
+import { font, growingText } from '../theme';
 
 const VARIANTS = {
   hero: { fontFamily: font.extrabold, fontSize: 34, lineHeight: 39, letterSpacing: -1 },
@@ -19,8 +19,8 @@ export function inkOf({ color, tones }, tone) {
 }
 
 /** `tone` is "soft", "accent", "good", "caution", "danger" or "onAccent"; `weight` is a key of the theme's `font`. */
-export function Txt({ variant = 'body', tone, color, weight, align, style, ...props }) {
+export function Txt({ variant = 'body', tone, color, weight, align, style, maxFontSizeMultiplier, ...props }) {
   const theme = useTheme();
   const own = { color: color ?? inkOf(theme, tone), textAlign: align, ...(weight && { fontFamily: font[weight] }) };
-  return <Text maxFontSizeMultiplier={2} style={[VARIANTS[variant], own, style]} {...props} />;
+  return <Text {...growingText([VARIANTS[variant], own, style], maxFontSizeMultiplier)} {...props} />;
 }

@@ -5,6 +5,7 @@ import { shadesOf } from './shades';
 
 export { COLUMN_WIDTH, corner, font, NARROW_WINDOW, space, TARGET } from './scales';
 export { withAlpha } from './shades';
+export { growingText, useTextScale } from './textSize';
 
 function themeFrom({ isDark, ...grounds }) {
   const shades = memoize((color) => shadesOf(color, { isDark, ...grounds }));

@@ -17,3 +17,6 @@ export const COLUMN_WIDTH = 560;
 
 /** Pictures shrink in a window narrower than this, to leave room for words. */
 export const NARROW_WINDOW = 360;
+
+/** Text follows the user's text size up to this many times its usual size. */
+export const MAX_TEXT_SCALE = 2;
