@@ -10,6 +10,7 @@ export function openRelay(settings, report) {
   const newClient = (options) => new pg.Client({ ...settings, ...options }).on('error', report);
   let sender;
   let unsent = 0;
+  let isClosed = false;
 
   function openSender() {
     const client = newClient({ pipeline: true });
@@ -22,6 +23,7 @@ export function openRelay(settings, report) {
 
   return {
     async query(text, values) {
+      if (isClosed) throw new Error('The relay is closed');
       if (unsent >= MOST_UNSENT) throw new Error('The other processes are too far behind');
       unsent += 1;
       try {
@@ -46,6 +48,9 @@ export function openRelay(settings, report) {
     },
 
     /** Sends what is left first. */
-    close: async () => sender?.then((client) => client.end(), report),
+    async close() {
+      isClosed = true;
+      await sender?.then((client) => client.end(), report);
+    },
   };
 }

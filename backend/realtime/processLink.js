@@ -1,4 +1,5 @@
 import { EventEmitter, once } from 'node:events';
+import { setImmediate as letAdapterReact } from 'node:timers/promises';
 import { createAdapter } from '@socket.io/postgres-adapter';
 
 const CHANNEL = 'socket.io#/';
@@ -14,10 +15,12 @@ export function linkProcesses(io, { relay, log, onBreak }) {
   const link = new EventEmitter().setMaxListeners(0);
   const errorHandler = (error) => log.warn({ err: error }, 'could not reach the other processes');
   let isUp = false;
+  let isClosed = false;
+  let listening;
 
-  async function connect() {
+  async function listen() {
     const client = await relay.listen(CHANNEL);
-    client.release = () => client.end();
+    client.release = () => {};
     client.once('end', () => {
       isUp = false;
       onBreak();
@@ -27,11 +30,22 @@ export function linkProcesses(io, { relay, log, onBreak }) {
     return client;
   }
 
+  // The adapter's `close` misses a connection that is still opening, and then reconnects for ever. So the link ends
+  // its own connection, and leaves any later attempt unanswered.
+  const connect = () => (isClosed ? new Promise(() => {}) : (listening = listen()));
+
   io.adapter(createAdapter({ connect, query: relay.query }, { errorHandler, payloadThreshold: LONGEST_NOTIFY_BYTES }));
   return {
     /** Rejects if this process does not hear the others soon. */
     whenUp: async () => isUp || once(link, 'up', { signal: AbortSignal.timeout(WAIT_FOR_LINK_MS) }),
     /** Resolves once all that was sent so far has reached PostgreSQL, or has failed to. */
     flush: () => relay.query('select').catch(errorHandler),
+    async close() {
+      isClosed = true;
+      await listening.then((client) => client.removeAllListeners('end').end(), errorHandler);
+      // Last, since the adapter sets a timer to reconnect when an attempt fails.
+      await letAdapterReact();
+      await io.sockets.adapter.close();
+    },
   };
 }

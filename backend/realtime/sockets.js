@@ -61,7 +61,7 @@ export function createSockets({ db, log }) {
     async close() {
       stopAudit?.();
       dropAll();
-      await io.sockets.adapter.close();
+      await link?.close();
     },
   };
 }

@@ -1,21 +1,21 @@
 import assert from 'node:assert/strict';
+import { execFile } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
 import lodash from 'lodash';
 import pino from 'pino';
 import { io } from 'socket.io-client';
 import { openDatabase } from '../database/index.js';
 import { migrate } from '../database/migrate.js';
+import { createSockets } from '../realtime/sockets.js';
 import { requirePostgres } from '../testing/cluster.js';
 import { createStorage } from '../testing/storage.js';
 import { until } from '../testing/until.js';
-import { createSockets } from '../realtime/sockets.js';
 
 requirePostgres();
-
-// A closed adapter can leave a timer running. The server exits outright after closing, and so must this file.
-after(() => setTimeout(() => process.exit(), 5000).unref());
 
 /** Two linked Socket.IO servers. Returns a function that emits on one, and what a client of the other hears. */
 async function linkTwo(t) {
@@ -59,4 +59,23 @@ test("events of every length around PostgreSQL's limit, and far past it, reach a
   for (const length of lengths) emit('x'.repeat(length));
   await until(() => heard.length === lengths.length, 'every event');
   assert.deepEqual(lodash.sortBy(lodash.map(heard, 'length')), lengths);
+});
+
+test('a link that is closed before it is up leaves nothing running, whether or not it would have come up', async (t) => {
+  const storage = await createStorage();
+  t.after(storage.remove);
+  const script = `
+    import { openDatabase } from './database/index.js';
+    import { createSockets } from './realtime/sockets.js';
+    const log = { warn() {} };
+    const db = openDatabase({ databaseUrl: process.argv[1] }, log);
+    await createSockets({ db, log }).close();
+    await db.close();
+    await db.relay.query('select').catch(({ message }) => console.log(message));
+  `;
+  const options = { cwd: fileURLToPath(new URL('..', import.meta.url)), timeout: 60_000 };
+  for (const url of [storage.env.DATABASE_URL, `${storage.env.DATABASE_URL}_missing`]) {
+    const { stdout } = await promisify(execFile)(process.execPath, ['--input-type=module', '-e', script, url], options);
+    assert.equal(stdout, 'The relay is closed\n');
+  }
 });
