@@ -7,9 +7,10 @@ export class Client {
     Object.assign(this, { server, ...fields });
   }
 
-  async call(method, path, body) {
+  /** Gives the response unread. */
+  send(method, path, body) {
     const isJson = body !== undefined && !(body instanceof FormData);
-    const response = await fetch(`${this.server.url}/api${path}`, {
+    return fetch(`${this.server.url}/api${path}`, {
       method,
       headers: {
         ...(isJson && { 'content-type': 'application/json' }),
@@ -17,6 +18,10 @@ export class Client {
       },
       body: isJson ? JSON.stringify(body) : body,
     });
+  }
+
+  async call(method, path, body) {
+    const response = await this.send(method, path, body);
     const { status, headers } = response;
     const bytes = Buffer.from(await response.arrayBuffer());
     return { status, headers, body: headers.get('content-type')?.includes('json') ? JSON.parse(bytes) : bytes };
