@@ -1,7 +1,6 @@
 import { object } from 'yup';
 import { MINUTE } from './durations.js';
-import { identifier, instant, text, verbatim, wholeBetween } from './fields.js';
-import { LIMITS } from './limits.js';
+import { identifier, instant, text, verbatim } from './fields.js';
 
 /** Names the family's shared thread. Any other thread is named by the member at its other end. */
 export const EVERYONE = 'everyone';
@@ -19,18 +18,13 @@ export function threadOf({ senderId, recipientId }, readerId) {
 export const messageText = text('A message', MESSAGE_MAX_LENGTH);
 
 const onlyFor = (kind, field, missing) =>
-  field.nullable().when('kind', ([given], schema) => {
-    if (given !== kind) return schema.strip();
-    return missing ? schema.required(missing) : schema;
-  });
+  field.nullable().when('kind', ([given], schema) => (given === kind ? schema.required(missing) : schema.strip()));
 
 export const messageSchema = object({
   recipientId: identifier('Recipient').min(1, 'Recipient is not an id').nullable().default(null),
   kind: verbatim('Kind').oneOf(['text', 'voice'], 'Kind must be text or voice').default('text'),
   text: onlyFor('text', messageText, 'Write a message first'),
   audioKey: onlyFor('voice', identifier('Voice clip'), 'Record a voice clip first'),
-  // Counts only for a clip whose file does not say how long it is.
-  durationS: onlyFor('voice', wholeBetween('Duration', 1, LIMITS.voiceSeconds)),
   sendAt: instant('Send time').nullable(),
   // For a message that waited in a phone's queue: its minute of lead counts from here.
   writtenAt: instant('Time of writing').nullable(),

@@ -1,31 +1,23 @@
-import { parseBuffer } from 'music-metadata';
-import { isWebm, measureWebmAudio } from './webm.js';
+import { execFile } from 'node:child_process';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { SECOND } from '@family/rules/durations';
 
-// By the start of music-metadata's name for the container.
-const CONTENT_TYPES = [
-  [/^(M4A|mp4|isom|iso\d)/i, 'audio/mp4'],
-  [/^ADTS/, 'audio/aac'],
-  [/^MPEG/, 'audio/mpeg'],
-  [/^Ogg/, 'audio/ogg'],
-  [/^WAVE/, 'audio/wav'],
-];
-
-// Safari streams its recording as an MP4 in fragments, and music-metadata gives the length of only one.
-const isFragmentedMp4 = (bytes) => bytes.subarray(0, 4096).includes('mvex');
+const COMMAND = ['--max-old-space-size=96', join(import.meta.dirname, 'measureAudio.js')];
+const TIME_LIMIT_MS = 30 * SECOND;
+// How Windows reports a process that ran out of memory. Elsewhere it ends by a signal.
+const ABORTED_EXIT_CODE = 134;
 
 /**
- * What a file's own bytes say: `{contentType, seconds}`, with no `seconds` if it does not tell.
- * Undefined unless it is sound alone, in a form that phones or browsers record.
+ * What a file's own bytes say: `{contentType, seconds}`, or null unless it is sound alone, in a form that phones or
+ * browsers record. A few kilobytes of MP4 can declare millions of samples, so the reading runs in a bounded process.
  */
-export async function identifyAudio(bytes) {
-  if (isWebm(bytes)) {
-    const seconds = measureWebmAudio(bytes);
-    return seconds === undefined ? undefined : { contentType: 'audio/webm', seconds };
+export async function identifyAudio(path) {
+  try {
+    const { stdout } = await promisify(execFile)(process.execPath, [...COMMAND, path], { timeout: TIME_LIMIT_MS });
+    return JSON.parse(stdout);
+  } catch (error) {
+    if (error.signal || error.code === ABORTED_EXIT_CODE) return null;
+    throw error;
   }
-  const unreadable = () => ({ format: {} });
-  const { format } = await parseBuffer(bytes, undefined, { duration: true, skipCovers: true }).catch(unreadable);
-  const [, contentType] = CONTENT_TYPES.find(([name]) => name.test(format.container ?? '')) ?? [];
-  if (!contentType || !format.hasAudio || format.hasVideo) return undefined;
-  if (isFragmentedMp4(bytes)) return { contentType, seconds: undefined };
-  return format.duration > 0 ? { contentType, seconds: format.duration } : undefined;
 }

@@ -28,10 +28,10 @@ function chooseSendAt({ sendAt, writtenAt }, now) {
   return sendAt;
 }
 
-async function storeContent(change, id, { kind, text, audioKey, durationS }) {
+async function storeContent(change, id, { kind, text, audioKey }) {
   if (kind === 'text') return { kind, text };
   const clip = await attachMedia(change, { key: audioKey, kind: 'voice', holderId: id, field: 'audioKey' });
-  return { kind, audioKey, durationS: clip.durationS ?? durationS };
+  return { kind, audioKey, durationS: clip.durationS };
 }
 
 /** The phone makes the id, so a repeat changes nothing and gets the message as it now stands. */
