@@ -1,4 +1,4 @@
-import { IANAZone } from 'luxon';
+import { IANAZone, SystemZone } from 'luxon';
 import { DAY, MINUTE } from './durations.js';
 
 // A day is 'YYYY-MM-DD', so days compare as text. A wall time is what a zone's clocks show, read as if it were UTC.
@@ -6,7 +6,11 @@ import { DAY, MINUTE } from './durations.js';
 const KNOWN_OFFSETS_LIMIT = 50_000;
 const knownOffsets = new Map();
 
-const lookUpOffset = (zone, time) => Math.round(IANAZone.create(zone).offset(time) * MINUTE);
+/** An older phone may not know a zone's newer name, such as Europe/Kyiv. Its own zone is the family's most likely one. */
+function lookUpOffset(name, time) {
+  const zone = IANAZone.create(name);
+  return Math.round((zone.isValid ? zone : SystemZone.instance).offset(time) * MINUTE);
+}
 
 function offsetAtMidnight(zone, dayNumber) {
   const key = `${dayNumber}${zone}`;
