@@ -6,17 +6,24 @@ const LONGEST_SIDE = 2048;
 const JPEG_QUALITY = 0.8;
 
 /** Always makes a new JPEG, since the server cannot decode HEIC. That also leaves the photo's metadata behind. */
-async function shrink({ uri, width, height }) {
-  const context = ImageManipulator.manipulate(uri);
-  let image;
+async function shrink(asset) {
+  const context = ImageManipulator.manipulate(asset.uri);
+  const held = [context];
+  async function render() {
+    held.push(await context.renderAsync());
+    return held.at(-1);
+  }
   try {
+    // The picker gives 0 or -1 for a size that it could not read.
+    const { width, height } = asset.width > 0 ? asset : await render();
+    // What is transparent would turn black, along with any dark text on it. Only browsers can put paper behind it.
+    context.extent?.({ width, height, backgroundColor: 'white' });
     if (Math.max(width, height) > LONGEST_SIDE)
       context.resize({ [width >= height ? 'width' : 'height']: LONGEST_SIDE });
-    image = await context.renderAsync();
+    const image = await render();
     return (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
   } finally {
-    image?.release();
-    context.release();
+    held.forEach((bitmap) => bitmap.release());
   }
 }
 
@@ -40,7 +47,12 @@ async function prepare({ assets }, room) {
  * The system's picker needs no permission. Browsers and some Android galleries ignore its limit.
  */
 export async function choosePhotos(room) {
-  const options = { mediaTypes: ['images'], allowsMultipleSelection: room > 1, selectionLimit: room };
+  const options = {
+    mediaTypes: ['images'],
+    allowsMultipleSelection: room > 1,
+    selectionLimit: room,
+    orderedSelection: true,
+  };
   return prepare(await launchImageLibraryAsync(options), room);
 }
 

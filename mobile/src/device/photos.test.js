@@ -13,6 +13,11 @@ test('photos become JPEGs whose longest side is at most 2048, and small ones are
   expect(await describeAll(await choosePhotos(4))).toEqual(['jpeg 2048x512', 'jpeg 512x2048', 'jpeg 300x200']);
 });
 
+test('a photo whose size the picker could not read is shrunk all the same', async () => {
+  imagePicker.chosen = [{ ...(await photoAsset(1024, 4096)), width: 0, height: 0 }];
+  expect(await describeAll(await choosePhotos(4))).toEqual(['jpeg 512x2048']);
+});
+
 test('a damaged file costs no other, and those beyond the room are counted', async () => {
   const warn = jest.spyOn(console, 'warn').mockImplementation(() => undefined);
   imagePicker.chosen = [await photoAsset(9, 9, Buffer.from('torn')), await photoAsset(30, 20), await photoAsset(8, 8)];
