@@ -129,6 +129,35 @@ test("a save sends only what was changed, so it keeps another member's edit", as
   await assertStored(mum, { title: 'Vet with Rex', note: 'Take the carrier', start: march(12, '12:00') });
 });
 
+test('times are saved as they were seen, even if another member has moved the plan meanwhile', async (t) => {
+  const [mum, dad] = await server.family('Mum', 'Dad');
+  const { id } = await addEntry(mum, { title: 'Vet', start: march(12, '11:00'), end: march(12, '12:00') });
+  const page = await openTab(await open(t, mum), 'Calendar');
+  await edit(page, 'Vet');
+  await fill(page, 'Ends: time', '12:30');
+  await fill(page, 'Title', 'Vet with Rex');
+
+  await dad.ok('PUT', `/entries/${id}`, { start: march(12, '15:00'), end: march(12, '16:00') });
+  // The entry's own screen lies hidden beneath the editor, and shows when the phone has heard.
+  await page.getByText('Today 15:00 – 16:00').waitFor({ state: 'attached' });
+  await tap(page, 'Save');
+  await assertStored(dad, { title: 'Vet with Rex', start: march(12, '11:00'), end: march(12, '12:30') });
+});
+
+test('a weekly plan must end before it repeats, and one for another day says where it went', async (t) => {
+  const [mum] = await server.family('Mum');
+  const page = await openTab(await open(t, mum), 'Calendar');
+  await tap(page, 'Add a plan');
+  await fill(page, 'Title', 'Judo');
+  await fill(page, 'Starts: date', '2031-03-13');
+  await fill(page, 'Ends: date', '2031-06-26');
+  await choose(page, 'Repeat', 'Every week');
+  await see(page, 'Choose when the first one ends');
+  await fill(page, 'Ends: date', '2031-03-13');
+  await tap(page, 'Save');
+  await see(page, 'Added for Tomorrow');
+});
+
 test('work on an entry that someone deletes can still be saved, and deleting asks first', async (t) => {
   const [mum, dad] = await server.family('Mum', 'Dad');
   const { id } = await addEntry(mum, { title: 'Party', start: march(12, '11:00') });
@@ -147,12 +176,14 @@ test('work on an entry that someone deletes can still be saved, and deleting ask
   await until(async () => (await storedEntries(dad)).length === 0, 'the delete');
 });
 
-test('a change that the server refuses is marked on the entry, and can be given up', async (t) => {
+/** Gives Mum's page, on a plan that she assigned to Dad while offline, and he has since been removed. */
+async function refusedChange(t) {
   const [mum, dad] = await server.family('Mum', 'Dad');
   await addEntry(mum, { title: 'Cinema', start: march(12, '19:00') });
   const page = await openTab(await open(t, mum), 'Calendar');
   await edit(page, 'Cinema');
   await goOffline(page);
+  await fill(page, 'Title', 'Cinema night');
   await tap(page, 'Dad', 'checkbox');
   await tap(page, 'Save');
   await see(page, 'Pending');
@@ -160,8 +191,20 @@ test('a change that the server refuses is marked on the entry, and can be given 
   await goOnline(page);
 
   await see(page, 'This change was not saved for the family');
+  return { mum, page };
+}
+
+test('a change that was refused for an assignee who has left goes through when it is saved again', async (t) => {
+  const { mum, page } = await refusedChange(t);
+  await tap(page, 'Edit');
+  await tap(page, 'Save');
+  await assertStored(mum, { title: 'Cinema night', assigneeIds: [mum.id] });
+});
+
+test('a change that the server refuses is marked on the entry, and can be given up', async (t) => {
+  const { page } = await refusedChange(t);
   await tap(page, 'Back');
-  await rowOf(page, 'Cinema').getByText('Not saved').click();
+  await rowOf(page, 'Cinema night').getByText('Not saved').click();
   await tap(page, 'Discard the change');
   await page.getByRole('dialog').getByRole('button', { name: 'Discard' }).click();
   await seeNo(page, /not saved/i);

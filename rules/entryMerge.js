@@ -1,5 +1,5 @@
 /** Fields that only make sense together. Merged singly, one phone's start could land after another's end. */
-export const TIME_FIELDS = ['type', 'start', 'end', 'due', 'allDay', 'timeZone'];
+const TIME_FIELDS = ['type', 'start', 'end', 'due', 'allDay', 'timeZone'];
 
 const groupOf = (field) => (TIME_FIELDS.includes(field) ? 'times' : field);
 
@@ -25,5 +25,6 @@ export const changedFields = (before, after) =>
 /** Adds the rest of the time fields to changes that touch any of them. */
 export function withWholeTimeGroup(entry, changes) {
   if (!TIME_FIELDS.some((field) => field in changes)) return changes;
-  return { ...Object.fromEntries(TIME_FIELDS.map((field) => [field, entry[field]])), ...changes };
+  const times = Object.entries(entry).filter(([field]) => TIME_FIELDS.includes(field));
+  return { ...Object.fromEntries(times), ...changes };
 }

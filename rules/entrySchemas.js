@@ -14,6 +14,7 @@ import {
   wholeBetween,
 } from './fields.js';
 import { LIMITS } from './limits.js';
+import { overlapsItself } from './repeats.js';
 
 export const ENTRY_TYPES = ['plan', 'todo'];
 export const REPEATS = ['none', 'daily', 'weekly', 'monthly'];
@@ -104,12 +105,15 @@ export const entryChangeSchema = object({
   imageKeys: idList('Image').max(LIMITS.imagesPerEntry, TOO_MANY_IMAGES),
 });
 
+// Only the form refuses this. A repeat and an end from two phones may add up to it, and both edits must be kept.
+const OVERLAP = { path: 'end', message: 'Choose when the first one ends. It must be before the plan repeats' };
+
 export const entryFormSchema = object({
   ...fields,
   type: fields.type.required('Choose a plan or a to-do'),
   title: fields.title.required('Title is required'),
   start: fields.start.when('type', { is: 'plan', then: (start) => start.required('Choose when it starts') }),
 }).test('times', (entry, { createError }) => {
-  const fault = findTimeFault(entry);
+  const fault = findTimeFault(entry) ?? (overlapsItself(entry) && OVERLAP);
   return fault ? createError(fault) : true;
 });

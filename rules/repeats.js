@@ -69,12 +69,19 @@ export function occurrenceOn(entry, date) {
 
 /** No repeat has a longer gap than this between two dates. */
 export const LONGEST_GAP_DAYS = 31;
+const LONGEST_GAPS = { daily: 1, weekly: 7, monthly: LONGEST_GAP_DAYS };
+
+/** Whether a plan is still going on when it next starts, as happens if its end is taken for the last day of the repeat. */
+export function overlapsItself({ repeat, allDay, start, end }) {
+  if (!(repeat in LONGEST_GAPS) || !start || !end) return false;
+  return Date.parse(end) - Date.parse(start) + (allDay ? DAY : 0) > LONGEST_GAPS[repeat] * DAY;
+}
 
 /** The first occurrence on or after a day that `isWanted`. A repeat is searched for two of its longest gaps. */
 export function nextOccurrence(entry, day, isWanted = () => true) {
   const { firstDay } = daysCovered(entry);
   const from = firstDay > day ? firstDay : day;
-  const step = { daily: 2, weekly: 7 }[entry.repeat] ?? LONGEST_GAP_DAYS;
+  const step = LONGEST_GAPS[entry.repeat] ?? LONGEST_GAP_DAYS;
   for (let offset = 0; offset < 2 * LONGEST_GAP_DAYS; offset += step) {
     const found = occurrencesBetween(entry, addDays(from, offset), addDays(from, offset + step - 1)).find(isWanted);
     if (found || !repeats(entry)) return found;

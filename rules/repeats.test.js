@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { DateTime } from 'luxon';
 import { dayIn } from './days.js';
-import { ENTRY_DEFAULTS } from './entrySchemas.js';
+import { ENTRY_DEFAULTS, entryFormSchema } from './entrySchemas.js';
 import { daysCovered, nextOccurrence, occurrencesBetween } from './repeats.js';
 
 const plan = (fields) => ({ ...ENTRY_DEFAULTS, type: 'plan', timeZone: 'Europe/London', ...fields });
@@ -49,4 +49,19 @@ test("every repeat agrees with Luxon's calendar arithmetic", () => {
     assert.deepEqual(starts(entry, day, day), [expected.toUTC().toISO()]);
   });
   fc.assert(agrees, { seed: 1, numRuns: 1000 });
+});
+
+test('an entry in a zone that this device does not know still has its occurrences', () => {
+  const entry = plan({ start: '2030-07-01T12:00:00.000Z', repeat: 'weekly', timeZone: 'Europe/Not_Yet_Named' });
+  assert.deepEqual(starts(entry, '2030-07-06', '2030-07-10'), ['2030-07-08T12:00:00.000Z']);
+});
+
+test('the form refuses a plan that is still going on when it repeats', () => {
+  const isValid = (fields) => entryFormSchema.isValidSync(plan({ title: 'Judo', ...fields }));
+  const term = { start: '2030-01-07T16:00:00Z', end: '2030-03-25T17:00:00Z' };
+  const week = { allDay: true, start: '2030-01-07', end: '2030-01-13' };
+  assert.deepEqual([isValid(term), isValid({ ...term, repeat: 'weekly' })], [true, false]);
+  assert.equal(isValid({ ...week, repeat: 'weekly' }), true);
+  assert.equal(isValid({ ...week, end: '2030-01-14', repeat: 'weekly' }), false);
+  assert.equal(isValid({ start: '2030-01-07T22:00:00Z', end: '2030-01-08T06:00:00Z', repeat: 'daily' }), true);
 });

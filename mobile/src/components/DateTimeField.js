@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useTextScale } from '../theme';
 import { localTime } from '../utils/time';
 import { DateTimePart } from './DateTimePart';
 import { FieldFrame } from './FieldFrame';
@@ -7,6 +8,7 @@ import { Inline } from './Layout';
 /** A day and, unless `dateOnly`, a time of day, in the phone's zone. `value` and `min` are epoch milliseconds. */
 export function DateTimeField({ label, value, onChange, dateOnly, min, error, hint, style }) {
   const { t } = useTranslation();
+  const scale = useTextScale();
   const moment = localTime(value);
   const change = (parts) => onChange(moment.set(parts).startOf('minute').toMillis());
   return (
@@ -19,7 +21,7 @@ export function DateTimeField({ label, value, onChange, dateOnly, min, error, hi
           min={min === undefined ? undefined : localTime(min).startOf('day')}
           invalid={Boolean(error)}
           onPick={({ year, month, day }) => change({ year, month, day })}
-          style={{ flexGrow: 4, flexBasis: 150 }}
+          style={{ flexGrow: 4, flexShrink: 1, flexBasis: 150 * scale }}
         />
         {!dateOnly && (
           <DateTimePart
@@ -28,7 +30,7 @@ export function DateTimeField({ label, value, onChange, dateOnly, min, error, hi
             value={moment}
             invalid={Boolean(error)}
             onPick={({ hour, minute }) => change({ hour, minute })}
-            style={{ flexGrow: 1, flexBasis: 126 }}
+            style={{ flexGrow: 1, flexShrink: 1, flexBasis: 126 * scale }}
           />
         )}
       </Inline>

@@ -1,7 +1,7 @@
 import { DateTime } from 'luxon';
 import { useState } from 'react';
 import { useTheme } from 'styled-components/native';
-import { corner, font, space } from '../theme';
+import { corner, font, space, useTextScale } from '../theme';
 import { ControlWell } from './ControlWell';
 
 const FORMATS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
@@ -18,18 +18,19 @@ const INPUT = {
   outlineOffset: -2,
   background: 'none',
   fontFamily: font.regular,
-  fontSize: 16,
 };
 
 export function DateTimePart({ mode, label, value, min, invalid, onPick, style }) {
   const { isDark, color } = useTheme();
-  // A half-typed date reads as empty, and writing the last whole one back would undo the typing.
-  const [isHalfTyped, setHalfTyped] = useState(false);
+  const fontSize = 16 * useTextScale();
+  // A half-typed date reads as empty or as the year 0002, and writing the last whole one back would undo the typing.
+  const [halfTyped, setHalfTyped] = useState(null);
 
   function read({ target }) {
     const picked = DateTime.fromFormat(target.value, FORMATS[mode], PLAIN);
-    setHalfTyped(!picked.isValid);
-    if (picked.isValid) onPick(picked);
+    const isWhole = picked.year >= 1000;
+    setHalfTyped(isWhole ? null : target.value);
+    if (isWhole) onPick(picked);
   }
 
   return (
@@ -39,12 +40,12 @@ export function DateTimePart({ mode, label, value, min, invalid, onPick, style }
         required
         aria-label={label}
         aria-invalid={invalid}
-        value={isHalfTyped ? '' : value.toFormat(FORMATS[mode], PLAIN)}
+        value={halfTyped ?? value.toFormat(FORMATS[mode], PLAIN)}
         min={min?.toISODate()}
         max={mode === 'date' ? '9999-12-31' : undefined}
         onChange={read}
-        onBlur={() => setHalfTyped(false)}
-        style={{ ...INPUT, color: color.ink, colorScheme: isDark ? 'dark' : 'light' }}
+        onBlur={() => setHalfTyped(null)}
+        style={{ ...INPUT, fontSize, color: color.ink, colorScheme: isDark ? 'dark' : 'light' }}
       />
     </ControlWell>
   );

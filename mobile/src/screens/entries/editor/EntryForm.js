@@ -4,41 +4,57 @@ import { useNavigation } from '@react-navigation/native';
 import isEqual from 'lodash/isEqual';
 import { useMemo, useState } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { useMembers } from '../../../api/status';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { askToConfirm } from '../../../components/confirm';
+import { assigneesOf } from '../../../components/entries/assignees';
 import { FormFailure } from '../../../components/FormFailure';
 import { FormField } from '../../../components/FormField';
-import { showFailure } from '../../../components/notice';
+import { showFailure, showNotice } from '../../../components/notice';
 import { Screen } from '../../../components/Screen';
 import { Txt } from '../../../components/Txt';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { t } from '../../../i18n';
+import { serverNow } from '../../../sync/clock';
 import { deleteEntry } from '../../../sync/entries/actions';
 import { submitting } from '../../../utils/formErrors';
+import { formatDay } from '../../../utils/time';
 import { AssigneesField, PointsField, RepeatAndAlertFields, TypeField } from './ChoiceFields';
 import { createSaver } from './createSaver';
+import { dayOfDraft } from './draft';
 import { PhotosField } from './PhotosField';
 import { PlaceField } from './PlaceField';
 import { TimeFields } from './TimeFields';
 
 const resolver = yupResolver(entryFormSchema);
 
+/** A new entry for another day is not on the page that the member goes back to. */
+function tellIfElsewhere(saved, opened) {
+  const day = dayOfDraft(saved);
+  if (!day || day === dayOfDraft(opened)) return;
+  const title = t('entries.editor.addedFor', { day: formatDay(day, serverNow()) });
+  showNotice({ tone: 'good', title });
+}
+
 /** Edits the `opened` draft of an `entry`, or with no entry, makes one. */
 export function EntryForm({ opened, entry, wasDeleted }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const form = useForm({ resolver, defaultValues: opened });
   const { control, formState } = form;
   const draft = useWatch({ control });
-  const leave = useDiscardGuard(!isEqual(draft, opened));
+  const members = useMembers();
   const [isDeleting, setDeleting] = useState(false);
   const [picking, setPicking] = useState(null);
+  const leave = useDiscardGuard(Boolean(picking) || !isEqual(draft, opened));
   const entryId = entry?.id;
   const save = useMemo(() => createSaver(entryId, opened), [entryId, opened]);
 
   const submit = submitting(form, async (values) => {
-    await save(values);
+    // The form cannot show an assignee who has left, so a refusal on their account could not be put right by hand.
+    const wasRefused = entry?.sync?.status === 'failed';
+    await save(wasRefused ? { ...values, assigneeIds: assigneesOf(values, members).map(({ id }) => id) } : values);
+    if (!entry) tellIfElsewhere(values, opened);
     leave(wasDeleted ? leaveDetailToo : undefined);
   });
 

@@ -1,4 +1,4 @@
-import { changedFields } from '@family/rules/entryMerge';
+import { changedFields, withWholeTimeGroup } from '@family/rules/entryMerge';
 import isEmpty from 'lodash/isEmpty';
 import { addImage, createEntry, removeImage, saveEntry } from '../../../sync/entries/actions';
 import { fieldsOf } from './draft';
@@ -14,7 +14,8 @@ export function createSaver(entryId, opened) {
   const addedUris = new Set();
 
   return async function save(draft) {
-    const changes = changedFields(fields, fieldsOf(draft));
+    // The times go as the member saw them, or their end could be joined to a start that someone else has moved.
+    const changes = withWholeTimeGroup(draft, changedFields(fields, fieldsOf(draft)));
     if (!id) id = await createEntry(fieldsOf(draft));
     else if (!isEmpty(changes)) await saveEntry(id, changes);
     fields = fieldsOf(draft);

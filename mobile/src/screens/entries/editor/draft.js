@@ -47,6 +47,8 @@ export const draftOf = (entry) => ({ ...pick(entry, FIELDS), photos: entry.image
 
 export const fieldsOf = (draft) => pick(draft, FIELDS);
 
+export const dayOfDraft = ({ start, due }) => (start ?? due) && dayOf(start ?? due);
+
 /** A plan's start and a to-do's due time turn into each other. */
 export function withType({ start, due, allDay }, type, now) {
   const kind = { type, allDay };
