@@ -65,6 +65,21 @@ test('a long plan is on each of its days, and a repeat on each of its dates', as
   await page.getByRole('radio', { name: /12 March 2031, nothing planned/, checked: true }).waitFor();
 });
 
+test('on a short screen the month is folded to one week, so that the day has room', async (t) => {
+  const [mum] = await server.family('Mum');
+  await addEntry(mum, { title: 'Yoga', start: march(19, '07:00') });
+  const page = await openTab(await open(t, mum, { size: 'small' }), 'Calendar');
+  await tap(page, 'Next week');
+  await see(page, 'Yoga');
+  assert.equal(await page.getByRole('radio').count(), 7);
+  await assertAccessible(page);
+
+  await tap(page, 'March 2031: show all weeks');
+  await dayCell(page, 31).waitFor();
+  await tap(page, 'Next month');
+  await see(page, 'April 2031');
+});
+
 test("the week's first day and the clock follow the locale, and all-day dates ignore the zone", async (t) => {
   const [mum] = await server.family('Mum');
   await addEntry(mum, { title: 'Call', start: march(13, '05:00') });
@@ -95,7 +110,7 @@ test("a plan with a place says who is there, who is on the way and who can't be 
   await moveTo(kid, offsetBy(POOL, 1200, 0));
   const page = await openTab(await open(t, mum, { locale: 'en-IE' }), 'Calendar');
 
-  await see(page, 'Not there yet · Kid');
+  await see(page, 'Not there yet · Kid · 1.2 km');
   assert.equal(await rowOf(page, 'Gala').getByText('there').count(), 0);
   await openEntry(page, 'Swimming');
   await see(page, 'Not there yet · 1.2 km away');

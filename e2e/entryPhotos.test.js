@@ -91,6 +91,31 @@ test('an image that is refused leaves the entry saved, with a retry chip that ou
   await seeNo(page, 'Retry upload');
 });
 
+test('a photo shows its progress until the server has it, and what was transparent is white', async (t) => {
+  const [mum] = await server.family('Mum');
+  const page = await openTab(await open(t, mum), 'Calendar');
+  let held;
+  await page.route(/api\/media\?/, (route) => (held = route));
+  const clear = sharp({ create: { width: 40, height: 40, channels: 4, background: '#00000000' } });
+  await startPlan(page, 'Ticket', [
+    { name: 'ticket.png', mimeType: 'image/png', buffer: await clear.png().toBuffer() },
+  ]);
+  await see(page, 'Photos · 1 of 4');
+  await tap(page, 'Save');
+  await openEntry(page, 'Ticket');
+  const progress = page.getByRole('progressbar', { name: 'Uploading' });
+  await progress.waitFor();
+
+  await (await until(() => held, 'the upload')).continue();
+  await progress.waitFor({ state: 'detached' });
+  const [{ imageKeys }] = await storedEntries(mum);
+  const { channels } = await sharp(await mum.ok('GET', `/media/${imageKeys[0]}`)).stats();
+  assert.deepEqual(
+    channels.map(({ min }) => min),
+    [255, 255, 255],
+  );
+});
+
 test('an entry takes four photos and no damaged file, and shows them in the gallery', async (t) => {
   const [mum] = await server.family('Mum');
   const page = await openTab(await open(t, mum), 'Calendar');

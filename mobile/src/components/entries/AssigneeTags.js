@@ -2,11 +2,17 @@ import { attendanceOf, isAttendanceShown } from '@family/rules/attendance';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSpots } from '../../api/spots';
+import { space } from '../../theme';
+import { formatDistance } from '../../utils/distance';
+import { joinFacts } from '../../utils/joinFacts';
+import { Inline } from '../Layout';
 import { MemberAvatar } from '../MemberAvatar';
 import { Pill } from '../Pill';
+import { Txt } from '../Txt';
 
-// Past this many, the characters stand alone, so that a plan for the whole family stays one short row.
+// Past this many, the characters stand alone, so that a plan for the whole family stays a short row.
 const MOST_NAMED = 3;
+const STATES = ['there', 'notThere', 'unknown'];
 
 const NameTag = ({ member, label = member.nickname }) => (
   <Pill
@@ -16,17 +22,38 @@ const NameTag = ({ member, label = member.nickname }) => (
   />
 );
 
+const Characters = ({ members }) =>
+  members.map((member) => (
+    <View key={member.id} role="img" aria-label={member.nickname}>
+      <MemberAvatar member={member} size={24} />
+    </View>
+  ));
+
 function AttendanceTags({ assignees, place, now }) {
   const { t } = useTranslation();
   const { spots } = useSpots();
-  return assignees.map((member) => {
-    const { state } = attendanceOf(member, place, now, spots);
-    return (
+  const whereabouts = assignees.map((member) => ({ member, ...attendanceOf(member, place, now, spots) }));
+  const briefly = (state) => t(`entries.attendance.brief.${state}`);
+
+  if (assignees.length <= MOST_NAMED) {
+    return whereabouts.map(({ member, state, metres }) => (
       <NameTag
         key={member.id}
         member={member}
-        label={t(`entries.attendance.brief.${state}`, { name: member.nickname })}
+        label={joinFacts(briefly(state), member.nickname, metres && formatDistance(metres))}
       />
+    ));
+  }
+  return STATES.map((state) => {
+    const members = whereabouts.filter((it) => it.state === state).map(({ member }) => member);
+    if (members.length === 0) return null;
+    return (
+      <Inline key={state} $wrap $gap={space.hair} style={{ maxWidth: '100%', marginRight: space.tight }}>
+        <Txt variant="tiny" tone="soft">
+          {briefly(state)}
+        </Txt>
+        <Characters members={members} />
+      </Inline>
     );
   });
 }
@@ -37,10 +64,6 @@ export function AssigneeTags({ occurrence, assignees, now }) {
   if (assignees.length === 0) return <Pill icon="people-outline" label={t('entries.anyone')} />;
   if (isAttendanceShown(occurrence, now))
     return <AttendanceTags assignees={assignees} place={occurrence.entry.place} now={now} />;
-  if (assignees.length <= MOST_NAMED) return assignees.map((member) => <NameTag key={member.id} member={member} />);
-  return assignees.map((member) => (
-    <View key={member.id} role="img" aria-label={member.nickname}>
-      <MemberAvatar member={member} size={24} />
-    </View>
-  ));
+  if (assignees.length > MOST_NAMED) return <Characters members={assignees} />;
+  return assignees.map((member) => <NameTag key={member.id} member={member} />);
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useMembers } from '../../api/status';
 import { t } from '../../i18n';
 import { space } from '../../theme';
+import { joinFacts } from '../../utils/joinFacts';
 import { Pane } from '../Pane';
 import { IconLine } from '../IconLine';
 import { Column, Inline } from '../Layout';
@@ -17,9 +18,9 @@ import { StateTags } from './StateTags';
 import { Thumbnail } from './Thumbnail';
 import { TickBox } from './TickBox';
 import { toggleTodo } from './toggleTodo';
-import { describeTick, describeTimeOn, describeWhen, joinFacts } from './wording';
+import { describeTick, describeTimeOn, describeWhen } from './wording';
 
-const BODY = { flexDirection: 'row', gap: space.snug, padding: space.snug };
+const BODY = { gap: 6, padding: space.snug };
 
 function factsOf(occurrence, { day, now, members }) {
   const { entry, status } = occurrence;
@@ -68,25 +69,27 @@ export const EntryRow = memo(function EntryRow({ occurrence, day, now, style }) 
           onPress={() => navigation.navigate('EntryDetail', { entryId, date })}
           style={[BODY, isTodo && { paddingLeft: 0 }]}
         >
-          <Column $grow $gap={2}>
-            <Txt
-              variant="strong"
-              numberOfLines={2}
-              tone={isDone ? 'soft' : undefined}
-              style={isDone && { textDecorationLine: 'line-through' }}
-            >
-              {entry.title}
-            </Txt>
-            <Txt variant="caption" tone="soft">
-              {factsOf(occurrence, { day, now, members })}
-            </Txt>
-            {entry.place && <IconLine icon="location-outline">{entry.place.name}</IconLine>}
-            <Inline $wrap $gap={space.hair} style={{ marginTop: space.hair }}>
-              <AssigneeTags occurrence={occurrence} assignees={assignees} now={now} />
-              <StateTags occurrence={occurrence} now={now} />
-            </Inline>
-          </Column>
-          {entry.images.length > 0 && <Cover images={entry.images} />}
+          <Inline $gap={space.snug} style={{ alignItems: 'flex-start' }}>
+            <Column $grow $gap={2}>
+              <Txt
+                variant="strong"
+                numberOfLines={2}
+                tone={isDone ? 'soft' : undefined}
+                style={isDone && { textDecorationLine: 'line-through' }}
+              >
+                {entry.title}
+              </Txt>
+              <Txt variant="caption" tone="soft">
+                {factsOf(occurrence, { day, now, members })}
+              </Txt>
+              {entry.place && <IconLine icon="location-outline">{entry.place.name}</IconLine>}
+            </Column>
+            {entry.images.length > 0 && <Cover images={entry.images} />}
+          </Inline>
+          <Inline $wrap $gap={space.hair}>
+            <AssigneeTags occurrence={occurrence} assignees={assignees} now={now} />
+            <StateTags occurrence={occurrence} now={now} />
+          </Inline>
         </Tappable>
         <RetryChip
           entry={entry}

@@ -1,12 +1,9 @@
 import { daysBetween } from '@family/rules/days';
 import { MINUTE } from '@family/rules/durations';
 import { t } from '../../i18n';
-import { dayOf, formatClock, formatDay, formatMoment, formatSpan, localTime } from '../../utils/time';
-
-/** An all-day entry has no time to count back from, and midnight would wake people. */
-export const allDayAlertTime = (day) => localTime(day).set({ hour: 9 }).toMillis();
-
-export const joinFacts = (...facts) => facts.filter(Boolean).join(' · ');
+import { allDayAlertTime } from '../../sync/entries/alerts';
+import { joinFacts } from '../../utils/joinFacts';
+import { dayOf, formatClock, formatDay, formatMoment, formatSpan } from '../../utils/time';
 
 const range = (from, to) => (to && to !== from ? t('entries.when.range', { from, to }) : from);
 

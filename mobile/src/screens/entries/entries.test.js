@@ -8,6 +8,7 @@ import { thisPhone } from '../../../testing/phone';
 import { describeImage, photoAsset } from '../../../testing/photos';
 import { startServer } from '../../../testing/server';
 import { tapNotification } from '../../../testing/system';
+import { t } from '../../i18n';
 import { formatClock, localTime } from '../../utils/time';
 import { controlTime } from '../../../testing/time';
 
@@ -98,6 +99,12 @@ test("a plan made with the phone's own pickers and camera reaches the server, an
   await tap(/20.*1 entry/, 'radio');
   fireEvent.press(await screen.findByText('Sports day'));
   await tap('Photo 1 of 1');
+  // A phone's image view does its own fetching, so only it can say that a photo did not come.
+  const findPhoto = () => waitFor(() => screen.UNSAFE_getByProps({ contentFit: 'contain' }));
+  fireEvent(await findPhoto(), 'error', { nativeEvent: { error: 'The request timed out' } });
+  await screen.findByText(/This photo did not load/);
+  await tap(t('common.retry'));
+  await findPhoto();
   await tap('Close');
 });
 

@@ -1,7 +1,7 @@
-import { EntryAlerts } from './alerts/EntryAlerts';
 import { Calendar } from './calendar/Calendar';
 import { EntryDetail } from './detail/EntryDetail';
 import { EntryEditor } from './editor/EntryEditor';
+import { EntryAlerts } from './EntryAlerts';
 import { Todos } from './todos/Todos';
 
 export const area = {

@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Fab } from '../../../components/Fab';
 import { IconButton } from '../../../components/IconButton';
 import { QueryState } from '../../../components/QueryState';
@@ -9,8 +10,11 @@ import { useNow } from '../../../hooks/useNow';
 import { dayOf } from '../../../utils/time';
 import { useFamilyLegend } from '../useFamilyLegend';
 import { AgendaView } from './AgendaView';
-import { MonthSwitcher } from './MonthSwitcher';
 import { MonthView } from './MonthView';
+import { PageTurner } from './PageTurner';
+
+// In a shorter window, a whole month leaves no room for the chosen day's entries.
+const MONTH_FITS_HEIGHT = 640;
 
 export function Calendar({ navigation }) {
   const { t } = useTranslation();
@@ -18,15 +22,18 @@ export function Calendar({ navigation }) {
   const now = useNow();
   const { memberIds, legend, newEntryParams } = useFamilyLegend();
   const [isAgenda, setAgenda] = useState(false);
+  const { height } = useWindowDimensions();
+  const [isFolded, setFolded] = useState(height < MONTH_FITS_HEIGHT);
   // With no day chosen the calendar follows today, past midnight too.
-  const [chosenDay, chooseDay] = useState(null);
+  const [chosenDay, setChosenDay] = useState(null);
   const today = dayOf(now);
   const day = chosenDay ?? today;
+  const chooseDay = useCallback((chosen) => setChosenDay(chosen === today ? null : chosen), [today]);
 
   const actions = (
     <>
       {day !== today && (
-        <IconButton icon="today-outline" label={t('entries.calendar.goToToday')} onPress={() => chooseDay(null)} />
+        <IconButton icon="today-outline" label={t('entries.calendar.goToToday')} onPress={() => chooseDay(today)} />
       )}
       <IconButton
         icon={isAgenda ? 'grid-outline' : 'list-outline'}
@@ -45,12 +52,18 @@ export function Calendar({ navigation }) {
       fab={<Fab label={t('entries.calendar.add')} onPress={add} />}
     >
       {legend}
-      <MonthSwitcher day={day} today={today} onChoose={chooseDay} />
+      <PageTurner
+        day={day}
+        today={today}
+        unit={isFolded && !isAgenda ? 'week' : 'month'}
+        onChoose={chooseDay}
+        onFold={isAgenda ? undefined : () => setFolded(!isFolded)}
+      />
       <QueryState query={query}>
         {isAgenda ? (
           <AgendaView key={day} day={day} now={now} memberIds={memberIds} />
         ) : (
-          <MonthView day={day} today={today} now={now} memberIds={memberIds} onChoose={chooseDay} />
+          <MonthView day={day} today={today} now={now} isFolded={isFolded} memberIds={memberIds} onChoose={chooseDay} />
         )}
       </QueryState>
     </Screen>

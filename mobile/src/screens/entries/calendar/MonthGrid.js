@@ -1,15 +1,18 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useMembers } from '../../../api/status';
 import { Txt } from '../../../components/Txt';
 import { localTime } from '../../../utils/time';
 import { DayCell } from './DayCell';
+import { layOutWeek } from './days';
 
 const WEEK = { flexDirection: 'row' };
 
 export function MonthGrid({ weeks, byDay, day: chosenDay, today, onChoose }) {
   const { t } = useTranslation();
   const members = useMembers();
+  const rows = useMemo(() => weeks.map((week) => layOutWeek(week, byDay)), [weeks, byDay]);
   const month = chosenDay.slice(0, 'YYYY-MM'.length);
   return (
     // So little padding that seven targets of 44 fit the narrowest phone.
@@ -21,17 +24,16 @@ export function MonthGrid({ weeks, byDay, day: chosenDay, today, onChoose }) {
           </Txt>
         ))}
       </View>
-      {weeks.map((week) => (
-        <View key={week[0]} style={WEEK}>
-          {week.map((day) => (
+      {rows.map((cells) => (
+        <View key={cells[0].day} style={WEEK}>
+          {cells.map((cell) => (
             <DayCell
-              key={day}
-              day={day}
-              occurrences={byDay.get(day)}
+              key={cell.day}
+              {...cell}
               members={members}
-              isChosen={day === chosenDay}
-              isToday={day === today}
-              isInMonth={day.startsWith(month)}
+              isChosen={cell.day === chosenDay}
+              isToday={cell.day === today}
+              isInMonth={cell.day.startsWith(month)}
               onChoose={onChoose}
             />
           ))}

@@ -1,7 +1,11 @@
 import { addDays } from '@family/rules/days';
 import chunk from 'lodash/chunk';
+import dropRightWhile from 'lodash/dropRightWhile';
 import times from 'lodash/times';
+import uniq from 'lodash/uniq';
 import { localTime } from '../../../utils/time';
+
+const MOST_LANES = 3;
 
 /** The whole weeks that cover the month of `day`. `firstWeekday` runs from 1 for Monday to 7 for Sunday. */
 export function monthWeeks(day, firstWeekday) {
@@ -23,6 +27,25 @@ export function groupByDay(occurrences, from, to) {
     for (const day of covered) byDay.get(day)?.push(occurrence);
   }
   return byDay;
+}
+
+/**
+ * A week's cells, as `{day, occurrences, bars}`. A long plan keeps one lane all week, so that its bar is unbroken:
+ * `bars` has the plan in each lane, or undefined. One that finds no free lane has no bar.
+ */
+export function layOutWeek(week, byDay) {
+  const lanes = [];
+  for (const plan of uniq(week.flatMap((day) => byDay.get(day)))) {
+    if (plan.firstDay === plan.lastDay) continue;
+    const free = lanes.find((lane) => lane.at(-1).lastDay < plan.firstDay);
+    if (free) free.push(plan);
+    else if (lanes.length < MOST_LANES) lanes.push([plan]);
+  }
+  return week.map((day) => {
+    const occurrences = byDay.get(day);
+    const bars = lanes.map((lane) => lane.find((plan) => occurrences.includes(plan)));
+    return { day, occurrences, bars: dropRightWhile(bars, (plan) => !plan) };
+  });
 }
 
 export const rowsOfDay = (day, occurrences) => [

@@ -1,4 +1,4 @@
-import { groupByDay, monthWeeks } from './days';
+import { groupByDay, layOutWeek, monthWeeks } from './days';
 
 test.each([
   ['2031-03-12', 1, '2031-02-24', '2031-04-06'],
@@ -17,4 +17,12 @@ test('a plan that runs past both ends of the days is on each of them, and on no 
     ['2031-03-01', [gapYear]],
     ['2031-03-02', [gapYear, tea]],
   ]);
+});
+
+test('long plans that overlap each keep a lane, and a lane is used again once it is free', () => {
+  const plan = (name, from, to) => ({ name, firstDay: `2031-03-${from}`, lastDay: `2031-03-${to}` });
+  const plans = [plan('camp', '08', 11), plan('trip', 11, 14), plan('tea', 12, 12), plan('fair', 14, 20)];
+  const byDay = groupByDay(plans, '2031-03-10', '2031-03-16');
+  const lanes = layOutWeek([...byDay.keys()], byDay).map(({ bars }) => bars.map((bar) => bar?.name ?? '-').join());
+  expect(lanes).toEqual(['camp', 'camp,trip', '-,trip', '-,trip', 'fair,trip', 'fair', 'fair']);
 });

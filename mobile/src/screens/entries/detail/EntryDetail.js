@@ -49,9 +49,9 @@ export function EntryDetail({ navigation, route }) {
     >
       {entry.sync?.status === 'failed' && <RefusedChange entry={entry} />}
       <Summary occurrence={occurrence} assignees={assignees} now={now} />
+      {entry.place && <Place place={entry.place} color={assignees[0]?.color} now={now} />}
       <Assignees occurrence={occurrence} assignees={assignees} now={now} />
       {entry.images.length > 0 && <Photos entry={entry} />}
-      {entry.place && <Place place={entry.place} color={assignees[0]?.color} now={now} />}
     </Screen>
   );
 }

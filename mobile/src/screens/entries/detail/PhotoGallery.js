@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { StatusBar } from 'expo-status-bar';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
@@ -6,37 +7,44 @@ import Gallery from 'react-native-awesome-gallery';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ThemeProvider } from 'styled-components/native';
 import { EmptyState } from '../../../components/EmptyState';
+import { usePicture } from '../../../components/entries/usePicture';
 import { IconButton } from '../../../components/IconButton';
 import { Inline } from '../../../components/Layout';
 import { Pill } from '../../../components/Pill';
 import { Spinner } from '../../../components/QueryState';
-import { useMediaSource } from '../../../hooks/useMediaSource';
 import { space, themes } from '../../../theme';
 
 function FullPhoto({ image, label, onSize }) {
   const { t } = useTranslation();
-  const { source, isError, refetch } = useMediaSource(image.key);
+  const { props, hasFailed, retry } = usePicture(image.key);
+  const [isLoaded, setLoaded] = useState(false);
+
+  function onLoad({ source: { width, height } }) {
+    setLoaded(true);
+    onSize({ width, height });
+  }
+
   return (
     <View style={[StyleSheet.absoluteFill, { justifyContent: 'center' }]}>
-      {source && (
+      {props && (
         <Image
+          {...props}
           accessibilityLabel={label}
-          source={source}
           contentFit="contain"
           draggable={false}
-          onLoad={({ source: { width, height } }) => onSize({ width, height })}
+          onLoad={onLoad}
           style={StyleSheet.absoluteFill}
         />
       )}
-      {!source && !isError && <Spinner />}
-      {!source && isError && (
+      {!hasFailed && !(props && isLoaded) && <Spinner />}
+      {hasFailed && (
         <EmptyState
           icon="cloud-offline-outline"
           tone="caution"
           title={t('common.loadFailed')}
           message={t('entries.photos.unavailable')}
           actionLabel={t('common.retry')}
-          onAction={() => refetch()}
+          onAction={retry}
         />
       )}
     </View>
@@ -67,6 +75,7 @@ export function PhotoGallery({ images, initialIndex, onClose }) {
       onRequestClose={onClose}
     >
       <ThemeProvider theme={themes.dark}>
+        <StatusBar style="light" />
         <Gallery
           ref={gallery}
           data={images}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Thumbnail } from '../../../components/entries/Thumbnail';
+import { EntryPicture, Thumbnail } from '../../../components/entries/Thumbnail';
 import { UploadState } from '../../../components/entries/UploadState';
 import { Column, Inline } from '../../../components/Layout';
 import { SectionLabel } from '../../../components/SectionLabel';
@@ -25,6 +25,8 @@ export function Photos({ entry }) {
             style={{ flexGrow: 1, flexBasis: images.length === 3 ? '30%' : '45%' }}
           >
             <Thumbnail image={image} style={{ height: images.length === 1 ? 180 : 120, borderRadius: corner.control }}>
+              {/* At this size a thumbnail is soft, so it only stands in until the photo comes. */}
+              <EntryPicture image={image} />
               <UploadState image={image} />
             </Thumbnail>
           </Tappable>

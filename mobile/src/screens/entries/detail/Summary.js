@@ -1,15 +1,17 @@
 import { hasAttendance } from '@family/rules/attendance';
+import { deadlineOf } from '@family/rules/occurrenceStatus';
 import { ON_TIME_BONUS } from '@family/rules/scoring';
 import { useTranslation } from 'react-i18next';
 import { useMembers } from '../../../api/status';
 import { Pane } from '../../../components/Pane';
 import { ColorBar } from '../../../components/entries/ColorBar';
 import { StateTags } from '../../../components/entries/StateTags';
-import { describeAlert, describeTick, describeWhen, joinFacts } from '../../../components/entries/wording';
+import { describeAlert, describeTick, describeWhen } from '../../../components/entries/wording';
 import { IconLine } from '../../../components/IconLine';
 import { Column, Inline } from '../../../components/Layout';
 import { Txt } from '../../../components/Txt';
 import { space } from '../../../theme';
+import { joinFacts } from '../../../utils/joinFacts';
 
 export function Summary({ occurrence, assignees, now }) {
   const { t } = useTranslation();
@@ -18,11 +20,12 @@ export function Summary({ occurrence, assignees, now }) {
   const isUndated = occurrence.startsAt === null;
   const author = members.find(({ id }) => id === entry.createdBy);
   const points = t('entries.points', { count: entry.points });
+  const canBeOnTime = status === 'open' && now <= (deadlineOf(entry, occurrence) ?? -Infinity);
   const facts = Object.entries({
     repeat: entry.repeat !== 'none' && t(`entries.repeats.${entry.repeat}`),
     'alarm-outline': entry.alertMinutes !== null && !isUndated && describeAlert(entry),
     'star-outline':
-      entry.type === 'todo' && (isUndated ? points : t('entries.detail.bonus', { points, bonus: ON_TIME_BONUS })),
+      entry.type === 'todo' && (canBeOnTime ? t('entries.detail.bonus', { points, bonus: ON_TIME_BONUS }) : points),
     'megaphone-outline': entry.lateAlert && hasAttendance(entry) && t('entries.detail.lateAlert'),
     'person-outline': author && t('entries.detail.addedBy', { name: author.nickname }),
   }).filter(([, text]) => text);

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { PhotoTile, Thumbnail } from '../../../components/entries/Thumbnail';
+import { PhotoTile, Picture, Thumbnail } from '../../../components/entries/Thumbnail';
 import { UploadState } from '../../../components/entries/UploadState';
 import { FieldFrame } from '../../../components/FieldFrame';
 import { IconButton } from '../../../components/IconButton';
@@ -22,7 +22,9 @@ function DraftPhoto({ photo, image, removeLabel, onRemove }) {
   return (
     <View style={{ flexBasis: '47%', flexGrow: 1, maxWidth: '49%' }}>
       {photo.uri ? (
-        <PhotoTile source={photo} style={TILE} />
+        <PhotoTile style={TILE}>
+          <Picture source={photo} />
+        </PhotoTile>
       ) : (
         <Thumbnail image={photo} style={TILE}>
           {image && <UploadState image={image} />}

@@ -1,0 +1,33 @@
+import { randomUUID } from 'node:crypto';
+import { HOUR } from '@family/rules/durations';
+import { loadEntries, restart } from '../../../testing/entries';
+import { setUpHousehold } from '../../../testing/household';
+
+const home = setUpHousehold(() => ({ ...loadEntries(), ...require('./alerts') }));
+
+const pendingTitles = (phone) => [...phone.parts.notifications.scheduled.values()].map(({ content }) => content.title);
+
+async function planForKid(title) {
+  const start = new Date(home.time.now() + 5 * HOUR).toISOString();
+  const id = randomUUID();
+  await home.mum.api.put(`/entries/${id}`, { title, start, assigneeIds: [home.kid.id], alertMinutes: 30 });
+  return id;
+}
+
+test('with no screen open, alerts follow what others plan and delete, and outlast a check with no network', async () => {
+  const phone = await home.phoneOf(home.kid);
+  const swim = await planForKid('Swim');
+  await phone.app.refreshEntryAlerts();
+  expect(pendingTitles(phone)).toEqual(['Swim']);
+
+  await planForKid('Judo');
+  await home.mum.api.delete(`/entries/${swim}`);
+  phone.setSignal(false);
+  await restart(phone);
+  await phone.app.refreshEntryAlerts();
+  expect(pendingTitles(phone)).toEqual(['Swim']);
+
+  phone.setSignal(true);
+  await phone.app.refreshEntryAlerts();
+  expect(pendingTitles(phone)).toEqual(['Judo']);
+});
