@@ -6,6 +6,9 @@ import yauzl from 'yauzl';
 
 const COLUMNS = 19;
 const LONGEST_LINE = 100_000;
+// A carriage return at the end of a chunk waits to see whether a line feed follows.
+const LINE_END = /\r?\n|\r(?!$)/;
+const QUOTED = /^"((?:[^"]|"")*)"$/;
 const FEATURE_CLASS = /^[AHLPRSTUV]?$/;
 // Administrative areas and the sea floor are not places to be at, and neither are towns that are gone.
 const UNWANTED = /^(A\.|U\.|P\.PPL(H|Q|W|CH)$)/;
@@ -22,9 +25,15 @@ export class GeoNamesError extends Error {}
 
 const decimal = (text) => (/^-?\d+(\.\d+)?(e[+-]?\d+)?$/i.test(text) ? Number(text) : NaN);
 
+/** A file that was trimmed in a spreadsheet comes back with quoted cells and empty columns at the end. */
+function columnsOf(line) {
+  const columns = line.split('\t').map((cell) => cell.trim().replace(QUOTED, (_, text) => text.replaceAll('""', '"')));
+  return columns.slice(COLUMNS).some(Boolean) ? columns : columns.slice(0, COLUMNS);
+}
+
 function parseLine(line, lineNumber) {
   const refuse = (reason) => new GeoNamesError(`Line ${lineNumber} ${reason}.`);
-  const columns = line.split('\t').map((column) => column.trim());
+  const columns = columnsOf(line);
   if (columns.length !== COLUMNS) throw refuse(`should have ${COLUMNS} tab-separated columns, not ${columns.length}`);
 
   const [id, name, , otherNames, latitude, longitude, featureClass, featureCode, country, , regionCode] = columns;
@@ -81,7 +90,7 @@ export async function* readGeoNames(file) {
 
   try {
     for await (const chunk of stream) {
-      const lines = (unfinished + decoder.decode(chunk, { stream: true })).split('\n');
+      const lines = (unfinished + decoder.decode(chunk, { stream: true })).split(LINE_END);
       unfinished = lines.pop();
       if (unfinished.length > LONGEST_LINE) throw new GeoNamesError('It is not a list with one place on each line.');
       bytesRead += chunk.length;
