@@ -58,6 +58,23 @@ test('importing again doubles nothing, and takes new names', async (t) => {
   assert.equal((await search('camden town')).filter((name) => name === 'Camden Town').length, 1);
 });
 
+test('a school across town is found before thousands of others in the region', async (t) => {
+  const { importFile, search } = await startServer(t);
+  const school = (id, name, lat) => geoNamesLine({ id, name, lat, lng: -0.14, feature: 'S.SCH' });
+  const far = Array.from({ length: 2500 }, (_, index) => school(index + 1, `Quillfeather ${index}`, 52.6));
+  importFile([...far, school(9000, 'Quillfeather High', 51.7)].join('\n'));
+  assert.equal((await search('quillfeather'))[0], 'Quillfeather High');
+});
+
+test('a file that a spreadsheet saved is read the same', async (t) => {
+  const { importFile, search } = await startServer(t);
+  const quoted = (line) => `${line.replace(/[^\t]+/g, '"$&"')}\t\r`;
+  const saved = COUNTRY_FILE.replace('Academy', '""New"" Academy').trim().split('\n').map(quoted).join('');
+
+  assert.match(importFile(saved).stdout, /Imported 4 places/);
+  assert.deepEqual(await search('quillfeather'), ['Quillfeather Primary School', 'Quillfeather "New" Academy']);
+});
+
 test('a long import shows its progress', async (t) => {
   const { importFile } = await startServer(t);
   const well = (id) => geoNamesLine({ id, name: `Well ${id}`, lat: 52, lng: -1, feature: 'H.WLL' });

@@ -5,7 +5,7 @@ import { MINUTE } from '@family/rules/durations';
 import Database from 'better-sqlite3';
 import KDBush from 'kdbush';
 import { readBundledTowns } from './bundledTowns.js';
-import { placeWriter } from './placeWriter.js';
+import { compactIndex, placeWriter } from './placeWriter.js';
 import { edition, isUpToDate } from './townsFile.js';
 
 function buildTree(towns) {
@@ -16,10 +16,12 @@ function buildTree(towns) {
 
 function write(file, towns) {
   const db = new Database(file);
-  const save = placeWriter(db);
+  // Few towns share a longer prefix, and each length that is indexed delays the server's first start.
+  const save = placeWriter(db, { longestPrefix: 2 });
   db.transaction(() => {
     // A town's id is its rank by population, here and in the tree, so "lowest id" always means "largest".
     towns.forEach((town, rank) => save({ ...town, id: rank }));
+    compactIndex(db);
     db.exec('CREATE TABLE tree (data BLOB NOT NULL)');
     db.prepare('INSERT INTO tree VALUES (?)').run(buildTree(towns));
     db.pragma(`user_version = ${edition()}`);

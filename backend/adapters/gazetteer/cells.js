@@ -1,9 +1,10 @@
 /**
- * The text index also holds, as words, the two grid cells that each place lies in. "Starts with s, and is near here"
+ * The text index also holds, as words, the cell of each grid that a place lies in. "Starts with s, and is near here"
  * is then one lookup, however many places in the world start with s.
  */
 export const GRIDS = {
   neighbourhood: { letter: 'n', degrees: 0.05 },
+  district: { letter: 'd', degrees: 0.25 },
   region: { letter: 'r', degrees: 1 },
 };
 

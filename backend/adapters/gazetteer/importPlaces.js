@@ -2,7 +2,10 @@ import { existsSync, mkdirSync } from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
 import { GeoNamesError, readGeoNames } from './geonames.js';
-import { placeWriter } from './placeWriter.js';
+import { compactIndex, placeWriter } from './placeWriter.js';
+
+// In one country's file, long words such as "school" and the country's own name are shared by a great many places.
+const LONGEST_PREFIX = 12;
 
 /**
  * Adds the places of a GeoNames file to `importsFile`: all of them, or none if any line is wrong. A place keeps its
@@ -15,7 +18,7 @@ export async function importPlaces({ source, importsFile, onProgress }) {
   try {
     // A running server keeps searching while the import is written.
     db.pragma('journal_mode = WAL');
-    const save = placeWriter(db);
+    const save = placeWriter(db, { longestPrefix: LONGEST_PREFIX });
     let read = 0;
     db.exec('BEGIN IMMEDIATE');
     for await (const { places, fraction } of readGeoNames(source)) {
@@ -24,6 +27,7 @@ export async function importPlaces({ source, importsFile, onProgress }) {
       onProgress?.({ read, fraction });
     }
     if (read === 0) throw new GeoNamesError('It lists no places.');
+    compactIndex(db);
     db.exec('COMMIT');
     db.pragma('wal_checkpoint(TRUNCATE)');
     return { read, total: db.prepare('SELECT count(*) FROM places').pluck().get() };

@@ -2,8 +2,8 @@ import path from 'node:path';
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
 import lodash from 'lodash';
-import { openPlaceIndex, openPlaceIndexIfMade } from './placeIndex.js';
-import { isSamePlace, rank } from './ranking.js';
+import { openImports, openTowns } from './placeIndex.js';
+import { bestOf, isSamePlace } from './ranking.js';
 import { ensureTownsFile } from './townsFile.js';
 import { wordsOf } from './words.js';
 
@@ -23,13 +23,13 @@ const asLabel = ({ name, lat, lng, kind, population }) => ({ name, lat, lng, kin
  */
 export async function openGazetteer({ file = DEFAULT_FILE, importsFile } = {}) {
   await ensureTownsFile(file);
-  const towns = openPlaceIndex(file);
+  const towns = openTowns(file);
   const townById = towns.db.prepare('SELECT name, lat, lng, kind, population FROM places WHERE id = ?');
   const nameById = towns.db.prepare('SELECT name FROM places WHERE id = ?').pluck();
   const tree = KDBush.from(new Uint8Array(towns.db.prepare('SELECT data FROM tree').pluck().get()).buffer);
 
   let imports;
-  const imported = () => (imports ??= importsFile && openPlaceIndexIfMade(importsFile));
+  const imported = () => (imports ??= importsFile && openImports(importsFile));
 
   /** The largest town in each cell of a grid, so that a map's labels are spread over it. */
   function largestTowns({ south, west, north, east }) {
@@ -47,18 +47,6 @@ export async function openGazetteer({ file = DEFAULT_FILE, importsFile } = {}) {
     return places.filter(({ lat, lng }) => lat >= south && lat <= north && lng >= west && lng <= east);
   }
 
-  // The towns' ids go by size, so their first matches are the largest, which may outrank nearer ones.
-  const townMatches = (words, near) => [
-    ...(near ? towns.nearestMatches(words, near) : []),
-    ...towns.firstMatches(words, near),
-  ];
-
-  function importedMatches(words, near) {
-    if (!imported()) return [];
-    const nearest = near ? imports.nearestMatches(words, near) : [];
-    return nearest.length < RESULTS ? [...nearest, ...imports.firstMatches(words)] : nearest;
-  }
-
   return {
     /** The nearest town's name, or null at sea or in the wilderness. */
     nearestTown({ lat, lng }) {
@@ -70,9 +58,8 @@ export async function openGazetteer({ file = DEFAULT_FILE, importsFile } = {}) {
     search(query, near) {
       const words = wordsOf(query).slice(0, MOST_WORDS);
       if (words.length === 0) return [];
-      const found = [townMatches(words, near), importedMatches(words, near)];
-      const candidates = found.flatMap((places) => lodash.uniqBy(places, 'id'));
-      return rank(candidates, words, near).slice(0, RESULTS).map(published);
+      const candidates = lodash.compact([towns, imported()]).flatMap((index) => index.candidates(words, near, RESULTS));
+      return bestOf(candidates, words, near, RESULTS).map(published);
     },
 
     /** Labels for a map, most important first. Close up, imported places follow the towns. */

@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import Database from 'better-sqlite3';
+import lodash from 'lodash';
 import { cellsAround, GRIDS } from './cells.js';
 
 const CACHE_KB = 4000;
@@ -17,7 +18,7 @@ function textQuery([first, ...rest], suffix) {
 }
 
 /** Reads a file that `placeWriter` made. Each lookup touches a bounded number of rows. */
-function placeIndex(db) {
+function placeIndex(db, { idsGoBySize }) {
   db.pragma(`cache_size = -${CACHE_KB}`);
   const matching = (limit) =>
     `SELECT places.* FROM (SELECT rowid FROM words WHERE words MATCH @match ORDER BY rowid LIMIT ${limit}) AS found
@@ -28,36 +29,45 @@ function placeIndex(db) {
      ORDER BY pow(lat - @lat, 2) + pow((lng - @lng) * cos(radians(@lat)), 2) LIMIT ${CANDIDATES}`,
   );
 
+  /** The nearest matches, from ever wider cells until there are `count`. */
+  function nearestMatches(text, { lat, lng }, count) {
+    const found = [];
+    for (const grid of Object.values(GRIDS)) {
+      const within = nearest.all({ match: `${text} AND ${inCells({ lat, lng }, grid)}`, lat, lng });
+      found.push(...within);
+      if (within.length >= count) break;
+    }
+    return found;
+  }
+
   return {
     db,
     around: ({ lat, lng }) => nearest.all({ match: inCells({ lat, lng }, GRIDS.neighbourhood), lat, lng }),
 
-    /** The nearest matches: in the neighbourhood, and in the region too if that gives few. */
-    nearestMatches(words, { lat, lng }) {
-      const within = (grid) =>
-        nearest.all({ match: `${textQuery(words, '*')} AND ${inCells({ lat, lng }, grid)}`, lat, lng });
-      const close = within(GRIDS.neighbourhood);
-      return close.length < CANDIDATES ? [...close, ...within(GRIDS.region)] : close;
-    },
-
-    /** The matches with the lowest ids: by prefix and by whole word anywhere, and by prefix in the region of `near`. */
-    firstMatches(words, near) {
+    /** Places worth ranking: all that match if they are few, else the `count` nearest and the first by id. */
+    candidates(words, near, count) {
       const prefixes = textQuery(words, '*');
-      const inRegion = near ? [`${prefixes} AND ${inCells(near, GRIDS.region)}`] : [];
-      return [...inRegion, prefixes, textQuery(words, '')].flatMap((match) => first.all({ match }));
+      const found = first.all({ match: prefixes });
+      if (found.length < CANDIDATES) return found;
+      found.push(...first.all({ match: textQuery(words, '') }));
+      if (near) found.push(...nearestMatches(prefixes, near, count));
+      // The region's largest towns may outrank nearer ones.
+      if (near && idsGoBySize) found.push(...first.all({ match: `${prefixes} AND ${inCells(near, GRIDS.region)}` }));
+      return lodash.uniqBy(found, 'id');
     },
   };
 }
 
 const open = (file) => new Database(file, { readonly: true, fileMustExist: true });
 
-export const openPlaceIndex = (file) => placeIndex(open(file));
+export const openTowns = (file) => placeIndex(open(file), { idsGoBySize: true });
 
 /** Gives null until an import has made the file and its tables. */
-export function openPlaceIndexIfMade(file) {
+export function openImports(file) {
   if (!existsSync(file)) return null;
   const db = open(file);
-  if (db.prepare("SELECT 1 FROM sqlite_master WHERE name = 'words'").get()) return placeIndex(db);
+  if (db.prepare("SELECT 1 FROM sqlite_master WHERE name = 'words'").get())
+    return placeIndex(db, { idsGoBySize: false });
   db.close();
   return null;
 }

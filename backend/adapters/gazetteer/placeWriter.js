@@ -6,7 +6,7 @@ import { fold } from './words.js';
 const require = createRequire(import.meta.url);
 
 // Names are folded before they are indexed, so the `ascii` tokenizer only has to split them at spaces.
-const TABLES = `
+const tables = (longestPrefix) => `
   CREATE TABLE IF NOT EXISTS places (
     id INTEGER PRIMARY KEY,
     name TEXT NOT NULL,
@@ -19,7 +19,7 @@ const TABLES = `
   );
   CREATE VIRTUAL TABLE IF NOT EXISTS words USING fts5(
     name, aliases, area, cells,
-    content='', contentless_delete=1, detail=column, tokenize=ascii, prefix='1 2'
+    content='', contentless_delete=1, detail=column, tokenize=ascii, prefix='${lodash.range(1, longestPrefix + 1).join(' ')}'
   );
 `;
 
@@ -35,9 +35,12 @@ function areaNamer() {
   );
 }
 
-/** Makes the tables if they are missing, and gives a function that saves a place, replacing any with its id. */
-export function placeWriter(db) {
-  db.exec(TABLES);
+/**
+ * Makes the tables if they are missing, and gives a function that saves a place, replacing any with its id.
+ * Prefixes of up to `longestPrefix` letters get an index. A search for a longer one reads every place that has it.
+ */
+export function placeWriter(db, { longestPrefix }) {
+  db.exec(tables(longestPrefix));
   const savePlace = db.prepare('INSERT INTO places VALUES (?, ?, ?, ?, ?, ?, ?, ?)');
   const saveWords = db.prepare('INSERT INTO words (rowid, name, aliases, area, cells) VALUES (?, ?, ?, ?, ?)');
   const forgetPlace = db.prepare('DELETE FROM places WHERE id = ?');
@@ -56,3 +59,6 @@ export function placeWriter(db) {
     saveWords.run(id, folded, aliases, `${areaWords} ${kind}`, cellsOf(place).join(' '));
   };
 }
+
+/** Merges the text index, which is written in many parts, into one that a search can skip through. */
+export const compactIndex = (db) => db.exec("INSERT INTO words (words) VALUES ('optimize')");

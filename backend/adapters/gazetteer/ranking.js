@@ -42,7 +42,11 @@ function score(place, words, near) {
 export const isSamePlace = (a, b) =>
   a.name === b.name && a.kind === b.kind && metresBetween(a, b) < SAME_PLACE_WITHIN_M;
 
-export function rank(candidates, words, near) {
-  const ranked = lodash.sortBy(candidates, (place) => -score(place, words, near));
-  return lodash.uniqWith(ranked, isSamePlace);
+export function bestOf(candidates, words, near, count) {
+  const best = [];
+  for (const place of lodash.sortBy(candidates, (candidate) => -score(candidate, words, near))) {
+    if (!best.some((other) => isSamePlace(place, other))) best.push(place);
+    if (best.length === count) break;
+  }
+  return best;
 }

@@ -13,7 +13,7 @@ export const SOURCES = {
 };
 
 // Raise this when the file's tables or the folding of names change.
-const FORMAT = 2;
+const FORMAT = 3;
 
 /** Differs when the format or either bundled list does, so that an upgrade rebuilds the file. */
 export const edition = () => Object.values(SOURCES).reduce((sum, source) => sum + statSync(source).size, FORMAT);
