@@ -1,10 +1,12 @@
+import { CLOCK_SLACK_MS } from './clockErrors.js';
 import { MINUTE, SECOND } from './durations.js';
 import { metresBetween } from './geo.js';
 import { errorOf, isUsable } from './position.js';
 
 // Which of a phone's fixes become points. Android joins its time and distance filters with AND and iOS has no time
 // filter, so "50 m or 10 minutes" is decided here. A `track` is what the phone remembers between fixes:
-// `{since, last, rest, pendingSince}`, all optional, with times in epoch milliseconds by the server's clock.
+// `{since, last, rest, pendingSince, silence, issue, issueAt}`, all optional, with times in epoch milliseconds by the
+// server's clock.
 
 export const MOVE_M = 50;
 export const STILL_FIX_EVERY_MS = MINUTE;
@@ -15,7 +17,7 @@ const EXTRA_FIX_EVERY_MS = 20 * SECOND;
 // A departure settles within 10 minutes of good fixes. With none to be had, the battery matters more.
 const EXTRA_FIXES_FOR_MS = 15 * MINUTE;
 const QUIET_AFTER_MS = 60 * MINUTE;
-const CLOCK_SLACK_MS = 30 * SECOND;
+const JUST_ENDED_MS = MINUTE;
 
 const wantsExtraFixes = ({ pendingSince }, now) => Boolean(pendingSince) && now - pendingSince < EXTRA_FIXES_FOR_MS;
 
@@ -36,6 +38,17 @@ const hasLeft = (rest, fix) => !rest || metresBetween(rest, fix) >= Math.max(MOV
 const withoutFuture = (track, now) =>
   Math.max(track.since ?? 0, track.last?.recordedAt ?? 0) > now + CLOCK_SLACK_MS ? {} : track;
 
+/** Time spent with a known issue, such as no permission, is no fault of the task's. */
+function silentSince({ last, since, issue, issueAt }, now) {
+  const heardAt = Math.max(last?.recordedAt ?? 0, since ?? 0, issueAt ?? 0);
+  return heardAt > 0 && !issue && now - heardAt > QUIET_AFTER_MS ? heardAt : null;
+}
+
+function withPoint(track, point) {
+  const from = silentSince(track, point.recordedAt);
+  return { ...track, last: point, ...(from && { silence: { from, to: point.recordedAt } }) };
+}
+
 /** Gives the `points` to record and the next `track`. With `keepAll`, any fix that is new is recorded. */
 export function filterFixes(before, fixes, now, { keepAll = false } = {}) {
   let track = withoutFuture(before, now);
@@ -45,7 +58,7 @@ export function filterFixes(before, fixes, now, { keepAll = false } = {}) {
     if (hasLeft(track.rest, fix)) track = { ...track, rest: fix };
     if (keepAll || isWorthRecording(track, fix)) {
       points.push(fix);
-      track = { ...track, last: fix };
+      track = withPoint(track, fix);
     }
   }
   return { points, track };
@@ -56,27 +69,7 @@ export const paceOf = (track, now) =>
   track.rest && now - track.rest.recordedAt >= STILL_AFTER_MS && !wantsExtraFixes(track, now) ? 'still' : 'moving';
 
 /** When the background task last gave a sign of life, if that was so long ago that the system must have stopped it. */
-export function quietSince({ last, since }, now) {
-  const heardAt = last?.recordedAt ?? since;
-  return now - heardAt > QUIET_AFTER_MS ? heardAt : null;
-}
-
-/** A fix is stamped by the phone's clock, or on some Android phones by the satellites', which needs no correction. */
-export function correctFixTime(stamp, phoneNow, offset) {
-  const isNear = (time) => Math.abs(stamp - time) < CLOCK_SLACK_MS;
-  return Math.round(isNear(phoneNow + offset) && !isNear(phoneNow) ? stamp : stamp + offset);
-}
-
-/**
- * Mends `times`, in the order recorded, after the phone's clock was set at an unknown moment between `from` and `to`.
- * All are by the clock as it read then, and later ones are out by `-correction`. The change shows as the step that comes
- * nearest to its size.
- */
-export function mendClockJump(times, { from, to, correction }) {
-  const line = [from, ...times, to];
-  // Time never runs backwards, so only a step at least as long as a forward change can hold it.
-  const steps = line.slice(1).map((time, index) => time - line[index] + correction);
-  const misfits = steps.map((step) => (step < -CLOCK_SLACK_MS ? Infinity : Math.abs(step)));
-  const jump = misfits.reduce((best, misfit, index) => (misfit < misfits[best] ? index : best), 0);
-  return times.map((time, index) => (index >= jump ? time + correction : time));
+export function quietSince(track, now) {
+  // Opening the app revives the task, whose first point may come before anyone has looked.
+  return silentSince(track, now) ?? (now - track.silence?.to < JUST_ENDED_MS ? track.silence.from : null);
 }

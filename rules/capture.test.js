@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { correctFixTime, filterFixes, isPointDue, mendClockJump, paceOf, quietSince } from './capture.js';
+import { filterFixes, isPointDue, paceOf, quietSince } from './capture.js';
 import { HOUR, MINUTE, SECOND } from './durations.js';
 import { metresBetween, offsetBy } from './geo.js';
 
@@ -76,19 +76,15 @@ test('a task is quiet after an hour with no point', () => {
   assert.equal(quietSince({}, START), null);
 });
 
-test("a fix's time is corrected once, whichever clock stamped it", () => {
-  const phoneNow = START + 3 * HOUR;
-  assert.equal(correctFixTime(phoneNow - 999.6, phoneNow, -3 * HOUR), START - 1000);
-  assert.equal(correctFixTime(START - 1000, phoneNow, -3 * HOUR), START - 1000);
+test('a silence is still reported just after the point that ends it', () => {
+  const { track } = after([fix(0, 0), fix(0, 3 * HOUR)]);
+  assert.equal(quietSince(track, START + 3 * HOUR + 5 * SECOND), START);
+  assert.equal(quietSince(track, START + 3 * HOUR + 5 * MINUTE), null);
 });
 
-test('times are mended wherever in an outage the clock was set, and by however much', () => {
-  const truth = [3, 6, 9, 12, 15].map((minutes) => START + minutes * MINUTE);
-  for (const jump of [-20 * HOUR, -7 * MINUTE, 7 * MINUTE, 20 * HOUR]) {
-    for (let first = 0; first <= truth.length; first += 1) {
-      const stamped = truth.map((time, index) => (index >= first ? time + jump : time));
-      const mended = mendClockJump(stamped, { from: START, to: START + 18 * MINUTE + jump, correction: -jump });
-      assert.deepEqual(mended, truth);
-    }
-  }
+test('a time with no permission is not blamed on the task', () => {
+  const blocked = { last: fix(0, 0), issue: 'permission', issueAt: START };
+  const now = START + 3 * HOUR;
+  assert.equal(quietSince({ ...blocked, issue: null, issueAt: now }, now), null);
+  assert.equal(quietSince(after([fix(0, 3 * HOUR)], blocked).track, now), null);
 });

@@ -3,6 +3,8 @@ import { SECOND } from '@family/rules/durations';
 import * as BackgroundTask from 'expo-background-task';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
+import isMatch from 'lodash/isMatch';
+import { Platform } from 'react-native';
 import { t } from '../i18n';
 import { logFailure } from '../utils/logFailure';
 import { withDeadline } from '../utils/withDeadline';
@@ -38,13 +40,30 @@ export function defineBackgroundTasks({ onFixes, onFence, onCheck }) {
   define(CHECK, onCheck);
 }
 
-/** Starts the location task, or changes its pace. */
-export function startTracking(pace) {
+// Android loads the app's code afresh for each task run that has no screen, so only the system knows what it was asked.
+// Asking again brings a fix at once and fires every geofence, each of which would wake the app to ask once more.
+
+async function isTrackingAt(pace) {
+  const options = await TaskManager.getTaskOptionsAsync(TRACKING);
+  // A new Android process reads the interval back as an Int, which expo-location ignores, giving a fix every 2 or 3 s.
+  // The Long that it does use never shows in these options.
+  const hasLostInterval = Platform.OS === 'android' && Boolean(options?.timeInterval);
+  return options?.accuracy === PACES[pace].accuracy && !hasLostInterval;
+}
+
+async function isWatching(regions) {
+  const watched = (await TaskManager.getTaskOptionsAsync(FENCES))?.regions ?? [];
+  return watched.length === regions.length && isMatch(watched, regions);
+}
+
+/** Starts the location task, or changes its pace. With `afresh`, it asks even if nothing seems to have changed. */
+export async function startTracking(pace, { afresh }) {
+  if (!afresh && (await isTrackingAt(pace))) return;
   const foregroundService = {
     notificationTitle: t('sharing.service.title'),
     notificationBody: t('sharing.service.body'),
   };
-  return Location.startLocationUpdatesAsync(TRACKING, {
+  await Location.startLocationUpdatesAsync(TRACKING, {
     ...PACES[pace],
     // A distance filter would silence a still phone, which must report every 10 minutes.
     distanceInterval: 0,
@@ -66,7 +85,7 @@ async function stop(name) {
 export const stopTracking = () => stop(TRACKING);
 
 /** Wakes the app on crossing any of up to 20 circles `{id, lat, lng, radiusM}`. */
-export function setFences(circles) {
+export async function setFences(circles, { afresh }) {
   if (circles.length === 0) return stop(FENCES);
   const regions = circles.map(({ id, lat, lng, radiusM }) => ({
     identifier: id,
@@ -74,7 +93,7 @@ export function setFences(circles) {
     longitude: lng,
     radius: radiusM,
   }));
-  return Location.startGeofencingAsync(FENCES, regions);
+  if (afresh || !(await isWatching(regions))) await Location.startGeofencingAsync(FENCES, regions);
 }
 
 export const startPeriodicCheck = () =>

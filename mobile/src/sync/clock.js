@@ -16,11 +16,10 @@ export const serverNow = () => Date.now() + clock.offset;
 /** `offset` turns the phone's time into the server's; `checkedAt` is the server's time when that was last confirmed. */
 export const readClock = () => clock;
 
+export const isClockSetBack = () => serverNow() < clock.checkedAt - TOLERANCE_MS;
+
 /** False after a silence, and when the phone's clock has been set since the last reply. */
-export function isClockTrusted() {
-  const age = serverNow() - clock.checkedAt;
-  return age > -TOLERANCE_MS && age < TRUSTED_FOR_MS;
-}
+export const isClockTrusted = () => !isClockSetBack() && serverNow() < clock.checkedAt + TRUSTED_FOR_MS;
 
 export async function restoreClock() {
   const stored = await readStored(KEY);

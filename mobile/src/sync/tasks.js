@@ -64,7 +64,8 @@ async function askServer() {
 async function onCheck() {
   await restorePhone();
   if (!isInFamily()) return stopPeriodicCheck();
-  await Promise.all([askServer().catch(logFailure('check for alerts')), reviveCapture()]);
+  // Indoors a fix can take longer than the task has, so what is already buffered does not wait for it.
+  await Promise.all([askServer().catch(logFailure('check for alerts')), nudgeQueue(), reviveCapture()]);
 }
 
 defineBackgroundTasks({ onFixes, onFence, onCheck });

@@ -15,7 +15,7 @@ const location = phonePart('location', () => ({
   place: null,
   watchers: new Set(),
   hasForegroundService: false,
-  fenceRegistrations: 0,
+  registrations: 0,
 }));
 const tasks = phonePart('tasks', () => ({ registered: new Map() }));
 const app = phonePart('app', () => ({ state: 'active', listeners: new Set() }));
@@ -81,14 +81,17 @@ export const startLocationUpdatesAsync = native((name, options) => {
   }
   // From the background, Android leaves the service as it is.
   if (isAndroid && app.state === 'active') location.hasForegroundService = Boolean(options.foregroundService);
+  location.registrations += 1;
   tasks.registered.set(name, { type: 'location', pausesUpdatesAutomatically: true, ...options });
 });
 
 export const startGeofencingAsync = native((name, regions) => {
   if (regions.length === 0) throw new Error('Regions array cannot be empty.');
   need('background');
-  location.fenceRegistrations += 1;
+  location.registrations += 1;
   // No region has a known side yet, so each fires once.
-  const monitored = isAndroid ? regions : regions.slice(0, IOS_REGION_LIMIT);
+  const monitored = isAndroid
+    ? regions.map((region) => ({ ...region, notifyOnEnter: true, notifyOnExit: true }))
+    : regions.slice(0, IOS_REGION_LIMIT);
   tasks.registered.set(name, { type: 'geofencing', regions: monitored, sides: new Map() });
 });

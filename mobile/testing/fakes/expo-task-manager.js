@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { bench, nativeCalls, phonePart } from '../hardware';
 
 // `registered` maps a task's name to its options, and outlives the app. `defined` belongs to the run that loaded last.
@@ -9,6 +10,12 @@ Object.assign(tasks, { defined, run: bench.run });
 
 export const defineTask = (name, executor) => void defined.set(name, executor);
 export const isTaskRegisteredAsync = native((name) => tasks.registered.has(name));
+
+// Android leaves out a Long, which the interval is until the task has been read back from disk.
+export const getTaskOptionsAsync = native((name) => {
+  const { type, timeInterval, isRestored, ...options } = tasks.registered.get(name) ?? {};
+  return type ? { ...options, ...((Platform.OS === 'ios' || isRestored) && { timeInterval }) } : null;
+});
 
 export const unregisterTaskAsync = native((name) => {
   if (tasks.registered.get(name)?.type === 'location') parts.location.hasForegroundService = false;

@@ -16,14 +16,11 @@ export const ISSUE = 'sharing.issue';
 
 defineOperation(ISSUE, { lane: LOCATION_LANE, send: (device) => http.put('/me/device', device) });
 
-// What this run of the app has asked of the system. iOS fires every geofence on registering, so it is not asked twice.
-let armed = {};
-
 const reportIssue = (issue) =>
   changeTrack(async (track) => {
     if (track.issue === issue || !isSharingHere()) return;
     await enqueue(ISSUE, { issue });
-    return { ...track, issue };
+    return { ...track, issue, issueAt: serverNow() };
   });
 
 async function arm({ afresh }) {
@@ -34,7 +31,6 @@ async function arm({ afresh }) {
   const track = await readTrack();
   const pace = isSharingHere() && access.canLocateInBackground ? paceOf(track, serverNow()) : null;
   if (afresh) {
-    armed = {};
     const since = pace && quietSince(track, serverNow());
     useSharingState.setState({ quietSince: since });
     // A task can be dead while the system calls it started. In the background it is only started again, as stopping
@@ -42,13 +38,13 @@ async function arm({ afresh }) {
     if (since && isInForeground()) await stopTracking();
   }
 
-  if (pace !== armed.pace) await (pace ? startTracking(pace) : stopTracking());
-  armed.pace = pace;
+  // A task that is left alone resumes with the location services. Stopped, it would wait for the app to be opened.
+  const awaitsServices = isSharingHere() && access.issue === 'servicesOff';
+  if (pace) await startTracking(pace, { afresh });
+  else if (!awaitsServices) await stopTracking();
 
   // Geofences need a precise position.
-  const fences = pace && access.issue !== 'approximate' ? await fencesFor(track, pace) : [];
-  if (!isEqual(fences, armed.fences)) await setFences(fences);
-  armed.fences = fences;
+  await setFences(pace && access.issue !== 'approximate' ? await fencesFor(track, pace) : [], { afresh });
 }
 
 /** Makes the system's tracking match the switch, the permissions and the member's pace. Safe to call at any time. */

@@ -39,9 +39,52 @@ test('the nearest spots that watch the member become geofences, within the 20 of
     metresBetween(north(0), { lat: latitude, lng: 135 }),
   );
   expect(distances.map((metres) => Math.round(metres / 1000)).sort((a, b) => a - b)).toEqual([...Array(20).keys()]);
-  const { fenceRegistrations } = phone.parts.location;
+  const { registrations } = phone.parts.location;
   await after(10 * MINUTE, north(5));
-  expect(phone.parts.location.fenceRegistrations).toBe(fenceRegistrations);
+  expect(phone.parts.location.registrations).toBe(registrations);
+});
+
+test('a run that loads the app afresh asks the system for nothing that it already has', async () => {
+  await after(SECOND, north(0));
+  await after(6 * MINUTE, north(0));
+  const { registrations } = phone.parts.location;
+  for (let run = 0; run < 3; run += 1) {
+    phone.kill();
+    await after(4 * MINUTE, north(0));
+  }
+  expect(phone.parts.location.registrations).toBe(registrations);
+});
+
+test('the interval that a new Android process forgets is asked for again', async () => {
+  await after(SECOND, north(0));
+  phone.kill();
+  taskOf(phone, 'location').isRestored = true;
+  const { registrations } = phone.parts.location;
+  await after(MINUTE, north(0));
+  await after(MINUTE, north(0));
+  expect(phone.parts.location.registrations - registrations).toBe(Platform.OS === 'android' ? 1 : 0);
+});
+
+test('sharing resumes with the location services, without the app being opened', async () => {
+  await after(SECOND, north(0));
+  await after(6 * MINUTE, north(0));
+  phone.parts.location.hasServices = false;
+  await runTask(phone, 'geofencing', { error: { message: 'Geofencing not available.' } });
+  await until(async () => expect((await home.statusOf(home.kid)).issue).toBe('servicesOff'));
+
+  phone.kill();
+  phone.parts.location.hasServices = true;
+  await after(2 * HOUR, north(900));
+  await until(async () => expect(metresBetween(await seenAt(), north(900))).toBeLessThan(2));
+  expect(phone.parts.location.hasForegroundService).toBe(Platform.OS === 'android');
+  await phone.app.rearmCapture();
+  expect(phone.app.useSharingState.getState().quietSince).toBeNull();
+});
+
+test('turning sharing on asks for "always" when only "while in use" has been given', async () => {
+  phone.parts.location.background = 'undetermined';
+  await phone.app.shareFromHere();
+  expect(phone.parts.location.background).toBe('granted');
 });
 
 test('leaving the place of rest wakes a killed app whose location task has died', async () => {
@@ -98,7 +141,7 @@ test('while an alert is pending, a phone that has not moved sends extra fixes un
 
 test.each([
   ['permission', { foreground: 'denied', background: 'denied' }, false],
-  ['servicesOff', { hasServices: false }, false],
+  ['servicesOff', { hasServices: false }, true],
   ['foregroundOnly', { background: 'denied' }, false],
   ['approximate', { isPrecise: false }, true],
 ])('the family is told of "%s", and of its cure', async (issue, state, isTracking) => {

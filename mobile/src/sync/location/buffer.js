@@ -1,9 +1,11 @@
-import { mendClockJump } from '@family/rules/capture';
-import { DAY } from '@family/rules/durations';
+import { CLOCK_SLACK_MS, countExpired, mendTimes, runsBackwards } from '@family/rules/clockErrors';
 import { LIMITS } from '@family/rules/limits';
 import chunk from 'lodash/chunk';
+import groupBy from 'lodash/groupBy';
 import round from 'lodash/round';
-import { readClock } from '../clock';
+import sortBy from 'lodash/sortBy';
+import uniqBy from 'lodash/uniqBy';
+import { isClockSetBack, readClock, serverNow } from '../clock';
 import { loadOperations, removeOperations } from '../operations';
 import { discardOperation, getOperations, saveOperation } from '../queue';
 
@@ -29,46 +31,65 @@ export const toPoint = ([time, lat, lng, accuracyM, batteryPct]) => ({
   batteryPct: batteryPct ?? undefined,
 });
 
+const timeOf = ([time]) => time;
+const rowsOf = (batches) => batches.flatMap(({ payload }) => payload.rows);
+
+/** A fix may come late, from before the clock was last checked. That must not pass for a clock set back. */
+function clockFor([first]) {
+  const { offset, checkedAt } = readClock();
+  return { offset, checkedAt: first && !isClockSetBack() ? Math.min(checkedAt, timeOf(first)) : checkedAt };
+}
+
 /**
  * A batch is never changed, as it may be on its way: its successor is saved first and it is removed after. A kill or an
  * upload in between only repeats points, which the server ignores.
  */
-async function replaceBatches(batches, rows, clock) {
+async function replaceBatches(batches, rows, clock = clockFor(rows)) {
   for (const part of chunk(rows, LIMITS.pointsPerUpload)) await saveOperation(POINTS, { rows: part, clock });
   await removeOperations(batches);
 }
 
 function dropExpired(now) {
   const batches = getOperations(POINTS);
-  const isExpired = ({ payload }, index) => payload.rows.at(-1)[0] < now - DAY || index < batches.length - MOST_BATCHES;
+  let expiredRows = countExpired([...rowsOf(batches).map(timeOf), now]);
+  const isExpired = ({ payload }, index) =>
+    (expiredRows -= payload.rows.length) >= 0 || index < batches.length - MOST_BATCHES;
   return removeOperations(batches.filter(isExpired));
 }
 
 export async function bufferPoints(points) {
   await loadOperations();
   await dropExpired(points.at(-1).recordedAt);
-  const clock = readClock();
   const newest = getOperations(POINTS).at(-1);
-  const { rows, clock: stampedBy } = newest?.payload ?? {};
+  const { rows, clock } = newest?.payload ?? {};
   const hasRoom =
-    newest?.status === 'pending' && rows.length < LIMITS.pointsPerUpload && stampedBy.offset === clock.offset;
-  if (hasRoom) await replaceBatches([newest], [...rows, ...points.map(toRow)], stampedBy);
-  else await replaceBatches([], points.map(toRow), clock);
+    newest?.status === 'pending' && rows.length < LIMITS.pointsPerUpload && clock.offset === readClock().offset;
+  if (hasRoom) await replaceBatches([newest], [...rows, ...points.map(toRow)], clock);
+  else await replaceBatches([], points.map(toRow));
 }
 
-/** Call on finding that the phone's clock has been set since `stampedBy`. */
-export async function restampBuffer(stampedBy) {
-  const clock = readClock();
+/** Whether the phone's clock was set while points waited. The clock must have just been checked. */
+export function isBufferMistimed() {
   const batches = getOperations(POINTS);
-  const rowsWhere = (isStale) =>
-    batches.flatMap(({ payload }) => ((payload.clock.offset === stampedBy.offset) === isStale ? payload.rows : []));
-  const stale = rowsWhere(true);
-  const times = mendClockJump(
-    stale.map(([time]) => time),
-    { from: stampedBy.checkedAt, to: Date.now() + stampedBy.offset, correction: clock.offset - stampedBy.offset },
+  const clocks = batches.map(({ payload }) => payload.clock);
+  return (
+    clocks.some(({ offset }) => offset !== readClock().offset) ||
+    runsBackwards([clocks[0]?.checkedAt, ...rowsOf(batches).map(timeOf), serverNow()])
   );
-  const mended = stale.map(([, ...rest], index) => [times[index], ...rest]);
-  await replaceBatches(batches, [...mended, ...rowsWhere(false)], clock);
+}
+
+function mendedRows(batches) {
+  const { offset, checkedAt } = batches[0].payload.clock;
+  const rows = uniqBy(rowsOf(batches), timeOf);
+  const change = { from: checkedAt, to: Date.now() + offset, correction: readClock().offset - offset };
+  return mendTimes(rows.map(timeOf), change).map((time, index) => [time, ...rows[index].slice(1)]);
+}
+
+export function restampBuffer() {
+  const batches = getOperations(POINTS);
+  const rows = Object.values(groupBy(batches, 'payload.clock.offset')).flatMap(mendedRows);
+  const possible = rows.filter((row) => timeOf(row) <= serverNow() + CLOCK_SLACK_MS);
+  return replaceBatches(batches, sortBy(possible, timeOf));
 }
 
 export const discardBuffer = () => Promise.all(getOperations(POINTS).map(({ id }) => discardOperation(id)));

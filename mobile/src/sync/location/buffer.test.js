@@ -70,13 +70,38 @@ test("a day of driving with no signal fits Android's storage, survives a kill an
   expect(uploads.reduce((sum, [, accepted]) => sum + accepted, 0)).toBe(23 * FIXES_AN_HOUR);
 });
 
-test('points are kept for 24 hours', async () => {
+test('a point over 24 hours old is never sent', async () => {
   phone.setSignal(false);
   await walk(2);
   phone.kill();
   await home.time.pass(DAY + MINUTE);
   await carryTo(phone, north(0));
-  expect(buffered(phone)).toHaveLength(1);
+  const sent = [];
+  phone.app.http.interceptors.request.use((request) => {
+    sent.push(...(request.data?.points ?? []));
+    return request;
+  });
+  await reconnect();
+  expect(sent).toMatchObject([{ lat: 35 }]);
+});
+
+test('a long outage keeps only its last day, in whole batches', async () => {
+  phone.setSignal(false);
+  for (let hour = 1; hour <= 30; hour += 1) {
+    await home.time.skipTo(startedAt + hour * HOUR);
+    const locations = Array.from({ length: 100 }, (_, index) =>
+      position(north((metres += 60)), startedAt + (hour - index / 100) * HOUR),
+    );
+    await runTask(phone, 'location', { data: { locations } });
+  }
+  expect(buffered(phone)).toHaveLength(2500);
+});
+
+test('a fix that the system hands over late keeps its own time', async () => {
+  await home.time.skipTo(startedAt + 90 * MINUTE);
+  await phone.app.pingServer();
+  await runTask(phone, 'location', { data: { locations: [position(north(0), startedAt + 3 * MINUTE)] } });
+  expect(await timesOnServer()).toEqual([1]);
 });
 
 test('a point is deleted only once acknowledged, and a lost reply doubles nothing', async () => {
@@ -117,6 +142,7 @@ test('fixes that meet a full disk are saved by the next run', async () => {
 describe.each([
   ['3 hours fast', 3 * HOUR],
   ['3 hours slow', -3 * HOUR],
+  ['3 days fast', 3 * DAY],
 ])('a phone clock that is %s', (_, error) => {
   test('is corrected, across a restart with no signal', async () => {
     home.time.setPhoneClockOutBy(error);
@@ -137,5 +163,15 @@ describe.each([
     await reconnect();
     await walk(1);
     await until(async () => expect(await timesOnServer()).toEqual([1, 2, 3, 4, 5]));
+  });
+
+  test('loses nothing if it was set right again before the signal came back', async () => {
+    phone.setSignal(false);
+    home.time.setPhoneClockOutBy(error);
+    await walk(2);
+    home.time.setPhoneClockOutBy(0);
+    await walk(2);
+    await reconnect();
+    expect(await timesOnServer()).toEqual([1, 2, 3, 4]);
   });
 });

@@ -1,4 +1,5 @@
-import { correctFixTime, filterFixes } from '@family/rules/capture';
+import { filterFixes } from '@family/rules/capture';
+import { correctFixTime } from '@family/rules/clockErrors';
 import { readBatteryPct } from '../../device/battery';
 import { takeFix } from '../../device/location';
 import { logFailure } from '../../utils/logFailure';
@@ -28,9 +29,6 @@ let taking;
 
 /** Takes a sharp fix and records it. Callers that arrive meanwhile, as geofences do in bursts, share it. */
 export function recordFreshFix(options) {
-  taking ??= takeFix()
-    .then((fix) => recordFixes([fix], options))
-    .catch(logFailure('take a fix'))
-    .finally(() => (taking = undefined));
-  return taking;
+  taking ??= takeFix().finally(() => (taking = undefined));
+  return taking.then((fix) => recordFixes([fix], options)).catch(logFailure('take a fix'));
 }

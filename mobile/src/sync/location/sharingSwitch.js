@@ -28,7 +28,7 @@ export async function setSharing(shareLocation) {
 /** What the member's own tap does: turns sharing on, and asks for the permission if it is missing. */
 export async function shareFromHere() {
   await setSharing(true);
-  if ((await readLocationAccess()).canLocate) return;
+  if ((await readLocationAccess()).canLocateInBackground) return;
   await askForLocation({ inBackground: true });
   await armCapture();
 }

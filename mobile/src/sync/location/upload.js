@@ -1,11 +1,12 @@
+import { DAY } from '@family/rules/durations';
 import { http, pingServer } from '../../api/client';
 import { refreshMe } from '../../api/me';
 import { logFailure } from '../../utils/logFailure';
 import { deliverUnacknowledged } from '../alerts/delivery';
-import { isClockTrusted, readClock, serverNow } from '../clock';
+import { isClockTrusted, serverNow } from '../clock';
 import { defineOperation } from '../queue';
 import { armCapture } from './arming';
-import { POINTS, restampBuffer, toPoint } from './buffer';
+import { isBufferMistimed, POINTS, restampBuffer, toPoint } from './buffer';
 import { isSharingHere, LOCATION_LANE } from './choice';
 import { changeTrack } from './track';
 
@@ -16,13 +17,15 @@ async function notePending(isPending) {
   await armCapture();
 }
 
-async function upload({ rows, clock }, { signal }) {
+async function upload({ rows }, { signal }) {
   if (!isSharingHere()) return;
   // The server drops a point with an impossible time for good, so the clock is checked first.
   if (!isClockTrusted()) await pingServer();
-  if (clock.offset !== readClock().offset) return changeTrack(() => restampBuffer(clock));
+  if (isBufferMistimed()) return changeTrack(restampBuffer);
+  const points = rows.filter(([time]) => time > serverNow() - DAY).map(toPoint);
+  if (points.length === 0) return;
 
-  const { data } = await http.post('/locations', { points: rows.map(toPoint) }, { signal });
+  const { data } = await http.post('/locations', { points }, { signal });
   // Sharing may have been switched off on another device while this one had no socket.
   if (data.accepted === 0) await refreshMe().catch(logFailure('check the switch'));
   await notePending(data.pending).catch(logFailure('change the pace of capture'));
