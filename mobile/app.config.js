@@ -1,5 +1,6 @@
 const { withEntitlementsPlist } = require('expo/config-plugins');
 const { version } = require('./package.json');
+const { withBackgroundLaunch } = require('./plugins/withBackgroundLaunch');
 
 const APP_ID = process.env.APP_ID || 'org.familyplanner.app';
 const GOOGLE_MAPS_ANDROID_KEY = process.env.GOOGLE_MAPS_ANDROID_KEY;
@@ -45,6 +46,7 @@ module.exports = {
   plugins: [
     // The first in this list has the last word.
     withoutPushEntitlement,
+    withBackgroundLaunch,
     // Android cannot limit plain HTTP to address ranges, so src/utils/serverAddress.js does.
     ['expo-build-properties', { ios: { enableSceneSupport: true }, android: { usesCleartextTraffic: true } }],
     ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: NAVY }],

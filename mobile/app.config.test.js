@@ -3,6 +3,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { Platform } from 'react-native';
 import { dependencies } from './package.json';
+import { addBackgroundLaunch } from './plugins/withBackgroundLaunch';
 
 const SETTINGS = { SERVER_URL: 'https://family.example.org', GOOGLE_MAPS_ANDROID_KEY: 'android-key' };
 
@@ -97,4 +98,16 @@ test(`the ${Platform.OS} build asks for every permission, usage text and backgro
   const { extra, _internal } = introspect();
   ({ android: checkAndroid, ios: checkIos })[Platform.OS](_internal.modResults);
   expect(extra).toMatchObject({ serverUrl: SETTINGS.SERVER_URL, hasGoogleMapsKey: { android: true, ios: false } });
+});
+
+test("iOS starts the app's code when it is launched with no window", () => {
+  const template = path.join(path.dirname(require.resolve('expo/package.json')), 'template.tgz');
+  const original = String(execFileSync('tar', ['-xzOf', template, 'package/ios/HelloWorld/AppDelegate.swift']));
+  const changed = addBackgroundLaunch(original);
+  expect(changed).toMatch(/reactNativeFactory = factory.*initializeReactHost.*return super\.application/s);
+  expect(addBackgroundLaunch(changed)).toBe(changed);
+
+  // No compiler runs here to notice an upgrade that renames the call.
+  const header = readFileSync(require.resolve('react-native/Libraries/AppDelegate/RCTRootViewFactory.h'), 'utf8');
+  expect(header).toMatch(/initializeReactHostWithLaunchOptions:.*\s+bundleConfiguration:.*\s+devMenuConfiguration:/);
 });

@@ -5,7 +5,6 @@ function loadCore() {
   const reactNative = require('react-native');
   // React Native loads its parts on first use, which could be after another phone has launched.
   for (const part of ['AppState', 'Linking']) Object.defineProperty(reactNative, part, { value: reactNative[part] });
-  require('../src/sync');
   require('../src/sync/tasks');
   return {
     ...require('../src/api/client'),

@@ -7,7 +7,6 @@ import { isInFamily } from '../stores/session';
 import { logFailure } from '../utils/logFailure';
 import { collectAlerts } from './alerts/delivery';
 import { serverNow } from './clock';
-import './location';
 import { armCapture, rearmCapture } from './location/arming';
 import { isSharingHere } from './location/choice';
 import { refreshSpotFences } from './location/fences';
@@ -15,6 +14,11 @@ import { recordFixes, recordFreshFix } from './location/recorder';
 import { readTrack } from './location/track';
 import { nudgeQueue } from './queue';
 import { restorePhone } from './restore';
+// Every queued operation is defined on import, so a background task can send what a screen queued.
+import './entries';
+import './location/sharingSwitch';
+import './location/upload';
+import './messages';
 
 const MOST_UNSAVED = 5000;
 

@@ -1,2 +1,0 @@
-import './sharingSwitch';
-import './upload';
