@@ -10,6 +10,8 @@ import { ApiError, toApiError } from './ApiError';
 export { ApiError };
 
 const FAMILY_CHANGED_CODES = ['no_family', 'other_family'];
+// The server is well: it is the mail server or a store behind it that has failed.
+const OUTSIDE_FAILURE_CODES = ['mail_failed', 'store_unavailable'];
 const familyDoubts = createListeners('a change of family');
 
 /** Called when the server says that this member is no longer in the family that the phone knows. */
@@ -39,12 +41,12 @@ http.interceptors.request.use(async (config) => {
   return Object.assign(config, { sent: { at: Date.now(), token: useSession.getState().token } });
 });
 
-function noteAnswer({ config, headers, status }) {
+function noteAnswer({ config, headers, status, data }) {
   const serverTime = Number(headers['x-server-time']);
   // A reply that may have come from a cache, such as an image, tells neither the time nor whether the server is there.
   if (!config.sent || /max-age=[1-9]/.test(headers['cache-control'])) return;
   if (serverTime) noteServerTime(serverTime, config.sent.at);
-  setOffline(status >= 500);
+  setOffline(status >= 500 && !OUTSIDE_FAILURE_CODES.includes(data?.error?.code));
 }
 
 function accept(response) {

@@ -5,7 +5,9 @@ import { createPhone } from '../../testing/phone';
 
 // Plays what can stand between a phone and its server: a proxy, a cache or a Wi-Fi sign-in page.
 let answer;
-const middlebox = createServer((_, response) => response.writeHead(answer.status, answer.headers).end('<html>'));
+const middlebox = createServer((_, response) =>
+  response.writeHead(answer.status, answer.headers).end(answer.body ?? '<html>'),
+);
 let phone;
 
 beforeAll(() => once(middlebox.listen(0, '127.0.0.1'), 'listening'));
@@ -41,4 +43,14 @@ test('a fresh reply sets the clock, and one that may be cached does not', async 
   answer = { status: 200, headers };
   await phone.app.pingServer();
   expect(Math.round(phone.app.readClock().offset / HOUR)).toBe(-5);
+});
+
+test.each([
+  ['mail_failed', false],
+  ['store_unavailable', false],
+  ['unavailable', true],
+])('a 503 of "%s" means offline: %s', async (code, offline) => {
+  answer = { status: 503, headers: { 'X-Server-Time': Date.now() }, body: JSON.stringify({ error: { code } }) };
+  await expect(phone.app.pingServer()).rejects.toMatchObject({ code });
+  expect(phone.app.useConnection.getState().offline).toBe(offline);
 });

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { cureLocationAccess, DEVICE_KIND, IS_PHONE, openAppSettings } from '../device/locationAccess';
+import { BATTERY_SAVER } from '../device/maker';
 import { useSharingState } from '../stores/sharing';
 import { serverNow } from '../sync/clock';
 import { rearmCapture } from '../sync/location/arming';
@@ -37,14 +38,16 @@ function useLocationProblem() {
   }
   if (access?.issue) return accessProblem(access);
   if (!quietSince) return null;
-  return { name: 'quiet', time: formatMoment(quietSince, serverNow()), action: SETTINGS, cure: openAppSettings };
+  const time = formatMoment(quietSince, serverNow());
+  return { name: 'quiet', time, context: BATTERY_SAVER, action: SETTINGS, cure: openAppSettings };
 }
 
 /** Says what keeps this device from sharing or from alerting, and opens the cure. With nothing wrong, it is empty. */
 export function SharingBanner() {
   const { t } = useTranslation();
   const problem = useLocationProblem();
-  const say = (part) => t(`sharing.problems.${problem.name}.${part}`, { context: DEVICE_KIND, time: problem.time });
+  const say = (part) =>
+    t(`sharing.problems.${problem.name}.${part}`, { context: problem.context ?? DEVICE_KIND, time: problem.time });
 
   return (
     <>

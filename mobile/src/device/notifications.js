@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
-import { t } from '../i18n';
-import once from 'lodash/once';
 import sortBy from 'lodash/sortBy';
+import { Platform } from 'react-native';
+import { t } from '../i18n';
 import { createListeners } from '../utils/listeners';
 import { takeTurns } from '../utils/takeTurns';
 import { isInForeground } from './appState';
@@ -23,15 +23,19 @@ Notifications.setNotificationHandler({
   }),
 });
 
-const createChannels = once(() =>
-  Promise.all(
-    Object.entries(CHANNELS).map(([id, importance]) =>
-      Notifications.setNotificationChannelAsync(id, { name: t(`alerts.channels.${id}`), importance }),
-    ),
-  ),
-);
+// Creating a channel again changes nothing that the member has set.
+async function createChannels() {
+  if (Platform.OS !== 'android') return;
+  for (const [id, importance] of Object.entries(CHANNELS)) {
+    await Notifications.setNotificationChannelAsync(id, { name: t(`alerts.channels.${id}`), importance });
+  }
+}
 
-const toPermission = ({ granted, canAskAgain }) => (granted ? 'granted' : canAskAgain ? 'askable' : 'blocked');
+// Android can say `granted` of an app whose notifications are switched off. Only `status` covers both.
+function toPermission({ status, granted, canAskAgain }) {
+  if (status === 'granted') return 'granted';
+  return canAskAgain && !granted ? 'askable' : 'blocked';
+}
 
 /** Gives 'granted', 'askable' or 'blocked'. */
 export const readNotificationPermission = async () => toPermission(await Notifications.getPermissionsAsync());

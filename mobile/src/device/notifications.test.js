@@ -1,6 +1,11 @@
 import { MINUTE } from '@family/rules/durations';
 import { bench } from '../../testing/hardware';
-import { askForNotifications, clearNotifications, replaceScheduledNotifications } from './notifications';
+import {
+  askForNotifications,
+  clearNotifications,
+  readNotificationPermission,
+  replaceScheduledNotifications,
+} from './notifications';
 
 const centre = bench.phone.parts.notifications;
 const inMinutes = (minutes) => ({ id: `in-${minutes}`, title: 'Swimming', at: Date.now() + minutes * MINUTE });
@@ -19,4 +24,9 @@ test('the soonest 60 are scheduled, and a later call replaces them', async () =>
 
   await clearNotifications();
   expect(centre.scheduled.size).toBe(0);
+});
+
+test('notifications that are switched off count as blocked, whatever the permission says', async () => {
+  centre.isSwitchedOff = true;
+  expect(await readNotificationPermission()).toBe('blocked');
 });

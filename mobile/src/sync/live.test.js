@@ -2,7 +2,7 @@ import { setUpHousehold } from '../../testing/household';
 import { taskOf } from '../../testing/system';
 import { until } from '../../testing/until';
 
-const home = setUpHousehold();
+const home = setUpHousehold(() => require('../device/network'));
 
 async function livePhoneOf(member) {
   const phone = await home.phoneOf(member);
@@ -39,6 +39,14 @@ test('a lost connection shows as offline, and its return catches up', async () =
   phone.radio.hasSignal = true;
   await caughtUp;
   await until(() => expect(phone.app.useConnection.getState().offline).toBe(false));
+});
+
+test('a network that repeats its state causes no calls', async () => {
+  const phone = await home.phoneOf(home.kid);
+  const listener = jest.fn();
+  phone.app.onNetworkChange(listener);
+  [true, true, false, false, true].forEach(phone.setSignal);
+  expect(listener.mock.calls).toEqual([[true], [false], [true]]);
 });
 
 test('a removed member stops sharing at once, and their phone forgets the family', async () => {

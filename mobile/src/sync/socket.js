@@ -35,6 +35,7 @@ export function openSocket({ onLost }) {
   // Socket.IO reconnects by itself only after a network failure, not after the server has ended or refused it.
   function recover() {
     onLost();
+    clearTimeout(retry);
     if (!socket.active) retry = setTimeout(() => socket.connect(), backoffMs(refusals++));
   }
 

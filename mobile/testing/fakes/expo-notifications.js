@@ -22,8 +22,8 @@ const native = nativeCalls();
 const isAndroid = Platform.OS === 'android';
 let handler;
 
-const permission = ({ status } = centre) => ({
-  status,
+const permission = ({ status, isSwitchedOff } = centre) => ({
+  status: isSwitchedOff ? 'denied' : status,
   granted: status === 'granted',
   canAskAgain: status !== 'denied',
 });

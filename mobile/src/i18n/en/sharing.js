@@ -1,4 +1,7 @@
-// A key that ends in _ios, _android, _browser or _insecureBrowser is for that kind of device.
+const quiet = (cure) => `It sent nothing after {{time}}. To keep it running, ${cure}.`;
+
+// A key that ends in _ios, _android, _browser or _insecureBrowser is for that kind of device, and one that ends in a
+// maker's name for that maker's phones.
 export const sharing = {
   server: {
     missing: "Enter your family server's address",
@@ -85,9 +88,13 @@ export const sharing = {
     },
     quiet: {
       title: 'Sharing went quiet, and has been restarted',
-      message_ios:
-        'The last position was from {{time}}. To keep it running, leave Background App Refresh on and do not swipe the app away.',
-      message_android: 'The last position was from {{time}}. To keep it running, set Battery to "Unrestricted".',
+      message_ios: quiet('leave Background App Refresh on and do not swipe the app away'),
+      message_android: quiet('set Battery to "Unrestricted"'),
+      message_samsung: quiet('set Battery to "Unrestricted", and keep the app out of Samsung\'s "Sleeping apps"'),
+      message_xiaomi: quiet('turn on "Autostart" and set Battery saver to "No restrictions"'),
+      message_huawei: quiet('set App launch, under Battery, to "Manage manually" and allow "Run in background"'),
+      message_oppo: quiet('turn on "Allow background activity" and "Allow auto launch", under Battery usage'),
+      message_vivo: quiet('turn on "Autostart" and allow high background power use, under Battery'),
     },
   },
   service: {

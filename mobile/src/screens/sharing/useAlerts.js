@@ -20,6 +20,7 @@ const check = () => void checkNotifications().catch(logFailure('read the notific
 function useDelivery() {
   useEffect(() => {
     check();
+    collectAlerts().catch(logFailure('collect alerts'));
     startPeriodicCheck().catch(logFailure('start the periodic check'));
     const stops = [onForeground(check), onRealtime('push', deliverPush), onCatchUp(collectAlerts)];
     return () => stops.forEach((stop) => stop());
