@@ -40,6 +40,8 @@ module.exports = {
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: NAVY },
     // A backup would copy unsent positions and the family's cached data to a cloud account.
     allowBackup: false,
+    // Without it, Android 12 and later may show an entry alert up to an hour late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
   web: { output: 'single', favicon: './assets/favicon.png', themeColor: NAVY },

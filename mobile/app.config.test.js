@@ -59,6 +59,7 @@ function checkAndroid({ android: { manifest } }) {
     'READ_EXTERNAL_STORAGE',
     'RECEIVE_BOOT_COMPLETED',
     'RECORD_AUDIO',
+    'SCHEDULE_EXACT_ALARM',
     'VIBRATE',
     'WRITE_EXTERNAL_STORAGE',
   ]);

@@ -6,20 +6,23 @@ import { setSharing, shareFromHere } from '../sync/location/sharingSwitch';
 import { showFailure } from './notice';
 import { SwitchRow } from './SwitchRow';
 
-function stateOf({ isOn, reporting, isWaiting, isBlocked }) {
-  if (!isOn) return isWaiting ? 'offUnsent' : 'off';
+function stateOf({ isOn, reporting, isUnsent, isOffline, isBlocked }) {
+  // "Hidden" is a promise that only the server can keep.
+  if (!isOn && isUnsent) return isOffline ? 'offUnsent' : 'offSending';
+  if (!isOn) return 'off';
   if (reporting !== 'here') return reporting;
   if (isBlocked) return 'blocked';
-  return isWaiting ? 'onUnsent' : 'here';
+  return isUnsent && isOffline ? 'onUnsent' : 'here';
 }
 
 /** The member's own sharing switch, for a RowGroup. */
 export function SharingSwitchRow() {
   const { t } = useTranslation();
-  const { isOn, reporting, isUnsent } = useSharingChoice();
-  const isWaiting = useConnection(({ offline }) => offline) && isUnsent;
+  const choice = useSharingChoice();
+  const { isOn } = choice;
+  const isOffline = useConnection(({ offline }) => offline);
   const isBlocked = useSharingState(({ access }) => access?.canLocate === false);
-  const state = stateOf({ isOn, reporting, isWaiting, isBlocked });
+  const state = stateOf({ ...choice, isOffline, isBlocked });
 
   return (
     <SwitchRow

@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import { Platform } from 'react-native';
 import { t } from '../i18n';
@@ -68,17 +69,18 @@ export async function showNotification(notification) {
 }
 
 /**
- * Makes the pending notifications exactly the soonest of `wanted`, each `{id, title, body, data, at}` with `at` in epoch
- * milliseconds by the phone's clock. Those in the past are skipped, so call it again after each sync to top up.
+ * Schedules the soonest of `wanted`, each `{id, title, body, data, at}` with `at` in epoch milliseconds by the phone's
+ * clock, and cancels all others. Call it again after each sync to top up. One in the past is never scheduled, but is
+ * left alone if it is still pending, as Android may be late with it.
  */
 export const replaceScheduledNotifications = (wanted) =>
   takeTurns('scheduled notifications', async () => {
-    const coming = sortBy(wanted, 'at')
-      .filter(({ at }) => at > Date.now())
-      .slice(0, MOST_SCHEDULED);
+    const [due, later] = partition(sortBy(wanted, 'at'), ({ at }) => at <= Date.now());
+    const coming = later.slice(0, MOST_SCHEDULED);
+    const kept = new Set([...due, ...coming].map(({ id }) => id));
     await createChannels();
     for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
-      if (!coming.some(({ id }) => id === identifier)) await Notifications.cancelScheduledNotificationAsync(identifier);
+      if (!kept.has(identifier)) await Notifications.cancelScheduledNotificationAsync(identifier);
     }
     // Scheduling under an existing id replaces it. iOS refuses a date that is less than a second away.
     for (const notification of coming) {

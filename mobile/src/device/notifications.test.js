@@ -26,6 +26,12 @@ test('the soonest 60 are scheduled, and a later call replaces them', async () =>
   expect(centre.scheduled.size).toBe(0);
 });
 
+test('one that is due but not yet shown stays pending, unless it is no longer wanted', async () => {
+  await replaceScheduledNotifications([inMinutes(1), inMinutes(2)]);
+  await replaceScheduledNotifications([{ ...inMinutes(1), at: Date.now() - MINUTE }]);
+  expect([...centre.scheduled.keys()]).toEqual(['in-1']);
+});
+
 test('notifications that are switched off count as blocked, whatever the permission says', async () => {
   centre.isSwitchedOff = true;
   expect(await readNotificationPermission()).toBe('blocked');

@@ -42,6 +42,7 @@ export const sharing = {
     blocked: 'On, but this device cannot find where you are',
     off: 'Hidden from your family',
     onUnsent: 'Recording. Your family sees it once you are online',
+    offSending: 'Hiding your position…',
     offUnsent: 'Stopped. Your last position is hidden once you are online',
   },
   openSettings: 'Open settings',
