@@ -87,8 +87,10 @@ test('a member has a marker and an accuracy circle that move live, and go when t
   await waitFor(() => expect(metresBetween(pointOf(marker.props.coordinate), HOME)).toBeLessThan(1));
   await waitFor(() => expect(metresBetween(pointOf(googleMap().props.camera.center), HOME)).toBeLessThan(100));
 
+  const { zIndex } = marker.props;
   fireEvent.press(marker);
   await screen.findByRole('button', { name: 'Details' });
+  expect(screen.getByTestId('member-pin').props.zIndex).toBeGreaterThan(zIndex);
 
   await kid.api.patch('/me', { shareLocation: false });
   await screen.findByText('Nobody is on the map yet');

@@ -67,7 +67,7 @@ function GoogleMap({ label, camera, frame, still, onPress, onGesture, onRest, ch
       style={StyleSheet.absoluteFill}
       initialCamera={firstCamera}
       customMapStyle={styleRules(mapColorsIn(theme))}
-      // Google's logo must stay visible. Android can take padding only once its map is ready.
+      // Google's logo must stay visible. Android puts off padding that comes before its map is ready.
       mapPadding={isReady ? { top, bottom, left: 0, right: 0 } : undefined}
       paddingAdjustmentBehavior="never"
       maxZoomLevel={ZOOM.max}

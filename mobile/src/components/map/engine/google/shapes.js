@@ -1,9 +1,11 @@
 import { memo, useEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { PixelRatio, Platform, View } from 'react-native';
 import { Circle, Marker, Polyline } from 'react-native-maps';
 import { useTheme } from 'styled-components/native';
 
 const SETTLE_MS = 400;
+// Android takes a circle's outline in pixels, though it takes a line's width in points.
+const OUTLINE_SCALE = Platform.OS === 'android' ? PixelRatio.get() : 1;
 
 const toCoordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
 
@@ -14,7 +16,7 @@ const toCoordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
 export function MapMarker({ place, label, look, anchorY = 1, layer, onPress, testID, children }) {
   const marker = useRef(null);
   // Google draws a picture of the children. Taking one for every frame drains the battery, so it stops once they settle.
-  const appearance = `${label} ${look} ${useTheme().isDark}`;
+  const appearance = `${label} ${look} ${layer} ${useTheme().isDark}`;
   const [settled, setSettled] = useState(null);
   useEffect(() => {
     const timer = setTimeout(() => {
@@ -26,6 +28,8 @@ export function MapMarker({ place, label, look, anchorY = 1, layer, onPress, tes
 
   return (
     <Marker
+      // Android reads `zIndex` only when a marker is made.
+      key={layer}
       ref={marker}
       testID={testID}
       accessibilityLabel={label}
@@ -33,6 +37,7 @@ export function MapMarker({ place, label, look, anchorY = 1, layer, onPress, tes
       anchor={{ x: 0.5, y: anchorY }}
       zIndex={layer}
       tracksViewChanges={settled !== appearance}
+      tappable={Boolean(onPress)}
       onPress={onPress && (() => onPress())}
     >
       {/* The picture ends at this view's edges, so shadows need room inside it. */}
@@ -51,7 +56,7 @@ export function MapCircle({ place, radiusM, fill, outline, outlineWidth = 1, tes
       radius={radiusM}
       fillColor={fill}
       strokeColor={outline}
-      strokeWidth={outlineWidth}
+      strokeWidth={outlineWidth * OUTLINE_SCALE}
     />
   );
 }
