@@ -1,16 +1,23 @@
 import { DAY } from '@family/rules/durations';
-import { planAt } from '@family/rules/plans';
+import { TIERS, planAt } from '@family/rules/plans';
+import { POINT_MAX_AGE_MS } from '@family/rules/points';
 import { restampHistory } from '../models/expiry.js';
 import { updateFamily } from '../models/families.js';
 import { listTracks } from '../models/tracks.js';
 
-/** Gives the family's unexpired history the retention of its present plan. */
-export async function alignHistory({ tx, now }, family) {
+/** Gives the family's unexpired history, or the part of it `since` a time, the retention of its present plan. */
+export async function alignHistory({ tx, now }, family, since = 0) {
   const historyDays = planAt(family, now).retentionDays;
   for (const { id, userId } of await listTracks(tx, family.id)) {
-    await restampHistory(tx, { trackId: id, userId }, historyDays * DAY, now);
+    await restampHistory(tx, { trackId: id, userId }, historyDays * DAY, now, since);
   }
   return updateFamily(tx, family.id, { historyDays });
+}
+
+/** Until cleanup shortens a lapsed plan's history, only what came after the lapse has the free tier's retention. */
+function shortLivedSince({ historyDays, planExpiresAt }, now) {
+  if (historyDays === TIERS.free.retentionDays) return 0;
+  return Math.min((planExpiresAt ?? 0) - POINT_MAX_AGE_MS, now - TIERS.free.retentionDays * DAY);
 }
 
 /** Sets a family's plan and returns the family. An upgrade extends its history now; a downgrade waits for cleanup. */
@@ -19,5 +26,5 @@ export async function setPlan(change, { subscriberId, expiresAt }) {
   const changed = await updateFamily(tx, family.id, { planSubscriberId: subscriberId, planExpiresAt: expiresAt });
   change.announce('me', 'plan', 'spots');
   const isUpgrade = planAt(changed, now).retentionDays > planAt(family, now).retentionDays;
-  return isUpgrade ? alignHistory(change, changed) : changed;
+  return isUpgrade ? alignHistory(change, changed, shortLivedSince(family, now)) : changed;
 }
