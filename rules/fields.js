@@ -18,7 +18,12 @@ export const verbatim = (label) =>
 export const text = (label, max) =>
   verbatim(label)
     .transform((value) => (typeof value === 'string' ? value.replace(/\r\n?/g, '\n').trim() : value))
-    .test('max', `${label} can have at most ${max} characters`, (value) => !value || lengthOf(value) <= max);
+    .test({
+      name: 'max',
+      params: { max },
+      message: `${label} can have at most ${max} characters`,
+      test: (value) => !value || lengthOf(value) <= max,
+    });
 
 /** A one-line name that may be left out, but not left empty. */
 export const name = (label, max) =>

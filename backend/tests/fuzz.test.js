@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { subscribe } from 'node:diagnostics_channel';
 import { after, test } from 'node:test';
 import fc from 'fast-check';
 import lodash from 'lodash';
@@ -8,12 +9,17 @@ import { formWith } from '../testing/entries.js';
 import { createHousehold } from '../testing/household.js';
 import { wav } from '../testing/messages.js';
 import { oddValues } from '../testing/oddValues.js';
+import { assertAsDocumented } from '../testing/replies.js';
 import { exampleOf, nameOf, toCall } from '../testing/routeTable.js';
 import { startTestApp } from '../testing/testApp.js';
 import { fixAt } from '../testing/walking.js';
 
 const seed = Number(process.env.FUZZ_SEED ?? 1);
 const numRuns = Number(process.env.FUZZ_RUNS ?? 100);
+
+// An odd id can lead a request to another route than the one that it was made for.
+let routeTaken;
+subscribe('tracing:fastify.request.handler:start', ({ route }) => (routeTaken = nameOf(route)));
 
 const errors = [];
 const server = await startTestApp({}, { log: pino({ level: 'error' }, { write: (line) => errors.push(line) }) });
@@ -65,8 +71,9 @@ function requestsLike(example, { schema }, odd) {
 }
 
 async function expectNoFault(member, [method, path, body]) {
-  const { status } = await member.call(method, path, method === 'GET' ? undefined : body);
-  assert.ok(status < 500, `${status} for ${method} ${path} ${JSON.stringify(body)}\n${errors.splice(0)}`);
+  const reply = await member.call(method, path, method === 'GET' ? undefined : body);
+  assert.ok(reply.status < 500, `${reply.status} for ${method} ${path} ${JSON.stringify(body)}\n${errors.splice(0)}`);
+  assertAsDocumented(routeTaken, reply);
 }
 
 for (const route of server.app.apiRoutes) {

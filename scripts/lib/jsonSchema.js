@@ -8,6 +8,8 @@ const BOUNDS = {
 
 function keywordsOf(type, { name, params }) {
   if (name === 'integer') return { type: 'integer' };
+  if (name === 'day') return { format: 'date' };
+  if (name === 'required' && type === 'string') return { minLength: 1 };
   if (name === 'email') return { format: 'email' };
   // A bound may also be a reference to another field, which JSON Schema cannot say.
   return typeof params?.[name] === 'number' && BOUNDS[type]?.[name] ? { [BOUNDS[type][name]]: params[name] } : {};

@@ -1,39 +1,26 @@
 import { readFileSync } from 'node:fs';
+import { STATUS_CODES } from 'node:http';
 import { join } from 'node:path';
 import { LIMITS } from '@family/rules/limits';
 import lodash from 'lodash';
+import { REPLIES } from '../../backend/replies/index.js';
+import { POSITION, SHAPES } from '../../backend/replies/shapes.js';
+import { INSTANT, NUMBER, TEXT, listOf, named, objectOf } from '../../backend/replies/types.js';
+import { nameOf } from '../../backend/testing/routeTable.js';
 import { startTestApp } from '../../backend/testing/testApp.js';
 import { isRequired, toJsonSchema } from './jsonSchema.js';
 import { ROOT } from './paths.js';
 
 export const OPENAPI_FILE = join(ROOT, 'docs', 'openapi.json');
 
-const STRING = { type: 'string' };
-const NUMBER = { type: 'number' };
-const objectOf = (properties, required) => ({ type: 'object', properties, required });
 const asJson = (schema) => ({ 'application/json': { schema } });
 
-const ERROR = objectOf(
-  {
-    error: objectOf({ code: STRING, message: STRING, fields: { type: 'object', additionalProperties: STRING } }, [
-      'code',
-      'message',
-    ]),
-  },
-  ['error'],
-);
-
-const POINT = objectOf(
-  { lat: NUMBER, lng: NUMBER, accuracyM: NUMBER, recordedAt: { ...STRING, format: 'date-time' }, batteryPct: NUMBER },
-  ['lat', 'lng', 'recordedAt'],
-);
+const POINT = objectOf({ ...POSITION, recordedAt: INSTANT }, { accuracyM: NUMBER, batteryPct: NUMBER });
 
 // These two routes read their bodies themselves, and so have no schema to go by.
 const BODIES = {
-  '/api/locations': asJson(
-    objectOf({ points: { type: 'array', maxItems: LIMITS.pointsPerUpload, items: POINT } }, ['points']),
-  ),
-  '/api/media': { 'multipart/form-data': { schema: objectOf({ file: { ...STRING, format: 'binary' } }, ['file']) } },
+  '/api/locations': asJson(objectOf({ points: { ...listOf(POINT), maxItems: LIMITS.pointsPerUpload } })),
+  '/api/media': { 'multipart/form-data': { schema: objectOf({ file: { ...TEXT, format: 'binary' } }) } },
 };
 
 const AUDIENCES = {
@@ -47,13 +34,20 @@ function parametersOf({ url, schema }) {
   const pathFields = schema.params?.fields ?? {};
   const inPath = [...url.matchAll(/:(\w+)/g)].map(([, name]) => ({
     ...{ name, in: 'path', required: true },
-    schema: pathFields[name] ? toJsonSchema(pathFields[name]) : STRING,
+    schema: pathFields[name] ? toJsonSchema(pathFields[name]) : TEXT,
   }));
   const inQuery = Object.entries(schema.querystring?.fields ?? {}).map(([name, field]) => ({
     ...{ name, in: 'query', required: isRequired(field) },
     schema: toJsonSchema(field),
   }));
   return [...inPath, ...inQuery];
+}
+
+function successOf(route) {
+  if (!REPLIES[nameOf(route)]) throw new Error(`Add ${nameOf(route)} to backend/replies/index.js`);
+  const { status, schema, mediaTypes } = REPLIES[nameOf(route)];
+  const content = schema ? asJson(schema) : mediaTypes && Object.fromEntries(mediaTypes.map((type) => [type, {}]));
+  return { [status]: { description: STATUS_CODES[status], ...(content && { content }) } };
 }
 
 function describeOperation(route) {
@@ -67,7 +61,7 @@ function describeOperation(route) {
     ...(access === 'public' && { security: [] }),
     ...(parameters.length > 0 && { parameters }),
     ...(content && { requestBody: { required: true, content } }),
-    responses: { '2XX': { description: 'Done' }, default: { $ref: '#/components/responses/Error' } },
+    responses: { ...successOf(route), default: { $ref: '#/components/responses/Error' } },
   };
 }
 
@@ -86,14 +80,15 @@ export async function describeApi() {
     info: {
       title: 'Family Location Planner',
       version,
-      description: 'api.md has the replies, errors and socket events.',
+      description: 'api.md has the conventions, error codes and socket events.',
     },
     servers: [{ url: '/api' }],
     security: [{ session: [] }],
     paths,
     components: {
       securitySchemes: { session: { type: 'http', scheme: 'bearer' } },
-      responses: { Error: { description: 'Refused, or failed', content: asJson(ERROR) } },
+      responses: { Error: { description: 'Refused, or failed', content: asJson(named('Error')) } },
+      schemas: SHAPES,
     },
   };
 }

@@ -12,6 +12,7 @@ test('docs/openapi.json is current: if not, run `npm run openapi`', () => {
 test('fields are described as a client sends them', () => {
   const { properties, required } = api.paths['/spots'].post.requestBody.content['application/json'].schema;
   assert.deepEqual(required, ['name', 'lat', 'lng']);
+  assert.deepEqual(properties.name, { type: 'string', minLength: 1, maxLength: 40 });
   assert.deepEqual(properties.lat, { type: 'number', minimum: -90, maximum: 90 });
   assert.deepEqual(properties.radiusM, { type: 'integer', minimum: 100, maximum: 1000, default: 200 });
   assert.deepEqual(properties.watchedUserIds.type, ['array', 'null']);
