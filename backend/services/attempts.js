@@ -14,14 +14,21 @@ export const spendAttempt = ({ db, config }, limits, message) =>
     }
   });
 
+const refund = ({ db }, limits) =>
+  db.write(async (tx) => {
+    for (const { key } of limits) await refundAttempt(tx, hashToken(key));
+  });
+
 /** Limits wrong guesses. A guess is counted before it is checked, so that parallel ones cannot slip through. */
 export async function limitGuesses(context, limits, message, check) {
   await spendAttempt(context, limits, message);
-  const found = await check();
-  if (found) {
-    await context.db.write(async (tx) => {
-      for (const { key } of limits) await refundAttempt(tx, hashToken(key));
-    });
+  let isWrong = false;
+  try {
+    const found = await check();
+    isWrong = !found;
+    return found;
+  } finally {
+    // Also when a busy server could not check it, or trying again would lock its member out.
+    if (!isWrong) await refund(context, limits);
   }
-  return found;
 }
