@@ -1,6 +1,6 @@
 import { constants, existsSync } from 'node:fs';
 import { copyFile, mkdir, mkdtemp, open, readdir, rm } from 'node:fs/promises';
-import { dirname, join, relative } from 'node:path';
+import { dirname, join, resolve, sep } from 'node:path';
 
 export const mediaFolder = (dataDir) => join(dataDir, 'media');
 
@@ -53,4 +53,4 @@ export async function withWorkFolder(parent, work) {
   return work(folder).finally(() => rm(folder, { recursive: true, force: true }));
 }
 
-export const isInside = (path, folder) => !relative(folder, path).startsWith('..');
+export const isInside = (path, folder) => (resolve(path) + sep).startsWith(resolve(folder) + sep);

@@ -134,6 +134,7 @@ test('a backup never replaces another, and one that fails leaves nothing behind'
   const before = await readdir(shelf);
   assert.match(await refusalOf('backup', server.env, quiet), /not empty/);
   assert.match(await refusalOf('backup', await emptyInstallation(t), join(shelf, 'none')), /Check DATA/);
+  assert.match(await refusalOf('backup', server.env, join(server.env.DATA_DIR, 'media', '..old')), /inside the media/);
   assert.match(await refusalOf('backup', server.env), /npm run backup -- <folder>/);
   assert.deepEqual(await readdir(shelf), before);
 });
