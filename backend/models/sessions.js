@@ -19,7 +19,9 @@ export async function findSignIn(db, sessionId) {
   return { ...toUser(user), session: { id: sessionId, lastUsedAt, acknowledgedId } };
 }
 
-export const findSession = (db, id) => db.selectFrom('sessions').selectAll().where('id', '=', id).executeTakeFirst();
+const selectSession = preparedQuery((db, { id }) => db.selectFrom('sessions').selectAll().where('id', '=', id));
+
+export const findSession = async (db, id) => (await selectSession(db, { id }))[0];
 
 export const updateSessions = (tx, ids, fields) =>
   tx.updateTable('sessions').set(fields).where('id', 'in', ids).execute();
