@@ -27,7 +27,7 @@ function findPrograms() {
 }
 
 /** PostgreSQL refuses to run as root. */
-function findOwner() {
+export function findOwner() {
   if (process.getuid() !== 0) return {};
   const idOf = (flag) => Number(spawnSync('id', [flag, 'nobody'], { encoding: 'utf8' }).stdout);
   return { uid: idOf('-u'), gid: idOf('-g') };

@@ -1,4 +1,6 @@
 import { fork } from 'node:child_process';
+import { randomInt } from 'node:crypto';
+import { createSocket } from 'node:dgram';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { io } from 'socket.io-client';
@@ -6,23 +8,43 @@ import { Client, createFamily, signUp } from './client.js';
 import { TEST_SETTINGS, createStorage } from './storage.js';
 import { until } from './until.js';
 
+// Below the ports that a system hands out by itself, so no other listener or connection is given one by chance.
+const PORTS = [20_000, 32_000];
+
+const binds = (socket) =>
+  once(socket, 'listening').then(
+    () => true,
+    (error) => (['EADDRINUSE', 'EACCES'].includes(error.code) ? false : Promise.reject(error)),
+  );
+
+/**
+ * A port that stays free while its server starts or restarts. Tests that run side by side each claim theirs by holding
+ * the UDP port of that number until they end.
+ */
 export async function findFreePort() {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address();
-  await once(probe.close(), 'close');
-  return port;
+  for (;;) {
+    const port = randomInt(...PORTS);
+    const claim = createSocket('udp4').bind(port, '127.0.0.1').unref();
+    const probe = (await binds(claim)) && createServer().listen(port, '127.0.0.1');
+    if (probe && (await binds(probe))) {
+      await once(probe.close(), 'close');
+      return port;
+    }
+    claim.close();
+  }
 }
 
 /** `backend/server.js` in a process of its own, with real sockets and a clock that the test can move. */
 class ServerProcess {
   #storage;
+  #launcher;
   #sockets = [];
   aheadMs = 0;
   output = '';
   nobody = new Client(this);
 
-  constructor(env, storage) {
+  constructor(env, storage, launcher) {
+    this.#launcher = launcher;
     this.env = env;
     this.url = `http://${env.HOST}:${env.PORT}`;
     this.#storage = storage;
@@ -35,8 +57,11 @@ class ServerProcess {
   /** After `stop`, it starts again at the same address with the same data. */
   async start() {
     this.output = '';
+    const clock = new URL('clock.js', import.meta.url).href;
+    const [execPath, ...execArgv] = [...this.#launcher, process.execPath, '--import', clock];
     this.child = fork(new URL('../server.js', import.meta.url), {
-      execArgv: ['--import', new URL('clock.js', import.meta.url).href],
+      execPath,
+      execArgv,
       env: { ...process.env, ...this.env, TEST_CLOCK_AHEAD_MS: this.aheadMs },
       silent: true,
     });
@@ -75,7 +100,10 @@ class ServerProcess {
   }
 }
 
-export async function startServerProcess(env = {}) {
+/** `launcher` is a command to run Node under. */
+export async function startServerProcess(env = {}, launcher = []) {
   const storage = await createStorage();
-  return new ServerProcess({ ...TEST_SETTINGS, ...storage.env, PORT: await findFreePort(), ...env }, storage).start();
+  const settings = { ...TEST_SETTINGS, ...storage.env, PORT: await findFreePort(), ...env };
+  const server = new ServerProcess(settings, storage, launcher);
+  return server.start().catch((error) => server.close().then(() => Promise.reject(error)));
 }
