@@ -5,10 +5,14 @@ import { profileFields } from './familySchemas.js';
 export const DEVICE_ISSUES = ['permission', 'foregroundOnly', 'approximate', 'servicesOff'];
 export const ALERT_TOGGLES = ['arrivals', 'departures', 'todos', 'messages', 'family'];
 
+const NOT_AN_ADDRESS = 'That does not look like an e-mail address';
+
 export const email = text('E-mail', 254)
-  .transform((value) => (typeof value === 'string' ? value.toLowerCase() : value))
+  .transform((value) => (typeof value === 'string' ? value.normalize('NFKC').toLowerCase() : value))
   .required('Enter your e-mail address')
-  .email('That does not look like an e-mail address');
+  .email(NOT_AN_ADDRESS)
+  // No sign-in link would ever reach "ann@gmail".
+  .matches(/@.+\./, { message: NOT_AN_ADDRESS, excludeEmptyString: true });
 
 export const password = verbatim('Password')
   .required('Enter a password')

@@ -1,8 +1,9 @@
 import { DateTime, IANAZone } from 'luxon';
-import { boolean, number, string } from 'yup';
+import { array, boolean, number, string } from 'yup';
 
 // PostgreSQL cannot store NUL, and half a surrogate pair is not text in any encoding.
 const UNSTORABLE = /[\0\p{Surrogate}]/u;
+const INVISIBLE = /^[\s\p{Cc}\p{Cf}]+$/u;
 export const ZONED_INSTANT = /^\d{4}-\d\d-\d\dT.+(Z|[+-]\d\d(:?\d\d)?)$/i;
 
 export const lengthOf = (value) => [...value].length;
@@ -28,16 +29,28 @@ export const text = (label, max) =>
 /** A one-line name that may be left out, but not left empty. */
 export const name = (label, max) =>
   text(label, max)
-    .transform((value) => (typeof value === 'string' ? value.replace(/\s+/g, ' ') : value))
+    .transform((value) => (typeof value === 'string' ? value.replace(INVISIBLE, '').replace(/\s+/g, ' ') : value))
     .min(1, `${label} is required`);
 
 export const identifier = (label) => verbatim(label).max(64, `${label} is not an id`);
 
+export const idList = (label) =>
+  array(identifier(label).required())
+    .typeError(`${label}s must be a list`)
+    .transform((ids) => (Array.isArray(ids) ? [...new Set(ids)] : ids));
+
 export const flag = (label) => boolean().typeError(`${label} must be on or off`);
+
+// yup would read "1 3" as 13, and [35] as 35.
+const isMisread = (given) => (typeof given === 'string' ? /\S\s+\S/.test(given) : given instanceof Object);
 
 export function between(label, min, max) {
   const message = `${label} must be from ${min} to ${max}`;
-  return number().typeError(message).min(min, message).max(max, message);
+  return number()
+    .transform((value, given) => (isMisread(given) ? NaN : value))
+    .typeError(message)
+    .min(min, message)
+    .max(max, message);
 }
 
 export const wholeBetween = (label, min, max) => between(label, min, max).integer(`${label} must be a whole number`);
@@ -50,7 +63,9 @@ export const instant = (label) =>
   number()
     .transform((_, given) => {
       if (given === null) return null;
-      return typeof given === 'string' && ZONED_INSTANT.test(given) ? DateTime.fromISO(given).toMillis() : NaN;
+      // A "+" that was not escaped in an address arrives as a space.
+      const written = typeof given === 'string' ? given.replace(/ (?=\d\d:?\d\d$)/, '+') : '';
+      return ZONED_INSTANT.test(written) ? DateTime.fromISO(written).toMillis() : NaN;
     })
     .typeError(`${label} must be a date and time with an offset, such as 2030-01-31T18:00:00Z`);
 

@@ -1,5 +1,5 @@
-import { array, object } from 'yup';
-import { flag, identifier, latitude, longitude, name, wholeBetween } from './fields.js';
+import { object } from 'yup';
+import { flag, idList, latitude, longitude, name, wholeBetween } from './fields.js';
 import { LIMITS } from './limits.js';
 
 export const SPOT_RADIUS_M = { min: 100, max: 1000, default: 200 };
@@ -10,7 +10,7 @@ const fields = {
   lng: longitude(),
   radiusM: wholeBetween('Radius', SPOT_RADIUS_M.min, SPOT_RADIUS_M.max),
   // Null watches everyone, including members who join later.
-  watchedUserIds: array(identifier('Member').required()).max(LIMITS.membersPerFamily).nullable(),
+  watchedUserIds: idList('Member').max(LIMITS.membersPerFamily).nullable(),
   notifyArrive: flag('Arrival alert'),
   notifyDepart: flag('Departure alert'),
 };
