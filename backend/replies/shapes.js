@@ -89,7 +89,7 @@ export const SHAPES = {
     ...each(['id', 'title', 'body'], TEXT),
     // Each kind adds the ids of what it tells of.
     data: {
-      ...objectOf({ kind: choiceOf('spot', 'todo', 'late', 'message', 'badge', 'family'), userId: TEXT }),
+      ...objectOf({ kind: choiceOf('spot', 'todo', 'late', 'message', 'badge', 'family'), userId: orNull(TEXT) }),
       additionalProperties: true,
     },
     createdAt: INSTANT,

@@ -7,6 +7,7 @@ import { deleteTrack } from '../models/tracks.js';
 import { deleteUser, listMembers, lockUser, updateUser } from '../models/users.js';
 import { announceTo, changeAsMember, transact } from './changes.js';
 import * as entries from './entries/leaving.js';
+import { notify } from './inbox.js';
 import { replaceInvite } from './invites.js';
 import { requireMember } from './members.js';
 import * as messages from './messages/leaving.js';
@@ -16,9 +17,11 @@ import { stopWatching } from './spots.js';
 
 const NO_FAMILY = { familyId: null, joinedAt: null, shareLocation: false, sharingSessionId: null };
 
-async function takeOutOfFamily(change, member) {
+/** `news` is what those who stay are told, as `{ aboutUserId, body }`. */
+async function takeOutOfFamily(change, member, news) {
   const { context, tx, family } = change;
-  const isLast = (await listMembers(tx, family.id)).length === 1;
+  const others = (await listMembers(tx, family.id)).filter(({ id }) => id !== member.id);
+  const isLast = others.length === 0;
   if (family.organiserId === member.id && !isLast) {
     throw conflict('organiser_stays', 'Hand the organiser role to another member first');
   }
@@ -37,6 +40,10 @@ async function takeOutOfFamily(change, member) {
     await deleteFamily(tx, family.id);
   } else {
     await replaceInvite(change);
+    const readers = others.filter(({ id }) => id !== change.member.id);
+    // There is no member left for a tap on it to open.
+    const data = { kind: 'family', userId: null };
+    await notify(change, readers, { toggle: 'family', title: family.name, data, ...news });
     change.announce('members', 'spots', 'inbox', 'entries', 'messages', 'badges');
   }
 }
@@ -47,7 +54,8 @@ export const removeMember = (context, user, memberId) =>
     if (member.id !== user.id && change.family.organiserId !== user.id) {
       throw forbidden('Only the organiser can remove a member');
     }
-    await takeOutOfFamily(change, member);
+    const body = `${member.nickname} ${member.id === user.id ? 'left' : 'was removed from'} the family`;
+    await takeOutOfFamily(change, member, { aboutUserId: member.id, body });
   });
 
 export function deleteAccount(context, user) {
@@ -58,7 +66,14 @@ export function deleteAccount(context, user) {
     // First, while the member is still on their entries and it shows which are theirs alone.
     await messages.accountDeleted(change, current);
     await entries.accountDeleted(change, current);
-    if (current.familyId) await takeOutOfFamily(change, current);
+    if (current.familyId) {
+      // Nothing that stays may name them.
+      const news = {
+        aboutUserId: change.family.organiserId,
+        body: 'A member deleted their account and left the family',
+      };
+      await takeOutOfFamily(change, current, news);
+    }
     await forgetSubscriber(change.tx, user.id);
     await forgetLinksTo(change, current.email);
     disconnectSessions(change, await deleteSessionsOf(change.tx, user.id));

@@ -46,6 +46,19 @@ test('the organiser hands over the role before leaving or deleting the account',
   assert.equal((await dad.ok('GET', '/spots')).spots[0].createdBy, null);
 });
 
+test('those who stay are told who went, but not the name of a deleted account', async () => {
+  const [mum, dad, child, lodger, aunt] = await server.family('Mum', 'Dad', 'Kid', 'Lodger', 'Aunt');
+  await child.ok('DELETE', `/members/${child.id}`);
+  await mum.ok('DELETE', `/members/${lodger.id}`);
+  await aunt.ok('DELETE', '/me');
+
+  const newsFor = async (member) => (await member.inbox('family')).map(({ body }) => body);
+  const deleted = 'A member deleted their account and left the family';
+  assert.deepEqual(await newsFor(dad), ['Kid left the family', 'Lodger was removed from the family', deleted]);
+  assert.deepEqual(await newsFor(mum), ['Dad joined the family', 'Kid left the family', deleted]);
+  assert.deepEqual(await newsFor(child), []);
+});
+
 test('the last one out deletes the family', async () => {
   const [member] = await server.family('Solo');
   await member.addSpot({ name: 'Home', ...HOME });

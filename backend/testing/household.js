@@ -40,6 +40,8 @@ export async function createHousehold(server) {
 
   const members = { organiser, child, third, removed, stranger, nobody: server.nobody };
   const things = { ...(await addEntries(members)), ...(await addMessages(members)) };
+  // So that the child's inbox holds nothing that would go with the removed member's account.
+  await child.ok('PATCH', '/me', { notify: { family: false } });
   await organiser.ok('DELETE', `/members/${removed.id}`);
   const { code: inviteCode } = await organiser.ok('GET', '/family/invite');
   const readable = [
