@@ -1,35 +1,22 @@
 // npm test [-- part-of-a-path ...]: with no arguments, lints and runs every test.
-import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { ensureChromium } from './lib/chromium.js';
 import { ensureWebBuild } from './lib/expo.js';
 import { ensureGazetteer } from './lib/gazetteer.js';
 import { ensureInstalled } from './lib/install.js';
 import { isTest, MOBILE, ROOT, sourceFiles } from './lib/paths.js';
-import { main, runNode, runTool, step, StepFailed } from './lib/run.js';
-
-// Most tests keep a server busy as well as themselves, and some a browser too.
-const workers = Math.max(1, Math.floor(availableParallelism() / 2));
-const HUNG_AFTER_MS = 15 * 60_000;
-
-const nodeTest = (files) =>
-  runNode([
-    '--test',
-    '--test-reporter=spec',
-    `--test-concurrency=${workers}`,
-    `--test-timeout=${HUNG_AFTER_MS}`,
-    ...files,
-  ]);
+import { main, runTool, step, StepFailed } from './lib/run.js';
+import { chooseFiles, runNodeTests, WORKERS } from './lib/testRuns.js';
 
 const jest = (files) =>
-  runTool('jest', [`--maxWorkers=${workers}`, '--runTestsByPath', ...files.map((file) => join(ROOT, file))], {
+  runTool('jest', [`--maxWorkers=${WORKERS}`, '--runTestsByPath', ...files.map((file) => join(ROOT, file))], {
     cwd: MOBILE,
   });
 
 async function browserTest(files) {
   await ensureChromium();
   await ensureWebBuild();
-  await nodeTest(files);
+  await runNodeTests(files);
 }
 
 async function lint() {
@@ -38,15 +25,13 @@ async function lint() {
 }
 
 const SUITES = [
-  { title: 'Rules, server and scripts', holds: (file) => !/^(mobile|e2e)\//.test(file), runner: nodeTest },
+  { title: 'Rules, server and scripts', holds: (file) => !/^(mobile|e2e)\//.test(file), runner: runNodeTests },
   { title: 'App, as iOS and Android', holds: (file) => file.startsWith('mobile/'), runner: jest },
   { title: 'App, in a browser', holds: (file) => file.startsWith('e2e/'), runner: browserTest },
 ];
 
 function plan(filters) {
-  const isWanted = (file) => filters.length === 0 || filters.some((part) => file.includes(part.replaceAll('\\', '/')));
-  const files = sourceFiles('.').filter(isTest).filter(isWanted);
-  if (files.length === 0) throw new StepFailed(`No test file has ${filters.join(' or ')} in its path.`);
+  const files = chooseFiles(sourceFiles('.').filter(isTest), filters);
   const suites = SUITES.filter(({ holds }) => files.some(holds)).map(({ title, holds, runner }) => ({
     title,
     work: () => runner(files.filter(holds)),

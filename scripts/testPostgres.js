@@ -1,18 +1,21 @@
-// npm run test:postgres [-- file ...]: runs the server's tests on a throw-away PostgreSQL.
-// Each further file runs afterwards, with DATABASE_URL naming an empty database.
-import { availableParallelism } from 'node:os';
+// npm run test:postgres [-- part-of-a-path ...]: runs the server's tests, or some of them, on a throw-away PostgreSQL.
+// A test file from outside the project runs afterwards, with DATABASE_URL naming an empty database.
+import { relative } from 'node:path';
 import { ensureGazetteer } from './lib/gazetteer.js';
 import { ensureInstalled } from './lib/install.js';
-import { isTest, sourceFiles } from './lib/paths.js';
-import { main, runNode, step, StepFailed } from './lib/run.js';
+import { isTest, ROOT, sourceFiles } from './lib/paths.js';
+import { main, step, StepFailed } from './lib/run.js';
+import { chooseFiles, runNodeTests } from './lib/testRuns.js';
 
-const workers = Math.max(1, Math.floor(availableParallelism() / 2));
-const nodeTest = (files, env) =>
-  runNode(['--test', '--test-reporter=spec', `--test-concurrency=${workers}`, '--test-timeout=900000', ...files], {
-    env,
-  });
+const isOutside = (path) => relative(ROOT, path).startsWith('..');
+const isServerTest = (file) => isTest(file) || file.endsWith('.postgres.js');
 
 await main(async () => {
+  const given = process.argv.slice(2);
+  const files = chooseFiles(
+    sourceFiles('backend').filter(isServerTest),
+    given.filter((it) => !isOutside(it)),
+  );
   await ensureInstalled();
   await ensureGazetteer();
   // These need the libraries that may only just have been installed.
@@ -26,11 +29,10 @@ await main(async () => {
   process.on('SIGINT', () => console.log('\nStopping'));
   process.env.TEST_DATABASE_URL = postgres.url;
   try {
-    const files = sourceFiles('backend').filter((file) => isTest(file) || file.endsWith('.postgres.js'));
-    await step('Server, on PostgreSQL', () => nodeTest(files));
-    for (const file of process.argv.slice(2)) {
+    await step('Server, on PostgreSQL', () => runNodeTests(files));
+    for (const file of given.filter(isOutside)) {
       const { env, remove } = await createStorage();
-      await step(file, () => nodeTest([file], { DATABASE_URL: env.DATABASE_URL })).finally(remove);
+      await step(file, () => runNodeTests([file], { DATABASE_URL: env.DATABASE_URL })).finally(remove);
     }
   } finally {
     await postgres.close();
