@@ -6,6 +6,7 @@ import { isShipped, MOBILE, ROOT, sourceFiles, WEB_BUILD } from './paths.js';
 import { runTool, step } from './run.js';
 
 const STAMP = join(WEB_BUILD, '.fingerprint');
+const BUILT_WITH = ['package-lock.json', 'scripts/lib/finishWebBuild.js'];
 
 export const exportApp = (args) =>
   runTool('expo', ['export', ...args], {
@@ -17,7 +18,7 @@ export const exportApp = (args) =>
 /** By content, because a checkout or a rebase changes times without changing the app. */
 function fingerprint() {
   const hash = createHash('sha256');
-  for (const path of ['package-lock.json', ...sourceFiles('rules'), ...sourceFiles('mobile')].filter(isShipped)) {
+  for (const path of [...BUILT_WITH, ...sourceFiles('rules'), ...sourceFiles('mobile')].filter(isShipped)) {
     hash.update(path).update(readFileSync(join(ROOT, path)));
   }
   return hash.digest('hex');

@@ -1,7 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join, posix, resolve } from 'node:path';
+import { fileURLToPath } from 'node:url';
 
-export const ROOT = resolve(import.meta.dirname, '../..');
+// Not import.meta.dirname: a Node too old to have it must get as far as being told so.
+export const ROOT = resolve(fileURLToPath(import.meta.url), '../../..');
 export const MOBILE = join(ROOT, 'mobile');
 export const WEB_BUILD = join(MOBILE, 'dist');
 export const CACHE = join(ROOT, '.cache');
