@@ -12,11 +12,13 @@ import { findFreePort } from '../backend/testing/serverProcess.js';
 import { until } from '../backend/testing/until.js';
 import { readJson } from '../scripts/lib/paths.js';
 import { runNpm } from '../scripts/lib/run.js';
-import { makeTarball } from '../scripts/lib/tarball.js';
+import { installCommands, makeTarball } from '../scripts/lib/tarball.js';
 import { see } from './testing/page.js';
 import { startBrowser } from './testing/world.js';
 
 const NAME = 'family-location-planner';
+// An install script that has not been allowed fails the install, where npm 11 would only warn.
+const NPM_SETTINGS = { npm_config_strict_allow_scripts: 'true', npm_config_audit: 'false', npm_config_fund: 'false' };
 const HOME = { lat: 35.0116, lng: 135.7681 };
 
 const scratch = mkdtempSync(join(tmpdir(), 'family-package-'));
@@ -47,7 +49,7 @@ async function startInstalled(t) {
 
 test('installed in an empty folder, the package starts and delivers an arrival alert to a browser', async (t) => {
   mkdirSync(cwd);
-  await runNpm(['install', '--prefix', cwd, '--no-audit', '--no-fund', await makeTarball(scratch)], { cwd });
+  for (const args of installCommands(await makeTarball(scratch))) await runNpm(args, { cwd, env: NPM_SETTINGS });
   await startInstalled(t);
 
   const [ann, ben] = await createFamily({ url }, ['Ann', 'Ben']);

@@ -18,17 +18,26 @@ function lockedDependencies() {
   return Object.fromEntries(Object.entries(wanted).map(([name, range]) => [name, versionOf(name) ?? range]));
 }
 
+/**
+ * The npm commands that install the tarball in an empty folder. Without a package.json there, npm would install into any
+ * project that it finds further up, and only that file can allow the script that gives SQLite its binary.
+ */
+export const installCommands = (tarball) => [
+  ['init', '--yes'],
+  ['pkg', 'set', '--json', 'allowScripts.better-sqlite3=true'],
+  ['install', tarball],
+];
+
 /** Packs the server, the rules and the built browser version, and returns the tarball's path. */
 export async function makeTarball(destination) {
   rmSync(STAGE, { recursive: true, force: true });
-  const files = ['backend', 'rules', 'docs'].flatMap(sourceFiles).filter(isShipped);
+  const files = ['README.md', 'CHANGELOG.md', ...['backend', 'rules', 'docs'].flatMap(sourceFiles).filter(isShipped)];
   for (const path of files.filter((file) => !file.endsWith('package.json'))) {
     cpSync(join(ROOT, path), join(STAGE, path.replace(/^rules\//, `${RULES_FOLDER}/`)));
   }
-  cpSync(join(ROOT, 'README.md'), join(STAGE, 'README.md'));
   cpSync(WEB_BUILD, join(STAGE, 'mobile/dist'), { recursive: true });
 
-  const { name, version, description, type, engines, allowScripts, overrides } = readOwn('package.json');
+  const { name, version, description, type, engines, overrides } = readOwn('package.json');
   const bin = { [name]: 'backend/cli.js' };
   // A package's own `overrides` do not apply, so this one is listed: Fastify's newer choice of it needs Node 22.
   const dependencies = { ...lockedDependencies(), 'light-my-request': overrides['light-my-request'] };
@@ -38,7 +47,6 @@ export async function makeTarball(destination) {
     description,
     type,
     engines,
-    allowScripts,
     bin,
     dependencies,
     bundleDependencies: [RULES],
