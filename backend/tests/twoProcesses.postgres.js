@@ -148,7 +148,7 @@ test('a socket ends even if the process that ended its sign-in died before it co
   const { parent, child } = await familyWithHome(first);
   const [ended, kept] = [await second.listen(child), await second.listen(parent)];
   await withStoredData(first, (db) => db.deleteFrom('sessions').where('userId', '=', child.id).execute());
-  await until(() => ended.socket.disconnected, 'the socket to end', 60_000);
+  await until(() => ended.socket.disconnected, 'the socket to end');
   await hearEverything(await child.signInAgain(), [kept]);
 });
 
