@@ -6,7 +6,7 @@ const UNSTORABLE = /[\0\p{Surrogate}]/u;
 const INVISIBLE = /^[\s\p{Cc}\p{Cf}]+$/u;
 export const ZONED_INSTANT = /^\d{4}-\d\d-\d\dT.+(Z|[+-]\d\d(:?\d\d)?)$/i;
 
-export const lengthOf = (value) => [...value].length;
+const lengthOf = (value) => [...value].length;
 
 /** A string exactly as given. Numbers and objects are refused, not turned into one. */
 export const verbatim = (label) =>
