@@ -2,6 +2,9 @@ const path = require('node:path');
 
 const ESM_PACKAGES = ['supercluster', 'kdbush', '@gorhom', '@shopify/flash-list'];
 
+// Nothing that these test differs by platform, so they run once.
+const SAME_ON_BOTH = ['src/(api|i18n|theme|utils)/', 'src/sync/(live|queue|entries/sync|entries/threePhones)\\.test'];
+
 function project(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   const [packagesToSkip, ...alsoSkipped] = preset.transformIgnorePatterns;
@@ -9,6 +12,7 @@ function project(platform) {
     preset: `jest-expo/${platform}`,
     displayName: platform,
     testMatch: ['<rootDir>/**/*.test.js'],
+    testPathIgnorePatterns: ['/node_modules/', ...(platform === 'ios' ? SAME_ON_BOTH : [])],
     modulePathIgnorePatterns: ['<rootDir>/(dist|android|ios)/'],
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/testing/installFakes.js'],
     setupFilesAfterEnv: ['<rootDir>/testing/tidyUp.js'],
