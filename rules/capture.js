@@ -8,7 +8,7 @@ import { errorOf, isUsable } from './position.js';
 // `{since, last, rest, pendingSince, silence, issue, issueAt}`, all optional, with times in epoch milliseconds by the
 // server's clock.
 
-export const MOVE_M = 50;
+const MOVE_M = 50;
 export const STILL_FIX_EVERY_MS = MINUTE;
 // One fix early, so that a point comes within 10 minutes rather than just after.
 const HEARTBEAT_MS = 10 * MINUTE - STILL_FIX_EVERY_MS;

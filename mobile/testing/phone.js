@@ -6,7 +6,9 @@ function loadCore() {
   // React Native loads its parts on first use, which could be after another phone has launched.
   for (const part of ['AppState', 'Linking']) Object.defineProperty(reactNative, part, { value: reactNative[part] });
   require('../src/sync/tasks');
+  const { queryClient, ME_KEY } = require('../src/api/queryClient');
   return {
+    cachedMe: () => queryClient.getQueryData(ME_KEY),
     ...require('../src/api/client'),
     ...require('../src/api/me'),
     ...require('../src/api/queryClient'),

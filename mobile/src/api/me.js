@@ -26,8 +26,6 @@ export function useMe() {
 /** Keeps the query live whatever is on screen, as a removal must stop sharing. Returns a function that ends this. */
 export const watchMe = () => new QueryObserver(queryClient, meQuery).subscribe(noop);
 
-export const cachedMe = () => queryClient.getQueryData(ME_KEY);
-
 export const refreshMe = () => queryClient.fetchQuery({ ...meQuery, staleTime: 0, retry: false });
 
 /** Takes any reply that holds `{user, family}`. An older answer still on its way is dropped. */

@@ -32,7 +32,7 @@ function update(changes) {
   return writeStored(KEY, pick(useSession.getState(), STORED_FIELDS));
 }
 
-async function load() {
+async function readSession() {
   const stored = await readStored(KEY);
   useSession.setState({ ...SIGNED_OUT, ...stored, status: stored?.userId ? 'signedIn' : 'signedOut' });
   await sessionToken().catch(logFailure('read the keychain'));
@@ -40,14 +40,14 @@ async function load() {
 
 /** Screens and background tasks both begin here. Storage that could not be read is tried again by the next caller. */
 export function restoreSession() {
-  restoring ??= load().catch((error) => {
+  restoring ??= readSession().catch((error) => {
     restoring = undefined;
     throw error;
   });
   return restoring;
 }
 
-onOtherTabWrite((key) => key === KEY && load().catch(logFailure('follow another tab')));
+onOtherTabWrite((key) => key === KEY && readSession().catch(logFailure('follow another tab')));
 
 /** Rejects while the keychain is locked, which means "try later" and never "signed out". */
 export async function sessionToken() {

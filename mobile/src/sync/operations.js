@@ -18,7 +18,7 @@ const others = (keys) => allOperations().filter(({ key }) => !keys.includes(key)
 /** Work that began for one family may end after the phone has moved on to another. */
 export const isCurrent = ({ key }) => key.startsWith(folder());
 
-function show(operations) {
+function setMirror(operations) {
   useOperationStore.setState({ operations: sortBy(operations.filter(isCurrent), 'order', 'id') });
 }
 
@@ -34,7 +34,7 @@ export const loadOperations = (changedKey) =>
     );
     const read = await readManyStored([...keys].filter((key) => !held.has(key)));
     if (read.length === 0 && held.size === allOperations().length) return;
-    show([...allOperations().filter(isKept), ...read.map(([key, stored]) => ({ ...stored, key }))]);
+    setMirror([...allOperations().filter(isKept), ...read.map(([key, stored]) => ({ ...stored, key }))]);
   });
 
 /** Gives the next place in line, even if the phone's clock was set back. */
@@ -44,7 +44,7 @@ async function write(operation) {
   const { key, progress, ...stored } = operation;
   const status = stored.status === 'sending' ? 'pending' : stored.status;
   if (isCurrent(operation)) await writeStored(key, { ...stored, status });
-  show([...others([key]), operation]);
+  setMirror([...others([key]), operation]);
   return operation;
 }
 
@@ -62,14 +62,14 @@ export const changeOperation = (id, changes) =>
 
 /** For what is true only while this process lives, such as an upload's progress. */
 export const markOperation = (id, marks) =>
-  show(allOperations().map((it) => (it.id === id ? { ...it, ...marks } : it)));
+  setMirror(allOperations().map((it) => (it.id === id ? { ...it, ...marks } : it)));
 
 export async function removeOperations(operations) {
   if (operations.length === 0) return;
   const keys = operations.map(({ key }) => key);
   return takeTurns('operations', async () => {
     await removeStored(keys);
-    show(others(keys));
+    setMirror(others(keys));
   });
 }
 
@@ -79,6 +79,6 @@ onOtherTabWrite((key) => isCurrent({ key }) && reload(key));
 
 useSession.subscribe((session, before) => {
   if (familyScope(session) === familyScope(before)) return;
-  show([]);
+  setMirror([]);
   reload();
 });

@@ -7,6 +7,7 @@ import { isInFamily } from '../stores/session';
 import { logFailure } from '../utils/logFailure';
 import { collectAlerts } from './alerts/delivery';
 import { serverNow } from './clock';
+import { refreshEntryAlerts } from './entries/alerts';
 import { armCapture, rearmCapture } from './location/arming';
 import { isSharingHere } from './location/choice';
 import { refreshSpotFences } from './location/fences';
@@ -63,6 +64,7 @@ async function askServer() {
   await refreshMe();
   await collectAlerts();
   if (isSharingHere()) await refreshSpotFences().then(armCapture);
+  await refreshEntryAlerts();
 }
 
 async function onCheck() {

@@ -12,7 +12,8 @@ import { DEVICE_KIND, IS_PHONE } from '../../device/locationAccess';
 import { askForNotifications } from '../../device/notifications';
 import { finishConsent } from '../../stores/session';
 import { checkNotifications } from '../../sync/alerts/permission';
-import { shareFromHere } from '../../sync/location/sharingSwitch';
+import { isSharingHere } from '../../sync/location/choice';
+import { setSharing, shareFromHere } from '../../sync/location/sharingSwitch';
 import { space } from '../../theme';
 import { Ripples } from './Ripples';
 
@@ -25,6 +26,8 @@ const PROMISES = [
 
 async function answer(agrees) {
   if (agrees) await shareFromHere();
+  // The member may have agreed, and thought again while the system's prompt was up.
+  else if (isSharingHere()) await setSharing(false);
   // Alerts about the others matter whether or not this member shares.
   if (IS_PHONE) await askForNotifications().then(checkNotifications);
   await finishConsent();

@@ -57,7 +57,7 @@ afterAll(() => {
   return server.stop();
 });
 
-test('agreeing at the permission step asks the system, starts the task and shares a first point', async () => {
+async function joinAsNewcomer() {
   Object.assign(phone.parts.location, { foreground: 'undetermined', background: 'undetermined' });
   phone.parts.notifications.status = 'undetermined';
   await phone.signIn(await server.signUp());
@@ -66,8 +66,20 @@ test('agreeing at the permission step asks the system, starts the task and share
   phone.app.storeMe(data);
   kid = data.user;
   render(<App />);
-
   await screen.findByText('Let your family see where you are');
+}
+
+test('"Not now" leaves sharing off, even after an agreement whose prompt was never answered', async () => {
+  await joinAsNewcomer();
+  await phone.app.setSharing(true);
+  await until(async () => expect((await kidsCard()).shareLocation).toBe(true));
+  await tap('Not now');
+  await until(async () => expect((await kidsCard()).shareLocation).toBe(false));
+  await screen.findByRole('tab', { name: 'Status' });
+});
+
+test('agreeing at the permission step asks the system, starts the task and shares a first point', async () => {
+  await joinAsNewcomer();
   expect(phone.parts.location.foreground).toBe('undetermined');
   await tap('Share my location');
   await screen.findByRole('tab', { name: 'Status' });

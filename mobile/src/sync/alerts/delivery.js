@@ -15,7 +15,7 @@ let isOnScreen = () => false;
 /** An alert whose `data` passes `test` is about what the member is already looking at, and counts as shown. */
 export const skipAlertsOnScreen = (test) => void (isOnScreen = test);
 
-const show = async ({ id, title, body, data }) =>
+const showAlert = async ({ id, title, body, data }) =>
   isOnScreen(data) ||
   showNotification({ id: `inbox-${id}`, title, body, data, channel: CHANNELS[data.kind] ?? 'family' });
 
@@ -27,7 +27,7 @@ function showOnce(alerts) {
     let shown = (await readStored(key)) ?? [];
     for (const [index, alert] of alerts.entries()) {
       if (shown.includes(alert.id)) continue;
-      if (!isInFamily() || familyScope() !== scope || !(await show(alert))) return alerts.slice(0, index);
+      if (!isInFamily() || familyScope() !== scope || !(await showAlert(alert))) return alerts.slice(0, index);
       shown = [...shown, alert.id].slice(-REMEMBERED);
       await writeStored(key, shown);
     }

@@ -1,8 +1,10 @@
-import { MINUTE } from '@family/rules/durations';
+import { randomUUID } from 'node:crypto';
+import { HOUR, MINUTE } from '@family/rules/durations';
 import { offsetBy } from '@family/rules/geo';
 import { Platform } from 'react-native';
 import { setUpHousehold } from '../../../testing/household';
 import { carryTo, runTask } from '../../../testing/system';
+import { until } from '../../../testing/until';
 
 const home = setUpHousehold(() => ({
   ...require('../../device/background'),
@@ -101,4 +103,17 @@ test('with notifications off, an alert waits until the app can draw it itself', 
   await phone.app.collectAlerts();
   await phone.app.collectAlerts();
   expect(drawn).toHaveBeenCalledTimes(1);
+});
+
+test('the periodic check schedules the alert of a plan that was made while the app was closed', async () => {
+  await phone.app.startPeriodicCheck();
+  phone.kill();
+  phone.setAppState('background');
+  const start = new Date(home.time.now() + 5 * HOUR);
+  const plan = { type: 'plan', title: 'Dentist', start, alertMinutes: 30, assigneeIds: [mum.id] };
+  await home.kid.api.put(`/entries/${randomUUID()}`, plan);
+  await runTask(phone, 'periodic');
+  await until(() =>
+    expect([...phone.parts.notifications.scheduled.values()]).toMatchObject([{ content: { title: 'Dentist' } }]),
+  );
 });
