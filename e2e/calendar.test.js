@@ -143,18 +143,21 @@ test('a long list draws only the rows in view, and keeps its place under an entr
   await tap(page, 'Show the agenda');
   await rowOf(page, 'Round 10').first().hover();
   await page.mouse.wheel(0, 1500);
-  await page.waitForFunction(() => [...document.querySelectorAll('div')].some(({ scrollTop }) => scrollTop === 1500));
+  const isScrolled = () => [...document.querySelectorAll('div')].some(({ scrollTop }) => scrollTop === 1500);
+  await page.waitForFunction(isScrolled);
 
-  const inView = async () => {
-    const row = await page.evaluateHandle(() => document.elementFromPoint(200, 400).closest('[role=group]'));
-    return row.asElement()?.getAttribute('aria-label');
-  };
-  const title = await until(inView, 'a row in the middle of the screen');
-  await page.mouse.click(200, 400);
+  // A row that is clear of the header and the tab bar, so that clicking it scrolls nothing.
+  const rowInView = (title) =>
+    [...document.querySelectorAll(`[role=group][aria-label^="${title}"]`)].find((row) => {
+      const { top, bottom } = row.getBoundingClientRect();
+      return top > 200 && bottom < 650;
+    });
+  await (await page.waitForFunction(rowInView, 'Round')).click();
   await tap(page, 'Edit');
   await fill(page, 'Title', 'Tea');
   await tap(page, 'Save');
   await tap(page, 'Back');
-  await until(async () => (await inView()) === 'Tea', `"${title}" to be where it was`);
+  await page.waitForFunction(rowInView, 'Tea');
+  await page.waitForFunction(isScrolled);
   assert.ok((await page.getByRole('group').count()) < 50);
 });

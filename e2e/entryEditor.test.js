@@ -154,8 +154,9 @@ test('a weekly plan must end before it repeats, and one for another day says whe
   await choose(page, 'Repeat', 'Every week');
   await see(page, 'Choose when the first one ends');
   await fill(page, 'Ends: date', '2031-03-13');
-  await tap(page, 'Save');
-  await see(page, 'Added for Tomorrow');
+  // The notice is brief, so the page itself watches for it, from before it comes.
+  const noticed = page.waitForFunction(() => document.body.textContent.includes('Added for Tomorrow'));
+  await Promise.all([noticed, tap(page, 'Save')]);
 });
 
 test('work on an entry that someone deletes can still be saved, and deleting asks first', async (t) => {

@@ -102,8 +102,7 @@ test('a photo shows its progress until the server has it, and what was transpare
   ]);
   await see(page, 'Photos · 1 of 4');
   await tap(page, 'Save');
-  await openEntry(page, 'Ticket');
-  const progress = page.getByRole('progressbar', { name: 'Uploading' });
+  const progress = rowOf(page, 'Ticket').getByRole('progressbar', { name: 'Uploading' });
   await progress.waitFor();
 
   await (await until(() => held, 'the upload')).continue();
@@ -141,7 +140,7 @@ test('an entry takes four photos and no damaged file, and shows them in the gall
 
   await tap(page, 'Photo 2 of 3');
   const gallery = page.getByRole('dialog');
-  const isOnScreen = async (name) => Math.abs((await gallery.getByRole('img', { name }).boundingBox()).x) < 1;
+  const isOnScreen = async (name) => Math.abs((await gallery.getByRole('img', { name }).boundingBox())?.x) < 1;
   await until(() => isOnScreen('Photo 2 of 3'), 'the second photo');
   await assertAccessible(page);
   await tap(page, 'Next photo');

@@ -41,7 +41,9 @@ const isRealInstant = (value) =>
   typeof value === 'string' && ZONED_INSTANT.test(value) && isInRange(value) && DateTime.fromISO(value).isValid;
 
 export const uuid = (label) =>
-  verbatim(label).matches(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i, `${label} must be a UUID`);
+  verbatim(label)
+    .matches(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i, `${label} must be a UUID`)
+    .meta({ format: 'uuid' });
 
 export const day = (label) =>
   verbatim(label).test('day', `${label} must be a date, such as 2030-01-31`, (value) => !value || isRealDay(value));

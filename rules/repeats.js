@@ -9,7 +9,7 @@ const everyDays = (days) => ({
 // Each date is counted from the first, so that monthly from 31 January gives 28 February and then 31 March.
 const SERIES = { daily: everyDays(1), weekly: everyDays(7), monthly: { nth: addMonths, indexNear: monthsBetween } };
 
-export const NO_LAST_DAY = '9999-12-31';
+const NO_LAST_DAY = '9999-12-31';
 
 export const repeats = (entry) => entry.repeat !== 'none';
 

@@ -2,7 +2,7 @@ import { DAY } from './durations.js';
 import { deadlineOf } from './occurrenceStatus.js';
 
 export const ON_TIME_BONUS = 5;
-export const REVERSIBLE_FOR_MS = DAY;
+const REVERSIBLE_FOR_MS = DAY;
 
 export const BADGES = [50, 200, 500, 1000, 2000].map((points) => ({ badgeCode: `points${points}`, points }));
 

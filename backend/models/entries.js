@@ -32,17 +32,18 @@ function toRow({ id, familyId, version, lateCheckAt = null, entry, history }) {
 }
 
 const records = (db) => db.selectFrom('entries').selectAll();
-const list = async (query) => (await query.execute()).map(toRecord);
+const fetchRecords = async (query) => (await query.execute()).map(toRecord);
 
-export const findRecord = async (db, id) => (await list(records(db).where('id', '=', id)))[0];
+export const findRecord = async (db, id) => (await fetchRecords(records(db).where('id', '=', id)))[0];
 
-export const listRecordsInVersions = (db, familyId, versions) => list(inVersions(records(db), familyId, versions));
+export const listRecordsInVersions = (db, familyId, versions) =>
+  fetchRecords(inVersions(records(db), familyId, versions));
 
 export const listRecordsMentioning = (db, familyId, id) =>
-  list(records(db).where('familyId', '=', familyId).where('fields', 'like', `%"${id}"%`));
+  fetchRecords(records(db).where('familyId', '=', familyId).where('fields', 'like', `%"${id}"%`));
 
 export const listRecordsCreatedBy = (db, familyId, userId) =>
-  list(records(db).where('createdBy', '=', userId).where('familyId', '=', familyId));
+  fetchRecords(records(db).where('createdBy', '=', userId).where('familyId', '=', familyId));
 
 export async function listFamilyIdsWithEntriesBy(db, userId) {
   const rows = await db.selectFrom('entries').select('familyId').distinct().where('createdBy', '=', userId).execute();

@@ -1,7 +1,7 @@
 import { entryChangeSchema, uuid } from '@family/rules/entrySchemas';
 import { cursor, identifier, instant } from '@family/rules/fields';
 import { object } from 'yup';
-import { deleteEntry, putEntry, readEntry } from '../services/entries/entries.js';
+import { removeEntry, putEntry, readEntry } from '../services/entries/entries.js';
 import { readChanges } from '../services/entries/feed.js';
 import { addImage, removeImage } from '../services/entries/images.js';
 
@@ -34,7 +34,7 @@ export default async function entryRoutes(api, { context }) {
   );
 
   api.delete('/entries/:id', { schema: { summary: 'Delete an entry' } }, async ({ user, params }) => ({
-    entry: await deleteEntry(context, user, params.id),
+    entry: await removeEntry(context, user, params.id),
   }));
 
   api.put(

@@ -64,7 +64,7 @@ export const putEntry = (context, user, id, { changedAt, changeId, ...changes })
 
 export const readEntry = async ({ db }, user, id) => (await requireRecord(db.read, user.familyId, id)).entry;
 
-export const deleteEntry = (context, user, id) =>
+export const removeEntry = (context, user, id) =>
   changeAsMember(context, user, async (change) => {
     const record = await requireRecord(change.tx, change.family.id, id);
     await bury(change, [record]);

@@ -33,7 +33,7 @@ export async function keepUpload(uri) {
 }
 
 /** Can be repeated, also once the copy has been released. `onProgress` is given a number from 0 to 1. */
-export async function uploadMedia(key, { signal, onProgress } = {}) {
+export async function sendUpload(key, { signal, onProgress } = {}) {
   const path = await findUpload(key);
   if (!path) return;
   await http.request({

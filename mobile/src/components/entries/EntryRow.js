@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
+import { styled } from 'styled-components/native';
 import { useMembers } from '../../api/status';
 import { t } from '../../i18n';
-import { space } from '../../theme';
+import { corner, space } from '../../theme';
 import { joinFacts } from '../../utils/joinFacts';
 import { Pane } from '../Pane';
 import { IconLine } from '../IconLine';
@@ -18,6 +19,7 @@ import { StateTags } from './StateTags';
 import { Thumbnail } from './Thumbnail';
 import { TickBox } from './TickBox';
 import { toggleTodo } from './toggleTodo';
+import { UploadState } from './UploadState';
 import { describeTick, describeTimeOn, describeWhen } from './wording';
 
 const BODY = { gap: 6, padding: space.snug };
@@ -32,16 +34,31 @@ function factsOf(occurrence, { day, now, members }) {
   );
 }
 
-const Cover = ({ images: [first, ...others] }) => (
-  <Column $gap={2}>
-    <Thumbnail image={first} style={{ width: 52, height: 52 }} />
-    {others.length > 0 && (
-      <Txt variant="tiny" tone="soft" align="center">
-        {t('entries.photos.more', { count: others.length })}
-      </Txt>
-    )}
-  </Column>
-);
+const MoreBadge = styled.View`
+  position: absolute;
+  right: 0;
+  bottom: 0;
+  padding: 1px 5px;
+  border-top-left-radius: ${corner.small}px;
+  background-color: ${({ theme }) => theme.color.card};
+`;
+
+/** The first photo, or the one that is being sent, with its progress. */
+function Cover({ images }) {
+  const sending = images.find(({ status }) => status === 'sending');
+  return (
+    <Thumbnail image={sending ?? images[0]} style={{ width: 52, height: 52 }}>
+      {sending && <UploadState image={sending} />}
+      {!sending && images.length > 1 && (
+        <MoreBadge>
+          <Txt variant="tiny" maxFontSizeMultiplier={1.3}>
+            {t('entries.photos.more', { count: images.length - 1 })}
+          </Txt>
+        </MoreBadge>
+      )}
+    </Thumbnail>
+  );
+}
 
 /** One occurrence in a list. Under the heading of a `day`, it gives only the time. */
 export const EntryRow = memo(function EntryRow({ occurrence, day, now, style }) {

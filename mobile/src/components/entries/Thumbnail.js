@@ -7,7 +7,7 @@ import { usePicture } from './usePicture';
 
 /** Fills its parent. Screen readers skip it: label its control instead. */
 export const Picture = (props) => (
-  <Image aria-hidden accessibilityLabel="" style={StyleSheet.absoluteFill} {...props} />
+  <Image aria-hidden accessibilityLabel="" cachePolicy="memory-disk" style={StyleSheet.absoluteFill} {...props} />
 );
 
 /** A rounded box that `style` sizes, with a stand-in that shows until a picture covers it. */

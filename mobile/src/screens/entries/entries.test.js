@@ -100,7 +100,7 @@ test("a plan made with the phone's own pickers and camera reaches the server, an
   fireEvent.press(await screen.findByText('Sports day'));
   await tap('Photo 1 of 1');
   // A phone's image view does its own fetching, so only it can say that a photo did not come.
-  const findPhoto = () => waitFor(() => screen.UNSAFE_getByProps({ contentFit: 'contain' }));
+  const findPhoto = () => waitFor(() => screen.UNSAFE_getByProps({ allowDownscaling: false }));
   fireEvent(await findPhoto(), 'error', { nativeEvent: { error: 'The request timed out' } });
   await screen.findByText(/This photo did not load/);
   await tap(t('common.retry'));

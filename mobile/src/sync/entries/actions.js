@@ -37,7 +37,7 @@ export async function createEntry(fields) {
 }
 
 /** Takes only the fields that changed. If an earlier edit was refused, this one puts it right and takes its place. */
-export async function saveEntry(entryId, fields) {
+export async function reviseEntry(entryId, fields) {
   const entry = (await currentView()).entries.get(entryId);
   if (!entry) return;
   const refused = operationsOn(entryId, SAVE).filter(isFailed);
@@ -55,7 +55,7 @@ export async function saveEntry(entryId, fields) {
 }
 
 /** Earlier changes still go first: one that is under way could otherwise land after the delete and make the entry. */
-export async function deleteEntry(entryId) {
+export async function removeEntry(entryId) {
   const moot = operationsOn(entryId, ...ALL_KINDS).filter((it) => it.kind === ADD_IMAGE || isFailed(it));
   await discardAll(moot);
   await enqueue(DELETE, { entryId });

@@ -112,7 +112,7 @@ test('a queued image goes with its entry, whoever deletes it', async () => {
   phone.setSignal(false);
   const own = await phone.app.createEntry(TRIP);
   for (const entryId of [id, own]) await phone.app.addImage(entryId, pickFile(phone));
-  await phone.app.deleteEntry(own);
+  await phone.app.removeEntry(own);
   await home.mum.api.delete(`/entries/${id}`);
   phone.setSignal(true);
   await settle(phone);

@@ -1,5 +1,5 @@
 import { ApiError, http } from '../../api/client';
-import { releaseUpload, uploadMedia } from '../../api/media';
+import { releaseUpload, sendUpload } from '../../api/media';
 import { logFailure } from '../../utils/logFailure';
 import { amendOperation, defineOperation, discardOperation, flushQueue, getOperations } from '../queue';
 import { onCatchUp, onRealtime } from '../socket';
@@ -52,7 +52,7 @@ async function waitForChanges(entryId) {
 }
 
 const uploadAndAttach = sending(async (payload, { id, signal, onProgress }) => {
-  await uploadMedia(payload.key, { signal, onProgress }).catch(async (error) => {
+  await sendUpload(payload.key, { signal, onProgress }).catch(async (error) => {
     if (error.isTemporary && !payload.hasStalled) await amendOperation(id, { ...payload, hasStalled: true });
     throw error;
   });

@@ -44,14 +44,14 @@ const inTurn = (work) =>
     if (isInFamily()) await work(journalOf(useSession.getState()), () => era === began);
   });
 
-async function load(journal, isCurrent) {
+async function readFromDisk(journal, isCurrent) {
   if (useReplica.getState().isLoaded) return;
   const pages = (await readPages(journal).catch(logFailure('read the saved entries'))) ?? [];
   if (isCurrent()) useReplica.setState({ ...withPages(EMPTY, pages), isLoaded: true });
 }
 
 /** Only when entries are first needed, so that a background task does not read them for nothing. */
-export const loadReplica = async () => useReplica.getState().isLoaded || inTurn(load);
+export const loadReplica = async () => useReplica.getState().isLoaded || inTurn(readFromDisk);
 
 async function keep(journal, page) {
   const before = useReplica.getState();
@@ -68,7 +68,7 @@ async function keep(journal, page) {
 }
 
 async function fetchChanges(journal, isCurrent) {
-  await load(journal, isCurrent);
+  await readFromDisk(journal, isCurrent);
   let page;
   do {
     page = (await http.get('/entries/changes', { params: { cursor: useReplica.getState().cursor } })).data;

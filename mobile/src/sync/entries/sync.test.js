@@ -36,7 +36,7 @@ test('a cold start with no network shows the saved calendar, with unsent changes
   const id = await putOnServer(BINS);
   const phone = await syncedPhone();
   phone.setSignal(false);
-  await phone.app.saveEntry(id, { note: 'The green one' });
+  await phone.app.reviseEntry(id, { note: 'The green one' });
   await phone.app.setOccurrenceStatus(occurrenceOn(phone), 'done');
   await restart(phone);
 
@@ -61,7 +61,7 @@ test('a change never flickers back while it is being sent', async () => {
   const phone = await syncedPhone();
   const titles = new Set();
   phone.app.onEntriesChange(() => titles.add(entryOn(phone, id).title));
-  await phone.app.saveEntry(id, { title: 'Recycling' });
+  await phone.app.reviseEntry(id, { title: 'Recycling' });
   await settle(phone);
   expect([...titles]).toEqual(['Recycling']);
 });
@@ -70,7 +70,7 @@ test('an offline edit counts at its own time, and touches only its own fields', 
   const id = await putOnServer(BINS);
   const phone = await syncedPhone();
   phone.setSignal(false);
-  await phone.app.saveEntry(id, { title: 'From the phone', note: 'Only here' });
+  await phone.app.reviseEntry(id, { title: 'From the phone', note: 'Only here' });
   await home.time.pass(10 * MINUTE);
   await putOnServer({ title: 'Later', points: 20 }, id);
   phone.setSignal(true);
@@ -82,9 +82,9 @@ test('an edit beats what its member saw, even if the clock is set back with no n
   const id = await putOnServer(BINS);
   const phone = await syncedPhone();
   phone.setSignal(false);
-  await phone.app.saveEntry(id, { title: 'First' });
+  await phone.app.reviseEntry(id, { title: 'First' });
   home.time.setPhoneClockOutBy(-5 * HOUR);
-  await phone.app.saveEntry(id, { title: 'Second' });
+  await phone.app.reviseEntry(id, { title: 'Second' });
   phone.setSignal(true);
   await settle(phone);
   expect((await onServer(id)).title).toBe('Second');
@@ -94,7 +94,7 @@ test('changes to an entry that was deleted meanwhile go quietly', async () => {
   const id = await putOnServer(BINS);
   const phone = await syncedPhone();
   phone.setSignal(false);
-  await phone.app.saveEntry(id, { title: 'Too late' });
+  await phone.app.reviseEntry(id, { title: 'Too late' });
   await phone.app.setOccurrenceStatus(occurrenceOn(phone), 'done');
   await home.mum.api.delete(`/entries/${id}`);
   phone.setSignal(true);
@@ -106,7 +106,7 @@ test('a refused entry shows why, blocks nothing, and goes through once it is put
   const phone = await syncedPhone();
   phone.setSignal(false);
   const id = await phone.app.createEntry({ ...BINS, assigneeIds: ['someone-who-left'] });
-  await phone.app.saveEntry(id, { title: 'Recycling' });
+  await phone.app.reviseEntry(id, { title: 'Recycling' });
   await phone.app.setOccurrenceStatus(occurrenceOn(phone), 'done');
   const other = await phone.app.createEntry({ type: 'todo', title: 'Dishes' });
   phone.setSignal(true);
@@ -115,7 +115,7 @@ test('a refused entry shows why, blocks nothing, and goes through once it is put
   await expect(onServer(id)).rejects.toMatchObject({ status: 404 });
   expect((await onServer(other)).title).toBe('Dishes');
 
-  await phone.app.saveEntry(id, { assigneeIds: [home.kid.id] });
+  await phone.app.reviseEntry(id, { assigneeIds: [home.kid.id] });
   await settle(phone);
   expect(await onServer(id)).toMatchObject({ title: 'Recycling', due: BINS.due, assigneeIds: [home.kid.id] });
   expect(occurrenceOn(phone)).toMatchObject({ status: 'done', isPending: false, entry: { sync: null } });
@@ -125,7 +125,7 @@ test('giving up a refused edit restores the entry, and giving up a refused entry
   const edited = await putOnServer(BINS);
   const phone = await syncedPhone();
   const wrong = { title: 'Wrong', assigneeIds: ['someone-who-left'] };
-  await phone.app.saveEntry(edited, wrong);
+  await phone.app.reviseEntry(edited, wrong);
   const created = await phone.app.createEntry({ ...BINS, ...wrong });
   await settle(phone);
   for (const id of [edited, created]) await phone.app.discardEntryChanges(id);

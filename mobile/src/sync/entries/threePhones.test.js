@@ -22,10 +22,10 @@ const STEPS = {
   },
   async edit({ app }, entry, pick, story) {
     const changes = choose([{ title: `Title ${pick}` }, { note: `Note ${pick}` }, { alertMinutes: pick }], pick);
-    await app.saveEntry(entry.id, changes);
+    await app.reviseEntry(entry.id, changes);
     story.edits[entry.id] = { ...story.edits[entry.id], ...changes };
   },
-  move: ({ app }, entry, pick) => entry.repeat === 'none' && app.saveEntry(entry.id, { due: choose(DAYS, pick) }),
+  move: ({ app }, entry, pick) => entry.repeat === 'none' && app.reviseEntry(entry.id, { due: choose(DAYS, pick) }),
   async toggle({ app }, entry, pick, story) {
     const dates = occurrencesOn({ app }, DAYS[0], DAYS.at(-1)).filter(({ entryId }) => entryId === entry.id);
     const occurrence = choose(dates, pick);
@@ -34,7 +34,7 @@ const STEPS = {
     story.statuses.set(`${entry.id}/${entry.repeat === 'none' ? '' : occurrence.date}`, status);
   },
   async remove({ app }, entry, _pick, story) {
-    await app.deleteEntry(entry.id);
+    await app.removeEntry(entry.id);
     story.deleted.add(entry.id);
   },
   async addImage(phone, entry, _pick, story) {

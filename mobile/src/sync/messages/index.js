@@ -1,4 +1,4 @@
-import { uploadMedia, keepUpload, releaseUpload } from '../../api/media';
+import { sendUpload, keepUpload, releaseUpload } from '../../api/media';
 import { cancelOnServer, postReadMark, putMessage } from '../../api/messages';
 import { newId } from '../../device/ids';
 import { useSession } from '../../stores/session';
@@ -20,7 +20,7 @@ function unlessMissing(error) {
 defineOperation(SEND, {
   lane,
   async send(message, { signal }) {
-    if (message.audioKey) await uploadMedia(message.audioKey, { signal });
+    if (message.audioKey) await sendUpload(message.audioKey, { signal });
     await putMessage(message, signal);
     await releaseClip(message);
   },

@@ -7,6 +7,7 @@ import Gallery from 'react-native-awesome-gallery';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ThemeProvider } from 'styled-components/native';
 import { EmptyState } from '../../../components/EmptyState';
+import { EntryPicture } from '../../../components/entries/Thumbnail';
 import { usePicture } from '../../../components/entries/usePicture';
 import { IconButton } from '../../../components/IconButton';
 import { Inline } from '../../../components/Layout';
@@ -18,6 +19,7 @@ function FullPhoto({ image, label, onSize }) {
   const { t } = useTranslation();
   const { props, hasFailed, retry } = usePicture(image.key);
   const [isLoaded, setLoaded] = useState(false);
+  const isLoading = !hasFailed && !(props && isLoaded);
 
   function onLoad({ source: { width, height } }) {
     setLoaded(true);
@@ -26,17 +28,20 @@ function FullPhoto({ image, label, onSize }) {
 
   return (
     <View style={[StyleSheet.absoluteFill, { justifyContent: 'center' }]}>
+      {isLoading && <EntryPicture thumbnail image={image} contentFit="contain" />}
       {props && (
         <Image
           {...props}
           accessibilityLabel={label}
           contentFit="contain"
+          // Or a phone keeps only enough pixels to fill the screen, and zooming in shows a blur.
+          allowDownscaling={false}
           draggable={false}
           onLoad={onLoad}
           style={StyleSheet.absoluteFill}
         />
       )}
-      {!hasFailed && !(props && isLoaded) && <Spinner />}
+      {isLoading && <Spinner />}
       {hasFailed && (
         <EmptyState
           icon="cloud-offline-outline"

@@ -8,9 +8,11 @@ import { describeAlert } from '../../../components/entries/wording';
 import { FieldFrame } from '../../../components/FieldFrame';
 import { Inline } from '../../../components/Layout';
 import { MemberFilter } from '../../../components/MemberFilter';
+import { NotificationsBanner } from '../../../components/NotificationsBanner';
 import { Pill } from '../../../components/Pill';
 import { SelectField } from '../../../components/SelectField';
 import { Slider } from '../../../components/Slider';
+import { useSession } from '../../../stores/session';
 import { serverNow } from '../../../sync/clock';
 import { withType } from './draft';
 import { useDraft } from './useDraft';
@@ -66,7 +68,10 @@ export function AssigneesField() {
 export function RepeatAndAlertFields({ isSeries }) {
   const { t } = useTranslation();
   const { draft, errors, change } = useDraft();
+  const userId = useSession((session) => session.userId);
   const { allDay } = draft;
+  const isDated = (draft.start ?? draft.due) !== null;
+  const alertsThisPhone = isDated && draft.alertMinutes !== null && draft.assigneeIds.includes(userId);
   // The entry's own offset is always on offer, whatever set it.
   const offsets = union([null, draft.alertMinutes], BY_THE_DAY, allDay ? [] : BY_THE_MINUTE);
   return (
@@ -79,7 +84,7 @@ export function RepeatAndAlertFields({ isSeries }) {
         error={errors.repeat?.message}
         hint={isSeries && t('entries.editor.wholeSeries')}
       />
-      {(draft.start ?? draft.due) !== null && (
+      {isDated && (
         <SelectField
           label={t('entries.editor.alert')}
           options={sortBy(offsets, (value) => value ?? -1).map((value) => ({
@@ -91,6 +96,7 @@ export function RepeatAndAlertFields({ isSeries }) {
           error={errors.alertMinutes?.message}
         />
       )}
+      {alertsThisPhone && <NotificationsBanner />}
     </>
   );
 }

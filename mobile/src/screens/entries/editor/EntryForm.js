@@ -17,7 +17,7 @@ import { Txt } from '../../../components/Txt';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { t } from '../../../i18n';
 import { serverNow } from '../../../sync/clock';
-import { deleteEntry } from '../../../sync/entries/actions';
+import { removeEntry } from '../../../sync/entries/actions';
 import { submitting } from '../../../utils/formErrors';
 import { formatDay } from '../../../utils/time';
 import { AssigneesField, PointsField, RepeatAndAlertFields, TypeField } from './ChoiceFields';
@@ -71,7 +71,7 @@ export function EntryForm({ opened, entry, wasDeleted }) {
     if (!isSure) return;
     setDeleting(true);
     try {
-      await deleteEntry(entry.id);
+      await removeEntry(entry.id);
       leave(leaveDetailToo);
     } catch (error) {
       setDeleting(false);

@@ -16,17 +16,17 @@ import { UploadTrouble } from '../UploadTrouble';
 import { useDraft } from './useDraft';
 
 const limit = LIMITS.imagesPerEntry;
-const TILE = { height: 104 };
+const PHOTO_SIZE = { height: 104 };
 
 function DraftPhoto({ photo, image, removeLabel, onRemove }) {
   return (
     <View style={{ flexBasis: '47%', flexGrow: 1, maxWidth: '49%' }}>
       {photo.uri ? (
-        <PhotoTile style={TILE}>
+        <PhotoTile style={PHOTO_SIZE}>
           <Picture source={photo} />
         </PhotoTile>
       ) : (
-        <Thumbnail image={photo} style={TILE}>
+        <Thumbnail image={photo} style={PHOTO_SIZE}>
           {image && <UploadState image={image} />}
         </Thumbnail>
       )}

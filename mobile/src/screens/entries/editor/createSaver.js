@@ -1,6 +1,6 @@
 import { changedFields, withWholeTimeGroup } from '@family/rules/entryMerge';
 import isEmpty from 'lodash/isEmpty';
-import { addImage, createEntry, removeImage, saveEntry } from '../../../sync/entries/actions';
+import { addImage, createEntry, removeImage, reviseEntry } from '../../../sync/entries/actions';
 import { fieldsOf } from './draft';
 
 /**
@@ -17,7 +17,7 @@ export function createSaver(entryId, opened) {
     // The times go as the member saw them, or their end could be joined to a start that someone else has moved.
     const changes = withWholeTimeGroup(draft, changedFields(fields, fieldsOf(draft)));
     if (!id) id = await createEntry(fieldsOf(draft));
-    else if (!isEmpty(changes)) await saveEntry(id, changes);
+    else if (!isEmpty(changes)) await reviseEntry(id, changes);
     fields = fieldsOf(draft);
 
     for (const key of keysLeft) {
