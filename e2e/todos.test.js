@@ -79,7 +79,7 @@ test('a tick can be taken back from its notice, and one made offline is pending 
   await addEntry(kid, { title: 'Piano', due: march(12, '20:00'), repeat: 'daily' });
   const page = await openTab(await open(t, kid), 'To-dos');
   await rowOf(page, 'Piano').filter({ hasText: 'Today' }).getByRole('checkbox').click();
-  await page.getByText('Tap to undo').click();
+  await page.getByText('+15 points · Tap to undo').click();
   await see(page, '0 of 1 done today');
   await seeNo(page, 'Pending');
 
@@ -95,12 +95,14 @@ test('a tick can be taken back from its notice, and one made offline is pending 
 test("Member Detail lists that member's week, and adds to it", async (t) => {
   const [mum, kid] = await server.family('Mum', 'Kid');
   await addEntry(mum, { title: 'Judo', start: march(15, '10:00'), assigneeIds: [kid.id] });
+  await addEntry(mum, { title: 'Piano', due: march(12, '19:00'), repeat: 'daily', assigneeIds: [kid.id] });
   await addEntry(mum, { title: 'Tax return', due: march(12, '20:00') });
   const page = await open(t, mum);
   await page.getByRole('group', { name: 'Kid' }).getByText('Kid').click();
 
   await see(page, 'Judo');
   assert.equal(await rowOf(page, 'Tax return').count(), 0);
+  assert.equal(await rowOf(page, 'Piano').count(), 1);
   await tap(page, 'Add a plan or to-do');
   await fill(page, 'Title', 'Sleepover');
   await tap(page, 'Save');

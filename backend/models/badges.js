@@ -1,9 +1,10 @@
-/** Skips the badges that their members already have. */
+/** Skips the badges that their members already have, and returns the rest. */
 export const insertBadges = (tx, badges) =>
   tx
     .insertInto('badges')
     .values(badges)
     .onConflict((conflict) => conflict.doNothing())
+    .returning('badgeCode')
     .execute();
 
 /** The badges of a family's members, oldest first, each with the members who have praised it. */

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { DAY, HOUR, MINUTE } from '@family/rules/durations';
 import { LIMITS } from '@family/rules/limits';
-import { addEntry, editEntry, iso, readEntry, uploadImage } from '../testing/entries.js';
+import { addEntry, putFields, iso, readEntry, uploadImage } from '../testing/entries.js';
 import { startTestApp } from '../testing/testApp.js';
 
 const server = await startTestApp();
@@ -73,16 +73,16 @@ test('an edit cannot put the end before the stored start', async () => {
 test('the later change to each field wins, whichever arrives first', async () => {
   const [ann, bob] = await server.family('Ann', 'Bob');
   const entry = await addEntry(ann, { note: 'First', changedAt: ago(60) });
-  await editEntry(bob, entry, { title: 'Later', changedAt: ago(10) });
-  const merged = await editEntry(ann, entry, { title: 'Earlier', note: 'Second', changedAt: ago(20) });
+  await putFields(bob, entry, { title: 'Later', changedAt: ago(10) });
+  const merged = await putFields(ann, entry, { title: 'Earlier', note: 'Second', changedAt: ago(20) });
   assert.deepEqual([merged.title, merged.note], ['Later', 'Second']);
 });
 
 test('the time fields merge as one group', async () => {
   const [ann, bob] = await server.family('Ann', 'Bob');
   const entry = await addEntry(ann, { ...SWIMMING, changedAt: ago(60) });
-  await editEntry(bob, entry, { start: '2030-05-01T16:45:00Z', changedAt: ago(10) });
-  const { start, end } = await editEntry(ann, entry, { end: '2030-05-01T16:30:00Z', changedAt: ago(20) });
+  await putFields(bob, entry, { start: '2030-05-01T16:45:00Z', changedAt: ago(10) });
+  const { start, end } = await putFields(ann, entry, { end: '2030-05-01T16:30:00Z', changedAt: ago(20) });
   assert.deepEqual([start, end], ['2030-05-01T16:45:00.000Z', '2030-05-01T17:00:00.000Z']);
 });
 
@@ -90,10 +90,10 @@ test('a change from the future counts as made now, and resending it changes noth
   const [ann, bob] = await server.family('Ann', 'Bob');
   const entry = await addEntry(ann);
   const fromFuture = { title: 'Future', changedAt: iso(server.now() + DAY), changeId: randomUUID() };
-  assert.equal((await editEntry(ann, entry, fromFuture)).title, 'Future');
-  assert.equal((await editEntry(bob, entry, { title: 'Present' })).title, 'Present');
+  assert.equal((await putFields(ann, entry, fromFuture)).title, 'Future');
+  assert.equal((await putFields(bob, entry, { title: 'Present' })).title, 'Present');
   server.advance(HOUR);
-  assert.equal((await editEntry(ann, entry, fromFuture)).title, 'Present');
+  assert.equal((await putFields(ann, entry, fromFuture)).title, 'Present');
 });
 
 test('a delete beats any edit', async () => {
@@ -148,7 +148,7 @@ test('a full calendar refuses a new entry until one is deleted', async () => {
     tx.updateTable('calendars').set({ entryCount }).where('familyId', '=', ann.familyId).execute(),
   );
   assert.deepEqual(await ann.refusal('PUT', `/entries/${randomUUID()}`, SWIMMING), [409, 'too_many_entries']);
-  await editEntry(ann, entry, { title: 'Still editable' });
+  await putFields(ann, entry, { title: 'Still editable' });
   await ann.ok('DELETE', `/entries/${entry.id}`);
   await addEntry(ann);
 });

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { addMonths, dayIn, startOfDay } from '@family/rules/days';
 import { DAY, HOUR, MINUTE } from '@family/rules/durations';
-import { addEntry, editEntry, iso, scoreOf, tick, untick } from '../testing/entries.js';
+import { addEntry, putFields, iso, scoreOf, tick, untick } from '../testing/entries.js';
 import { startTestApp } from '../testing/testApp.js';
 
 const server = await startTestApp();
@@ -12,6 +12,7 @@ after(() => server.close());
 const ZONE = 'Asia/Tokyo';
 const fromNow = (ms) => iso(server.now() + ms);
 const totals = (...members) => Promise.all(members.map(async (member) => (await scoreOf(member)).totalPoints));
+const badgeNews = async (member) => (await member.inbox('badge')).map(({ body }) => body);
 const earn = async (member, points) => tick(member, await addEntry(member, { points }));
 
 test('acceptance 7: a tick before the due time pays 15 points and tells the rest of the family', async () => {
@@ -56,7 +57,7 @@ test('un-ticking within 24 hours takes back what was paid, and the next tick pay
   const [ann, bob] = await server.family('Ann', 'Bob');
   const entry = await addEntry(ann, { due: fromNow(HOUR) });
   await tick(ann, entry);
-  await editEntry(ann, entry, { points: 30 });
+  await putFields(ann, entry, { points: 30 });
   server.advance(DAY - 10 * MINUTE);
   await untick(bob, entry);
   assert.deepEqual(await totals(ann, bob), [0, 0]);
@@ -116,10 +117,8 @@ test('acceptance 8: reaching 50 points awards a badge that others can praise, on
   assert.deepEqual((await scoreOf(kid)).badges, [badge]);
   assert.deepEqual(await kid.refusal('POST', praise, {}), [403, 'forbidden']);
   assert.deepEqual(await stranger.refusal('POST', praise, {}), [404, 'not_found']);
-  assert.deepEqual(
-    (await kid.inbox('badge')).map(({ body }) => body),
-    ['Mum praised your 50-point badge'],
-  );
+  assert.deepEqual(await badgeNews(kid), ['You earned the 50-point badge', 'Mum praised your 50-point badge']);
+  assert.deepEqual(await badgeNews(mum), ['Kid earned the 50-point badge']);
 });
 
 test('a badge stays after a reversal, and is awarded only once', async () => {
@@ -132,6 +131,7 @@ test('a badge stays after a reversal, and is awarded only once', async () => {
   for (let count = 0; count < 4; count++) await earn(ann, 50);
   const [first, ...others] = (await scoreOf(ann)).badges;
   assert.deepEqual([first, others.map(({ badgeCode }) => badgeCode)], [badges[0], ['points200']]);
+  assert.deepEqual(await badgeNews(ann), ['You earned the 50-point badge', 'You earned the 200-point badge']);
 });
 
 test("the month turns in the family's time zone, and its leader comes first", async () => {

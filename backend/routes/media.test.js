@@ -6,7 +6,7 @@ import { DAY, HOUR, MINUTE } from '@family/rules/durations';
 import { LIMITS } from '@family/rules/limits';
 import sharp from 'sharp';
 import { sweepMedia } from '../services/media/sweep.js';
-import { addEntry, editEntry, filesOf, formWith, picture, uploadImage } from '../testing/entries.js';
+import { addEntry, putFields, filesOf, formWith, picture, uploadImage } from '../testing/entries.js';
 import { startTestApp } from '../testing/testApp.js';
 
 const server = await startTestApp();
@@ -136,7 +136,7 @@ test('a file goes when the last entry lets go of it', async () => {
   const [ann] = await server.family('Ann');
   const key = await uploadImage(ann);
   const [first, second] = [await addEntry(ann, { imageKeys: [key] }), await addEntry(ann, { imageKeys: [key] })];
-  await editEntry(ann, first, { imageKeys: [] });
+  await putFields(ann, first, { imageKeys: [] });
   assert.equal(await statusOf(ann, key), 200);
   await ann.ok('DELETE', `/entries/${second.id}`);
   assert.equal(await statusOf(ann, key), 404);

@@ -30,7 +30,7 @@ const tick = object({
 export default async function occurrenceRoutes(api, { context }) {
   api.get(
     '/occurrences',
-    { schema: { summary: 'List the occurrences between two dates', querystring: days } },
+    { config: { perMinute: 120 }, schema: { summary: 'List the occurrences between two dates', querystring: days } },
     async ({ user, query }) => ({ occurrences: await listOccurrences(context, user, query) }),
   );
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { addDays, dayIn, startOfDay } from '@family/rules/days';
 import { MINUTE } from '@family/rules/durations';
-import { addEntry, editEntry, iso, listOccurrences, tick } from '../testing/entries.js';
+import { addEntry, putFields, iso, listOccurrences, tick } from '../testing/entries.js';
 import { startTestApp } from '../testing/testApp.js';
 
 const server = await startTestApp();
@@ -44,7 +44,7 @@ test('an entry that does not repeat keeps its status through edits', async () =>
   const [ann] = await server.family('Ann');
   const entry = await addEntry(ann, { due: '2130-05-01' });
   await tick(ann, entry);
-  await editEntry(ann, entry, { title: 'Moved', due: '2130-08-01T09:00:00Z' });
+  await putFields(ann, entry, { title: 'Moved', due: '2130-08-01T09:00:00Z' });
   assert.deepEqual(await listOccurrences(ann, '2130-05-01'), []);
   assert.equal((await listOccurrences(ann, '2130-08-01'))[0].status, 'done');
 });
@@ -53,7 +53,7 @@ test('a done to-do that is made to repeat stays done on that date alone', async 
   const [ann] = await server.family('Ann');
   const entry = await addEntry(ann, { due: '2130-05-01' });
   await tick(ann, entry);
-  await editEntry(ann, entry, { repeat: 'daily' });
+  await putFields(ann, entry, { repeat: 'daily' });
   const listed = await listOccurrences(ann, '2130-05-01', '2130-05-02');
   assert.deepEqual([listed[0].status, listed[1].status], ['done', 'open']);
 });

@@ -5,9 +5,9 @@ import sharp from 'sharp';
 
 export const iso = (time) => new Date(time).toISOString();
 
-export const editEntry = async (member, { id }, fields) => (await member.ok('PUT', `/entries/${id}`, fields)).entry;
+export const putFields = async (member, { id }, fields) => (await member.ok('PUT', `/entries/${id}`, fields)).entry;
 
-export const addEntry = (member, fields) => editEntry(member, { id: randomUUID() }, { title: 'Bins', ...fields });
+export const addEntry = (member, fields) => putFields(member, { id: randomUUID() }, { title: 'Bins', ...fields });
 
 export const readEntry = async (member, { id }) => (await member.ok('GET', `/entries/${id}`)).entry;
 

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import { listTables } from '../database/catalog.js';
 import { listFiles } from '../operations/files.js';
-import { addEntry, editEntry, picture, tick, uploadImage } from '../testing/entries.js';
+import { addEntry, putFields, picture, tick, uploadImage } from '../testing/entries.js';
 import { createHousehold } from '../testing/household.js';
 import { say, speak } from '../testing/messages.js';
 import { startTestApp } from '../testing/testApp.js';
@@ -37,7 +37,7 @@ async function liveFully({ organiser, child, nobody, ...things }) {
   const shared = await addEntry(child, { type: 'todo', title: 'Shared chore', assigneeIds: [organiser.id, child.id] });
   const theirs = await addEntry(organiser, { type: 'todo', points: 50, assigneeIds: [child.id] });
   const addedKey = await uploadImage(child);
-  await editEntry(child, theirs, { imageKeys: [addedKey] });
+  await putFields(child, theirs, { imageKeys: [addedKey] });
   await tick(child, shared);
   await tick(organiser, theirs);
   await child.ok('POST', `/members/${organiser.id}/badges/${things.badgeCode}/praise`, {});

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { HOUR } from '@family/rules/durations';
 import { restartFeeds } from '../../models/calendars.js';
-import { addEntry, editEntry, tick } from '../../testing/entries.js';
+import { addEntry, putFields, tick } from '../../testing/entries.js';
 import { startTestApp } from '../../testing/testApp.js';
 
 const server = await startTestApp();
@@ -15,7 +15,7 @@ test('a cursor gives only what has changed since, deletes included', async () =>
   const [[ann], [stranger]] = [await server.family('Ann'), await server.family('Eve')];
   const [, edited, deleted, ticked] = await Promise.all([1, 2, 3, 4].map(() => addEntry(ann)));
   const { cursor } = await changes(ann);
-  for (const title of ['Once', 'Twice']) await editEntry(ann, edited, { title });
+  for (const title of ['Once', 'Twice']) await putFields(ann, edited, { title });
   await ann.ok('DELETE', `/entries/${deleted.id}`);
   await tick(ann, ticked);
 
@@ -34,7 +34,7 @@ test('a long catch-up comes in pages, and misses nothing that changes between th
   }
   const first = await changes(ann);
   assert.deepEqual([first.entries.length, first.marks.length, first.hasMore], [250, 250, true]);
-  await editEntry(ann, entries[0], { title: 'Changed' });
+  await putFields(ann, entries[0], { title: 'Changed' });
   const second = await changes(ann, first.cursor);
   assert.deepEqual([ids(second), second.hasMore], [[[entries[250].id, entries[0].id], [], [entries[250].id]], false]);
 });

@@ -1,3 +1,4 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { findMark, statusOf } from '@family/rules/occurrenceStatus';
 import { anchorOf, occurrencesBetween } from '@family/rules/repeats';
 import { startOfDay } from '@family/rules/days';
@@ -10,6 +11,8 @@ import { iso } from '../views.js';
 
 // A few hundred daily repeats over the longest span. Any more would not fit the server's memory.
 const MAX_OCCURRENCES = 100_000;
+// A long span of a large calendar would otherwise hold up every other request.
+const OCCURRENCES_PER_TURN = 500;
 
 export function viewOccurrence(entry, occurrence, mark, now) {
   const { date, start, end, due } = occurrence;
@@ -34,6 +37,7 @@ export async function listOccurrences({ db }, user, days) {
   const marksByEntry = groupBy(marks, 'entryId');
 
   const found = [];
+  let foundAtLastTurn = 0;
   for (const entry of entries) {
     const marksBySlot = keyBy(marksByEntry[entry.id], 'slot');
     for (const occurrence of occurrencesBetween(entry, days.from, days.to)) {
@@ -41,6 +45,10 @@ export async function listOccurrences({ db }, user, days) {
       found.push({ view, time: timeOf(entry, occurrence) });
     }
     if (found.length > MAX_OCCURRENCES) throw invalid('There is too much in these days. Ask for fewer', 'to');
+    if (found.length - foundAtLastTurn >= OCCURRENCES_PER_TURN) {
+      foundAtLastTurn = found.length;
+      await letOthersRun();
+    }
   }
   return found.sort((a, b) => a.time - b.time || compareText(a.view.entryId, b.view.entryId)).map(({ view }) => view);
 }

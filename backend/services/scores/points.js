@@ -1,7 +1,10 @@
 import { awardsFor, badgesReachedAt } from '@family/rules/scoring';
+import partition from 'lodash/partition.js';
 import sumBy from 'lodash/sumBy.js';
 import { insertBadges } from '../../models/badges.js';
 import { addToTotal, deletePointEvents, insertPointEvents } from '../../models/scores.js';
+import { listMembers } from '../../models/users.js';
+import { notify } from '../inbox.js';
 
 /** Takes back what an occurrence paid. Badges stay. */
 export async function reversePoints({ tx, announce }, entryId, slot) {
@@ -9,15 +12,34 @@ export async function reversePoints({ tx, announce }, entryId, slot) {
   announce('badges');
 }
 
+/** The family hears of a new badge, so that they can praise it. */
+async function awardBadges(change, userId, total) {
+  const { tx, now, family } = change;
+  const reached = badgesReachedAt(total);
+  if (reached.length === 0) return;
+  const awarded = await insertBadges(
+    tx,
+    reached.map(({ badgeCode }) => ({ userId, badgeCode, awardedAt: now })),
+  );
+  if (awarded.length === 0) return;
+
+  const { badgeCode, points } = reached.at(-1);
+  const [[earner], others] = partition(await listMembers(tx, family.id), { id: userId });
+  // An un-tick can pass the points to the tick of someone who has since left.
+  if (!earner) return;
+  const notice = { toggle: 'family', aboutUserId: userId, title: 'New badge', data: { kind: 'badge', badgeCode } };
+  await notify(change, [earner], { ...notice, body: `You earned the ${points}-point badge` });
+  await notify(change, others, { ...notice, body: `${earner.nickname} earned the ${points}-point badge` });
+}
+
 /** Pays for an occurrence as of the `tick`, and awards each badge that its member's total has reached. */
-export async function payPoints({ tx, now, announce }, entry, occurrence, { userId, slot, at }) {
+export async function payPoints(change, entry, occurrence, { userId, slot, at }) {
+  const { tx, announce } = change;
   const awards = awardsFor(entry, occurrence, at);
   await insertPointEvents(
     tx,
     awards.map((award) => ({ ...award, userId, entryId: entry.id, slot, at })),
   );
-  const total = await addToTotal(tx, userId, sumBy(awards, 'points'));
-  const badges = badgesReachedAt(total).map(({ badgeCode }) => ({ userId, badgeCode, awardedAt: now }));
-  if (badges.length > 0) await insertBadges(tx, badges);
+  await awardBadges(change, userId, await addToTotal(tx, userId, sumBy(awards, 'points')));
   announce('badges');
 }

@@ -13,6 +13,8 @@ afterEach(() => jest.restoreAllMocks());
 /** The module as it loads on a phone with these settings. */
 function timeOn(languageTag, calendar) {
   let time;
+  // Or the usual fake, once loaded, would be kept.
+  jest.resetModules();
   jest.isolateModules(() => {
     jest.doMock('expo-localization', () => ({ getLocales: () => [{ languageTag }], getCalendars: () => [calendar] }));
     require('luxon').Settings.defaultZone = 'UTC';

@@ -2,6 +2,7 @@ import { addDays } from '@family/rules/days';
 import { useNavigation } from '@react-navigation/native';
 import sortBy from 'lodash/sortBy';
 import unionBy from 'lodash/unionBy';
+import uniqBy from 'lodash/uniqBy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEntriesQuery, useOccurrences, useTodos } from '../../hooks/useEntries';
@@ -17,7 +18,7 @@ import { EntryRow } from './EntryRow';
 
 const PAGE = 5;
 
-/** A member's overdue to-dos and coming week, for Member Detail. */
+/** A member's overdue to-dos and coming week, with each repeat once, for Member Detail. */
 export function MemberEntries({ member }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -27,7 +28,9 @@ export function MemberEntries({ member }) {
   const [shown, setShown] = useState(PAGE);
   const week = assignedTo([member.id], useOccurrences(today, addDays(today, 6)));
   const waiting = assignedTo([member.id], useTodos().today);
-  const occurrences = sortBy(unionBy(waiting, week, 'key'), ({ startsAt }) => startsAt ?? now);
+  const inOrder = sortBy(unionBy(waiting, week, 'key'), ({ startsAt }) => startsAt ?? now);
+  // A daily chore would otherwise fill the list.
+  const occurrences = uniqBy(inOrder, ({ status, key, entryId }) => (status === 'done' ? key : entryId));
 
   return (
     <Column $gap={space.tight}>

@@ -1,6 +1,16 @@
+import { awardsFor } from '@family/rules/scoring';
+import sumBy from 'lodash/sumBy';
 import { t } from '../../i18n';
+import { serverNow } from '../../sync/clock';
 import { setOccurrenceStatus } from '../../sync/entries/actions';
+import { joinFacts } from '../../utils/joinFacts';
 import { showFailure, showNotice } from '../notice';
+
+/** Says nothing of a second tick, as only the server knows whether that pays. */
+function describeEarnings(occurrence) {
+  const count = occurrence.wasEverTicked ? 0 : sumBy(awardsFor(occurrence.entry, occurrence, serverNow()), 'points');
+  return count > 0 && t('entries.tick.earned', { count });
+}
 
 /** Ticks or un-ticks. A ticked row may leave the screen, so with `offersUndo` a slip of the thumb can be taken back. */
 export async function toggleTodo(occurrence, { offersUndo } = {}) {
@@ -10,11 +20,11 @@ export async function toggleTodo(occurrence, { offersUndo } = {}) {
   } catch (error) {
     return showFailure(error);
   }
-  if (!isTicking || !offersUndo) return;
+  if (!isTicking) return;
   showNotice({
     tone: 'good',
     title: t('entries.tick.done', { title: occurrence.entry.title }),
-    message: t('entries.tick.undo'),
-    onPress: () => setOccurrenceStatus(occurrence, 'open').catch(showFailure),
+    message: joinFacts(describeEarnings(occurrence), offersUndo && t('entries.tick.undo')),
+    onPress: offersUndo && (() => setOccurrenceStatus(occurrence, 'open').catch(showFailure)),
   });
 }

@@ -27,6 +27,8 @@ export const entries = {
   },
   tick: {
     done: 'Done: {{title}}',
+    earned_one: '+{{count}} point',
+    earned_other: '+{{count}} points',
     undo: 'Tap to undo',
     by: 'Done by {{name}} · {{time}}',
     byUnknown: 'Done · {{time}}',

@@ -35,6 +35,7 @@ function describer({ marks }, now) {
     const mark = findMark(entry, occurrence.date, marks.get(entry.id));
     return {
       ...{ key: `${entry.id}/${occurrence.date}`, entry, entryId: entry.id, isPending: Boolean(mark?.isPending) },
+      wasEverTicked: Boolean(mark),
       ...occurrence,
       ...placeOnPhone(entry, occurrence, zone),
       ...statusOf(entry, occurrence, mark, now),
