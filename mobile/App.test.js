@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Linking, Share } from 'react-native';
+import { DeviceEventEmitter, Keyboard, Linking, Share } from 'react-native';
 import { App } from './App';
 import { tabs } from './src/navigation/routes';
 import { t } from './src/i18n';
@@ -84,6 +84,8 @@ test('an invite to another server asks first, and that server never sees the tok
 
     await tap('Accept invite');
     await tap('Sign out and switch');
+    await tap('Back');
+    await tap('Create an account');
     await type('E-mail', 'guest@example.org');
     await type('Password', PASSWORD);
     await tap('Create account');
@@ -110,6 +112,13 @@ test('the tab bar makes way for the keyboard, and the invite opens in a sheet', 
   act(() => DeviceEventEmitter.emit('keyboardDidHide', { endCoordinates }));
   expect(screen.getByRole('tab', { name: 'Status' })).toBeOnTheScreen();
 
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
   await tap('Invite someone');
   await screen.findByText(mum.family.inviteCode);
+  expect(dismissKeyboard).toHaveBeenCalled();
+  expect(screen.queryByRole('tab')).toBeNull();
+
+  await tap('Close');
+  expect(screen.queryByText(mum.family.inviteCode)).toBeNull();
+  expect(screen.getByRole('tab', { name: 'Status' })).toBeOnTheScreen();
 });

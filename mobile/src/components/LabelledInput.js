@@ -7,7 +7,7 @@ import { corner, font, growingText, space } from '../theme';
 import { FieldFrame } from './FieldFrame';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { InsideSheet } from './Sheet';
+import { InsideSheet } from './SheetPanel';
 
 const Well = styled.View`
   flex-direction: row;

@@ -1,97 +1,58 @@
-import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
-import { createContext, useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { styled } from 'styled-components/native';
+import { useEffect, useId } from 'react';
+import { Keyboard, View } from 'react-native';
+import { create } from 'zustand';
 import { useBackKey } from '../hooks/useBackKey';
-import { corner, space } from '../theme';
-import { IconButton } from './IconButton';
-import { Inline } from './Layout';
-import { Txt } from './Txt';
+import { SheetPanel } from './SheetPanel';
 
-export const InsideSheet = createContext(false);
+// The library's own modal stays on screen for good if its owner unmounts before it has begun to rise. Here a sheet
+// exists for as long as its owner says, and then only for as long as it takes to slide away.
+const useSheets = create(() => ({}));
 
-const Ground = styled.View`
-  border-top-left-radius: ${corner.sheet}px;
-  border-top-right-radius: ${corner.sheet}px;
-  background-color: ${({ theme }) => theme.color.sheet};
-`;
+const put = (id, props) => useSheets.setState({ [id]: props });
+const remove = (id) => useSheets.setState(({ [id]: _, ...others }) => others, true);
 
-const Grip = styled.View`
-  align-self: center;
-  width: 40px;
-  height: 4px;
-  margin: 10px 0 6px;
-  border-radius: 2px;
-  background-color: ${({ theme }) => theme.color.track};
-`;
-
-const SheetGround = ({ style }) => <Ground style={style} />;
-const SheetGrip = () => <Grip />;
-
-function Scrim(props) {
-  const { t } = useTranslation();
-  return (
-    <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessibilityLabel={t('common.close')} />
-  );
-}
-
-const ClearScrim = (props) => <Scrim {...props} opacity={0} />;
-
-function OpenSheet({ title, tall, undimmed, onClose, children }) {
-  const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
-  const modal = useRef(null);
-  useEffect(() => modal.current.present(), []);
-  useBackKey(onClose);
-
-  return (
-    <BottomSheetModal
-      ref={modal}
-      // Unmounting also slides the sheet away, and by the time that ends its owner may have opened another.
-      onDismiss={() => modal.current && onClose()}
-      stackBehavior="push"
-      enableDynamicSizing={!tall}
-      snapPoints={tall ? ['100%'] : undefined}
-      topInset={insets.top + space.vast}
-      keyboardBlurBehavior="restore"
-      // By default the library makes the whole sheet one "adjustable" element, which hides its content from VoiceOver.
-      accessible={false}
-      accessibilityRole="none"
-      accessibilityLabel={null}
-      backdropComponent={undimmed ? ClearScrim : Scrim}
-      backgroundComponent={SheetGround}
-      handleComponent={SheetGrip}
-    >
-      <BottomSheetScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{
-          gap: space.base,
-          paddingHorizontal: space.base,
-          paddingBottom: insets.bottom + space.wide,
-        }}
-      >
-        {title ? (
-          <Inline>
-            <Txt variant="subtitle" role="heading" style={{ flex: 1 }}>
-              {title}
-            </Txt>
-            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-          </Inline>
-        ) : null}
-        <InsideSheet value={true}>{children}</InsideSheet>
-      </BottomSheetScrollView>
-    </BottomSheetModal>
-  );
+function OpenSheet(props) {
+  const id = useId();
+  useBackKey(props.onClose);
+  useEffect(() => {
+    // A sheet knows only of a keyboard that opens after it, and would rise behind this one.
+    Keyboard.dismiss();
+    return () => put(id, { ...useSheets.getState()[id], isLeaving: true });
+  }, [id]);
+  useEffect(() => put(id, props));
+  return null;
 }
 
 /**
  * A bottom sheet that fits its content, or fills the screen if `tall`, and scrolls what is left over.
  * With `undimmed`, the screen behind stays bright.
- * It is drawn at the app's root, so its children see no context from the screen.
+ * It is drawn at the app's root, one render after its owner. So its children see no context from the screen, and a
+ * text input's state belongs in a child: a value that comes late makes a phone's cursor jump.
  */
 export function Sheet({ open, ...props }) {
   const isFocused = useIsFocused();
   return open && isFocused ? <OpenSheet {...props} /> : null;
+}
+
+/** Draws the open sheets over its children, which screen readers and the Tab key skip meanwhile. */
+export function SheetHost({ children }) {
+  const sheets = Object.entries(useSheets());
+  const isCovered = sheets.some(([, { isLeaving }]) => !isLeaving);
+  return (
+    <>
+      <View
+        collapsable={false}
+        accessibilityElementsHidden={isCovered}
+        importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
+        inert={isCovered}
+        style={{ flex: 1 }}
+      >
+        {children}
+      </View>
+      {sheets.map(([id, props]) => (
+        <SheetPanel key={id} {...props} onGone={() => remove(id)} />
+      ))}
+    </>
+  );
 }

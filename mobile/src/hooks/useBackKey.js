@@ -1,13 +1,14 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { BackHandler } from 'react-native';
 
-/** Takes over Android's back button while the component is mounted. */
+/** Takes over Android's back button while the component is mounted. The last one mounted gets it. */
 export function useBackKey(onBack) {
+  const goBack = useEffectEvent(onBack);
   useEffect(() => {
     const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
+      goBack();
       return true;
     });
     return () => listener.remove();
-  }, [onBack]);
+  }, []);
 }

@@ -1,10 +1,10 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from 'styled-components/native';
+import { SheetHost } from '../components/Sheet';
 import { useStage } from '../hooks/useStage';
 import { familyScope, isInFamily, useSession } from '../stores/session';
 import { MemberTabs } from './MemberTabs';
@@ -13,7 +13,10 @@ import { Viewport } from './Viewport';
 
 const Pages = createNativeStackNavigator();
 
-/** A screen that exists at every stage stays open when the stage changes, and gets the new start beneath it. */
+/**
+ * A screen that exists at every stage stays open when the stage changes, and gets the new start beneath it.
+ * React Navigation 7 offers this only as `UNSTABLE_router`, so App.test.js fails if an upgrade changes it.
+ */
 const keepingStart = (router) => ({
   getStateForRouteNamesChange(state, options) {
     const next = router.getStateForRouteNamesChange(state, options);
@@ -49,7 +52,7 @@ export function AppNavigation() {
       documentTitle={{ formatter: () => t('common.appName') }}
       onReady={hideSplash}
     >
-      <BottomSheetModalProvider>
+      <SheetHost>
         <Viewport>
           <Pages.Navigator UNSTABLE_router={keepingStart} screenOptions={{ headerShown: false }}>
             {stage === 'member' && <Pages.Screen name={startAt(stage)} component={MemberTabs} />}
@@ -58,8 +61,8 @@ export function AppNavigation() {
             ))}
           </Pages.Navigator>
         </Viewport>
-        <Runtimes />
-      </BottomSheetModalProvider>
+      </SheetHost>
+      <Runtimes />
     </NavigationContainer>
   );
 }

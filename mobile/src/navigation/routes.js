@@ -1,4 +1,4 @@
-import { addEventListener, getLinkingURL } from 'expo-linking';
+import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 import { area as badges } from '../screens/badges';
 import { area as entries } from '../screens/entries';
 import { area as map } from '../screens/map';
@@ -24,8 +24,15 @@ export const startAt = (stage) => (stage === 'member' ? 'Tabs' : screensAt(stage
 const pathsOf = (routes) => Object.fromEntries(routes.map(({ name, path }) => [name, path]));
 const paths = { Tabs: { screens: pathsOf(tabs) }, ...pathsOf(screens) };
 
+// The module keeps the last link for as long as the process lives, and on Android the location service outlives the
+// screens. Left there, an old link would open again at every launch.
+function used(url) {
+  clearInitialURL();
+  return url;
+}
+
 function subscribe(open) {
-  const listener = addEventListener('url', ({ url }) => open(url));
+  const listener = addEventListener('url', ({ url }) => open(used(url)));
   return () => listener.remove();
 }
 
@@ -33,7 +40,7 @@ function subscribe(open) {
 export const linkingAt = (stage) => ({
   prefixes: ['familyplanner://'],
   // React Navigation's default gives up on the link that launched the app after 150 ms.
-  getInitialURL: getLinkingURL,
+  getInitialURL: () => used(getLinkingURL()),
   subscribe,
   config: { initialRouteName: startAt(stage), screens: paths },
 });

@@ -5,6 +5,7 @@ export const common = {
   close: 'Close',
   continue: 'Continue',
   delete: 'Delete',
+  details: 'Details',
   done: 'Done',
   edit: 'Edit',
   save: 'Save',

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { signIn, signUp } from '../../api/signIn';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { EmailField } from '../../components/EmailField';
 import { FormFailure } from '../../components/FormFailure';
 import { FormField } from '../../components/FormField';
 import { Column } from '../../components/Layout';
@@ -44,15 +45,8 @@ function Credentials({ mode, navigation }) {
       ) : (
         <Txt tone="soft">{t(`onboarding.${mode}Pitch`)}</Txt>
       )}
-      <FormField
+      <EmailField
         control={form.control}
-        name="email"
-        icon="mail-outline"
-        label={t('onboarding.email')}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}

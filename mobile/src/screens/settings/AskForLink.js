@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { requestLink } from '../../api/account';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { EmailField } from '../../components/EmailField';
 import { EmptyState } from '../../components/EmptyState';
 import { FormFailure } from '../../components/FormFailure';
-import { FormField } from '../../components/FormField';
 import { Txt } from '../../components/Txt';
 import { useSession } from '../../stores/session';
 import { submitting } from '../../utils/formErrors';
@@ -35,18 +35,7 @@ export function AskForLink() {
   return (
     <>
       <Txt tone="soft">{t('settings.link.pitch')}</Txt>
-      <FormField
-        control={form.control}
-        name="email"
-        icon="mail-outline"
-        label={t('onboarding.email')}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="send"
-        onSubmitEditing={ask}
-      />
+      <EmailField control={form.control} enterKeyHint="send" onSubmitEditing={ask} />
       <FormFailure control={form.control} />
       <Button label={t('settings.link.send')} busy={form.formState.isSubmitting} onPress={ask} />
     </>
