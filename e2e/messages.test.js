@@ -42,7 +42,7 @@ test('a message shows as unread on the tab, on Status and in the list until its 
   await tap(annsPage, /^Ben/);
   await send(annsPage, '<b>Back at 6</b>');
 
-  await bensPage.getByRole('group', { name: 'Ann' }).getByText('1 unread message').waitFor();
+  await bensPage.getByRole('group', { name: 'Ann' }).getByLabel('1 unread from Ann').waitFor();
   await tap(bensPage, 'Messages, 1 unread', 'tab');
   await assertAccessible(bensPage);
   await tap(bensPage, /^Ann, .*, 1 unread$/);

@@ -84,6 +84,7 @@ test('an invite to another server asks first, and that server never sees the tok
 
     await tap('Accept invite');
     await tap('Sign out and switch');
+    await screen.findByLabelText('E-mail');
     await tap('Back');
     await tap('Create an account');
     await type('E-mail', 'guest@example.org');

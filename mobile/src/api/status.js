@@ -1,4 +1,5 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { isInFamily, useSession } from '../stores/session';
 import { onRealtime } from '../sync/socket';
 import { http } from './client';
@@ -7,13 +8,31 @@ import { queryClient } from './queryClient';
 const STATUS_KEY = ['status'];
 const NOBODY = [];
 
-const spotEventsKey = (memberId) => ['spotEvents', memberId];
+const SPOT_EVENTS = 'spotEvents';
+const spotEventsKey = (memberId) => [SPOT_EVENTS, memberId];
+
+/** The server gives no history of a member who has gone or is hidden, so this phone keeps none of what it gave before. */
+function forgetHiddenHistory(members) {
+  const { userId } = useSession.getState();
+  const readable = members.filter(({ id, shareLocation }) => shareLocation || id === userId).map(({ id }) => id);
+  queryClient.removeQueries({
+    queryKey: [SPOT_EVENTS],
+    type: 'inactive',
+    predicate: ({ queryKey: [, memberId] }) => !readable.includes(memberId),
+  });
+}
+
+async function fetchStatus({ signal }) {
+  const { data } = await http.get('/status', { signal });
+  forgetHiddenHistory(data.members);
+  return data;
+}
 
 /** The query for `{members}`, which the socket keeps live. */
 export function useStatus() {
   return useQuery({
     queryKey: STATUS_KEY,
-    queryFn: async ({ signal }) => (await http.get('/status', { signal })).data,
+    queryFn: fetchStatus,
     enabled: useSession(isInFamily),
     meta: { persist: true, topics: ['members', 'spots', 'events'] },
   });
@@ -26,8 +45,15 @@ export const useMember = (id) => useMembers().find((member) => member.id === id)
 
 export const refetchStatus = () => queryClient.invalidateQueries({ queryKey: STATUS_KEY });
 
+export const refetchMember = (id) =>
+  Promise.all([refetchStatus(), queryClient.invalidateQueries({ queryKey: spotEventsKey(id) })]);
+
+const firstPageOf = (log) => log && { pages: log.pages.slice(0, 1), pageParams: log.pageParams.slice(0, 1) };
+
 /** A member's arrivals and departures, newest first, a page at a time. Its `data` is the events loaded so far. */
 export function useSpotEvents(memberId) {
+  // Only the newest page outlives the screen, which keeps the saved cache small and the next visit to one request.
+  useEffect(() => () => void queryClient.setQueryData(spotEventsKey(memberId), firstPageOf), [memberId]);
   return useInfiniteQuery({
     queryKey: spotEventsKey(memberId),
     queryFn: async ({ pageParam, signal }) =>
@@ -42,7 +68,7 @@ export function useSpotEvents(memberId) {
     select: ({ pages }) => pages.flatMap((page) => page.events),
     // Nothing announces an unconfirmed event, so each visit asks again.
     staleTime: 0,
-    meta: { topics: ['members', 'events', 'plan'] },
+    meta: { persist: true, topics: ['members', 'events', 'plan'] },
   });
 }
 
@@ -61,6 +87,4 @@ async function patchMember(id, changes) {
 onRealtime('location:update', ({ userId, ...whereabouts }) => patchMember(userId, whereabouts));
 
 // An event can be confirmed after a later one, so the server says which is the last.
-onRealtime('spot:event', ({ userId }) =>
-  Promise.all([refetchStatus(), queryClient.invalidateQueries({ queryKey: spotEventsKey(userId) })]),
-);
+onRealtime('spot:event', ({ userId }) => refetchMember(userId));

@@ -37,7 +37,7 @@ export function Button({ label, kind = 'main', icon, compact, busy, onPress, sty
       aria-label={label}
       aria-busy={Boolean(busy)}
       onPress={busy ? undefined : onPress}
-      style={[{ borderRadius: corner.control }, kind === 'main' && { boxShadow: theme.glow.strong }, style]}
+      style={[{ borderRadius: corner.control }, kind === 'main' && { boxShadow: theme.lift.strong }, style]}
       {...props}
     >
       <Face style={[shape, face]}>

@@ -20,9 +20,9 @@ const Disc = styled(AccentFill)`
 
 /** The screen's main action. Give it to Screen as `fab`. */
 export function Fab({ icon = 'add', label, ...props }) {
-  const { glow } = useTheme();
+  const { lift } = useTheme();
   const bottom = useBottomClearance();
-  const place = { position: 'absolute', right: space.base, bottom, borderRadius: corner.full, boxShadow: glow.strong };
+  const place = { position: 'absolute', right: space.base, bottom, borderRadius: corner.full, boxShadow: lift.strong };
   return (
     <Tappable aria-label={label} style={place} {...props}>
       <Disc>

@@ -6,7 +6,7 @@ import { styled } from 'styled-components/native';
 import { useInvite } from '../api/family';
 import { useNow } from '../hooks/useNow';
 import { corner, space } from '../theme';
-import { formatMoment } from '../utils/time';
+import { formatMomentInSentence } from '../utils/time';
 import { Button } from './Button';
 import { Pane } from './Pane';
 import { Column, Inline } from './Layout';
@@ -47,7 +47,7 @@ function Invite({ code, link, expiresAt }) {
         <Column $gap={0} style={{ alignItems: 'center' }}>
           <Txt
             selectable
-            variant="hero"
+            variant="display"
             maxFontSizeMultiplier={1.1}
             testID="invite-code"
             style={{ letterSpacing: 8, marginRight: -8 }}
@@ -55,7 +55,7 @@ function Invite({ code, link, expiresAt }) {
             {code}
           </Txt>
           <Txt variant="caption" tone="soft">
-            {t('status.invite.expires', { time: formatMoment(expiresAt, now) })}
+            {t('status.invite.expires', { time: formatMomentInSentence(expiresAt, now) })}
           </Txt>
         </Column>
       </Column>

@@ -44,6 +44,7 @@ export function LabelledInput({
   onBlur,
   style,
   inputStyle,
+  maxFontSizeMultiplier,
   ...props
 }) {
   const { t } = useTranslation();
@@ -63,12 +64,10 @@ export function LabelledInput({
           placeholderTextColor={color.inkSoft}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           secureTextEntry={secret && !isRevealed}
-          {...growingText([
-            INPUT,
-            { color: color.ink },
-            props.multiline && { minHeight: 96, textAlignVertical: 'top' },
-            inputStyle,
-          ])}
+          {...growingText(
+            [INPUT, { color: color.ink }, props.multiline && { minHeight: 96, textAlignVertical: 'top' }, inputStyle],
+            maxFontSizeMultiplier,
+          )}
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);

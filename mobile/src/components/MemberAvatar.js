@@ -2,7 +2,7 @@ import { styled, useTheme } from 'styled-components/native';
 import { Character } from './Character';
 import { Icon } from './Icon';
 
-const Ring = styled.View(({ $size, $shades }) => ({
+const Ring = styled.View(({ theme, $size, $shades }) => ({
   width: $size,
   height: $size,
   alignItems: 'center',
@@ -10,7 +10,8 @@ const Ring = styled.View(({ $size, $shades }) => ({
   borderRadius: $size / 2,
   borderWidth: $size < 32 ? 1 : 2,
   borderColor: $shades.fill,
-  backgroundColor: $shades.wash,
+  // A pale figure would be lost on a pale wash of its own colour.
+  backgroundColor: theme.isDark ? $shades.wash : theme.color.card,
 }));
 
 /** A member's character in a ring of their colour. With no `member` (one who has left), a grey figure. */

@@ -5,12 +5,12 @@ import { corner, space, withAlpha } from '../theme';
 import { Tappable } from './Tappable';
 
 /** It fades out, because a card that is red or amber all over would pass for a warning. */
-function Tint({ wash }) {
+function Tint({ color }) {
   return (
     <LinearGradient
-      colors={[wash, withAlpha(wash, 0)]}
+      colors={[color, withAlpha(color, 0)]}
       start={{ x: 0, y: 0.5 }}
-      end={{ x: 0.8, y: 0.5 }}
+      end={{ x: 0.7, y: 0.5 }}
       style={[StyleSheet.absoluteFill, { borderRadius: corner.card - 1, pointerEvents: 'none' }]}
     />
   );
@@ -26,12 +26,12 @@ export function Pane({ color, padded = true, style, children, ...props }) {
     borderColor: shades ? shades.edge : theme.color.hairline,
     borderWidth: 1,
     borderRadius: corner.card,
-    boxShadow: theme.glow.soft,
+    boxShadow: theme.lift.soft,
     ...(padded ? { padding: space.base, gap: space.snug } : { overflow: 'hidden' }),
   };
   return (
     <Frame style={[look, style]} {...props}>
-      {shades && <Tint wash={shades.wash} />}
+      {shades && <Tint color={shades.tint} />}
       {children}
     </Frame>
   );

@@ -1,5 +1,5 @@
 import { styled, useTheme } from 'styled-components/native';
-import { corner, space, TARGET } from '../theme';
+import { corner, space, TARGET, useTextScale } from '../theme';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Txt } from './Txt';
@@ -22,8 +22,9 @@ const TAP_AREA = { minHeight: TARGET, minWidth: TARGET, maxWidth: '100%', justif
  * With `onPress`, a filter or choice that may be `selected`; without, a small tag.
  * It wears a member's `color` or a `tone`, and starts with an `icon` or any `leading` element.
  */
-export function Pill({ label, icon, leading, color, tone, selected, onPress, style, ...props }) {
+export function Pill({ label, icon, leading, color, tone, selected, onPress, maxFontSizeMultiplier, style, ...props }) {
   const theme = useTheme();
+  const scale = Math.min(useTextScale(), maxFontSizeMultiplier ?? Infinity);
   const shades = color ? theme.memberShades(color) : theme.tones[tone ?? (selected ? 'accent' : 'neutral')];
   const isTinted = selected ?? Boolean(color || tone);
   const ink = isTinted ? shades.ink : theme.color.inkSoft;
@@ -34,12 +35,13 @@ export function Pill({ label, icon, leading, color, tone, selected, onPress, sty
   const content = (
     <>
       {leading}
-      {icon && <Icon name={icon} size={onPress ? 16 : 13} color={ink} />}
+      {icon && <Icon name={icon} size={(onPress ? 16 : 13) * scale} color={ink} />}
       <Txt
         variant={onPress ? 'caption' : 'tiny'}
         weight="semibold"
         color={ink}
         numberOfLines={1}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         style={{ flexShrink: 1 }}
       >
         {label}

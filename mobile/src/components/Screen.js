@@ -11,7 +11,7 @@ import { ScreenHeader } from './ScreenHeader';
 function ScrollingBody({ bottom, onRefresh, scrollRef, children }) {
   const { color } = useTheme();
   const [isRefreshing, setRefreshing] = useState(false);
-  const refresh = () => {
+  const showRefreshing = () => {
     setRefreshing(true);
     onRefresh().finally(() => setRefreshing(false));
   };
@@ -22,7 +22,7 @@ function ScrollingBody({ bottom, onRefresh, scrollRef, children }) {
       tabIndex={Platform.OS === 'web' ? 0 : undefined}
       keyboardShouldPersistTaps="handled"
       refreshControl={
-        onRefresh && <RefreshControl refreshing={isRefreshing} onRefresh={refresh} tintColor={color.inkSoft} />
+        onRefresh && <RefreshControl refreshing={isRefreshing} onRefresh={showRefreshing} tintColor={color.inkSoft} />
       }
       contentContainerStyle={{
         flexGrow: 1,

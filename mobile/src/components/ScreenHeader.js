@@ -18,7 +18,7 @@ export function ScreenHeader({ title, subtitle, leading, actions, onBack }) {
       {back && <IconButton icon="chevron-back" label={t('common.back')} onPress={back} />}
       {leading}
       <Column $grow $gap={0}>
-        <Txt variant={isTab ? 'title' : 'subtitle'} role="heading" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <Txt variant={isTab ? 'title' : 'subtitle'} role="heading" numberOfLines={2} maxFontSizeMultiplier={1.3}>
           {title}
         </Txt>
         {subtitle ? (

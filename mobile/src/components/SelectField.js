@@ -19,6 +19,8 @@ function Choices({ label, options, chosen, onChange }) {
     android: { color: color.ink },
     web: {
       ...FACE,
+      paddingRight: space.vast + space.hair,
+      textOverflow: 'ellipsis',
       appearance: 'none',
       borderWidth: 0,
       borderRadius: corner.control,

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
-import { corner, space } from '../theme';
+import { CLIPPED, corner, space } from '../theme';
 import { IconButton } from './IconButton';
 import { Inline } from './Layout';
 import { Txt } from './Txt';
@@ -71,6 +71,7 @@ export function SheetPanel({ title, tall, undimmed, isLeaving, onClose, onGone, 
       <BottomSheet
         ref={sheet}
         enablePanDownToClose
+        containerStyle={CLIPPED}
         onAnimate={(_, index) => index === CLOSED && dismiss()}
         onClose={dismiss}
         animationConfigs={SLIDE}

@@ -3,7 +3,7 @@ import { useTheme } from 'styled-components/native';
 import { font, growingText } from '../theme';
 
 const VARIANTS = {
-  hero: { fontFamily: font.extrabold, fontSize: 34, lineHeight: 39, letterSpacing: -1 },
+  display: { fontFamily: font.extrabold, fontSize: 34, lineHeight: 39, letterSpacing: -1 },
   title: { fontFamily: font.extrabold, fontSize: 26, lineHeight: 32, letterSpacing: -0.5 },
   subtitle: { fontFamily: font.extrabold, fontSize: 22, lineHeight: 28, letterSpacing: -0.4 },
   heading: { fontFamily: font.extrabold, fontSize: 17, lineHeight: 23, letterSpacing: -0.2 },
@@ -14,6 +14,12 @@ const VARIANTS = {
   label: { fontFamily: font.semibold, fontSize: 11, lineHeight: 16, letterSpacing: 1.1, textTransform: 'uppercase' },
 };
 
+// Large type grows less, as in the phones' own styles, so that a word still fits on a line.
+const MAX_SCALES = { display: 1.2, title: 1.4, subtitle: 1.5, heading: 1.8 };
+
+// Without these, a browser lets one long word push the text out of its row or its card.
+const BREAKABLE = { minWidth: 0, maxWidth: '100%' };
+
 export function inkOf({ color, tones }, tone) {
   return { soft: color.inkSoft, onAccent: color.onAccent }[tone] ?? tones[tone]?.ink ?? color.ink;
 }
@@ -22,5 +28,10 @@ export function inkOf({ color, tones }, tone) {
 export function Txt({ variant = 'body', tone, color, weight, align, style, maxFontSizeMultiplier, ...props }) {
   const theme = useTheme();
   const own = { color: color ?? inkOf(theme, tone), textAlign: align, ...(weight && { fontFamily: font[weight] }) };
-  return <Text {...growingText([VARIANTS[variant], own, style], maxFontSizeMultiplier)} {...props} />;
+  return (
+    <Text
+      {...growingText([BREAKABLE, VARIANTS[variant], own, style], maxFontSizeMultiplier ?? MAX_SCALES[variant])}
+      {...props}
+    />
+  );
 }

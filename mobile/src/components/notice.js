@@ -1,8 +1,10 @@
+import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import NoticeLayer from 'react-native-toast-message';
 import { styled, useTheme } from 'styled-components/native';
 import { corner, space } from '../theme';
+import { IconButton } from './IconButton';
 import { IconTile } from './IconTile';
 import { Column } from './Layout';
 import { MemberAvatar } from './MemberAvatar';
@@ -20,19 +22,27 @@ export function showNotice(notice) {
 
 export const showFailure = (error) => showNotice({ tone: 'danger', title: error.message });
 
-const Slip = styled(Tappable)`
+const Slip = styled.View`
   flex-direction: row;
   align-items: center;
-  gap: ${space.snug}px;
   width: 92%;
-  padding: ${space.snug}px;
+  padding-right: ${space.hair}px;
   border-radius: ${corner.card}px;
   border-width: 1px;
   border-color: ${({ $shades }) => $shades.edge};
   background-color: ${({ theme }) => theme.color.card};
 `;
 
+const Words = styled(Tappable)`
+  flex: 1;
+  flex-direction: row;
+  align-items: center;
+  gap: ${space.snug}px;
+  padding: ${space.snug}px 0 ${space.snug}px ${space.snug}px;
+`;
+
 function Notice({ title, message, tone = 'accent', icon, member, onPress }) {
+  const { t } = useTranslation();
   const theme = useTheme();
   const open = () => {
     NoticeLayer.hide();
@@ -40,20 +50,21 @@ function Notice({ title, message, tone = 'accent', icon, member, onPress }) {
   };
   return (
     <Slip
-      role="alert"
       $shades={member ? theme.memberShades(member.color) : theme.tones[tone]}
-      style={{ boxShadow: theme.glow.strong }}
-      onPress={open}
+      style={{ boxShadow: theme.lift.strong }}
     >
-      {member ? <MemberAvatar member={member} /> : <IconTile icon={icon ?? ICONS[tone]} tone={tone} />}
-      <Column $grow $gap={0}>
-        {title ? <Txt variant="strong">{title}</Txt> : null}
-        {message ? (
-          <Txt variant="caption" numberOfLines={3}>
-            {message}
-          </Txt>
-        ) : null}
-      </Column>
+      <Words role="alert" onPress={open}>
+        {member ? <MemberAvatar member={member} /> : <IconTile icon={icon ?? ICONS[tone]} tone={tone} />}
+        <Column $grow $gap={0}>
+          {title ? <Txt variant="strong">{title}</Txt> : null}
+          {message ? (
+            <Txt variant="caption" numberOfLines={3}>
+              {message}
+            </Txt>
+          ) : null}
+        </Column>
+      </Words>
+      <IconButton plain icon="close" tone="soft" label={t('common.dismiss')} onPress={() => NoticeLayer.hide()} />
     </Slip>
   );
 }

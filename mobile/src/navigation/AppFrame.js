@@ -7,15 +7,16 @@ import { styled, ThemeProvider } from 'styled-components/native';
 import { ConfirmHost } from '../components/confirm';
 import { NoticeHost } from '../components/notice';
 import { useAppearance } from '../stores/appearance';
-import { COLUMN_WIDTH, themes } from '../theme';
+import { CLIPPED, COLUMN_WIDTH, themes } from '../theme';
 import { logFailure } from '../utils/logFailure';
+import { WindowBackdrop } from './WindowBackdrop';
 
 const CentredColumn = styled.View`
   flex: 1;
   align-self: center;
   width: 100%;
   max-width: ${COLUMN_WIDTH}px;
-  overflow: hidden;
+  background-color: ${({ theme }) => theme.color.page};
   border-color: ${({ theme }) => theme.color.hairline};
   border-left-width: ${({ $isFramed }) => ($isFramed ? 1 : 0)}px;
   border-right-width: ${({ $isFramed }) => ($isFramed ? 1 : 0)}px;
@@ -40,12 +41,13 @@ function useChosenTheme() {
 /** The theme, the column that the app stands in, and what floats over every screen. */
 export function AppFrame({ children }) {
   const theme = useChosenTheme();
-  const { width } = useWindowDimensions();
+  const isWide = useWindowDimensions().width > COLUMN_WIDTH;
   return (
     <ThemeProvider theme={theme}>
       <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.color.page }}>
         <StatusBar style={theme.isDark ? 'light' : 'dark'} />
-        <CentredColumn $isFramed={width > COLUMN_WIDTH}>
+        {isWide && <WindowBackdrop />}
+        <CentredColumn $isFramed={isWide} style={CLIPPED}>
           {children}
           <NoticeHost />
         </CentredColumn>

@@ -5,6 +5,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from 'styled-components/native';
 import { SheetHost } from '../components/Sheet';
+import { useFarewell } from '../hooks/useFarewell';
 import { useStage } from '../hooks/useStage';
 import { familyScope, isInFamily, useSession } from '../stores/session';
 import { MemberTabs } from './MemberTabs';
@@ -44,6 +45,7 @@ export function AppNavigation() {
   const stage = useStage();
   const theme = useNavigationTheme();
   const linking = useMemo(() => linkingAt(stage), [stage]);
+  useFarewell();
 
   return (
     <NavigationContainer

@@ -77,7 +77,7 @@ function TabButton({ tab: { icon, labelKey, useBadgeCount = useNoBadge }, isActi
 }
 
 export function FloatingTabBar({ state, navigation, bottom }) {
-  const { isDark, glow } = useTheme();
+  const { isDark, lift } = useTheme();
 
   function open({ key, name }) {
     // Lists listen for this to scroll to their top.
@@ -86,7 +86,7 @@ export function FloatingTabBar({ state, navigation, bottom }) {
   }
 
   return (
-    <Float style={{ bottom, boxShadow: glow.strong }}>
+    <Float style={{ bottom, boxShadow: lift.strong }}>
       <Frost intensity={50} tint={isDark ? 'dark' : 'light'}>
         <TabRow role="tablist">
           {state.routes.map((route, index) => (

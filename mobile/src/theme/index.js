@@ -3,6 +3,7 @@ import memoize from 'lodash/memoize';
 import { corner, font, space } from './scales';
 import { shadesOf } from './shades';
 
+export { CLIPPED } from './clipped';
 export { COLUMN_WIDTH, corner, font, NARROW_WINDOW, space, TARGET } from './scales';
 export { withAlpha } from './shades';
 export { growingText, useTextScale } from './textSize';
@@ -30,7 +31,7 @@ function themeFrom({ isDark, ...grounds }) {
     memberShades: (color) => (color ? shades(color) : tones.neutral),
     accentGradient: ACCENT_COLORS,
     /** Values for the `boxShadow` style. */
-    glow: {
+    lift: {
       soft: `0 4px 16px rgba(124, 58, 237, ${isDark ? 0.1 : 0.07})`,
       strong: `0 8px 24px rgba(124, 58, 237, ${isDark ? 0.35 : 0.22})`,
     },
@@ -63,7 +64,7 @@ export const themes = {
     sheet: '#F8FAFC',
     tabFrost: 'rgba(255, 255, 255, 0.86)',
     frost: 'rgba(255, 255, 255, 0.92)',
-    well: 'rgba(15, 23, 42, 0.05)',
+    well: 'rgba(124, 58, 237, 0.05)',
     hairline: 'rgba(15, 23, 42, 0.1)',
     track: '#8A97AB',
     ink: '#0F172A',

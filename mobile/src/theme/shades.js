@@ -11,7 +11,8 @@ export const withAlpha = (color, alpha) => Color(color).alpha(alpha).rgb().strin
 function readableOn(grounds, color, isDark) {
   const isReadable = (shade) => grounds.every((ground) => Color(shade.hex()).contrast(Color(ground)) >= TEXT_CONTRAST);
   let shade = Color(color);
-  while (!isReadable(shade)) shade = shade.mix(Color(isDark ? 'white' : 'black'), 0.03);
+  // Adding black would turn the pale colours grey.
+  while (!isReadable(shade)) shade = isDark ? shade.mix(Color('white'), 0.03) : shade.darken(0.02).desaturate(0.015);
   return shade.hex();
 }
 
@@ -19,16 +20,27 @@ function readableOn(grounds, color, isDark) {
 function washOf(color, isDark) {
   const hue = Color(color).hue();
   const saturation = Color(color).saturationl() * (isDark ? 0.48 : 1);
-  const brightness = isDark ? 0.026 : 0.88;
+  const brightness = isDark ? 0.033 : 0.83;
   let lightness = 0;
   while (Color.hsl(hue, saturation, lightness).luminosity() < brightness) lightness += 0.5;
   return Color.hsl(hue, saturation, lightness).hex();
 }
 
+/** As much of the colour as a card can take while text stays about as readable as on a wash. */
+function tintOf(color, card, isDark) {
+  const isTooStrong = (share) => {
+    const brightness = Color(card).mix(Color(color), share).luminosity();
+    return isDark ? brightness > 0.037 : brightness < 0.8;
+  };
+  let percent = 20;
+  while (isTooStrong(percent / 100)) percent -= 1;
+  return withAlpha(color, percent / 100);
+}
+
 /**
  * Everything that a theme makes of one colour:
  * `fill` for dots, bars and markers, with `onFill` as the text on it; `wash` for a tinted ground, with `edge` as its
- * outline; and `ink` for text on the page, on a card or on the wash.
+ * outline; `tint` to lay over a card; and `ink` for text on the page, on a card or on the wash.
  */
 export function shadesOf(color, { isDark, card, page, pageWash }) {
   const wash = washOf(color, isDark);
@@ -36,6 +48,7 @@ export function shadesOf(color, { isDark, card, page, pageWash }) {
     fill: color,
     onFill: maxBy([NAVY, '#FFFFFF'], (text) => Color(color).contrast(Color(text))),
     wash,
+    tint: tintOf(color, card, isDark),
     edge: withAlpha(color, isDark ? 0.4 : 0.55),
     ink: readableOn([wash, card, page, pageWash], color, isDark),
   };

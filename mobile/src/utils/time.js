@@ -1,5 +1,6 @@
 import { DAY, HOUR, MINUTE } from '@family/rules/durations';
 import { getCalendars, getLocales } from 'expo-localization';
+import lowerFirst from 'lodash/lowerFirst';
 import { DateTime } from 'luxon';
 import { t } from '../i18n';
 
@@ -33,18 +34,27 @@ export const dayOf = (moment) => localTime(moment).toISODate();
 /** "15:42" or "3:42 PM" */
 export const formatClock = (moment) => localTime(moment).toLocaleString(CLOCK);
 
+const nearbyDayOf = (moment, now) =>
+  NEARBY_DAYS[Math.round((localTime(moment).startOf('day') - localTime(now).startOf('day')) / DAY)];
+
 /** "Today", "Yesterday", "Tomorrow" or "Thu 31 Jan", with the year if it is another. */
 export function formatDay(moment, now) {
-  const [day, today] = [localTime(moment).startOf('day'), localTime(now).startOf('day')];
-  const nearby = NEARBY_DAYS[Math.round((day - today) / DAY)];
+  const nearby = nearbyDayOf(moment, now);
   if (nearby) return t(nearby);
-  const year = day.year === today.year ? undefined : 'numeric';
+  const day = localTime(moment);
+  const year = day.year === localTime(now).year ? undefined : 'numeric';
   return day.toLocaleString({ weekday: 'short', day: 'numeric', month: 'short', year });
 }
 
 /** "15:42" for today, else "Yesterday 15:42". */
 export const formatMoment = (moment, now) =>
   dayOf(moment) === dayOf(now) ? formatClock(moment) : `${formatDay(moment, now)} ${formatClock(moment)}`;
+
+/** As `formatMoment`, for after other words: "since yesterday 15:42". */
+export function formatMomentInSentence(moment, now) {
+  const text = formatMoment(moment, now);
+  return nearbyDayOf(moment, now) ? lowerFirst(text) : text;
+}
 
 /** "12 min", "7 h 30 min" or "2 days 3 h" */
 export function formatSpan(ms) {

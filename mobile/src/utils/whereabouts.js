@@ -1,8 +1,11 @@
 import { isStale } from '@family/rules/position';
+import lowerFirst from 'lodash/lowerFirst';
 import { t } from '../i18n';
-import { formatMoment } from './time';
+import { formatMomentInSentence } from './time';
 
 export const LOW_BATTERY_PCT = 15;
+
+export const EVENT_ICONS = { arrive: 'enter-outline', depart: 'exit-outline' };
 
 /** "hidden", "waiting" (sharing, with no position yet), "stale" or "live". */
 export function presenceOf({ shareLocation, location }, now) {
@@ -21,10 +24,12 @@ export function describePlace(member, now) {
   const { spot, placeName } = member;
   const place = placeName ?? t('status.where.unnamed');
   if (presence === 'stale')
-    return spot ? t('status.where.lastAt', { spot: spot.name }) : t('status.where.lastNear', { place });
+    return spot
+      ? t('status.where.lastAt', { spot: spot.name })
+      : t('status.where.lastNear', { place: lowerFirst(place) });
   if (!spot) return place;
   return spot.since
-    ? t('status.where.atSince', { spot: spot.name, time: formatMoment(spot.since, now) })
+    ? t('status.where.atSince', { spot: spot.name, time: formatMomentInSentence(spot.since, now) })
     : t('status.where.at', { spot: spot.name });
 }
 
@@ -33,12 +38,24 @@ export function describeTrouble(member, now, { isOffline } = {}) {
   const presence = presenceOf(member, now);
   const { issue, location } = member;
   if (presence === 'hidden') return null;
+  // Offline, the reader cannot know that the member's phone is to blame.
+  if (isOffline && presence !== 'live') return t('status.why.unreachable');
   // A phone that shares only from the foreground is doing well for as long as it is heard from.
   if (issue && (issue !== 'foregroundOnly' || presence !== 'live')) return t(`status.why.${issue}`);
   if (presence !== 'stale') return null;
-  if (isOffline) return t('status.why.unreachable');
   return t((location.batteryPct ?? 100) <= LOW_BATTERY_PCT ? 'status.why.battery' : 'status.why.silent');
 }
 
 /** "Left School" */
 export const describeEvent = ({ type, spotName }) => t(`status.event.${type}`, { spot: spotName });
+
+/** "Left School 15:42" */
+export const describeLastEvent = (event, now) => `${describeEvent(event)} ${formatMomentInSentence(event.at, now)}`;
+
+/** Whether an event is the arrival at the spot where the member was last seen. */
+export const beganStay = (event, { spot }) =>
+  event?.type === 'arrive' && event.spotId === spot?.id && event.at === spot?.since;
+
+/** "At School since 08:12" already says "Arrived at School 08:12". */
+export const placeTellsLastEvent = (member, now) =>
+  presenceOf(member, now) === 'live' && beganStay(member.lastSpotEvent, member);

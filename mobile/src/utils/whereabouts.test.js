@@ -1,6 +1,6 @@
 import { MINUTE } from '@family/rules/durations';
 import { Settings } from 'luxon';
-import { describePlace, describeTrouble, moodOf } from './whereabouts';
+import { describePlace, describeTrouble, moodOf, placeTellsLastEvent } from './whereabouts';
 
 Settings.defaultZone = 'UTC';
 
@@ -20,7 +20,9 @@ test.each([
   ['At School', seen(1, { spot: { ...SCHOOL, since: null } })],
   ['Near Kyoto', seen(1)],
   ['Last seen at School', seen(31, { spot: SCHOOL })],
-  ['Last seen: Near Kyoto', seen(31)],
+  ['Last seen near Kyoto', seen(31)],
+  ['Last seen away from your spots', seen(31, { placeName: null })],
+  ['At School since yesterday 18:10', seen(1, { spot: { ...SCHOOL, since: '2030-01-30T18:10:00Z' } })],
   ['No position yet', { shareLocation: true, location: null }],
   ['Location hidden', hidden],
 ])('the place reads "%s"', (text, member) => {
@@ -49,5 +51,19 @@ test('nothing is blamed on a live or a hidden member', () => {
 });
 
 test("the reader's own lost connection is not blamed on the member's phone", () => {
-  expect(describeTrouble(seen(31), NOW, { isOffline: true })).toMatch(/You are offline/);
+  for (const member of [seen(31), seen(31, { issue: 'foregroundOnly' })]) {
+    expect(describeTrouble(member, NOW, { isOffline: true })).toMatch(/You are offline/);
+  }
+});
+
+test('the last event is left out only when the place says the same', () => {
+  const lastSpotEvent = { type: 'arrive', spotId: SCHOOL.id, at: SCHOOL.since };
+  const members = [
+    seen(1, { spot: SCHOOL, lastSpotEvent }),
+    seen(31, { spot: SCHOOL, lastSpotEvent }),
+    seen(1, { spot: { ...SCHOOL, since: null }, lastSpotEvent }),
+    seen(1, { spot: SCHOOL, lastSpotEvent: { ...lastSpotEvent, type: 'depart', spotId: 'gym' } }),
+    seen(1, { spot: null, lastSpotEvent: null }),
+  ];
+  expect(members.map((member) => placeTellsLastEvent(member, NOW))).toEqual([true, false, false, false, false]);
 });

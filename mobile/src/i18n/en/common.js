@@ -6,6 +6,7 @@ export const common = {
   continue: 'Continue',
   delete: 'Delete',
   details: 'Details',
+  dismiss: 'Dismiss',
   done: 'Done',
   edit: 'Edit',
   save: 'Save',

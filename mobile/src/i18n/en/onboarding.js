@@ -17,6 +17,7 @@ export const onboarding = {
   password: 'Password',
   passwordHint: 'At least 8 characters',
   inviteWaiting: 'Next you will join your family with the code {{code}}.',
+  farewell: { title: 'You are no longer in the family', message: 'Your location is not shared with anyone.' },
   signOut: 'Sign out',
   signedInAs: 'Signed in as {{email}}',
   server: {

@@ -15,7 +15,7 @@ import { usePendingCode } from '../../stores/pendingInvite';
 import { submitting } from '../../utils/formErrors';
 import { ServerChooser } from './ServerChooser';
 
-const MODES = {
+const WAYS_IN = {
   signUp: {
     schema: signUpSchema,
     send: signUp,
@@ -32,7 +32,7 @@ const MODES = {
 
 function Credentials({ mode, navigation }) {
   const { t } = useTranslation();
-  const { schema, send, actionKey, other } = MODES[mode];
+  const { schema, send, actionKey, other } = WAYS_IN[mode];
   const code = usePendingCode();
   const form = useForm({ resolver: yupResolver(schema), defaultValues: { email: '', password: '' } });
   const submit = submitting(form, send);

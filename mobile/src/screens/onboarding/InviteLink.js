@@ -72,7 +72,7 @@ export function InviteLink({ navigation, route }) {
       <Txt tone="soft">{t('onboarding.invite.pitch')}</Txt>
       <Pane>
         <FieldFrame label={t('onboarding.join.code')}>
-          <Txt variant="hero" style={{ letterSpacing: 6 }}>
+          <Txt variant="display" maxFontSizeMultiplier={1.1} style={{ letterSpacing: 6 }}>
             {invite.code}
           </Txt>
         </FieldFrame>

@@ -36,6 +36,7 @@ export function JoinByCode({ navigation, route }) {
         value={field.value}
         onChangeText={field.onChange}
         inputStyle={CODE_STYLE}
+        maxFontSizeMultiplier={1.3}
         autoFocus={!code}
         autoCapitalize="characters"
         autoComplete="off"

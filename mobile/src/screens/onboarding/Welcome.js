@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
+import { AppName } from '../../components/AppName';
 import { Button } from '../../components/Button';
 import { IconTile } from '../../components/IconTile';
 import { Column, Inline } from '../../components/Layout';
@@ -9,7 +10,7 @@ import { space } from '../../theme';
 import { ServerChooser } from './ServerChooser';
 import { WelcomeHero } from './WelcomeHero';
 
-const FEATURES = {
+const SELLING_POINTS = {
   map: 'map',
   alerts: 'notifications',
   plans: 'calendar',
@@ -22,10 +23,10 @@ function Features() {
   const { t } = useTranslation();
   return (
     <Inline $wrap style={{ justifyContent: 'space-between', paddingVertical: space.hair }}>
-      {Object.entries(FEATURES).map(([name, icon]) => (
+      {Object.entries(SELLING_POINTS).map(([name, icon]) => (
         <Column key={name} $gap={6} style={{ alignItems: 'center' }}>
           <IconTile icon={icon} size={44} />
-          <Txt variant="tiny" tone="soft">
+          <Txt variant="tiny" tone="soft" maxFontSizeMultiplier={1.3}>
             {t(`onboarding.welcome.features.${name}`)}
           </Txt>
         </Column>
@@ -42,10 +43,8 @@ export function Welcome({ navigation }) {
       <WelcomeHero />
       <Column $gap={space.base} style={{ paddingHorizontal: space.tight }}>
         <Column $gap={6}>
-          <Txt variant="label" tone="accent">
-            {t('common.appName')}
-          </Txt>
-          <Txt variant={isTall ? 'hero' : 'title'} role="heading">
+          <AppName />
+          <Txt variant={isTall ? 'display' : 'title'} role="heading">
             {t('onboarding.welcome.headline')}
           </Txt>
           <Txt tone="soft">{t('onboarding.welcome.pitch')}</Txt>

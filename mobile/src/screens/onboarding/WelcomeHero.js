@@ -43,8 +43,7 @@ function Neighbourhood({ scale }) {
         r={76}
         fill={CHILD.color}
         fillOpacity={0.12}
-        stroke={ink}
-        strokeOpacity={0.6}
+        stroke={CHILD.color}
         strokeWidth={1.5}
       />
       <Path d={WALK} fill="none" stroke={ink} strokeWidth={5} strokeLinecap="round" strokeDasharray="0.1 11" />
@@ -77,6 +76,7 @@ export function WelcomeHero() {
           ))}
           <Pill
             icon="notifications"
+            maxFontSizeMultiplier={1}
             color={CHILD.color}
             label={t('onboarding.welcome.sampleAlert')}
             style={{ position: 'absolute', right: (WIDTH - CHILD.x) * scale - 80, top: 52 * scale - 24 }}

@@ -1,3 +1,4 @@
+import { DAY } from '@family/rules/durations';
 import groupBy from 'lodash/groupBy';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +13,7 @@ import { QueryState } from '../../components/QueryState';
 import { RowGroup } from '../../components/RowGroup';
 import { Txt } from '../../components/Txt';
 import { useNow } from '../../hooks/useNow';
-import { formatDay } from '../../utils/time';
+import { dayOf, formatDay } from '../../utils/time';
 import { EventRow, UnconfirmedRows } from './EventRows';
 import { logRows } from './logRows';
 
@@ -25,7 +26,10 @@ function Days({ log, member }) {
   const now = useNow();
   const count = useMe().family?.plan.retentionDays;
   const [shown, setShown] = useState(FIRST_ROWS);
-  const rows = useMemo(() => logRows(log.data), [log.data]);
+  const loaded = useMemo(() => logRows(log.data), [log.data]);
+  // A log that was saved for use offline can outlast the plan's history.
+  const oldestDay = count ? dayOf(now - count * DAY) : '';
+  const rows = loaded.filter(({ day }) => day >= oldestDay);
 
   function showEarlier() {
     const wanted = Math.min(shown, rows.length) + MORE_ROWS;

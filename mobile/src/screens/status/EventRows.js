@@ -3,18 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from '../../components/Icon';
 import { IconLine } from '../../components/IconLine';
 import { Column, Inline } from '../../components/Layout';
-import { EVENT_ICONS } from '../../components/MemberSummary';
 import { ListRow } from '../../components/ListRow';
 import { Tappable } from '../../components/Tappable';
 import { Txt } from '../../components/Txt';
 import { space, TARGET } from '../../theme';
 import { formatClock, formatSpan } from '../../utils/time';
-import { describeEvent, presenceOf } from '../../utils/whereabouts';
+import { beganStay, describeEvent, EVENT_ICONS, presenceOf } from '../../utils/whereabouts';
 
 export function EventRow({ event, member, now }) {
   const { t } = useTranslation();
-  const isThere =
-    event.isOpen && member.spot?.id === event.spotId && member.spot?.since && presenceOf(member, now) === 'live';
+  const isThere = beganStay(event, member) && presenceOf(member, now) === 'live';
   const stay = isThere
     ? t('status.log.staying', { span: formatSpan(now - Date.parse(event.at)) })
     : event.stayMs !== undefined && t('status.log.stayed', { span: formatSpan(event.stayMs) });

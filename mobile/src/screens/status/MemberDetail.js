@@ -1,54 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../api/me';
-import { useMember, useStatus } from '../../api/status';
-import { Button } from '../../components/Button';
-import { Pane } from '../../components/Pane';
+import { refetchMember, useMember, useStatus } from '../../api/status';
 import { EmptyState } from '../../components/EmptyState';
 import { MemberEntries } from '../../components/entries/MemberEntries';
-import { Inline } from '../../components/Layout';
-import { MemberSummary } from '../../components/MemberSummary';
+import { Column } from '../../components/Layout';
+import { PresenceAvatar } from '../../components/PresenceAvatar';
 import { QueryState, Spinner } from '../../components/QueryState';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { SharingSwitchRow } from '../../components/SharingSwitchRow';
+import { Whereabouts } from '../../components/Whereabouts';
+import { space } from '../../theme';
 import { MemberBadges } from '../badges/MemberBadges';
 import { EventLog } from './EventLog';
-import { useSpotMaker } from './useSpotMaker';
+import { Shortcuts } from './Shortcuts';
 
-function Shortcuts({ member, isMe, navigation }) {
-  const { t } = useTranslation();
-  const { family } = useMe();
-  const makeSpot = useSpotMaker(member);
-  const params = { memberId: member.id };
-  const shortcuts = [
-    member.location && ['map-outline', 'showOnMap', () => navigation.popTo('Tabs', { screen: 'Map', params })],
-    (isMe || member.shareLocation) && [
-      'git-commit-outline',
-      'route',
-      () => (family?.plan.hasRoute ? navigation.navigate('RouteViewer', params) : navigation.navigate('Plan')),
-    ],
-    !isMe && ['chatbubble-outline', 'message', () => navigation.navigate('Thread', { with: member.id })],
-    makeSpot && ['add-circle-outline', 'makeSpot', makeSpot],
-  ].filter(Boolean);
-
-  return (
-    <Inline $wrap>
-      {shortcuts.map(([icon, name, onPress]) => (
-        <Button
-          key={name}
-          compact
-          kind="quiet"
-          icon={icon}
-          label={t(`status.${name}`)}
-          onPress={onPress}
-          style={{ flexGrow: 1 }}
-        />
-      ))}
-    </Inline>
-  );
-}
-
-export function MemberDetail({ navigation, route }) {
+export function MemberDetail({ route }) {
   const { t } = useTranslation();
   const { user, family } = useMe();
   const status = useStatus();
@@ -73,12 +40,13 @@ export function MemberDetail({ navigation, route }) {
     <Screen
       title={member.nickname}
       subtitle={member.id === family?.organiserId && t('status.organiser')}
-      onRefresh={status.refetch}
+      onRefresh={() => refetchMember(member.id)}
     >
-      <Pane color={member.color}>
-        <MemberSummary member={member} />
-        <Shortcuts member={member} isMe={isMe} navigation={navigation} />
-      </Pane>
+      <Column style={{ alignItems: 'center', paddingTop: space.snug }}>
+        <PresenceAvatar member={member} size={96} />
+        <Whereabouts centred member={member} />
+      </Column>
+      <Shortcuts member={member} isMe={isMe} />
       {isMe && (
         <RowGroup>
           <SharingSwitchRow />

@@ -1,5 +1,6 @@
+import { useScrollToTop } from '@react-navigation/native';
 import sortBy from 'lodash/sortBy';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../api/me';
 import { useStatus } from '../../api/status';
@@ -33,6 +34,8 @@ export function Status({ navigation }) {
   const { family } = useMe();
   const userId = useSession((session) => session.userId);
   const status = useStatus();
+  const scrollRef = useRef(null);
+  useScrollToTop(scrollRef);
 
   const actions = (
     <>
@@ -47,17 +50,24 @@ export function Status({ navigation }) {
   );
 
   return (
-    <Screen title={t('status.title')} subtitle={family?.name} actions={actions} onRefresh={status.refetch}>
+    <Screen
+      title={t('status.title')}
+      subtitle={family?.name}
+      actions={actions}
+      onRefresh={status.refetch}
+      scrollRef={scrollRef}
+    >
       <SharingBanner />
       <QueryState query={status}>
         {({ members }) => (
           <Column>
+            {members.length === 1 && <InviteCard />}
             {/* People come here to see the others, so their own card is the last. */}
             {sortBy(members, ({ id }) => id === userId).map((member) => (
               <MemberCard key={member.id} member={member} isMe={member.id === userId} />
             ))}
             <FirstSpotBanner />
-            {members.length > 1 ? <InviteButton /> : <InviteCard />}
+            {members.length > 1 && <InviteButton />}
           </Column>
         )}
       </QueryState>

@@ -2,10 +2,7 @@ import { dayOf } from '../../utils/time';
 
 const spotOf = (event) => event.spotId ?? event.spotName;
 
-/**
- * Takes events newest first. A confirmed departure gains `stayMs` when its arrival is known, and the confirmed arrival
- * that nothing has followed at its spot is marked `isOpen`.
- */
+/** Takes events newest first. A confirmed departure gains `stayMs` when its arrival is known. */
 function withStays(events) {
   const openArrivals = new Map();
   const measured = [...events].reverse().map((event) => {
@@ -16,9 +13,7 @@ function withStays(events) {
       ? { ...event, stayMs: Date.parse(event.at) - Date.parse(arrival.at) }
       : event;
   });
-  return measured
-    .reverse()
-    .map((event) => (openArrivals.get(spotOf(event)) === event ? { ...event, isOpen: true } : event));
+  return measured.reverse();
 }
 
 /** The log's rows, newest first: `{id, day, event}`, or `{id, day, unconfirmed}` for a run of doubtful events in one day. */

@@ -1,0 +1,16 @@
+import { useEffect } from 'react';
+import { showNotice } from '../components/notice';
+import { t } from '../i18n';
+import { useSession } from '../stores/session';
+
+/** Says why the family's screens have gone, since a member who is removed did nothing to cause it. */
+export function useFarewell() {
+  useEffect(
+    () =>
+      useSession.subscribe(({ userId, familyId }, before) => {
+        if (userId !== before.userId || !before.familyId || familyId !== null) return;
+        showNotice({ icon: 'exit', title: t('onboarding.farewell.title'), message: t('onboarding.farewell.message') });
+      }),
+    [],
+  );
+}
