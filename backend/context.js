@@ -15,6 +15,7 @@ export async function openContext(config, parts = {}) {
   const log = parts.log ?? createLog(config);
   const db = openDatabase(config, log);
   await migrate(db);
+  await db.startUpkeep?.();
   const realtime = parts.realtime ?? createSockets({ db, log });
   const uploads = createBatcher(startWriterThread({ config, db, log }));
   const gazetteer = await openGazetteer({ importsFile: config.placesFile });

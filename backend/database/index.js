@@ -7,7 +7,7 @@ const WRITES = { atOnce: 6, waiting: 500 };
 
 /** `read` is a Kysely instance, and `write(work)` runs `work(tx)` in a transaction that is on disk when it resolves. */
 export function openDatabase({ databaseUrl, dataDir }, log) {
-  const db = databaseUrl ? openPostgres(databaseUrl, log) : openSqlite(dataDir);
+  const db = databaseUrl ? openPostgres(databaseUrl, log) : openSqlite(dataDir, log);
   const inTurn = limitBacklog(WRITES);
   return { ...db, write: (work) => inTurn(() => db.write(work)) };
 }

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { CompiledQuery, Kysely, SqliteDialect, SqliteDriver } from 'kysely';
 import { LruMap } from 'toad-cache';
+import { startCheckpoints } from './checkpoints.js';
 
 export const sqliteFile = (dataDir) => join(dataDir, 'family.db');
 
@@ -12,7 +13,11 @@ const PRAGMAS = [
   'journal_mode = WAL',
   // Not stored in the file, and better-sqlite3 lowers it in WAL mode. Without it a commit is not yet on disk.
   'synchronous = FULL',
-  'wal_autocheckpoint = 8000',
+  // Only a backstop: the server checkpoints on another thread.
+  'wal_autocheckpoint = 100000',
+  'journal_size_limit = 64000000',
+  // Each commit scans the cache, so a larger one is slower. The system caches the file in any case.
+  'cache_size = -2000',
   'foreign_keys = ON',
   'secure_delete = FAST',
   'temp_store = MEMORY',
@@ -40,9 +45,9 @@ function adapt(statement) {
   };
 }
 
-function connect(file, cacheKb) {
+function connect(file) {
   const connection = new Sqlite(file);
-  for (const pragma of [...PRAGMAS, `cache_size = -${cacheKb}`]) connection.pragma(pragma);
+  for (const pragma of PRAGMAS) connection.pragma(pragma);
   const statements = new LruMap(400);
   function prepare(sql) {
     if (!statements.get(sql)) statements.set(sql, adapt(connection.prepare(sql)));
@@ -51,9 +56,7 @@ function connect(file, cacheKb) {
   return { prepare, close: () => connection.close(), isInTransaction: () => connection.inTransaction };
 }
 
-function openKysely(file, cacheKb) {
-  const database = connect(file, cacheKb);
-
+function toKysely(database) {
   class Driver extends SqliteDriver {
     // A deferred transaction that reads first fails, rather than waits, when another process writes.
     async beginTransaction(connection) {
@@ -74,16 +77,23 @@ function openKysely(file, cacheKb) {
 }
 
 /** Reads have a connection of their own, so they never wait for a commit or see half of one. */
-export function openSqlite(dataDir) {
+export function openSqlite(dataDir, log) {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  const writer = openKysely(sqliteFile(dataDir), 12_000);
-  const reader = openKysely(sqliteFile(dataDir), 2000);
+  const file = sqliteFile(dataDir);
+  const connections = [connect(file), connect(file)];
+  const [writer, reader] = connections.map(toKysely);
+  // SQLite has one writer at a time. Queueing for it here keeps the main thread from blocking on another thread.
+  const takeWriteTurn = (work) => writer.connection().execute(() => work());
+  const closeConnections = async () => connections.forEach((connection) => connection.close());
+  let checkpoints;
   return {
     read: reader,
     write: (work) => writer.transaction().execute(work),
-    // SQLite has one writer at a time. Queueing for it here keeps the main thread from blocking on another thread.
-    takeWriteTurn: (work) => writer.connection().execute(() => work()),
+    takeWriteTurn,
     schemaOwner: writer,
-    close: () => Promise.all([reader.destroy(), writer.destroy()]),
+    async startUpkeep() {
+      checkpoints = await startCheckpoints({ file, takeWriteTurn, log });
+    },
+    close: () => (checkpoints ? checkpoints.stop(closeConnections) : closeConnections()),
   };
 }

@@ -1,0 +1,50 @@
+// A commit goes to SQLite's write-ahead log, and a checkpoint later copies its pages to the database file. Left to
+// SQLite, one unlucky commit does that and waits for thousands of scattered writes, with every upload behind it.
+import { open } from 'node:fs/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { startThread } from '../thread.js';
+
+const EVERY_MS = 500;
+const LONG_LOG_PAGES = 4000;
+const FEW_PAGES = 400;
+const MOST_PASSES = 5;
+
+/** Checkpoints on a thread of its own. `stop(closeDatabase)` ends that, and closes the database at the right moment. */
+export async function startCheckpoints({ file, takeWriteTurn, log }) {
+  const thread = startThread(new URL('checkpointWorker.js', import.meta.url), { file }, log);
+  const handle = await open(file, 'r+');
+  const stopping = new AbortController();
+
+  // The log starts afresh only when a checkpoint reaches its end, which on a busy server needs a pause in the writes.
+  // Each pass leaves less for that pause. SQLite syncs the file only in the last, so the others are synced here.
+  async function checkpoint() {
+    let [before, pages] = [0, await thread.call()];
+    if (pages < LONG_LOG_PAGES) return;
+    for (let pass = 0; pass < MOST_PASSES && pages - before > FEW_PAGES; pass++) {
+      await handle.datasync();
+      [before, pages] = [pages, await thread.call()];
+    }
+    await takeWriteTurn(thread.call);
+  }
+
+  async function repeat() {
+    let failure;
+    while (await sleep(EVERY_MS, true, { signal: stopping.signal }).catch(() => false)) {
+      const isFirstFailure = !failure;
+      failure = await checkpoint().catch((error) => error);
+      if (failure && isFirstFailure) log.warn({ err: failure }, 'could not checkpoint the database');
+    }
+  }
+
+  const repeating = repeat();
+  return {
+    async stop(closeDatabase) {
+      stopping.abort();
+      await repeating;
+      await thread.close();
+      await closeDatabase();
+      // Last, because closing any handle on a file drops all of this process's locks on it, SQLite's included.
+      await handle.close();
+    },
+  };
+}
