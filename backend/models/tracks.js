@@ -1,11 +1,21 @@
 import { bulkQuery } from '../database/prepared.js';
 
-const toTrack = (row) => row && { ...row, state: JSON.parse(row.state) };
+// The marker is nearly always the last usable point too, and is then stored once.
+const encodeState = (state) =>
+  JSON.stringify(state.lastUsable === state.marker ? { ...state, lastUsable: undefined } : state);
+
+export function decodeState(text) {
+  const state = JSON.parse(text);
+  if (state.lastUsable === undefined) state.lastUsable = state.marker;
+  return state;
+}
+
+const toTrack = (row) => row && { ...row, state: decodeState(row.state) };
 
 export const insertTrack = (tx, userId, state) =>
   tx
     .insertInto('tracks')
-    .values({ userId, state: JSON.stringify(state) })
+    .values({ userId, state: encodeState(state) })
     .execute();
 
 export const findTrack = async (db, userId) =>
@@ -31,7 +41,7 @@ const upsert = bulkQuery((db, rows) =>
 export const saveTracks = (tx, tracks) =>
   upsert(
     tx,
-    tracks.map(({ id, userId, state }) => ({ id, userId, state: JSON.stringify(state) })),
+    tracks.map(({ id, userId, state }) => ({ id, userId, state: encodeState(state) })),
   );
 
 /** The member's points go with it. */

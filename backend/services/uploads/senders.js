@@ -1,5 +1,6 @@
 import { LruMap } from 'toad-cache';
 import { listSpotsOfFamilies } from '../../models/spots.js';
+import { decodeState } from '../../models/tracks.js';
 import { lockUploaders } from '../../models/uploaders.js';
 import { isLive } from '../sessions.js';
 
@@ -24,7 +25,7 @@ export async function loadSenders(tx, sessionIds, now) {
   const reporters = senders.filter(({ shareLocation, isReporting }) => shareLocation && isReporting);
   await loadSpots(tx, reporters);
   for (const reporter of reporters) {
-    reporter.track = { id: reporter.trackId, userId: reporter.userId, state: JSON.parse(reporter.trackState) };
+    reporter.track = { id: reporter.trackId, userId: reporter.userId, state: decodeState(reporter.trackState) };
   }
   return new Map(senders.map((sender) => [sender.sessionId, sender]));
 }
