@@ -15,17 +15,27 @@ const HISTORY = [
   { table: 'notifications', owner: 'userId', time: 'at' },
 ];
 
-/** Gives a member's unexpired history a new retention. Points older than it are left for the batched cleanup. */
-export async function restampHistory(tx, { trackId, userId }, retentionMs, now) {
+/** Gives a new retention to a member's unexpired history, from the time `since` on. */
+export async function restampHistory(tx, { trackId, userId }, retentionMs, now, since) {
   for (const { table, owner, time } of HISTORY) {
-    const ownerId = { trackId, userId }[owner];
-    const isKept = (row) => (table === 'points' ? row(time, '>', now - retentionMs) : row.lit(true));
-    await tx.deleteFrom(table).where(owner, '=', ownerId).where(isKept).where('expiresAt', '<=', now).execute();
+    const isInRange = (row) => row(owner, '=', { trackId, userId }[owner]).and(time, '>=', since);
+    const newExpiry = (row) => row(time, '+', retentionMs);
+    await tx.deleteFrom(table).where(isInRange).where('expiresAt', '<=', now).execute();
     await tx
       .updateTable(table)
-      .set((row) => ({ expiresAt: row(time, '+', retentionMs) }))
-      .where(owner, '=', ownerId)
-      .where(isKept)
+      .set({ expiresAt: newExpiry })
+      .where(isInRange)
+      .where((row) => row('expiresAt', '!=', row.parens(newExpiry(row))))
       .execute();
   }
+}
+
+export const LOG_TABLES = ['spotEvents', 'notifications'];
+
+/** Deletes up to `limit` of a family's events or inbox rows from before `time`, and returns how many went. */
+export async function deleteLoggedBefore(tx, table, familyId, time, limit) {
+  const members = tx.selectFrom('users').select('id').where('familyId', '=', familyId);
+  const old = tx.selectFrom(table).select('id').where('userId', 'in', members).where('at', '<', time).limit(limit);
+  const { numDeletedRows } = await tx.deleteFrom(table).where('id', 'in', old).executeTakeFirst();
+  return Number(numDeletedRows);
 }

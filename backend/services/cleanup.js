@@ -1,8 +1,8 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY } from '@family/rules/durations';
-import { planAt } from '@family/rules/plans';
+import { planAt, retentionMsAt } from '@family/rules/plans';
 import { forgetUntil } from '@family/rules/track';
-import { EXPIRING_TABLES, deleteExpired } from '../models/expiry.js';
+import { EXPIRING_TABLES, LOG_TABLES, deleteExpired, deleteLoggedBefore } from '../models/expiry.js';
 import { listFamiliesAfter } from '../models/families.js';
 import { deletePointsUntil } from '../models/points.js';
 import { deleteSessionsUnusedSince } from '../models/sessions.js';
@@ -16,9 +16,14 @@ import { SESSION_LIFE_MS, disconnectSessions } from './sessions.js';
 const ROWS_PER_BATCH = 1000;
 const FAMILIES_PER_PAGE = 200;
 
+/** Rests for as long as each batch took, so that a busy server gives the cleanup at most half its time. */
 async function inBatches({ stopping }, deleteSome) {
-  do await letOthersRun();
-  while (!stopping.aborted && (await deleteSome(ROWS_PER_BATCH)) === ROWS_PER_BATCH);
+  let count = ROWS_PER_BATCH;
+  while (count === ROWS_PER_BATCH && !stopping.aborted) {
+    const startedAt = performance.now();
+    count = await deleteSome(ROWS_PER_BATCH);
+    await sleep(performance.now() - startedAt);
+  }
 }
 
 const hasLapsed = (family, now) => planAt(family, now).retentionDays < family.historyDays;
@@ -31,9 +36,16 @@ async function shortenHistory(context, family) {
     context.log.warn({ err: error, familyId: family.id }, 'kept a history whose renewal could not be checked');
     return;
   }
-  await changeFamily(context, family.id, async (change) => {
-    if (hasLapsed(change.family, change.now)) await alignHistory(change, change.family);
-  });
+  // The family is read again under its lock each time, since it may just have renewed.
+  const whileLapsed = (work) =>
+    changeFamily(context, family.id, (change) => hasLapsed(change.family, change.now) && work(change));
+  const cutoff = Date.now() - retentionMsAt(family, Date.now());
+  for (const table of LOG_TABLES) {
+    await inBatches(context, (limit) =>
+      whileLapsed(({ tx }) => deleteLoggedBefore(tx, table, family.id, cutoff, limit)),
+    );
+  }
+  if (!context.stopping.aborted) await whileLapsed((change) => alignHistory(change, change.family, cutoff));
 }
 
 /** Returns how many points went. The family is read again under its lock, since it may just have upgraded. */

@@ -93,3 +93,16 @@ test('cleanup works through more rows than one batch', async () => {
   await cleanUp(server.context);
   assert.deepEqual(await stored(member), [0, 0, 0]);
 });
+
+test('a plan renewed before the cleanup keeps what came before and after its lapse', async () => {
+  const { parent, child } = await familyWithHome(server);
+  await parent.ok('POST', '/billing/purchase', {});
+  await walk(child, 900, 0);
+  server.advance(31 * DAY);
+  await walk(child, 900);
+  await parent.ok('POST', '/billing/purchase', {});
+  server.advance(10 * DAY);
+  await cleanUp(server.context);
+  assert.deepEqual(await stored(child), [3, 2, 2]);
+  assert.deepEqual(await eventTypes(parent, child), ['arrive', 'depart']);
+});
