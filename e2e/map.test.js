@@ -58,6 +58,8 @@ test('markers show age and staleness, cluster, and open a sheet', async (t) => {
   await pin(page, 'Gran on the map, last seen 2 h ago').waitFor();
   await pin(page, 'Spot: Home').waitFor();
   assert.equal(await page.getByTestId('accuracy-circle').count(), 4);
+  await see(page, '64%');
+  await see(page, 'At Home');
   await see(page, '© GeoNames');
   await assertAccessible(page);
   await screenshot(page, 'map');
@@ -67,7 +69,7 @@ test('markers show age and staleness, cluster, and open a sheet', async (t) => {
   await page.keyboard.press('Escape');
   await tap(page, 'Show the whole family');
   await tap(page, '<i>Kid</i> on the map');
-  await see(page, '64%');
+  await see(page, '±30 m');
   await tap(page, 'Make a spot here');
   await page.getByTestId('edited-circle').waitFor();
   await tap(page, 'Back');
@@ -131,6 +133,7 @@ test('the map draws coasts and names without asking any other host', async (t) =
   await report(mum, HOME);
   await report(dad, { lat: 34.3, lng: 134.6 });
   const page = await open(t, mum, { path: '/map', theme: 'light' });
+  await page.locator('.town-name[data-clear]').first().waitFor();
   await see(page, 'Osaka');
 
   const fetched = await until(async () => {

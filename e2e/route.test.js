@@ -72,7 +72,9 @@ test('the route follows the chosen members and times, and a member who hides', a
   await page.mouse.move(from.x + from.width / 2, from.y + from.height / 2);
   await page.mouse.down();
   await page.mouse.move(slider.x + slider.width * 0.44, from.y, { steps: 5 });
+  await page.getByTestId('route-head').first().waitFor();
   await page.mouse.up();
+  await page.getByRole('img', { name: 'A at 15:20' }).waitFor();
   await seeLines(page, [colorA, colorB]);
 
   for (let hour = 24; hour > 14; hour--) await page.getByRole('slider', { name: 'Until' }).press('PageDown');

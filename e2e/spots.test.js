@@ -75,7 +75,8 @@ test("acceptance 11: when one member buys the plan, another's Spots screen shows
 
 test('a spot is made where the phone is, with its radius, members and alerts', async (t) => {
   const [a, b] = await server.family('A', 'B');
-  const page = await open(t, a, { path: '/spots', at: HOME, theme: 'light' });
+  // With no zooming under way, the circle can be measured.
+  const page = await open(t, a, { path: '/spots', at: HOME, theme: 'light', reducedMotion: 'reduce' });
   await tap(page, 'Add a spot');
   await tap(page, 'Where I am');
   await page.getByRole('img', { name: '35.02160, 135.75560' }).waitFor();
@@ -115,7 +116,7 @@ test('a place comes from search, which also names the spot, or from pasted coord
   await see(page, 'Place names © GeoNames');
   await assertAccessible(page);
   await fill(page, 'Search places', 'MÜNCHEN');
-  await tap(page, /^Munich Bavaria/);
+  await tap(page, /^Munich Munchen · Bavaria/);
   await seeNo(page, 'Pick a place');
 
   await tap(page, 'Search');
@@ -126,6 +127,22 @@ test('a place comes from search, which also names the spot, or from pasted coord
   const spot = await until(async () => (await spotsOf(a))[0], 'the spot');
   assert.equal(spot.name, 'Munich');
   assert.ok(metresBetween(spot, { lat: 48.1375, lng: 11.575 }) < 1);
+});
+
+test('without a network, search still offers the spots', async (t) => {
+  const [a] = await server.family('A');
+  await addSpots(a, 'Home');
+  const page = await open(t, a, { path: '/spots' });
+  await tap(page, /^Home/);
+  await tap(page, 'Search');
+  await goOffline(page);
+  await fill(page, 'Search places', 'kyoto');
+
+  await see(page, 'Search is not available');
+  await page.getByRole('dialog').getByRole('button', { name: /^Home/ }).waitFor();
+  await goOnline(page);
+  await fill(page, 'Search places', 'osaka');
+  await see(page, 'Place names © GeoNames');
 });
 
 test("an edit survives a failed save and keeps another member's change; a delete asks first", async (t) => {

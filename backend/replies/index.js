@@ -50,7 +50,7 @@ export const REPLIES = {
   'POST /spots': created({ spot: named('Spot') }),
   'PATCH /spots/:id': ok({ spot: named('Spot') }),
   'DELETE /spots/:id': NOTHING,
-  'GET /places': ok({ places: listOf(objectOf({ ...place, area: TEXT })) }),
+  'GET /places': ok({ places: listOf(objectOf({ ...place, area: TEXT, otherName: orNull(TEXT) })) }),
   'GET /places/nearest': ok({ name: orNull(TEXT) }),
   'GET /map/labels': ok({ towns: listOf(objectOf({ ...place, population: WHOLE })), nearestTown: orNull(TEXT) }),
   'GET /map/tiles': ok({ tiles: orNull(objectOf({ url: TEXT, credit: orNull(TEXT) })) }),

@@ -8,7 +8,7 @@ function matchingSpots(spots, query, near) {
   // A spot may be named in emoji alone, which are not words.
   const matches = ({ name }) => (words.length > 0 ? beginsWords(words, fold(name)) : name.includes(query));
   const nearestFirst = lodash.sortBy(spots.filter(matches), (spot) => near && metresBetween(near, spot));
-  return nearestFirst.map(({ name, lat, lng }) => ({ name, lat, lng, kind: 'spot', area: '' }));
+  return nearestFirst.map(({ name, lat, lng }) => ({ name, lat, lng, kind: 'spot', area: '', otherName: null }));
 }
 
 /** The family's own spots come before anything in the gazetteer. */

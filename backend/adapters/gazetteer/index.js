@@ -3,7 +3,7 @@ import { around } from 'geokdbush';
 import KDBush from 'kdbush';
 import lodash from 'lodash';
 import { openImports, openTowns } from './placeIndex.js';
-import { bestOf, isSamePlace } from './ranking.js';
+import { bestOf, isSamePlace, otherNameFor } from './ranking.js';
 import { ensureTownsFile } from './townsFile.js';
 import { wordsOf } from './words.js';
 
@@ -14,7 +14,6 @@ const MOST_WORDS = 8;
 const LABEL_GRID = 10;
 const STREET_LEVEL_DEGREES = 0.2;
 
-const published = ({ name, lat, lng, kind, area }) => ({ name, lat, lng, kind, area });
 const asLabel = ({ name, lat, lng, kind, population }) => ({ name, lat, lng, kind, population });
 
 /**
@@ -59,7 +58,10 @@ export async function openGazetteer({ file = DEFAULT_FILE, importsFile } = {}) {
       const words = wordsOf(query).slice(0, MOST_WORDS);
       if (words.length === 0) return [];
       const candidates = lodash.compact([towns, imported()]).flatMap((index) => index.candidates(words, near, RESULTS));
-      return bestOf(candidates, words, near, RESULTS).map(published);
+      return bestOf(candidates, words, near, RESULTS).map((place) => ({
+        ...lodash.pick(place, ['name', 'lat', 'lng', 'kind', 'area']),
+        otherName: otherNameFor(words, place),
+      }));
     },
 
     /** Labels for a map, most important first. Close up, imported places follow the towns. */

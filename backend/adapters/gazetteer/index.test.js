@@ -37,6 +37,13 @@ for (const [query, name] of [
   test(`"${query}" finds ${name}`, () => assert.equal(best(query).name, name));
 }
 
+test('a place that is found by another of its names says which', () => {
+  assert.deepEqual(
+    ['京都', '서울', 'München', 'Munich'].map((query) => best(query).otherName),
+    ['京都', '서울', 'Munchen', null],
+  );
+});
+
 test('of places with one name, the nearby one comes first', () => {
   assert.equal(best('Richmond', LONDON).area, 'England, United Kingdom');
   assert.equal(best('Richmond', { lat: 37.9, lng: -122.3 }).area, 'California, United States');

@@ -38,6 +38,14 @@ function score(place, words, near) {
   return textFit(words, place) + size - DISTANCE_WEIGHT * Math.log10(1 + km);
 }
 
+/** The other name by which a place was found, such as "Munchen" for Munich, or null if its own name explains it. */
+export function otherNameFor([first], { name, aliases }) {
+  if (beginsWords([first], fold(name))) return null;
+  const matching = aliases.split(',').filter((alias) => beginsWords([first], alias));
+  const shortest = lodash.minBy(matching, 'length');
+  return shortest ? shortest.normalize('NFC').split(' ').map(lodash.upperFirst).join(' ') : null;
+}
+
 /** A country file repeats the bundled towns. */
 export const isSamePlace = (a, b) =>
   a.name === b.name && a.kind === b.kind && metresBetween(a, b) < SAME_PLACE_WITHIN_M;

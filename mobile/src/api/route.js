@@ -23,7 +23,7 @@ const routeQuery = (memberId, { from, to }) => ({
   meta: { topics: ['plan', 'members'] },
 });
 
-const refetchRoutes = (from, to) => queryClient.invalidateQueries({ queryKey: ['route', from, to] });
+const refetchRoutes = (...key) => queryClient.invalidateQueries({ queryKey: ['route', ...key] });
 
 const combine = (results) => ({
   routes: results.flatMap(({ data }) => data ?? []),
@@ -35,8 +35,15 @@ const combine = (results) => ({
 export function useRoutes(memberIds, { from, to }) {
   useEffect(() => {
     if (to < serverNow()) return undefined;
-    const follow = throttle(() => void refetchRoutes(from, to), LIVE_REFETCH_MS);
-    const stopListening = onRealtime('location:update', () => follow());
+    const moved = new Set();
+    const follow = throttle(() => {
+      for (const memberId of moved) void refetchRoutes(from, to, memberId);
+      moved.clear();
+    }, LIVE_REFETCH_MS);
+    const stopListening = onRealtime('location:update', ({ userId }) => {
+      moved.add(userId);
+      follow();
+    });
     return () => {
       stopListening();
       follow.cancel();

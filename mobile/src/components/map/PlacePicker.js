@@ -41,7 +41,7 @@ function OpenPicker({ recent = [], searchOnly, onPick, onClose }) {
         returnKeyType="search"
         onChangeText={setText}
       />
-      {typed !== '' && <SearchResults text={typed} onPick={pick} onPoint={point} />}
+      {typed !== '' && <SearchResults text={typed} recent={recent} onPick={pick} onPoint={point} />}
       {typed === '' && !searchOnly && <PlaceChoices recent={recent} onPick={pick} onPoint={point} />}
     </Screen>
   );

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useTheme } from 'styled-components/native';
 import { useSpots } from '../../api/spots';
 import { corner } from '../../theme';
-import { SpotLayer } from './layers/SpotLayer';
+import { SpotCircles } from './layers/SpotLayer';
 import { MapCanvas } from './MapCanvas';
 import { PlacePin } from './pins/PlacePin';
 
@@ -23,7 +23,8 @@ export function PlacePreview({ place, color, height = 150, style }) {
       maxZoom={PREVIEW_ZOOM}
       style={[{ height, borderRadius: corner.control, borderWidth: 1, borderColor: theme.color.hairline }, style]}
     >
-      <SpotLayer spots={spots} faint />
+      {/* A spot's name beside the pin would read as the name of the place. */}
+      <SpotCircles spots={spots} faint />
       <PlacePin place={place} color={color} icon="location" />
     </MapCanvas>
   );

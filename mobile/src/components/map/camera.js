@@ -4,7 +4,7 @@ import clamp from 'lodash/clamp';
 const RADIANS = Math.PI / 180;
 const MAX_LATITUDE = 85;
 // Room around the outermost places for their pins, which stand above them.
-const MARGIN = { side: 64, top: 88, bottom: 32 };
+const MARGIN = { side: 76, top: 108, bottom: 56 };
 const INHABITED_WORLD = { lat: 25, lng: 10 };
 
 export const ZOOM = { min: 0, max: 18, step: 0.25 };
@@ -44,11 +44,11 @@ function boxAround(places) {
 /** The part of the map that nothing covers, as distances from its middle. */
 function clearPart({ width, height, inset }, share = 1) {
   const free = height - inset.top - inset.bottom;
-  const side = share * Math.min(MARGIN.side, width / 4);
+  const side = share * Math.min(MARGIN.side, width / 5);
   return {
     left: side - width / 2,
     right: width / 2 - side,
-    top: inset.top + share * Math.min(MARGIN.top, free / 4) - height / 2,
+    top: inset.top + share * Math.min(MARGIN.top, free / 3.5) - height / 2,
     bottom: height / 2 - inset.bottom - share * Math.min(MARGIN.bottom, free / 8),
   };
 }

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import identity from 'lodash/identity';
 import { cameraFor, isWithin, shows, viewThrough } from './camera';
 import { clusterAt } from './clusters';
-import { declutter } from './declutter';
+import { boxAt, declutter } from './declutter';
 
 const HOME = { lat: 35, lng: 135 };
 const FRAME = { width: 390, height: 844, inset: { top: 60, bottom: 160 } };
@@ -39,8 +39,9 @@ test('places cluster from afar and part close up, unless they are in the same ro
 
 test('of two labels that would overlap, the first stays', () => {
   const labels = [HOME, offsetBy(HOME, 100, 90), offsetBy(HOME, 5000, 90)];
-  const size = () => ({ width: 80, height: 30 });
-  expect(declutter(labels, 13, size)).toEqual([labels[0], labels[2]]);
-  expect(declutter(labels, 17, size)).toEqual(labels);
-  expect(declutter(labels, 17, size, 1)).toEqual([labels[0]]);
+  const boxesAt = (zoom) => (label) => boxAt(label, zoom, { width: 80, height: 30 });
+  expect(declutter(labels, boxesAt(13))).toEqual([labels[0], labels[2]]);
+  expect(declutter(labels, boxesAt(17))).toEqual(labels);
+  expect(declutter(labels, boxesAt(17), { most: 1 })).toEqual([labels[0]]);
+  expect(declutter(labels, boxesAt(13), { avoiding: [boxesAt(13)(HOME)] })).toEqual([labels[2]]);
 });

@@ -2,7 +2,7 @@ import meanBy from 'lodash/meanBy';
 import Supercluster from 'supercluster';
 import { worldSize, ZOOM } from './camera';
 
-const PIN_WIDTH = 76;
+const PIN_WIDTH = 88;
 const EVERYWHERE = [-180, -90, 180, 90];
 
 /** Groups places whose pins would overlap at this zoom, as `{lat, lng, items}`. Items keep their order. */

@@ -41,6 +41,7 @@ export const map = {
     name: 'Name',
     usePlace: 'Use this place',
     useCoordinates: 'Use these coordinates',
+    unreachable: 'Search is not available',
     nothingFound: 'No place by that name',
     nothingFoundHint: 'Search knows towns, not street addresses. Try the town, paste coordinates, or pick on the map.',
     bareLink: 'This link holds no position',

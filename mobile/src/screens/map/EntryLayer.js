@@ -2,10 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { useTheme } from 'styled-components/native';
 import { assigneesOf } from '../../components/entries/assignees';
 import { Icon } from '../../components/Icon';
-import { clusterAt } from '../../components/map/clusters';
 import { MapMarker } from '../../components/map/engine';
-import { LAYER, useMapView } from '../../components/map/mapView';
-import { Stack, Stripe, Stripes, Tag, TagText } from '../../components/map/pins/parts';
+import { LAYER } from '../../components/map/mapView';
+import { Stripe, Stripes, Tag, TagText, Upright } from '../../components/map/pins/parts';
 import { MemberAvatar } from '../../components/MemberAvatar';
 
 const MOST_FACES = 3;
@@ -26,7 +25,7 @@ function EntryPin({ place, occurrences, members, onPress }) {
       look={assignees.map(({ color, character }) => [color, character]).join()}
       onPress={onPress}
     >
-      <Stack>
+      <Upright>
         <Tag $ground={shades.wash} $edge={shades.fill}>
           <Icon name={entry.type === 'todo' ? 'checkbox' : 'calendar'} size={12} color={shades.ink} />
           <TagText color={shades.ink}>{entry.title}</TagText>
@@ -42,14 +41,14 @@ function EntryPin({ place, occurrences, members, onPress }) {
             ))}
           </Stripes>
         )}
-      </Stack>
+      </Upright>
     </MapMarker>
   );
 }
 
-/** Today's plans and to-dos at their places. `onPress` gets all the occurrences under one pin. */
-export function EntryLayer({ occurrences, members, onPress }) {
-  return clusterAt(occurrences, useMapView().zoom, ({ entry }) => entry.place).map(({ items, ...place }) => (
+/** Today's plans and to-dos as `layOutEntries` gives them. `onPress` gets all the occurrences under one pin. */
+export function EntryLayer({ pins, members, onPress }) {
+  return pins.map(({ items, ...place }) => (
     <EntryPin key={items[0].key} place={place} occurrences={items} members={members} onPress={() => onPress(items)} />
   ));
 }

@@ -6,21 +6,20 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSpots } from '../../api/spots';
 import { useStatus } from '../../api/status';
 import { useTodaysPlaces } from '../../components/entries/useToday';
-import { MemberLayer } from '../../components/map/layers/MemberLayer';
-import { SpotLayer } from '../../components/map/layers/SpotLayer';
 import { MapCanvas } from '../../components/map/MapCanvas';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
 import { space, TARGET } from '../../theme';
-import { EntryLayer } from './EntryLayer';
 import { EntrySheet } from './EntrySheet';
+import { FamilyLayers } from './FamilyLayers';
 import { MapControls } from './MapControls';
+import { MapEdge } from './MapEdge';
 import { MemberSheet } from './MemberSheet';
 import { MemberStrip } from './MemberStrip';
 
 // Members closer together than this are still one cluster at street level, so zooming in would not part them.
-const INSEPARABLE_M = 150;
+const INSEPARABLE_M = 200;
 const SHEET_HEIGHT = 280;
 
 const overlay = { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' };
@@ -39,7 +38,6 @@ function LoadedMap({ members, memberId, navigation }) {
   const [listedIds, setListedIds] = useState([]);
   const todays = useTodaysPlaces();
   const [listedEntries, setListedEntries] = useState([]);
-  const entries = layers.entries ? todays : [];
 
   const onMap = members.filter(({ shareLocation, location }) => shareLocation && location);
   const focused = onMap.filter(({ id }) => (memberId ? id === memberId : focus.ids.includes(id)));
@@ -71,16 +69,19 @@ function LoadedMap({ members, memberId, navigation }) {
         inset={{ top: top + TARGET, bottom: listed.length > 0 ? SHEET_HEIGHT : bottom + stripHeight }}
         style={{ flex: 1 }}
       >
-        {layers.spots && (
-          <SpotLayer
-            spots={spots}
-            avoiding={entries.map(({ entry }) => entry.place)}
-            onPress={({ id }) => navigation.navigate('SpotEditor', { spotId: id })}
-          />
-        )}
-        <EntryLayer occurrences={entries} members={members} onPress={chooseEntry} />
-        <MemberLayer members={onMap} chosenId={memberId} onPress={choose} />
+        <FamilyLayers
+          members={members}
+          onMap={onMap}
+          spots={layers.spots ? spots : []}
+          occurrences={layers.entries ? todays : []}
+          chosenId={memberId}
+          onMembers={choose}
+          onSpot={({ id }) => navigation.navigate('SpotEditor', { spotId: id })}
+          onEntries={chooseEntry}
+        />
       </MapCanvas>
+      <MapEdge side="top" height={top + TARGET} />
+      <MapEdge side="bottom" height={bottom + stripHeight} />
       <View style={[overlay, { top }]}>
         <MapControls hasEntries={todays.length > 0} layers={layers} onLayers={setLayers} />
       </View>

@@ -1,10 +1,7 @@
 import { isStale, USABLE_ACCURACY_M } from '@family/rules/position';
 import { useTheme } from 'styled-components/native';
-import { useNow } from '../../../hooks/useNow';
 import { withAlpha } from '../../../theme';
-import { clusterAt } from '../clusters';
 import { MapCircle } from '../engine';
-import { useMapView } from '../mapView';
 import { ClusterPin, MemberPin } from '../pins/MemberPin';
 import { useGlide } from '../useGlide';
 
@@ -23,22 +20,18 @@ function AccuracyCircle({ member: { color, location }, now }) {
   );
 }
 
-/** Members who have a `location`. `onPress` gets the member, or all those in a cluster, as a list. */
-export function MemberLayer({ members, chosenId, onPress }) {
-  const now = useNow();
-  const clusters = clusterAt(members, useMapView().zoom, ({ location }) => location);
+/** Pins as `layOutMembers` gives them. `onPress` gets the member, or all those in a cluster, as a list. */
+export function MemberLayer({ pins, now, chosenId, onPress }) {
   return (
     <>
-      {members.map((member) => (
-        <AccuracyCircle key={member.id} member={member} now={now} />
-      ))}
-      {clusters.map(({ items, ...place }) => {
+      {pins.flatMap(({ items }) => items.map((member) => <AccuracyCircle key={member.id} member={member} now={now} />))}
+      {pins.map(({ items, lat, lng, caption }) => {
         const [{ id }] = items;
-        const press = () => onPress(items);
+        const shared = { caption, now, onPress: () => onPress(items) };
         return items.length === 1 ? (
-          <MemberPin key={id} member={items[0]} now={now} isChosen={id === chosenId} onPress={press} />
+          <MemberPin key={id} member={items[0]} isChosen={id === chosenId} {...shared} />
         ) : (
-          <ClusterPin key={id} place={place} members={items} now={now} onPress={press} />
+          <ClusterPin key={id} place={{ lat, lng }} members={items} {...shared} />
         );
       })}
     </>

@@ -1,12 +1,12 @@
-import { offsetBy } from '@family/rules/geo';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from 'styled-components/native';
 import { withAlpha } from '../../../theme';
 import { Icon } from '../../Icon';
-import { declutter, tagSize } from '../declutter';
 import { MapCircle, MapMarker } from '../engine';
+import { layOutSpotNames } from '../layout';
 import { LAYER, useMapView } from '../mapView';
-import { Stack, Tag, TagText } from '../pins/parts';
+import { Tag, TagText, Upright } from '../pins/parts';
 
 /** A spot's reach. A `faint` one is only there for bearings. */
 export function SpotCircle({ spot, faint, testID }) {
@@ -23,41 +23,41 @@ export function SpotCircle({ spot, faint, testID }) {
   );
 }
 
-/**
- * Spots as circles. Each name hangs from the foot of its circle, clear of whoever is inside, and gives way to
- * labels at the places in `avoiding`.
- */
-export function SpotLayer({ spots, avoiding = [], faint, onPress }) {
+export const SpotCircles = memo(function SpotCircles({ spots, faint }) {
+  return spots.map((spot) => <SpotCircle key={spot.id} spot={spot} faint={faint} testID="spot-circle" />);
+});
+
+const SpotName = memo(function SpotName({ spot, isAbove, lat, lng, onPress }) {
   const { t } = useTranslation();
   const { accent } = useTheme().tones;
-  const { zoom } = useMapView();
-  const feet = spots.map((spot) => ({ ...offsetBy(spot, spot.radiusM, 180), spot }));
-  const named = declutter([...avoiding, ...feet], zoom, (label) =>
-    tagSize((label.spot ?? label).name, { padding: 40 }),
-  ).filter(({ spot }) => spot);
+  return (
+    <MapMarker
+      place={{ lat, lng }}
+      anchorY={isAbove ? 1 : 0}
+      layer={LAYER.spot}
+      label={t('map.spotLabel', { name: spot.name })}
+      onPress={onPress && (() => onPress(spot))}
+    >
+      <Upright style={{ paddingBottom: 3 }}>
+        <Tag $ground={accent.wash} $edge={accent.edge}>
+          <Icon name="flag" size={11} tone="accent" />
+          <TagText tone="accent">{spot.name}</TagText>
+        </Tag>
+      </Upright>
+    </MapMarker>
+  );
+});
 
+/** Names as `layOutSpotNames` gives them. */
+export const SpotNames = ({ names, onPress }) =>
+  names.map(({ boxes, ...name }) => <SpotName key={name.spot.id} {...name} onPress={onPress} />);
+
+/** The family's spots as bearings, on a map that is about some other place. */
+export function FaintSpots({ spots }) {
   return (
     <>
-      {spots.map((spot) => (
-        <SpotCircle key={spot.id} spot={spot} faint={faint} testID="spot-circle" />
-      ))}
-      {named.map(({ spot, ...foot }) => (
-        <MapMarker
-          key={spot.id}
-          place={foot}
-          anchorY={0}
-          layer={LAYER.spot}
-          label={t('map.spotLabel', { name: spot.name })}
-          onPress={onPress && (() => onPress(spot))}
-        >
-          <Stack>
-            <Tag $ground={accent.wash} $edge={accent.edge}>
-              <Icon name="flag" size={11} tone="accent" />
-              <TagText tone="accent">{spot.name}</TagText>
-            </Tag>
-          </Stack>
-        </MapMarker>
-      ))}
+      <SpotCircles spots={spots} faint />
+      <SpotNames names={layOutSpotNames(spots, useMapView().zoom)} />
     </>
   );
 }

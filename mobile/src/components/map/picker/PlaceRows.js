@@ -1,5 +1,7 @@
 import { metresBetween } from '@family/rules/geo';
+import { useTextScale } from '../../../theme';
 import { formatDistance } from '../../../utils/distance';
+import { joinFacts } from '../../../utils/joinFacts';
 import { ListRow } from '../../ListRow';
 import { RowGroup } from '../../RowGroup';
 
@@ -13,22 +15,30 @@ const ICONS = {
   park: 'leaf',
 };
 
+function PlaceRow({ place, kind = place.kind, here, onPress }) {
+  const distance = here && formatDistance(metresBetween(here, place));
+  // Beside large text, the distance would leave no room for the name.
+  const isCramped = useTextScale() > 1;
+  return (
+    <ListRow
+      icon={ICONS[kind] ?? 'location'}
+      tone={kind === 'spot' ? 'accent' : 'neutral'}
+      title={place.name}
+      detail={joinFacts(isCramped && distance, place.otherName, place.area)}
+      value={isCramped ? undefined : distance}
+      trailing={null}
+      onPress={onPress}
+    />
+  );
+}
+
 /** Places to choose from, each with its distance from `here` if that is known. */
 export function PlaceRows({ places, kind, here, onPick, ...group }) {
   if (places.length === 0) return null;
   return (
     <RowGroup {...group}>
       {places.map((place, index) => (
-        <ListRow
-          key={`${index} ${place.name}`}
-          icon={ICONS[kind ?? place.kind] ?? 'location'}
-          tone={(kind ?? place.kind) === 'spot' ? 'accent' : 'neutral'}
-          title={place.name}
-          detail={place.area}
-          value={here && formatDistance(metresBetween(here, place))}
-          trailing={null}
-          onPress={() => onPick(place)}
-        />
+        <PlaceRow key={`${index} ${place.name}`} place={place} kind={kind} here={here} onPress={() => onPick(place)} />
       ))}
     </RowGroup>
   );

@@ -3,10 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNearestTown } from '../../../api/places';
 import { useSpots } from '../../../api/spots';
+import { space } from '../../../theme';
 import { Button } from '../../Button';
 import { LabelledInput } from '../../LabelledInput';
 import { Screen } from '../../Screen';
-import { SpotLayer } from '../layers/SpotLayer';
+import { FaintSpots } from '../layers/SpotLayer';
 import { MapCanvas } from '../MapCanvas';
 import { PlacePin } from '../pins/PlacePin';
 import { useFamilyArea } from '../useFamilyArea';
@@ -36,7 +37,7 @@ export function PointPicker({ start, onPick, onBack }) {
         onChangeText={setName}
         onSubmitEditing={pick}
       />
-      <Button label={t('map.picker.usePlace')} disabled={!point} onPress={pick} />
+      <Button label={t('map.picker.usePlace')} disabled={!point} style={{ marginTop: space.tight }} onPress={pick} />
     </>
   );
   const subtitle = t(point ? 'map.tapToMove' : 'map.tapToPlace');
@@ -44,7 +45,7 @@ export function PointPicker({ start, onPick, onBack }) {
   return (
     <Screen title={t('map.picker.onMap')} subtitle={subtitle} onBack={onBack} scroll={false} footer={footer}>
       <MapCanvas label={subtitle} places={opening} maxZoom={15} onPress={setPoint} style={{ flex: 1 }}>
-        <SpotLayer spots={spots} faint />
+        <FaintSpots spots={spots} />
         {point && <PlacePin place={point} icon="location" label={formatCoordinates(point)} />}
       </MapCanvas>
     </Screen>

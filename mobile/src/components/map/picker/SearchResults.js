@@ -2,11 +2,13 @@ import { formatCoordinates, parseCoordinates } from '@family/rules/coordinates';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePlaceSearch } from '../../../api/places';
+import { Banner } from '../../Banner';
 import { EmptyState } from '../../EmptyState';
-import { QueryState, Spinner } from '../../QueryState';
+import { Spinner } from '../../QueryState';
 import { ListRow } from '../../ListRow';
 import { RowGroup } from '../../RowGroup';
 import { useFamilyArea } from '../useFamilyArea';
+import { PlaceChoices } from './PlaceChoices';
 import { PlaceRows } from './PlaceRows';
 
 const TYPING_PAUSE_MS = 150;
@@ -21,7 +23,7 @@ function useAfterPause(text) {
   return settled;
 }
 
-function NamedPlaces({ text, onPick, onPoint }) {
+function NamedPlaces({ text, recent, onPick, onPoint }) {
   const { t } = useTranslation();
   const { here, near } = useFamilyArea();
   const searched = useAfterPause(text);
@@ -36,19 +38,26 @@ function NamedPlaces({ text, onPick, onPoint }) {
       onAction={() => onPoint(null)}
     />
   );
-  const isCurrent = searched === text && !search.isPlaceholderData;
-  return (
-    <QueryState query={search}>
-      {({ places }) => {
-        if (places.length === 0) return isCurrent ? nothingFound : <Spinner />;
-        return <PlaceRows places={places} here={here} onPick={onPick} note={t('map.picker.credit')} />;
-      }}
-    </QueryState>
-  );
+  if (search.isError) {
+    return (
+      <>
+        <Banner
+          title={t('map.picker.unreachable')}
+          message={search.error.message}
+          actionLabel={t('common.retry')}
+          onAction={() => search.refetch()}
+        />
+        <PlaceChoices recent={recent} onPick={onPick} onPoint={onPoint} />
+      </>
+    );
+  }
+  const places = search.data?.places ?? [];
+  if (places.length > 0) return <PlaceRows places={places} here={here} onPick={onPick} note={t('map.picker.credit')} />;
+  return searched === text && search.isSuccess && !search.isPlaceholderData ? nothingFound : <Spinner />;
 }
 
 /** What typed or pasted text leads to. A named place goes to `onPick`, and bare coordinates to `onPoint`. */
-export function SearchResults({ text, onPick, onPoint }) {
+export function SearchResults({ text, recent, onPick, onPoint }) {
   const { t } = useTranslation();
   const point = parseCoordinates(text);
   if (point) {
@@ -66,5 +75,5 @@ export function SearchResults({ text, onPick, onPoint }) {
   if (/https?:\/\//i.test(text)) {
     return <EmptyState icon="link" title={t('map.picker.bareLink')} message={t('map.picker.bareLinkHint')} />;
   }
-  return <NamedPlaces text={text} onPick={onPick} onPoint={onPoint} />;
+  return <NamedPlaces text={text} recent={recent} onPick={onPick} onPoint={onPoint} />;
 }

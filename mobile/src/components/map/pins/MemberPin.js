@@ -3,26 +3,45 @@ import { isStale } from '@family/rules/position';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useTheme } from 'styled-components/native';
-import { corner } from '../../../theme';
+import { corner, space } from '../../../theme';
 import { formatAge, formatSpan, localTime } from '../../../utils/time';
-import { moodOf } from '../../../utils/whereabouts';
+import { LOW_BATTERY_PCT, moodOf } from '../../../utils/whereabouts';
 import { Icon } from '../../Icon';
+import { Inline } from '../../Layout';
 import { MemberAvatar } from '../../MemberAvatar';
 import { MapMarker } from '../engine';
+import { TAG_WIDTH } from '../layout';
 import { LAYER } from '../mapView';
 import { useGlide } from '../useGlide';
-import { shadowIn, Stack, Stripe, Stripes, Tag, TagText, Tip } from './parts';
+import { shadowIn, Stripe, Stripes, Tag, TagText, Tip, Upright } from './parts';
 
-const MOST_FACES = 4;
+const MOST_FACES = 3;
+const FACE_SIZE = 50;
+// Room for the battery on one side, and as much on the other to keep the tip on the place.
+const FACE_ROW_WIDTH = 104;
 
-/** A stale member dozes in a broken ring. */
+/** A stale member dozes in a broken ring. A rim of the card's colour lifts the face off the map. */
 function Face({ member, now, size, style }) {
   const theme = useTheme();
   const ring = isStale(member.location, now) ? { borderStyle: 'dashed', borderWidth: 2 } : { borderWidth: 3 };
+  const rim = { padding: 2, borderRadius: corner.full, backgroundColor: theme.color.card };
   return (
-    <View style={[{ borderRadius: corner.full, boxShadow: shadowIn(theme) }, style]}>
+    <View style={[rim, style]}>
       <MemberAvatar member={member} mood={moodOf(member, now)} size={size} style={ring} />
     </View>
+  );
+}
+
+function BatteryBadge({ percent }) {
+  const { t } = useTranslation();
+  const isLow = percent <= LOW_BATTERY_PCT;
+  return (
+    <Tag style={{ position: 'absolute', right: 0, bottom: 0, gap: 2, paddingVertical: 0, paddingHorizontal: 4 }}>
+      <Icon name={isLow ? 'battery-dead' : 'battery-half'} size={12} tone={isLow ? 'danger' : 'good'} />
+      <TagText keepsWhole weight="medium" tone={isLow ? 'danger' : 'soft'}>
+        {t('status.battery', { percent: Math.round(percent) })}
+      </TagText>
+    </Tag>
   );
 }
 
@@ -42,13 +61,43 @@ function Age({ location, now }) {
   );
 }
 
-const lookOf = (members, now) =>
-  members.map(({ color, character, location }) => [color, character, formatAge(location.recordedAt, now)]).join();
+/** Who it is and how old the news is, over the `caption` if there is one. */
+function Bubble({ name, ink, edge, location, caption, now }) {
+  const theme = useTheme();
+  const shape = {
+    flexDirection: 'column',
+    gap: 0,
+    marginBottom: 2,
+    borderRadius: corner.control,
+    boxShadow: shadowIn(theme),
+  };
+  return (
+    <Tag $edge={edge} style={shape}>
+      <Inline $gap={space.hair} style={{ maxWidth: TAG_WIDTH.short - 2 * space.tight }}>
+        <TagText color={ink}>{name}</TagText>
+        <Age location={location} now={now} />
+      </Inline>
+      {caption ? <TagText weight="medium">{caption}</TagText> : null}
+    </Tag>
+  );
+}
 
-export function MemberPin({ member, now, isChosen, onPress }) {
+const lookOf = (members, caption, now) =>
+  members
+    .map(({ color, character, location }) => [
+      color,
+      character,
+      location.batteryPct,
+      formatAge(location.recordedAt, now),
+    ])
+    .concat(caption)
+    .join();
+
+export function MemberPin({ member, caption, now, isChosen, onPress }) {
   const { t } = useTranslation();
+  const theme = useTheme();
   const { location, nickname } = member;
-  const shades = useTheme().memberShades(member.color);
+  const shades = theme.memberShades(member.color);
   const label = t(isStale(location, now) ? 'map.staleMemberLabel' : 'map.memberLabel', {
     nickname,
     age: formatAge(location.recordedAt, now),
@@ -58,24 +107,24 @@ export function MemberPin({ member, now, isChosen, onPress }) {
       testID="member-pin"
       place={useGlide(location)}
       label={label}
-      look={lookOf([member], now)}
+      look={lookOf([member], caption, now)}
       layer={isChosen ? LAYER.chosen : LAYER.member}
       onPress={onPress}
     >
-      <Stack>
-        <Tag $edge={shades.edge} style={{ marginBottom: 3 }}>
-          <TagText color={shades.ink}>{nickname}</TagText>
-          <Age location={location} now={now} />
-        </Tag>
-        <Face member={member} now={now} size={50} />
-        <Tip $color={shades.fill} />
-      </Stack>
+      <Upright>
+        <Bubble name={nickname} ink={shades.ink} edge={shades.edge} {...{ location, caption, now }} />
+        <View style={{ width: FACE_ROW_WIDTH, alignItems: 'center' }}>
+          <Face member={member} now={now} size={FACE_SIZE} style={{ boxShadow: shadowIn(theme) }} />
+          {Number.isFinite(location.batteryPct) && <BatteryBadge percent={location.batteryPct} />}
+        </View>
+        <Tip $color={shades.fill} style={{ marginTop: -3 }} />
+      </Upright>
     </MapMarker>
   );
 }
 
 /** Members who stand too close to tell apart: a few faces, a stripe for every one, and the age of the oldest news. */
-export function ClusterPin({ place, members, now, onPress }) {
+export function ClusterPin({ place, members, caption, now, onPress }) {
   const { t } = useTranslation();
   const theme = useTheme();
   const names = members.map(({ nickname }) => nickname).join(', ');
@@ -83,8 +132,8 @@ export function ClusterPin({ place, members, now, onPress }) {
   const oldest = members.map(({ location }) => location).reduce((a, b) => (a.recordedAt < b.recordedAt ? a : b));
   const { card, track } = theme.color;
   const plate = {
-    gap: 4,
-    padding: 5,
+    gap: 2,
+    padding: 3,
     borderRadius: corner.large,
     borderWidth: 1.5,
     borderColor: track,
@@ -97,22 +146,19 @@ export function ClusterPin({ place, members, now, onPress }) {
       testID="cluster-pin"
       place={useGlide(place)}
       label={t('map.clusterLabel', { names })}
-      look={lookOf(members, now)}
+      look={lookOf(members, caption, now)}
       layer={LAYER.member}
       onPress={onPress}
     >
-      <Stack>
-        <Tag style={{ marginBottom: 3 }}>
-          <TagText>{names}</TagText>
-          <Age location={oldest} now={now} />
-        </Tag>
+      <Upright>
+        <Bubble name={names} location={oldest} {...{ caption, now }} />
         <View style={plate}>
           <View style={{ flexDirection: 'row', alignItems: 'center' }}>
             {faces.map((member, index) => (
-              <Face key={member.id} member={member} now={now} size={40} style={index > 0 && { marginLeft: -8 }} />
+              <Face key={member.id} member={member} now={now} size={36} style={index > 0 && { marginLeft: -12 }} />
             ))}
             {faces.length < members.length && (
-              <View style={{ paddingHorizontal: 6 }}>
+              <View style={{ paddingLeft: 2, paddingRight: 6 }}>
                 <TagText keepsWhole>{t('map.more', { count: members.length - faces.length })}</TagText>
               </View>
             )}
@@ -124,7 +170,7 @@ export function ClusterPin({ place, members, now, onPress }) {
           </Stripes>
         </View>
         <Tip $color={track} style={{ marginTop: -1 }} />
-      </Stack>
+      </Upright>
     </MapMarker>
   );
 }

@@ -2,18 +2,19 @@ import { styled } from 'styled-components/native';
 import { corner, space } from '../../../theme';
 import { mapColorsIn } from '../../../theme/mapColors';
 import { Txt } from '../../Txt';
+import { TAG_WIDTH } from '../layout';
 
 export const shadowIn = (theme) => `0 2px 5px ${mapColorsIn(theme).shadow}`;
 
 /** A pin's parts one above another, with room for their shadows. */
-export const Stack = styled.View({ alignItems: 'center', paddingTop: space.hair });
+export const Upright = styled.View({ alignItems: 'center', paddingTop: space.hair });
 
 /** A small label on the map, outlined in `$edge`. */
 export const Tag = styled.View(({ theme, $edge, $ground }) => ({
   flexDirection: 'row',
   alignItems: 'center',
   gap: space.hair,
-  maxWidth: 170,
+  maxWidth: TAG_WIDTH.long,
   paddingVertical: 3,
   paddingHorizontal: space.tight,
   borderRadius: corner.full,
@@ -28,7 +29,7 @@ export const TagText = ({ keepsWhole, ...props }) => (
     variant="tiny"
     numberOfLines={1}
     maxFontSizeMultiplier={1.2}
-    style={{ flexShrink: keepsWhole ? 0 : 1 }}
+    style={{ flexShrink: keepsWhole ? 0 : 1, maxWidth: '100%' }}
     {...props}
   />
 );

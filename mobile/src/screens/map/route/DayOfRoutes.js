@@ -7,7 +7,6 @@ import { useRoutes } from '../../../api/route';
 import { useSpots } from '../../../api/spots';
 import { Banner } from '../../../components/Banner';
 import { Column, Inline } from '../../../components/Layout';
-import { SpotLayer } from '../../../components/map/layers/SpotLayer';
 import { MapCanvas } from '../../../components/map/MapCanvas';
 import { useFamilyArea } from '../../../components/map/useFamilyArea';
 import { Txt } from '../../../components/Txt';
@@ -15,11 +14,13 @@ import { useBottomClearance } from '../../../hooks/useBottomClearance';
 import { space } from '../../../theme';
 import { formatClock, localTime } from '../../../utils/time';
 import { RangeSlider } from './RangeSlider';
-import { cornersOf, drawRoutes, prepareRoute } from './routeDrawing';
+import { endsDuring, prepareRoute } from './routeDrawing';
 import { RouteLayer } from './RouteLayer';
 import { Timeline } from './Timeline';
 
 const STEP_MS = 5 * MINUTE;
+// Any larger and the times would wrap as they change, moving the slider under the finger.
+const SPAN_TEXT_SCALE = 1.15;
 const WHOLE_DAY = [0, Infinity];
 
 /** The first and last instant of a date, which a change of clocks makes 23 or 25 hours long. */
@@ -43,18 +44,19 @@ export function DayOfRoutes({ members, date, fitKey, children }) {
   const membersById = useMemo(() => keyBy(members, 'id'), [members]);
   const query = useRoutes(Object.keys(membersById), day);
   const prepared = useMemo(() => query.routes.map(prepareRoute), [query.routes]);
-  const corners = useMemo(() => prepared.flatMap(cornersOf), [prepared]);
+  const corners = useMemo(() => prepared.flatMap((route) => route.corners), [prepared]);
 
   const steps = Math.round((day.to - day.from) / STEP_MS);
   const [chosen, setChosen] = useState({ date, range: WHOLE_DAY });
+  const [isDragging, setDragging] = useState(false);
   const range = (chosen.date === date ? chosen.range : WHOLE_DAY).map((step) => Math.min(step, steps));
   const momentAt = (step) => Math.min(day.from + step * STEP_MS, day.to);
   const clockAt = (step) => formatClock(momentAt(step));
 
   const [from, to] = range.map(momentAt);
-  const drawing = drawRoutes(prepared, { from, to });
+  const ends = endsDuring(prepared, { from, to });
   const hasRecord = corners.length > 0;
-  const notice = useRouteNotice({ members, query, hasRecord, isSpanEmpty: drawing.last.length === 0 });
+  const notice = useRouteNotice({ members, query, hasRecord, isSpanEmpty: ends.length === 0 });
 
   return (
     <>
@@ -65,8 +67,14 @@ export function DayOfRoutes({ members, date, fitKey, children }) {
           focusKey={`${date} ${query.routes.map(({ memberId }) => memberId)} ${fitKey}`}
           style={{ flex: 1 }}
         >
-          <SpotLayer spots={spots} faint />
-          <RouteLayer drawing={drawing} membersById={membersById} />
+          <RouteLayer
+            routes={prepared}
+            span={{ from, to }}
+            ends={ends}
+            spots={spots}
+            isChanging={isDragging}
+            membersById={membersById}
+          />
         </MapCanvas>
         {notice && (
           <Banner
@@ -79,10 +87,12 @@ export function DayOfRoutes({ members, date, fitKey, children }) {
       <Column $gap={0} style={{ paddingTop: space.tight, paddingBottom: useBottomClearance() }}>
         {children}
         <Inline style={{ justifyContent: 'space-between', paddingHorizontal: space.base, paddingVertical: space.hair }}>
-          <Txt variant="label" tone="soft">
+          <Txt variant="label" tone="soft" maxFontSizeMultiplier={SPAN_TEXT_SCALE}>
             {t('route.time')}
           </Txt>
-          <Txt variant="strong">{t('route.span', { from: clockAt(range[0]), to: clockAt(range[1]) })}</Txt>
+          <Txt variant="strong" maxFontSizeMultiplier={SPAN_TEXT_SCALE}>
+            {t('route.span', { from: clockAt(range[0]), to: clockAt(range[1]) })}
+          </Txt>
         </Inline>
         <View style={{ paddingHorizontal: space.tight }}>
           <RangeSlider
@@ -90,6 +100,7 @@ export function DayOfRoutes({ members, date, fitKey, children }) {
             max={steps}
             labels={[t('route.from'), t('route.to')]}
             describe={clockAt}
+            onDrag={setDragging}
             onChange={(next) => setChosen({ date, range: next })}
           >
             <Timeline routes={query.routes} membersById={membersById} day={day} />

@@ -18,6 +18,7 @@ export const DayStrip = memo(function DayStrip({ today, retentionDays, value, on
       aria-label={t('route.day')}
       data={days}
       extraData={value}
+      windowSize={5}
       keyExtractor={(day) => day}
       showsHorizontalScrollIndicator={false}
       style={{ flexGrow: 0 }}

@@ -54,9 +54,10 @@ function Thumb({ label, valueText, value, max, share, onStep }) {
 
 /**
  * Two thumbs over a track of `max` steps, with its children drawn on the track. `value` is `[low, high]`, and `labels`
- * and `describe(step)` are what a screen reader says. A touch takes the nearer thumb.
+ * and `describe(step)` are what a screen reader says. A touch takes the nearer thumb, and `onDrag` is told when it
+ * starts to move and when it ends.
  */
-export function RangeSlider({ value, max, labels, describe, onChange, children }) {
+export function RangeSlider({ value, max, labels, describe, onChange, onDrag, children }) {
   const { accent } = useTheme().tones;
   const [width, setWidth] = useState(0);
   const [drag, setDrag] = useState(null);
@@ -74,6 +75,11 @@ export function RangeSlider({ value, max, labels, describe, onChange, children }
     // Keeps a native parent from taking the touch.
     return true;
   }
+  function slide({ nativeEvent: { pageX } }) {
+    if (!drag) return;
+    onDrag(true);
+    move(drag.thumb, stepAt(pageX - drag.left));
+  }
   const chosen = {
     position: 'absolute',
     top: 0,
@@ -90,7 +96,9 @@ export function RangeSlider({ value, max, labels, describe, onChange, children }
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
       onResponderGrant={grab}
-      onResponderMove={({ nativeEvent }) => drag && move(drag.thumb, stepAt(nativeEvent.pageX - drag.left))}
+      onResponderMove={slide}
+      onResponderRelease={() => onDrag(false)}
+      onResponderTerminate={() => onDrag(false)}
     >
       {/* With no touches of their own, so that each touch is measured from this view's edge. */}
       <Track style={{ pointerEvents: 'none' }}>

@@ -6,11 +6,12 @@ import { View } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 import { MapMarker } from '../../../components/map/engine';
 import { LAYER } from '../../../components/map/mapView';
-import { Stack, Tag, TagText, Tip } from '../../../components/map/pins/parts';
+import { Tag, TagText, Tip, Upright } from '../../../components/map/pins/parts';
 import { MemberAvatar } from '../../../components/MemberAvatar';
 import { formatClock } from '../../../utils/time';
 
-const MOST_FACES = 6;
+const MOST_FACES = 4;
+const FACE_SIZE = 38;
 
 const Dot = styled.View(({ theme, $color }) => ({
   width: 12,
@@ -40,15 +41,28 @@ export const Stamp = memo(function Stamp({ lat, lng, at, until, member }) {
       anchorY={0.85}
       layer={LAYER.stamp}
     >
-      <Stack>
+      <Upright>
         <Tag $ground={shades.wash} $edge={shades.edge}>
           <TagText color={shades.ink}>{time}</TagText>
         </Tag>
         <Dot $color={shades.fill} />
-      </Stack>
+      </Upright>
     </MapMarker>
   );
 });
+
+const Head = memo(function Head({ member }) {
+  return <MemberAvatar member={member} size={FACE_SIZE} />;
+});
+
+/** A member's face on the moving end of their line. */
+export function RouteHead({ place, member }) {
+  return (
+    <MapMarker testID="route-head" place={place} label={member.nickname} anchorY={0.5} layer={LAYER.member}>
+      <Head member={member} />
+    </MapMarker>
+  );
+}
 
 /** Where routes stand at the end of the span. Most days end at home, so one pin may hold several members. */
 export function RouteEnd({ place, steps, membersById }) {
@@ -65,18 +79,18 @@ export function RouteEnd({ place, steps, membersById }) {
       look={members.map(({ color, character }) => [color, character]).join()}
       layer={LAYER.member}
     >
-      <Stack>
+      <Upright>
         <Tag $ground={shades.wash} $edge={shades.edge} style={{ marginBottom: 3 }}>
           <TagText color={shades.ink}>{time}</TagText>
           {members.length > MOST_FACES && <TagText>{t('map.more', { count: members.length - MOST_FACES })}</TagText>}
         </Tag>
         <View style={{ flexDirection: 'row' }}>
           {members.slice(0, MOST_FACES).map((member, index) => (
-            <MemberAvatar key={member.id} member={member} size={38} style={index > 0 && { marginLeft: -14 }} />
+            <MemberAvatar key={member.id} member={member} size={FACE_SIZE} style={index > 0 && { marginLeft: -14 }} />
           ))}
         </View>
         <Tip $color={shades.fill} />
-      </Stack>
+      </Upright>
     </MapMarker>
   );
 }

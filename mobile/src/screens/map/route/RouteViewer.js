@@ -1,6 +1,6 @@
 import { TIERS } from '@family/rules/plans';
 import partition from 'lodash/partition';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../../api/me';
 import { useStatus } from '../../../api/status';
@@ -53,6 +53,8 @@ export function RouteViewer({ route, navigation }) {
   const { t } = useTranslation();
   const { user, family } = useMe();
   const status = useStatus();
+  // iOS would take a drag of the slider to the right for the swipe that goes back.
+  useEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
 
   if (status.data && family?.plan.hasRoute) {
     const { retentionDays } = family.plan;

@@ -1,6 +1,6 @@
 import { HOUR, MINUTE } from '@family/rules/durations';
 import { offsetBy } from '@family/rules/geo';
-import { drawRoutes, prepareRoute } from './routeDrawing';
+import { endsDuring, linesDuring, prepareRoute, stampsDuring } from './routeDrawing';
 
 const step = (minute, until = minute) => ({
   ...offsetBy({ lat: 35, lng: 135 }, 60 * minute),
@@ -8,7 +8,11 @@ const step = (minute, until = minute) => ({
   until: until * MINUTE,
 });
 const leg = (from, length) => Array.from({ length }, (_, index) => step(from + index));
-const draw = (route, from, to) => drawRoutes([route], { from: from * MINUTE, to: to * MINUTE });
+
+function draw(route, from, to) {
+  const shown = [[route], { from: from * MINUTE, to: to * MINUTE }];
+  return { lines: linesDuring(...shown), stamps: stampsDuring(...shown), last: endsDuring(...shown) };
+}
 
 test('a long leg is drawn whole, and no line crosses a gap', () => {
   const { lines } = draw(prepareRoute({ memberId: 'a', legs: [leg(0, 450), leg(600, 10), leg(700, 1)] }), 0, 1440);
@@ -33,4 +37,9 @@ test('a stay is cut to the span, and an empty span draws nothing', () => {
   const route = prepareRoute({ memberId: 'a', legs: [[step(0, 480), step(481)]] });
   expect(draw(route, 60, 120)).toMatchObject({ lines: [], stamps: [], last: [{ at: HOUR, until: 2 * HOUR }] });
   expect(draw(route, 600, 700)).toEqual({ lines: [], stamps: [], last: [] });
+});
+
+test("a route is prepared once, so that another member's arriving redraws none of it", () => {
+  const route = { memberId: 'a', legs: [leg(0, 10)] };
+  expect(prepareRoute(route)).toBe(prepareRoute(route));
 });

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSpots } from '../../../api/spots';
@@ -58,9 +58,11 @@ function SpotForm({ spot, isGone, params }) {
   );
 }
 
-export function SpotEditor({ route: { params = {} } }) {
+export function SpotEditor({ route: { params = {} }, navigation }) {
   const { t } = useTranslation();
   const query = useSpots();
+  // From iOS 26 a swipe anywhere goes back, which would take drags from the map and the slider.
+  useEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
   const spot = query.spots.find(({ id }) => id === params.spotId);
   // A spot that is deleted while it is open stays on screen, with a warning.
   const [lastSeen, setLastSeen] = useState(spot);

@@ -4,15 +4,24 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSpots } from '../../../api/spots';
 import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
 import { Inline } from '../../../components/Layout';
-import { SpotCircle, SpotLayer } from '../../../components/map/layers/SpotLayer';
+import { FaintSpots, SpotCircle } from '../../../components/map/layers/SpotLayer';
 import { MapCanvas } from '../../../components/map/MapCanvas';
 import { PlacePicker } from '../../../components/map/PlacePicker';
 import { PlacePin } from '../../../components/map/pins/PlacePin';
 import { useFamilyArea } from '../../../components/map/useFamilyArea';
 import { useWhereAmI } from '../../../components/map/useWhereAmI';
 import { Txt } from '../../../components/Txt';
-import { space } from '../../../theme';
+import { space, useTextScale } from '../../../theme';
+
+const LARGEST_LABEL_SCALE = 1.3;
+
+/** With large text, labels would take the map's room. */
+function PlaceAction({ busy, ...action }) {
+  if (useTextScale() > LARGEST_LABEL_SCALE) return <IconButton {...action} disabled={busy} style={{ flex: 1 }} />;
+  return <Button compact kind="quiet" busy={busy} style={{ flex: 1 }} {...action} />;
+}
 
 /** A spot's place and circle, with the three ways to set it: tap, search, or "where I am". */
 export function SpotMap({ spot, error, readOnly, onPlace }) {
@@ -44,30 +53,15 @@ export function SpotMap({ spot, error, readOnly, onPlace }) {
         onPress={readOnly ? undefined : tap}
         style={{ flex: 1 }}
       >
-        <SpotLayer spots={spots.filter(({ id }) => id !== spot.id)} faint />
+        <FaintSpots spots={spots.filter(({ id }) => id !== spot.id)} />
         {isPlaced && <SpotCircle spot={spot} testID="edited-circle" />}
         {isPlaced && <PlacePin place={spot} label={formatCoordinates(spot)} />}
       </MapCanvas>
       {!readOnly && (
         <View style={{ gap: 6, paddingHorizontal: space.base, paddingVertical: space.tight }}>
           <Inline>
-            <Button
-              compact
-              kind="quiet"
-              icon="search"
-              label={t('spots.search')}
-              style={{ flex: 1 }}
-              onPress={() => setSearching(true)}
-            />
-            <Button
-              compact
-              kind="quiet"
-              icon="navigate"
-              label={t('map.whereAmI')}
-              busy={whereAmI.isFinding}
-              style={{ flex: 1 }}
-              onPress={whereAmI.find}
-            />
+            <PlaceAction icon="search" label={t('spots.search')} onPress={() => setSearching(true)} />
+            <PlaceAction icon="navigate" label={t('map.whereAmI')} busy={whereAmI.isFinding} onPress={whereAmI.find} />
           </Inline>
           {trouble ? (
             <Txt variant="caption" tone="danger" role="alert">

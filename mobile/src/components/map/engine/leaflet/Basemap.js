@@ -1,5 +1,6 @@
 import L from 'leaflet';
 import clamp from 'lodash/clamp';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from 'styled-components/native';
 import { useMapLabels, useMapTiles } from '../../../../api/places';
@@ -48,7 +49,7 @@ function OwnMap({ still }) {
 }
 
 /** What lies under everything else: the operator's tiles if there are any, else a map that needs no outside host. */
-export function Basemap({ still }) {
+export const Basemap = memo(function Basemap({ still }) {
   const tiles = useMapTiles();
   if (!tiles) return <OwnMap still={still} />;
   return (
@@ -58,4 +59,4 @@ export function Basemap({ still }) {
       {tiles.credit && <div className="map-credit">{tiles.credit}</div>}
     </>
   );
-}
+});

@@ -3,6 +3,7 @@ import './map.css';
 import L from 'leaflet';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useTheme } from 'styled-components/native';
 import { font } from '../../../../theme';
 import { mapColorsIn } from '../../../../theme/mapColors';
@@ -58,6 +59,7 @@ const isOnButton = ({ target }) => Boolean(target.closest('button.map-marker'));
 export function MapSurface({ label, camera, frame, still, onPress, onGesture, onRest, children }) {
   const { t } = useTranslation();
   const theme = useTheme();
+  const isMotionReduced = useReducedMotion();
   const element = useRef(null);
   const [map, setMap] = useState(null);
 
@@ -88,16 +90,18 @@ export function MapSurface({ label, camera, frame, still, onPress, onGesture, on
 
   useEffect(() => {
     if (!map) return undefined;
-    const aim = () => map.setView(camera, camera.zoom, UNANNOUNCED);
+    const aim = () =>
+      map.setView(camera, camera.zoom, { ...UNANNOUNCED, animate: isMotionReduced ? false : undefined });
     // Leaflet ignores a new view while it is zooming.
     if (map._animatingZoom) map.once('moveend', aim);
     else aim();
     return () => map.off('moveend', aim);
-  }, [map, camera]);
+  }, [map, camera, isMotionReduced]);
 
   return (
     <div className="map-surface" style={cssVariables(theme, frame.inset)}>
       <div ref={element} role="group" aria-label={label} />
+      <div className="map-clear-part" />
       {map && (
         <LeafletMap value={map}>
           <Basemap still={still} />

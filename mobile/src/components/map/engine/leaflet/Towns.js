@@ -3,7 +3,7 @@ import clamp from 'lodash/clamp';
 import { useEffect } from 'react';
 import { useTheme } from 'styled-components/native';
 import { mapColorsIn } from '../../../../theme/mapColors';
-import { declutter, tagSize } from '../../declutter';
+import { boxAt, declutter, widthOfText } from '../../declutter';
 import { useMapView } from '../../mapView';
 import { MapMarker } from './shapes';
 import { useClearNames } from './useClearNames';
@@ -15,7 +15,7 @@ const GLOW = { fromZoom: 7, metresPerRootOfPeople: 12, smallestM: 500, largestM:
 
 const keyOf = ({ lat, lng, name }) => `${lat} ${lng} ${name}`;
 const isLarge = ({ population }) => population >= LARGE_POPULATION;
-const sizeOf = (town) => tagSize(town.name, { padding: isLarge(town) ? 80 : 44, height: 54, longest: Infinity });
+const sizeOf = (town) => ({ width: widthOfText(town.name) + (isLarge(town) ? 84 : 48), height: 54 });
 
 function glowPicture(color) {
   const stops = [0.3, 0.2, 0.08, 0.02, 0].map(
@@ -47,7 +47,7 @@ export function Towns({ towns }) {
       {lit.map((town) => (
         <Glow key={`${keyOf(town)} ${builtUp}`} town={town} color={builtUp} opacity={opacity} />
       ))}
-      {declutter(towns, zoom, sizeOf, MOST_NAMES).map((town) => (
+      {declutter(towns, (town) => boxAt(town, zoom, sizeOf(town)), { most: MOST_NAMES }).map((town) => (
         <MapMarker key={keyOf(town)} place={town} anchorY={0.5} layer={0}>
           <span className={isLarge(town) ? 'town-name large' : 'town-name'}>{town.name}</span>
         </MapMarker>

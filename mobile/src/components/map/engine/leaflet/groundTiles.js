@@ -1,9 +1,9 @@
 import L from 'leaflet';
 import { outlinesAt } from './outlines';
 
-const TILE = 256;
-const SHARPNESS = 2;
-const GRID = { fine: 32, bold: 128, cross: 4 };
+const TILE_SIZE = 256;
+const SHARPNESS = Math.min(Math.ceil(window.devicePixelRatio), 2);
+const RULING = { fine: 32, bold: 128, cross: 4 };
 // The outlines are off by up to a kilometre. Any closer than this they would put a seaside home in the sea.
 const LAST_ZOOM_WITH_COASTS = 11;
 
@@ -11,12 +11,12 @@ const LAST_ZOOM_WITH_COASTS = 11;
 function trace(pen, paths, tile) {
   const tiles = 2 ** tile.z;
   const top = tile.y / tiles;
-  const sidesOf = (x, y) => (x < -2) | ((x > TILE + 2) << 1) | ((y < -2) << 2) | ((y > TILE + 2) << 3);
+  const sidesOf = (x, y) => (x < -2) | ((x > TILE_SIZE + 2) << 1) | ((y < -2) << 2) | ((y > TILE_SIZE + 2) << 3);
   pen.beginPath();
   for (const left of [-1, 0, 1].map((world) => tile.x / tiles + world)) {
     for (const { points, ...box } of paths) {
       if (box.right < left || box.left > left + 1 / tiles || box.bottom < top || box.top > top + 1 / tiles) continue;
-      const at = (index) => [(points[index] - left) * tiles * TILE, (points[index + 1] - top) * tiles * TILE];
+      const at = (index) => [(points[index] - left) * tiles * TILE_SIZE, (points[index + 1] - top) * tiles * TILE_SIZE];
       let last = at(0);
       pen.moveTo(...last);
       for (let index = 2; index < points.length; index += 2) {
@@ -35,7 +35,7 @@ function drawOutlines(pen, tile, { coasts, frontiers }, colors) {
   trace(pen, coasts, tile);
   Object.assign(pen, { strokeStyle: colors.coast, lineWidth: 1.2, lineJoin: 'round' }).stroke();
   // The sea goes round the land and under the grid, and the land is the page behind the tile.
-  pen.rect(-8, -8, TILE + 16, TILE + 16);
+  pen.rect(-8, -8, TILE_SIZE + 16, TILE_SIZE + 16);
   Object.assign(pen, { fillStyle: colors.sea, globalCompositeOperation: 'destination-over' }).fill('evenodd');
   trace(pen, frontiers, tile);
   Object.assign(pen, {
@@ -47,18 +47,18 @@ function drawOutlines(pen, tile, { coasts, frontiers }, colors) {
 
 function drawGrid(pen, colors, isCloseUp) {
   pen.fillStyle = colors.grid;
-  for (let along = GRID.fine / 2; along < TILE; along += GRID.fine) {
-    const isBold = along % GRID.bold === GRID.fine / 2;
+  for (let along = RULING.fine / 2; along < TILE_SIZE; along += RULING.fine) {
+    const isBold = along % RULING.bold === RULING.fine / 2;
     if (!isBold && !isCloseUp) continue;
     pen.globalAlpha = isBold && isCloseUp ? 0.11 : 0.045;
-    pen.fillRect(along, 0, 1, TILE);
-    pen.fillRect(0, along, TILE, 1);
+    pen.fillRect(along, 0, 1, TILE_SIZE);
+    pen.fillRect(0, along, TILE_SIZE, 1);
   }
   pen.globalAlpha = isCloseUp ? 0.35 : 0;
-  for (let x = GRID.fine / 2; x < TILE; x += GRID.bold) {
-    for (let y = GRID.fine / 2; y < TILE; y += GRID.bold) {
-      pen.fillRect(x - GRID.cross, y, 2 * GRID.cross + 1, 1);
-      pen.fillRect(x, y - GRID.cross, 1, 2 * GRID.cross + 1);
+  for (let x = RULING.fine / 2; x < TILE_SIZE; x += RULING.bold) {
+    for (let y = RULING.fine / 2; y < TILE_SIZE; y += RULING.bold) {
+      pen.fillRect(x - RULING.cross, y, 2 * RULING.cross + 1, 1);
+      pen.fillRect(x, y - RULING.cross, 1, 2 * RULING.cross + 1);
     }
   }
   pen.globalAlpha = 1;
@@ -69,8 +69,8 @@ export function groundTiles(colors) {
   const Ground = L.GridLayer.extend({
     createTile(tile, done) {
       const canvas = Object.assign(document.createElement('canvas'), {
-        width: TILE * SHARPNESS,
-        height: TILE * SHARPNESS,
+        width: TILE_SIZE * SHARPNESS,
+        height: TILE_SIZE * SHARPNESS,
       });
       const pen = canvas.getContext('2d');
       pen.scale(SHARPNESS, SHARPNESS);

@@ -7,6 +7,12 @@
   font-family: var(--font), sans-serif;
 }
 
+.map-surface .map-clear-part {
+  position: absolute;
+  inset: var(--inset-top) 0 var(--inset-bottom);
+  pointer-events: none;
+}
+
 .map-surface .map-marker {
   position: absolute;
   display: flex;
@@ -20,7 +26,6 @@
   min-width: 44px;
   min-height: 44px;
   justify-content: center;
-  align-items: flex-start;
   border-radius: 14px;
   cursor: pointer;
   pointer-events: auto;
@@ -32,6 +37,7 @@
 }
 
 .map-surface .town-name {
+  white-space: nowrap;
   color: var(--place-name);
   font-size: 11px;
   letter-spacing: 0.3px;
@@ -41,7 +47,7 @@
     0 0 6px var(--land);
 }
 
-.map-surface .town-name[data-covered] {
+.map-surface .town-name:not([data-clear]) {
   opacity: 0;
 }
 
@@ -105,8 +111,8 @@
   font: 20px/44px var(--font);
 }
 
-/* Fingers pinch, so only a mouse needs the zoom buttons. */
-@media (hover: none) {
+/* Fingers pinch, so only a mouse needs the zoom buttons, and on a narrow map they would cover pins. */
+@media (hover: none), (max-width: 479px) {
   .map-surface .leaflet-container .leaflet-bar {
     display: none;
   }

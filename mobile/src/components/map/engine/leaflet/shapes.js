@@ -19,7 +19,8 @@ export function MapMarker({ place: { lat, lng }, label, anchorY = 1, layer, onPr
   const shared = {
     className: 'map-marker',
     'data-testid': testID,
-    style: { transform: `translate(-50%, ${-100 * anchorY}%)` },
+    // A button may be taller than what it shows, which must still touch the place.
+    style: { transform: `translate(-50%, ${-100 * anchorY}%)`, alignItems: anchorY > 0.5 ? 'flex-end' : 'flex-start' },
     children: <div aria-hidden>{children}</div>,
   };
   return createPortal(
@@ -48,13 +49,16 @@ export function MapCircle({ place: { lat, lng }, radiusM, fill, outline, outline
 }
 
 export const MapLine = memo(function MapLine({ points, color, width, isBeneath, testID }) {
-  const line = useLayer(() => L.polyline(points, PASSIVE));
+  const line = useLayer(() => L.polyline([], PASSIVE));
   useTestId(line, testID);
   useLayoutEffect(() => {
     if (isBeneath) line.bringToBack();
   }, [line, isBeneath]);
   useLayoutEffect(() => {
-    line.setLatLngs(points).setStyle({ color, weight: width });
-  }, [line, points, color, width]);
+    line.setStyle({ color, weight: width });
+  }, [line, color, width]);
+  useLayoutEffect(() => {
+    line.setLatLngs(points);
+  }, [line, points]);
   return null;
 });
