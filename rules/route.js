@@ -49,6 +49,8 @@ export function traceRoute(points) {
       continue;
     }
     if (!last || isGap(last, point, metres)) legs.push([]);
+    // A phone may say nothing while it lies still, and speaks within a minute or so of setting off.
+    else if (point.at - last.until > GAP.afterMs) last.until = point.at - MINUTE;
     last = { lat: point.lat, lng: point.lng, at: point.at, until: point.at };
     legs.at(-1).push(last);
   }

@@ -33,8 +33,10 @@ test('a hop of many kilometres is a gap however short the silence', () => {
   assert.equal(traceRoute(record([0, 0], [1, 80], [9, 8000])).length, 2);
 });
 
-test('a phone that lies still and silent leaves no gap', () => {
-  assert.equal(traceRoute(record([0, 0], [300, 60], [301, 140])).length, 1);
+test('a phone that lies still and silent makes a stay, not a gap', () => {
+  const legs = traceRoute(record([0, 0], [300, 60], [301, 140]));
+  assert.deepEqual(distances(legs), [[0, 60, 140]]);
+  assert.deepEqual([legs[0][0].at, legs[0][0].until], [at(0), at(299)]);
 });
 
 test('vague points, and points of unknown accuracy, are left out', () => {
