@@ -54,6 +54,13 @@ test('a sheet that is closed before it has risen does not stay', async (t) => {
   await tap(page, 'Spots');
 });
 
+test('the space bar works a switch', async (t) => {
+  const [ann] = await server.family('Ann');
+  const page = await open(t, ann);
+  await page.getByRole('switch', { name: 'Share my location', checked: true }).press('Space');
+  await see(page, 'Location hidden');
+});
+
 test("text follows the browser's size setting, up to twice its usual size", async (t) => {
   const sizes = [];
   for (const textScale of [1, 1.5, 3]) {

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { offsetBy } from '@family/rules/geo';
 import { NAMED_COLORS } from '@family/rules/palette';
+import { until } from '../backend/testing/until.js';
 import { assertAccessible, fill, moveTo, see, seeNo, tap } from './testing/page.js';
 import { startWorld } from './testing/world.js';
 
@@ -108,6 +109,22 @@ test('a wrong password keeps what was typed, and the right one opens Status', as
   await page.keyboard.press('Enter');
   await cardOf(page, 'Mum').waitFor();
   assert.equal(new URL(page.url()).pathname, '/status');
+});
+
+test('a form that is being sent is not sent again by the Enter key', async (t) => {
+  const [mum] = await server.family('Mum');
+  const page = await open(t, null, { path: '/sign-in' });
+  const held = [];
+  await page.route('**/auth/sign-in', (route) => held.push(route));
+  await fill(page, 'E-mail', mum.credentials.email);
+  await fill(page, 'Password', mum.credentials.password);
+  const password = page.getByLabel('Password', { exact: true });
+  await password.press('Enter');
+  await until(() => held.length > 0, 'the request');
+  await password.press('Enter');
+  await held[0].continue();
+  await cardOf(page, 'Mum').waitFor();
+  assert.equal(held.length, 1);
 });
 
 test('the server changes only to an address that answers', async (t) => {

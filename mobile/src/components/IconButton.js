@@ -1,7 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 import { corner, TARGET } from '../theme';
-import { CountBadge } from './CountBadge';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 
@@ -16,13 +14,11 @@ const Disc = styled(Tappable)`
   background-color: ${({ theme, $plain }) => ($plain ? 'transparent' : theme.color.frost)};
 `;
 
-/** A round frosted button, or a bare icon if `plain`. `label` is what a screen reader says; `count` adds a badge. */
-export function IconButton({ icon, label, tone, color, plain, count, ...props }) {
-  const { t } = useTranslation();
+/** A round frosted button, or a bare icon if `plain`. `label` is what a screen reader says. */
+export function IconButton({ icon, label, tone, color, plain, ...props }) {
   return (
-    <Disc aria-label={count ? t('common.withUnread', { label, count }) : label} $plain={plain} {...props}>
+    <Disc aria-label={label} $plain={plain} {...props}>
       <Icon name={icon} size={21} tone={tone} color={color} />
-      <CountBadge count={count} style={{ position: 'absolute', top: -3, right: -3 }} />
     </Disc>
   );
 }

@@ -48,13 +48,13 @@ function Invite({ code, link, expiresAt }) {
           <Txt
             selectable
             variant="display"
-            maxFontSizeMultiplier={1.1}
+            maxFontSizeMultiplier={1}
             testID="invite-code"
-            style={{ letterSpacing: 8, marginRight: -8 }}
+            style={{ letterSpacing: 8, paddingLeft: 8 }}
           >
             {code}
           </Txt>
-          <Txt variant="caption" tone="soft">
+          <Txt variant="caption" tone="soft" align="center">
             {t('status.invite.expires', { time: formatMomentInSentence(expiresAt, now) })}
           </Txt>
         </Column>

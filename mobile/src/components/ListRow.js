@@ -1,10 +1,13 @@
 import { View } from 'react-native';
-import { space } from '../theme';
+import { space, useTextScale } from '../theme';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { Column } from './Layout';
 import { Tappable } from './Tappable';
 import { Txt } from './Txt';
+
+// From this text size on, the words get the room of the icon and the value.
+const LARGE_TEXT = 1.5;
 
 const SHAPE = {
   flexDirection: 'row',
@@ -20,22 +23,24 @@ const SHAPE = {
  * then a `value` and a `trailing` element, which is a chevron by default if the row has `onPress`.
  */
 export function ListRow({ icon, tone, color, leading, title, detail, value, trailing, style, ...props }) {
+  const isStacked = useTextScale() >= LARGE_TEXT;
   const Frame = props.onPress ? Tappable : View;
   const chevron = props.onPress && <Icon name="chevron-forward" size={18} tone="soft" />;
   return (
     <Frame style={[SHAPE, style]} {...props}>
-      {icon ? <IconTile icon={icon} tone={tone} color={color} /> : leading}
+      {icon ? !isStacked && <IconTile icon={icon} tone={tone} color={color} /> : leading}
       <Column $grow $gap={1}>
         <Txt weight="medium" tone={tone === 'danger' ? tone : undefined}>
           {title}
         </Txt>
+        {value && isStacked ? <Txt tone="soft">{value}</Txt> : null}
         {detail ? (
           <Txt variant="caption" tone="soft">
             {detail}
           </Txt>
         ) : null}
       </Column>
-      {value ? (
+      {value && !isStacked ? (
         <Txt tone="soft" align="right" numberOfLines={2} style={{ maxWidth: '45%' }}>
           {value}
         </Txt>

@@ -17,8 +17,8 @@ const VARIANTS = {
 // Large type grows less, as in the phones' own styles, so that a word still fits on a line.
 const MAX_SCALES = { display: 1.2, title: 1.4, subtitle: 1.5, heading: 1.8 };
 
-// Without these, a browser lets one long word push the text out of its row or its card.
-const BREAKABLE = { minWidth: 0, maxWidth: '100%' };
+// Without this, a browser lets one long word push the text out of its row.
+const BREAKABLE = { minWidth: 0 };
 
 export function inkOf({ color, tones }, tone) {
   return { soft: color.inkSoft, onAccent: color.onAccent }[tone] ?? tones[tone]?.ink ?? color.ink;

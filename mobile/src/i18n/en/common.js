@@ -7,7 +7,6 @@ export const common = {
   delete: 'Delete',
   details: 'Details',
   dismiss: 'Dismiss',
-  done: 'Done',
   edit: 'Edit',
   save: 'Save',
   retry: 'Try again',

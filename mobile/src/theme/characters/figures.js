@@ -1,4 +1,4 @@
-import { box, dot, GOLD, INK, line, mirrored, oval, PINK, shape, tilted, WHITE } from './pen.js';
+import { box, dot, GOLD, INK, line, mirrored, oval, PINK, shape, tilted, WHITE } from './pen';
 
 // Each figure lists its parts from back to front, on a canvas of 100 by 100.
 

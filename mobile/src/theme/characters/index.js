@@ -1,6 +1,5 @@
-// Imports in this folder keep their extensions, because Node also loads it to draw the app's icons.
-import { FIGURES } from './figures.js';
-import { penFor } from './pen.js';
+import { FIGURES } from './figures';
+import { penFor } from './pen';
 
 export const CHARACTER_NAMES = Object.keys(FIGURES);
 
