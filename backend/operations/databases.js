@@ -13,8 +13,6 @@ const quiet = { warn: () => {} };
 export async function withDatabase(settings, work) {
   const db = openDatabase(settings, quiet);
   try {
-    // Kysely closes only a connection that it has used, and one left open keeps SQLite's last changes in its log.
-    await sql`select 1`.execute(db.read);
     return await work(db.schemaOwner);
   } finally {
     await db.close();
