@@ -4,12 +4,12 @@ import { closeSync, openSync, readFileSync, statSync, truncateSync } from 'node:
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
-import { sql } from 'kysely';
+import Sqlite from 'better-sqlite3';
+import { sqliteFile } from '../database/sqlite.js';
 import { listFiles, mediaFolder } from '../operations/files.js';
 import { formWith, picture } from '../testing/entries.js';
 import { untilHealthIs } from '../testing/health.js';
 import { startServerProcess } from '../testing/serverProcess.js';
-import { withStoredData } from '../testing/storedData.js';
 import { until } from '../testing/until.js';
 import { startWorkload } from '../testing/workload.js';
 
@@ -41,7 +41,8 @@ async function startOnSqlite(t) {
   return server;
 }
 
-const emptySqliteLog = (server) => withStoredData(server, (db) => sql`pragma wal_checkpoint(truncate)`.execute(db));
+/** While a read is under way SQLite cannot reuse its log, which therefore grows. Closing the result ends the read. */
+const holdARead = ({ env }) => new Sqlite(sqliteFile(env.DATA_DIR)).exec('begin; select count(*) from users');
 
 test('on a full disk writes get 503, reads go on, and it recovers by itself with nothing lost', { skip }, async (t) => {
   const server = await startOnSqlite(t);
@@ -49,6 +50,7 @@ test('on a full disk writes get 503, reads go on, and it recovers by itself with
   const [{ parent }] = workload.phones;
   const logFile = await restartWithLittleRoom(server);
   const { pid } = server.child;
+  const reader = holdARead(server);
 
   await until(() => workload.setbacks().has(503), 'the disk to fill', 120_000);
   await untilHealthIs(server, 503);
@@ -57,12 +59,10 @@ test('on a full disk writes get 503, reads go on, and it recovers by itself with
   assert.equal(statSync(logFile).size, LIMIT_BYTES);
 
   truncateSync(logFile, 0);
-  let isDone = false;
-  const recovery = untilHealthIs(server, 200)
-    .then(() => workload.progress(10))
-    .then(workload.stopAndVerify)
-    .finally(() => (isDone = true));
-  await Promise.all([recovery, until(() => emptySqliteLog(server).then(() => isDone), 'the recovery', 240_000)]);
+  reader.close();
+  await untilHealthIs(server, 200);
+  await workload.progress(10);
+  await workload.stopAndVerify();
   assert.deepEqual([server.child.pid, server.child.exitCode], [pid, null]);
   await until(() => readFileSync(logFile, 'utf8').includes('the log could not be written'), 'the log to resume');
 });
