@@ -66,7 +66,7 @@ export const entries = {
     uploading: 'Uploading',
     retry_one: 'Retry upload',
     retry_other: 'Retry {{count}} uploads',
-    unavailable: 'This photo did not load. It needs a connection the first time.',
+    unavailable: 'A photo needs a connection the first time it is opened.',
     surplus: 'There is room for {{limit}} photos, so the rest were left out.',
     unreadable_one: 'One file is not a picture that can be read. Try another.',
     unreadable_other: '{{count}} files are not pictures that can be read. Try others.',

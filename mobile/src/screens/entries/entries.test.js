@@ -102,7 +102,7 @@ test("a plan made with the phone's own pickers and camera reaches the server, an
   // A phone's image view does its own fetching, so only it can say that a photo did not come.
   const findPhoto = () => waitFor(() => screen.UNSAFE_getByProps({ allowDownscaling: false }));
   fireEvent(await findPhoto(), 'error', { nativeEvent: { error: 'The request timed out' } });
-  await screen.findByText(/This photo did not load/);
+  await screen.findByText(/A photo needs a connection/);
   await tap(t('common.retry'));
   await findPhoto();
   await tap('Close');
