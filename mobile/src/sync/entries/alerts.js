@@ -28,7 +28,8 @@ function toAlert({ key, entry, entryId, date, firstDay, startsAt }, at) {
   const time = entry.allDay ? formatDay(firstDay, at) : formatMoment(startsAt, at);
   const when = t(entry.type === 'todo' ? 'entries.when.due' : 'entries.alert.starts', { time });
   const data = { kind: 'reminder', entryId, date };
-  return { id: `reminder ${key}`, title: entry.title, body: joinFacts(when, entry.place?.name), at, data };
+  // With its time in its id, an alert that is moved into the past is not taken for one that Android is holding back.
+  return { id: `reminder ${key} ${at}`, title: entry.title, body: joinFacts(when, entry.place?.name), at, data };
 }
 
 /** One member's soonest alerts, and those that have only just come due. */

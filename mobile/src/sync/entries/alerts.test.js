@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { HOUR } from '@family/rules/durations';
+import { HOUR, MINUTE } from '@family/rules/durations';
 import { loadEntries, restart } from '../../../testing/entries';
 import { setUpHousehold } from '../../../testing/household';
 
@@ -30,4 +30,17 @@ test('with no screen open, alerts follow what others plan and delete, and outlas
   phone.setSignal(true);
   await phone.app.refreshEntryAlerts();
   expect(pendingTitles(phone)).toEqual(['Judo']);
+});
+
+test('an alert that the system is late with is kept, but not one whose plan was brought forward', async () => {
+  const phone = await home.phoneOf(home.kid);
+  const swim = await planForKid('Swim');
+  await phone.app.refreshEntryAlerts();
+  await home.time.pass(4 * HOUR + 40 * MINUTE);
+  await phone.app.refreshEntryAlerts();
+  expect(pendingTitles(phone)).toEqual(['Swim']);
+
+  await home.mum.api.put(`/entries/${swim}`, { start: new Date(home.time.now()).toISOString() });
+  await phone.app.refreshEntryAlerts();
+  expect(pendingTitles(phone)).toEqual([]);
 });
