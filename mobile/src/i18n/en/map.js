@@ -22,7 +22,7 @@ export const map = {
   manageSpots: 'Manage spots',
   nobody: {
     title: 'Nobody is on the map yet',
-    message: 'Members appear here once they turn on location sharing.',
+    message: 'Members appear here once they share their location.',
     action: 'Open Settings',
   },
   noKey: {

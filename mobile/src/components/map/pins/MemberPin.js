@@ -18,7 +18,7 @@ import { shadowIn, Stripe, Stripes, Tag, TagText, Tip, Upright } from './parts';
 const MOST_FACES = 3;
 const FACE_SIZE = 50;
 // Room for the battery on one side, and as much on the other to keep the tip on the place.
-const FACE_ROW_WIDTH = 104;
+const FACE_ROW_WIDTH = 120;
 
 /** A stale member dozes in a broken ring. A rim of the card's colour lifts the face off the map. */
 function Face({ member, now, size, style }) {
