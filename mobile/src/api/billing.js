@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { store } from '../device/purchases';
+import { logFailure } from '../utils/logFailure';
 import { ApiError, http } from './client';
 import { refreshMe } from './me';
 import { queryClient } from './queryClient';
@@ -35,8 +36,8 @@ async function settle(action, purchase) {
   if (purchase.isPending) return 'pending';
   const { data } = await http.post(`/billing/${action}`, purchase.proof);
   queryClient.setQueryData(BILLING_KEY, data);
-  await purchase.finish?.();
-  await refreshMe();
+  // The plan has begun, whatever becomes of these. Both are done again when the app next comes to the front.
+  await Promise.all([purchase.finish?.(), refreshMe()]).catch(logFailure('follow up a purchase'));
   return data.plan.tier === 'regular' ? 'upgraded' : 'nothing';
 }
 
@@ -59,8 +60,9 @@ export const restorePlan = (status) =>
 export async function settleUnfinished(productId) {
   for (const purchase of await store.listUnfinished(productId)) {
     await settle('purchase', purchase).catch((error) => {
-      // Apple hands back a renewal that has since lapsed for as long as it is unfinished.
-      if (store.name === 'apple' && error.code === 'purchase_refused') return purchase.finish();
+      // Apple hands back a renewal for as long as it is unfinished, even one that has lapsed or counts elsewhere.
+      if (store.name === 'apple' && ['purchase_refused', 'purchase_taken'].includes(error.code))
+        return purchase.finish();
       throw error;
     });
   }

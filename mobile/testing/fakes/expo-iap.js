@@ -4,7 +4,14 @@ import { nativeCalls, phonePart } from '../hardware';
 export const ErrorCode = { DeferredPayment: 'deferred-payment', Pending: 'pending', UserCancelled: 'user-cancelled' };
 
 // A test sets `pay`, which is the store's sheet: it gives `{reference, purchaseState?}`, or throws an error with a code.
-const shop = phonePart('shop', () => ({ isConnected: false, owned: [], pay: null, sheetsShown: 0 }));
+// With `cannotFinish`, the store is out of reach once the purchase is paid for.
+const shop = phonePart('shop', () => ({
+  isConnected: false,
+  owned: [],
+  pay: null,
+  sheetsShown: 0,
+  cannotFinish: false,
+}));
 const native = nativeCalls();
 const isApple = Platform.OS === 'ios';
 const OFFER = {
@@ -58,6 +65,7 @@ export const getPendingTransactionsIOS = connected(() => {
 });
 
 export const finishTransaction = connected(({ purchase }) => {
+  if (shop.cannotFinish) throw failure('service-error');
   const reference = isApple ? purchase.transactionId : purchase.purchaseToken;
   shop.owned.find((record) => record.reference === reference).isFinished = true;
 });

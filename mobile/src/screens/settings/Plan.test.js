@@ -26,7 +26,12 @@ beforeAll(async () => {
 });
 beforeEach(async () => {
   subscription = await askStores({ sell: { store: STORE, expiresAt: Date.now() + 30 * DAY } });
-  Object.assign(shop, { owned: [], sheetsShown: 0, pay: () => ({ reference: subscription.reference }) });
+  Object.assign(shop, {
+    owned: [],
+    sheetsShown: 0,
+    cannotFinish: false,
+    pay: () => ({ reference: subscription.reference }),
+  });
   [mum] = await server.createFamily('Mum');
   await phone.signIn(mum);
   await phone.app.finishConsent();
@@ -71,6 +76,19 @@ test('when the store does not answer the server, the plan stays free and a retry
   await tap('Try again');
   await seeUpgrade();
   expect(shop.sheetsShown).toBe(1);
+});
+
+test('a purchase that the server has counted is no failure if it cannot be finished, and is finished later', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
+  await openPlan();
+  shop.cannotFinish = true;
+  await tap('Get the regular plan');
+  await seeUpgrade();
+  expect(screen.queryByText('That did not go through')).toBeNull();
+
+  shop.cannotFinish = false;
+  phone.setAppState('active');
+  await waitFor(() => expect(shop.owned[0].isFinished).toBe(true));
 });
 
 test('a refusal offers a retry, and closing the sheet is no error', async () => {
