@@ -1,5 +1,12 @@
-import { RecordingPresets, requestRecordingPermissionsAsync, setAudioModeAsync, useAudioRecorder } from 'expo-audio';
+import {
+  getRecordingPermissionsAsync,
+  RecordingPresets,
+  requestRecordingPermissionsAsync,
+  setAudioModeAsync,
+  useAudioRecorder,
+} from 'expo-audio';
 import { useMemo } from 'react';
+import { AppState, Platform } from 'react-native';
 import { whenSpeakerIsQuiet } from './speaker';
 
 // The low preset would record AMR on Android, which browsers and iPhones cannot play. A minute of this is 0.5 MB.
@@ -11,31 +18,53 @@ const SPEECH = {
   web: { ...RecordingPresets.HIGH_QUALITY.web, mimeType: 'audio/mp4;codecs=mp4a.40.2' },
 };
 
-export const askForMicrophone = async () => (await requestRecordingPermissionsAsync()).granted;
+/** Looks first: on Android a request pauses the app even when it is already granted, and so would end a held press. */
+export async function askForMicrophone() {
+  const { granted } = await getRecordingPermissionsAsync();
+  // In a browser, looking also asks.
+  if (granted || Platform.OS === 'web') return granted;
+  return (await requestRecordingPermissionsAsync()).granted;
+}
+
+/** A phone pauses a recording in the background, where timers stand still too, and resumes it unasked on return. */
+export function onMicrophoneLost(listener) {
+  const subscription = AppState.addEventListener('change', (state) => state === 'background' && listener());
+  return () => subscription.remove();
+}
 
 // iOS refuses to allow recording unless sound also plays in silent mode.
 const allowRecording = (allowsRecording) => setAudioModeAsync({ allowsRecording, playsInSilentMode: true });
+
+async function stop(recorder) {
+  try {
+    await recorder.stop();
+    return recorder.uri;
+  } finally {
+    await allowRecording(false);
+  }
+}
+
+async function start(recorder) {
+  await whenSpeakerIsQuiet();
+  await allowRecording(true);
+  await recorder.prepareToRecordAsync();
+  try {
+    recorder.record();
+  } catch (error) {
+    // Android refuses to prepare a recorder again until it has been stopped.
+    await stop(recorder);
+    throw error;
+  }
+}
 
 /** Records one clip at a time, for as long as the component is mounted. `close` gives the clip's address. */
 export function useMicrophone() {
   const recorder = useAudioRecorder(SPEECH);
   return useMemo(
     () => ({
-      async open() {
-        await whenSpeakerIsQuiet();
-        await allowRecording(true);
-        await recorder.prepareToRecordAsync();
-        recorder.record();
-      },
+      open: () => start(recorder),
       recordedMs: () => recorder.getStatus().durationMillis,
-      async close() {
-        try {
-          await recorder.stop();
-          return recorder.uri;
-        } finally {
-          await allowRecording(false);
-        }
-      },
+      close: () => stop(recorder),
     }),
     [recorder],
   );

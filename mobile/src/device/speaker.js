@@ -8,14 +8,24 @@ let windingDown;
 
 export const whenSpeakerIsQuiet = () => windingDown;
 
-/** Gives `{play, pause, close}` for a source. `onStatus` gets `{currentTime, didJustFinish, error}` until it is closed. */
-export function loadClip(source, onStatus) {
+/** Gives `{play, pause, close}` for a source. Until it is closed, it tells of its progress in seconds, its end or a fault. */
+export function loadClip(source, { onProgress, onEnd, onFault }) {
   const player = createAudioPlayer(source, { updateInterval: UPDATE_EVERY_MS });
-  const subscription = player.addListener('playbackStatusUpdate', onStatus);
   let isWanted = false;
+  let isHeard = false;
+
+  const subscription = player.addListener('playbackStatusUpdate', (status) => {
+    // The system pauses it for a call, for unplugged headphones, and in the background.
+    const isCutOff = isHeard && !status.playing && !status.isBuffering;
+    isHeard ||= isWanted && status.playing;
+    if (status.error) onFault();
+    else if (status.didJustFinish || isCutOff) onEnd();
+    else onProgress(status.currentTime);
+  });
 
   function pause() {
     isWanted = false;
+    isHeard = false;
     player.pause();
     windingDown = new Promise((resolve) => setTimeout(resolve, WIND_DOWN_MS));
   }

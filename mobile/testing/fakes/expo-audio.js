@@ -8,15 +8,28 @@ import { nativeCalls, phonePart } from '../hardware';
 
 const SOUND = readFileSync(path.join(__dirname, '../../../backend/testing/recordings/plain.m4a'));
 
-// A test sets `answer` for the permission prompt, and `recordedMs` to let a recording run on.
-const audio = phonePart('audio', () => ({ answer: 'granted', recordedMs: 0, recorder: null, players: [], mode: {} }));
+// A test sets `answer` for the permission prompt, `recordedMs` to let a recording run on, and `isBusy` for a microphone
+// that another app holds.
+const audio = phonePart('audio', () => ({
+  permission: 'undetermined',
+  answer: 'granted',
+  isBusy: false,
+  recordedMs: 0,
+  recorder: null,
+  players: [],
+  mode: {},
+}));
 const native = nativeCalls();
 
 export const { RecordingPresets } = jest.requireActual('expo-audio/build/RecordingConstants');
 
+const permission = () => ({ status: audio.permission, granted: audio.permission === 'granted' });
+
+export const getRecordingPermissionsAsync = native(permission);
+
 export const requestRecordingPermissionsAsync = native(async () => {
-  const status = await audio.answer;
-  return { status, granted: status === 'granted' };
+  audio.permission = await audio.answer;
+  return permission();
 });
 
 // Each call replaces the whole mode.
@@ -61,6 +74,7 @@ class Recorder extends SharedObject {
     this.requireLive();
     if (Platform.OS === 'ios' && !audio.mode.allowsRecording) throw new Error('Recording not allowed on iOS');
     if (this.state !== 'prepared') return;
+    if (audio.isBusy) throw new Error('start failed');
     this.state = 'recording';
     Object.assign(audio, { recorder: this, recordedMs: 0 });
   }
@@ -109,7 +123,8 @@ class Player extends SharedObject {
 
   /** For a test: what the native player would say. */
   report(status) {
-    this.listeners.forEach((listener) => listener({ currentTime: 0, didJustFinish: false, error: null, ...status }));
+    const usual = { currentTime: 0, playing: this.isPlaying, isBuffering: false, didJustFinish: false, error: null };
+    this.listeners.forEach((listener) => listener({ ...usual, ...status }));
   }
 }
 

@@ -15,6 +15,7 @@ export const messages = {
     direct: 'Only you and {{nickname}} see what you send here.',
   },
   gone: { title: 'This thread has closed', message: 'That member is no longer in the family.' },
+  stranded: 'To members who have left',
   earlier: 'Show earlier messages',
   field: 'Message',
   send: 'Send',
@@ -35,7 +36,15 @@ export const messages = {
     failed: 'The recording did not work. Another app may be using the microphone.',
     play: 'Play voice message, {{length}}',
     pause: 'Pause voice message',
-    unplayable: 'This voice message could not be played. Check your connection and try again.',
+    unreachable: { title: 'The voice message could not be loaded', message: 'Check your connection and try again.' },
+    busy: {
+      title: 'The voice message could not be played',
+      message: 'A call or another app may be using the speaker.',
+    },
+    unplayable: {
+      title: 'This device cannot play that voice message',
+      message: 'Some browsers record in a format that it lacks. Open the thread on a computer or an Android phone.',
+    },
     denied: {
       title: 'The microphone is off',
       phone: 'To send voice messages, allow the microphone for this app in Settings.',
@@ -50,7 +59,7 @@ export const messages = {
     choose: 'Use this time',
     chooseHint: 'The next message that you write or record goes out then.',
     chosen: 'Sends {{moment}}',
-    clear: 'Send now instead of {{moment}}',
+    clear: 'Sends {{moment}}. Clear this time',
     summary: '{{count}} scheduled · {{moment}}',
     list: 'Scheduled messages',
     onlyYou: 'Only you see these until they are sent.',

@@ -51,7 +51,7 @@ beforeAll(async () => {
   ({ audio } = phone.parts);
 });
 beforeEach(async () => {
-  Object.assign(audio, { answer: 'granted', recorder: null, players: [] });
+  Object.assign(audio, { permission: 'undetermined', answer: 'granted', isBusy: false, recorder: null, players: [] });
   [mum, kid] = await server.createFamily('Mum', 'Kid');
   await phone.signIn(mum);
   render(<App />);
@@ -90,7 +90,7 @@ test('holding records AAC and letting go sends it, while a slide or a slip sends
 
 test.each([
   ['reaches 60 seconds', () => (audio.recordedMs = 60_040)],
-  ['leaves the front', () => phone.setAppState('background')],
+  ['goes to the background', () => phone.setAppState('background')],
 ])('a recording started by a tap stops when it %s, and waits to be sent', async (_, interrupt) => {
   await tap(RECORD);
   await speakFor(2000);
@@ -113,6 +113,35 @@ test('letting go to answer the permission prompt leaves the microphone off', asy
 
   await recordingEnds();
   expect(audio.recorder).toBeNull();
+});
+
+test('a recording goes on while iOS is still putting the permission prompt away', async () => {
+  phone.setAppState('inactive');
+  await tap(RECORD);
+  await speakFor(2000);
+
+  await screen.findByText('0:02 / 1:00');
+  expect(audio.recorder.state).toBe('recording');
+  await tap('Discard the recording');
+  await recordingEnds();
+});
+
+test('a microphone that is already allowed is not asked for again', async () => {
+  Object.assign(audio, { permission: 'granted', answer: 'denied' });
+  await sendClip();
+  await messagesOnceThereAre(1);
+});
+
+test('a microphone that another app holds says so, and works once it is free', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
+  audio.isBusy = true;
+  await tap(RECORD);
+  await screen.findByText(/Another app may be using the microphone/);
+  await recordingEnds();
+
+  audio.isBusy = false;
+  await sendClip();
+  await messagesOnceThereAre(1);
 });
 
 test('a denied microphone leads to Settings', async () => {
@@ -142,7 +171,7 @@ test('a clip that cannot be saved waits to be sent again', async () => {
   await messagesOnceThereAre(1);
 });
 
-test('clips play from the server with the token, one at a time, and a failure is shown', async () => {
+test('clips play from the server with the token, and one at a time', async () => {
   await sendClip();
   await sendClip();
   const [newest] = await messagesOnceThereAre(2);
@@ -163,8 +192,38 @@ test('clips play from the server with the token, one at a time, and a failure is
 
   await tap('Pause voice message');
   await waitFor(() => expect(audio.players[1]).toMatchObject({ isPlaying: false, isReleased: false }));
-  audio.players[1].report({ error: 'Source error' });
-  await screen.findByText(/could not be played/);
+});
+
+async function playNewClip() {
+  await sendClip();
+  await messagesOnceThereAre(1);
+  await waitFor(() => expect(phone.app.getOperations()).toEqual([]));
+  await tap(/^Play voice message/);
+  await waitFor(() => expect(audio.players[0]?.isPlaying).toBe(true));
+  return audio.players[0];
+}
+
+test('a clip waits while it buffers, and shows as stopped once the system has cut it off', async () => {
+  const player = await playNewClip();
+  player.report({ currentTime: 0.5 });
+  player.report({ currentTime: 1, playing: false, isBuffering: true });
+  await screen.findByText('0:01');
+  await button('Pause voice message');
+
+  player.report({ currentTime: 1, playing: false });
+
+  await button(/^Play voice message/);
+  await waitFor(() => expect(player.isReleased).toBe(true));
+});
+
+test.each([
+  ['its format', true, 'This device cannot play that voice message'],
+  ['the network', false, 'The voice message could not be loaded'],
+])('a clip that fails because of %s says so', async (_, hasSignal, notice) => {
+  const player = await playNewClip();
+  phone.setSignal(hasSignal);
+  player.report({ error: 'Cannot Open' });
+  await screen.findByText(notice);
 });
 
 test('text that is too long is kept, with its error, and a draft outlasts leaving the thread', async () => {
@@ -203,4 +262,23 @@ test('a refused message says why, and can be deleted', async () => {
   fireEvent.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1));
 
   await screen.findByText('Say hello');
+});
+
+test('a message whose recipient left before it could be sent shows in the thread list', async () => {
+  await tap('Back');
+  await tap(/^Kid/);
+  phone.setSignal(false);
+  fireEvent.changeText(await screen.findByLabelText('Message'), 'Wait for me');
+  await tap('Send');
+  await tap('Back');
+
+  await kid.api.delete(`/members/${kid.id}`);
+  phone.setSignal(true);
+
+  await screen.findByText('To members who have left');
+  await screen.findByText('Wait for me');
+  await tap('Delete');
+  await screen.findByText('Delete this message?');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1));
+  await waitFor(() => expect(phone.app.getOperations()).toEqual([]));
 });

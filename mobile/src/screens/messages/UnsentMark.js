@@ -1,11 +1,22 @@
 import { useTranslation } from 'react-i18next';
-import { askToConfirm } from '../../components/confirm';
+import { confirmThen } from '../../components/confirmThen';
 import { IconLine } from '../../components/IconLine';
 import { Inline } from '../../components/Layout';
 import { showFailure } from '../../components/notice';
 import { Pill } from '../../components/Pill';
 import { useConnection } from '../../stores/connection';
 import { discardOperation, retryOperation } from '../../sync/queue';
+
+export function DeleteUnsent({ id }) {
+  const { t } = useTranslation();
+  const question = {
+    title: t('messages.remove.title'),
+    confirmLabel: t('common.delete'),
+    sentences: [t('messages.remove.message')],
+  };
+  const askToDelete = () => confirmThen(question, () => discardOperation(id));
+  return <Pill icon="trash-outline" label={t('common.delete')} onPress={askToDelete} />;
+}
 
 /** Says that a queued message is on its way or, if the server refused it, why, with what can be done. */
 export function UnsentMark({ operation: { id, status, error } }) {
@@ -15,11 +26,6 @@ export function UnsentMark({ operation: { id, status, error } }) {
     return <IconLine icon="time-outline">{t(`messages.state.${isOffline ? 'waiting' : 'sending'}`)}</IconLine>;
   }
 
-  async function discard() {
-    const question = { title: t('messages.remove.title'), message: t('messages.remove.message') };
-    if (await askToConfirm({ ...question, confirmLabel: t('common.delete'), danger: true })) await discardOperation(id);
-  }
-
   return (
     <>
       <IconLine icon="alert-circle" tone="danger">
@@ -27,7 +33,7 @@ export function UnsentMark({ operation: { id, status, error } }) {
       </IconLine>
       <Inline $wrap>
         <Pill icon="refresh" label={t('common.retry')} onPress={() => retryOperation(id).catch(showFailure)} />
-        <Pill icon="trash-outline" label={t('common.delete')} onPress={() => discard().catch(showFailure)} />
+        <DeleteUnsent id={id} />
       </Inline>
     </>
   );

@@ -1,5 +1,6 @@
 import { useEffect, useId, useRef, useState } from 'react';
 import { create } from 'zustand';
+import { pingServer } from '../../api/client';
 import { showNotice } from '../../components/notice';
 import { loadClip } from '../../device/speaker';
 import { useMediaSource } from '../../hooks/useMediaSource';
@@ -16,9 +17,26 @@ export function barPlayback() {
   return () => useSpeaker.setState({ isBarred: false });
 }
 
-function giveUp() {
+function report(cause) {
+  showNotice({
+    tone: 'danger',
+    title: t(`messages.voice.${cause}.title`),
+    message: t(`messages.voice.${cause}.message`),
+  });
+}
+
+function giveUp(cause) {
   silence();
-  showNotice({ tone: 'danger', title: t('messages.voice.unplayable') });
+  report(cause);
+}
+
+/** A phone's player fetches for itself, and fails alike for no network and for a format that it lacks. */
+function explainFault() {
+  silence();
+  pingServer().then(
+    () => report('unplayable'),
+    () => report('unreachable'),
+  );
 }
 
 /** Gives `{isPlaying, isLoading, isBarred, seconds, toggle}` for a voice clip. */
@@ -41,15 +59,10 @@ export function usePlayback(audioKey) {
   }, [isActive]);
 
   useEffect(() => {
-    function follow({ currentTime, didJustFinish, error }) {
-      if (error) giveUp();
-      else if (didJustFinish) silence();
-      else setSeconds(currentTime);
-    }
-
+    const listeners = { onProgress: setSeconds, onEnd: silence, onFault: explainFault };
     if (!isPlaying) clip.current?.pause();
-    else if (source) (clip.current ??= loadClip(source, follow)).play().catch(giveUp);
-    else if (isError) giveUp();
+    else if (source) (clip.current ??= loadClip(source, listeners)).play().catch(() => giveUp('busy'));
+    else if (isError) giveUp('unreachable');
   }, [isPlaying, source, isError]);
 
   return {

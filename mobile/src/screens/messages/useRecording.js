@@ -2,8 +2,7 @@ import { SECOND } from '@family/rules/durations';
 import { LIMITS } from '@family/rules/limits';
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { showNotice } from '../../components/notice';
-import { isInForeground } from '../../device/appState';
-import { askForMicrophone, useMicrophone } from '../../device/microphone';
+import { askForMicrophone, onMicrophoneLost, useMicrophone } from '../../device/microphone';
 import { t } from '../../i18n';
 import { logFailure } from '../../utils/logFailure';
 import { barPlayback } from './usePlayback';
@@ -28,7 +27,7 @@ const closeOnce = (microphone, take) => (take.clip ??= readClip(microphone).catc
 
 /**
  * One voice clip at a time. `phase` goes from "idle" through "starting" to "recording", or to "denied". At the limit, or
- * when the app leaves the front, it becomes "stopped", and the clip waits. `finish(keep)` hands `{uri, durationS}` to `keep`,
+ * when the app goes to the background, it becomes "stopped", and the clip waits. `finish(keep)` hands `{uri, durationS}` to `keep`,
  * and holds on to the clip unless that resolves to true. `discard` drops it.
  */
 export function useRecording() {
@@ -78,14 +77,19 @@ export function useRecording() {
 
   useEffect(() => {
     if (state.phase !== 'recording') return undefined;
-    const timer = setInterval(() => {
+    function follow({ isLost }) {
       if (!take.current || take.current.clip) return;
       const ms = Math.min(microphone.recordedMs(), LONGEST_MS);
-      const goesOn = ms < LONGEST_MS && isInForeground();
+      const goesOn = ms < LONGEST_MS && !isLost;
       if (!goesOn) closeOnce(microphone, take.current);
       setState({ phase: goesOn ? 'recording' : 'stopped', ms });
-    }, TICK_MS);
-    return () => clearInterval(timer);
+    }
+    const timer = setInterval(() => follow({ isLost: false }), TICK_MS);
+    const stopWatching = onMicrophoneLost(() => follow({ isLost: true }));
+    return () => {
+      clearInterval(timer);
+      stopWatching();
+    };
   }, [state.phase, microphone]);
 
   // A browser would keep the microphone on. This runs before the effect in which a phone releases the recorder.
