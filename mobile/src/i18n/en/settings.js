@@ -4,7 +4,6 @@ export const settings = {
   closedAppNote:
     'Alerts come straight from your family’s server, with no push service. A phone on which the app is not running gets them late.',
   spots: 'Spots',
-  badges: 'Badges and points',
   app: 'App and account',
   profile: { title: 'Profile', open: 'Edit your profile' },
   theme: { title: 'Theme', dark: 'Dark', light: 'Light', system: 'Follow the system' },

@@ -11,7 +11,7 @@ import { Pill } from '../../components/Pill';
 import { Txt } from '../../components/Txt';
 import { useNow } from '../../hooks/useNow';
 import { useSession } from '../../stores/session';
-import { space } from '../../theme';
+import { space, useTextScale } from '../../theme';
 import { formatDay } from '../../utils/time';
 import { Medal } from './Medal';
 
@@ -27,6 +27,7 @@ export const awardsOf = (members) =>
 export function AwardRow({ award: { member, badgeCode, awardedAt, praisedBy } }) {
   const { t } = useTranslation();
   const now = useNow();
+  const textScale = useTextScale();
   const myId = useSession((session) => session.userId);
   const praisers = useMembers().filter(({ id }) => praisedBy.includes(id));
   const praise = usePraise(member.id, badgeCode);
@@ -34,9 +35,9 @@ export function AwardRow({ award: { member, badgeCode, awardedAt, praisedBy } })
   const hasPraised = praisedBy.includes(myId);
 
   return (
-    <Inline $gap={space.snug} style={{ paddingHorizontal: space.base, paddingVertical: space.snug }}>
+    <Inline $wrap $gap={space.snug} style={{ paddingHorizontal: space.base, paddingVertical: space.snug }}>
       <Medal badgeCode={badgeCode} color={member.color} size={44} />
-      <Column $grow $gap={1}>
+      <Column $gap={1} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 95 * textScale }}>
         <Txt weight="medium">{t('badges.award', words)}</Txt>
         <Txt variant="caption" tone="soft">
           {formatDay(awardedAt, now)}

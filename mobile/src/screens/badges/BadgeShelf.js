@@ -1,12 +1,11 @@
 import { BADGES } from '@family/rules/scoring';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useTheme } from 'styled-components/native';
 import { Column, Inline } from '../../components/Layout';
-import { Meter } from '../../components/Meter';
 import { Txt } from '../../components/Txt';
 import { space } from '../../theme';
 import { Medal } from './Medal';
+import { ScoreBar } from './ScoreBar';
 
 function Place({ badge: { badgeCode, points }, color }) {
   const { t } = useTranslation();
@@ -32,7 +31,6 @@ function Place({ badge: { badgeCode, points }, color }) {
 /** All five badges, those that a member holds in their colour, and how far they are from the next. */
 export function BadgeShelf({ member: { color, badges, totalPoints } }) {
   const { t } = useTranslation();
-  const { fill } = useTheme().memberShades(color);
   const isHeld = ({ badgeCode }) => badges.some((held) => held.badgeCode === badgeCode);
   const next = BADGES.find((badge) => !isHeld(badge));
   return (
@@ -43,7 +41,7 @@ export function BadgeShelf({ member: { color, badges, totalPoints } }) {
         ))}
       </Inline>
       <Column $gap={space.tight}>
-        {next && <Meter share={totalPoints / next.points} color={fill} thickness={6} />}
+        {next && <ScoreBar share={totalPoints / next.points} color={color} thickness={6} />}
         <Txt variant="caption" tone="soft">
           {next
             ? t('badges.toNext', { count: next.points - totalPoints, badge: t(`badges.names.${next.badgeCode}`) })

@@ -5,17 +5,17 @@ import { useTranslation } from 'react-i18next';
 import { useTheme } from 'styled-components/native';
 import { Column, Inline } from '../../components/Layout';
 import { MemberAvatar } from '../../components/MemberAvatar';
-import { Meter } from '../../components/Meter';
 import { Pill } from '../../components/Pill';
 import { RowGroup } from '../../components/RowGroup';
 import { Txt } from '../../components/Txt';
 import { space } from '../../theme';
+import { ScoreBar } from './ScoreBar';
 
 const PERIODS = ['monthPoints', 'totalPoints'];
 
 function Standing({ member, rank, points, best }) {
   const { t } = useTranslation();
-  const { ink, fill } = useTheme().memberShades(member.color);
+  const { ink } = useTheme().memberShades(member.color);
   const words = { rank, nickname: member.nickname, points: t('badges.points', { count: points }) };
   return (
     <Inline
@@ -36,7 +36,7 @@ function Standing({ member, rank, points, best }) {
           </Txt>
           <Txt variant="heading">{points}</Txt>
         </Inline>
-        <Meter share={points / Math.max(best, 1)} color={fill} />
+        <ScoreBar share={points / Math.max(best, 1)} color={member.color} />
       </Column>
     </Inline>
   );

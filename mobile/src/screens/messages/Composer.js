@@ -6,6 +6,7 @@ import { Inline } from '../../components/Layout';
 import { Pill } from '../../components/Pill';
 import { Sheet } from '../../components/Sheet';
 import { Txt } from '../../components/Txt';
+import { submitOnEnter } from '../../device/enterKey';
 import { useNow } from '../../hooks/useNow';
 import { MessageField } from './MessageField';
 import { MicrophoneHelp } from './MicrophoneHelp';
@@ -52,7 +53,6 @@ export function Composer({ recipientId, onQueued }) {
 
   return (
     <>
-      {recording.phase === 'denied' && <MicrophoneHelp onClose={recording.dismiss} />}
       {timing && <ChosenTime sendAt={timing.sendAt} onClear={() => composer.setTiming(null)} />}
       {fault && (
         <Txt variant="caption" tone="danger" role="alert">
@@ -67,6 +67,7 @@ export function Composer({ recipientId, onQueued }) {
             value={composer.draft}
             invalid={Boolean(fault)}
             onChangeText={composer.setDraft}
+            {...submitOnEnter(() => hasText && !fault && composer.sendText())}
             trailing={
               <IconButton
                 plain
@@ -90,6 +91,7 @@ export function Composer({ recipientId, onQueued }) {
           <RecordButton recording={recording} isHeld={isHeld} onHeldChange={setHeld} onSend={composer.sendVoice} />
         )}
       </Inline>
+      <MicrophoneHelp open={recording.phase === 'denied'} onClose={recording.dismiss} />
       <Sheet open={isChoosingTime} title={t('messages.schedule.open')} onClose={() => setChoosingTime(false)}>
         <SendTimeForm text={composer.draft.trim()} initial={timing?.sendAt} onChosen={takeTime} />
       </Sheet>

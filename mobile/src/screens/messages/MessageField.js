@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 import { Txt } from '../../components/Txt';
-import { corner, font, space } from '../../theme';
+import { corner, font, growingText, space } from '../../theme';
 
 const Well = styled.View`
   flex: 1;
@@ -18,6 +18,8 @@ const Well = styled.View`
 
 const LETTERING = {
   paddingLeft: space.base,
+  // Android gives a field padding of its own on any side left unsaid, and it would then wrap unlike its copy.
+  paddingRight: 0,
   paddingTop: space.snug,
   paddingBottom: space.snug,
   fontFamily: font.regular,
@@ -34,7 +36,7 @@ const OVER_THE_COPY = {
   outlineWidth: 0,
 };
 
-/** Grows with its text up to five lines. `trailing` stands inside it, at the end. */
+/** Grows with its text up to about five lines. `trailing` stands inside it, at the end. */
 export function MessageField({ value, invalid, trailing, ...props }) {
   const { t } = useTranslation();
   const { color, isDark } = useTheme();
@@ -54,8 +56,7 @@ export function MessageField({ value, invalid, trailing, ...props }) {
           placeholder={t('messages.field')}
           placeholderTextColor={color.inkSoft}
           keyboardAppearance={isDark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={2}
-          style={[LETTERING, OVER_THE_COPY, { color: color.ink }]}
+          {...growingText([LETTERING, OVER_THE_COPY, { color: color.ink }])}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
           {...props}

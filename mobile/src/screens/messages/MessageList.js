@@ -1,6 +1,6 @@
 import { MINUTE } from '@family/rules/durations';
 import { useTranslation } from 'react-i18next';
-import { FlatList, ScrollView, View } from 'react-native';
+import { FlatList, Platform, ScrollView, View } from 'react-native';
 import { useMembers } from '../../api/status';
 import { Button } from '../../components/Button';
 import { QueryState } from '../../components/QueryState';
@@ -12,6 +12,9 @@ import { dayOf, formatDay, localTime } from '../../utils/time';
 import { MessageRow } from './MessageRow';
 
 const RUN_GAP_MS = 5 * MINUTE;
+
+// A browser's keyboard can scroll only what it can focus.
+const SCROLLS_BY_KEYBOARD = Platform.select({ web: { tabIndex: 0 } });
 
 const isSameDay = (earlier, later) => Boolean(earlier && later) && dayOf(earlier.sendAt) === dayOf(later.sendAt);
 
@@ -32,7 +35,7 @@ export function MessageList({ ref, query, messages, namesSenders, empty }) {
 
   if (messages.length === 0) {
     return (
-      <ScrollView contentContainerStyle={{ flexGrow: 1, justifyContent: 'center' }}>
+      <ScrollView {...SCROLLS_BY_KEYBOARD} contentContainerStyle={{ flexGrow: 1, justifyContent: 'center' }}>
         <QueryState query={query}>{empty}</QueryState>
       </ScrollView>
     );
@@ -61,9 +64,12 @@ export function MessageList({ ref, query, messages, namesSenders, empty }) {
     <FlatList
       ref={ref}
       inverted
+      {...SCROLLS_BY_KEYBOARD}
       data={messages}
       renderItem={drawMessage}
       initialNumToRender={20}
+      // On by default on Android, where it keeps a row's text from being selected.
+      removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingHorizontal: space.base, paddingVertical: space.hair }}
       onEndReached={loadEarlier}

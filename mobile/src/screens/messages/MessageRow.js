@@ -42,7 +42,12 @@ function OwnMessage({ message, closesRun }) {
       <AccentFill colors={OWN_GRADIENT} style={[BUBBLE, { borderBottomRightRadius: TAIL_CORNER }]}>
         <Content message={message} ink={color.onAccent} tone="onAccent" />
       </AccentFill>
-      {operation ? <UnsentMark operation={operation} /> : closesRun && <SentTime message={message} />}
+      {operation && (
+        <Column $gap={0} style={{ maxWidth: BUBBLE.maxWidth, alignItems: 'flex-end' }}>
+          <UnsentMark operation={operation} />
+        </Column>
+      )}
+      {!operation && closesRun && <SentTime message={message} />}
     </Column>
   );
 }

@@ -4,9 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
+import { Column } from '../../components/Layout';
 import { Txt } from '../../components/Txt';
 import { corner, space } from '../../theme';
 import { clipLength } from './wording';
+
+// The bar shares a small phone's width with two buttons.
+const TEXT_SCALE = 1.5;
 
 const RedWell = styled.View`
   flex: 1;
@@ -28,12 +32,20 @@ export function RecordingBar({ recording: { phase, ms, discard }, isHeld }) {
   return (
     <RedWell>
       <Icon name={phase === 'recording' ? 'radio-button-on' : 'ellipse-outline'} size={16} tone="danger" />
-      <Txt variant="caption" weight="semibold" role="timer" style={{ fontVariant: ['tabular-nums'] }}>
-        {clipLength(ms / SECOND)} / {clipLength(LIMITS.voiceSeconds)}
-      </Txt>
-      <Txt variant="caption" tone="soft" aria-live="polite" numberOfLines={2} style={{ flex: 1 }}>
-        {t(`messages.voice.${isHeld && phase === 'recording' ? 'held' : phase}`)}
-      </Txt>
+      <Column $grow $gap={0}>
+        <Txt
+          variant="caption"
+          weight="semibold"
+          role="timer"
+          maxFontSizeMultiplier={TEXT_SCALE}
+          style={{ fontVariant: ['tabular-nums'] }}
+        >
+          {clipLength(ms / SECOND)} / {clipLength(LIMITS.voiceSeconds)}
+        </Txt>
+        <Txt variant="caption" tone="soft" aria-live="polite" numberOfLines={2} maxFontSizeMultiplier={TEXT_SCALE}>
+          {t(`messages.voice.${isHeld && phase === 'recording' ? 'held' : phase}`)}
+        </Txt>
+      </Column>
       {!isHeld && (
         <IconButton plain icon="trash-outline" tone="danger" label={t('messages.voice.discard')} onPress={discard} />
       )}

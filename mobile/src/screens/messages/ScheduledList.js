@@ -12,7 +12,7 @@ import { Sheet } from '../../components/Sheet';
 import { Txt } from '../../components/Txt';
 import { useNow } from '../../hooks/useNow';
 import { cancelScheduled } from '../../sync/messages';
-import { space } from '../../theme';
+import { space, useTextScale } from '../../theme';
 import { UnsentMark } from './UnsentMark';
 import { VoiceClip } from './VoiceClip';
 import { sendTime } from './wording';
@@ -20,6 +20,7 @@ import { sendTime } from './wording';
 function ScheduledRow({ message, now }) {
   const { t } = useTranslation();
   const { tones } = useTheme();
+  const textScale = useTextScale();
   const [isCancelling, setCancelling] = useState(false);
   const moment = sendTime(message.sendAt, now);
 
@@ -40,8 +41,8 @@ function ScheduledRow({ message, now }) {
   }
 
   return (
-    <Inline $gap={space.snug} style={{ padding: space.base }}>
-      <Column $grow $gap={space.hair}>
+    <Inline $wrap $gap={space.snug} style={{ padding: space.base }}>
+      <Column $gap={space.hair} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 150 * textScale }}>
         <Txt variant="caption" weight="semibold" tone="accent">
           {moment}
         </Txt>

@@ -28,7 +28,7 @@ export function SendTimeForm({ text, initial, onChosen }) {
 
   return (
     <>
-      <Txt tone="soft" numberOfLines={3}>
+      <Txt tone="soft" numberOfLines={text ? 3 : undefined}>
         {text || t('messages.schedule.chooseHint')}
       </Txt>
       <DateTimeField

@@ -52,10 +52,10 @@ export function ThreadRow({ thread, members, unsent }) {
       <ThreadAvatar member={other} size={48} />
       <Column $grow $gap={2}>
         <Inline>
-          <OneLine variant="heading" color={other && memberShades(other.color).ink}>
+          <OneLine variant="heading" maxFontSizeMultiplier={1.5} color={other && memberShades(other.color).ink}>
             {name}
           </OneLine>
-          <Txt variant="tiny" tone="soft">
+          <Txt variant="tiny" tone="soft" maxFontSizeMultiplier={1.3}>
             {when}
           </Txt>
         </Inline>

@@ -82,7 +82,7 @@ export function Preferences({ navigation }) {
               <RowGroup title={family.name}>
                 <ListRow icon="people" title={t('settings.family.title')} onPress={opens('FamilySettings')} />
                 <ListRow icon="location" tone="good" title={t('settings.spots')} onPress={opens('Spots')} />
-                <ListRow icon="ribbon" tone="caution" title={t('settings.badges')} onPress={opens('Leaderboard')} />
+                <ListRow icon="ribbon" tone="caution" title={t('badges.title')} onPress={opens('Leaderboard')} />
                 <ListRow
                   icon="star"
                   title={t('plan.title')}

@@ -11,11 +11,15 @@ const Line = styled.View`
 `;
 
 const Cell = styled.View`
-  width: 27%;
+  width: 28%;
+  flex-shrink: 0;
   justify-content: center;
   padding: ${space.snug}px ${space.hair}px;
   background-color: ${({ theme, $tier }) => ($tier === 'regular' ? theme.tones.accent.wash : 'transparent')};
 `;
+
+// Three columns have to fit a small phone.
+const CellText = (props) => <Txt maxFontSizeMultiplier={1.15} {...props} />;
 
 const FEATURES = {
   spots: ({ spotLimit }) => String(spotLimit),
@@ -31,12 +35,12 @@ function Feature({ name }) {
   const values = Object.fromEntries(Object.entries(TIERS).map(([tier, limits]) => [tier, FEATURES[name](limits, t)]));
   return (
     <Line accessible role="group" aria-label={t('plan.comparison', { label, ...values })}>
-      <Txt style={{ flex: 1, paddingVertical: space.snug }}>{label}</Txt>
+      <CellText style={{ flex: 1, paddingVertical: space.snug }}>{label}</CellText>
       {Object.entries(values).map(([tier, value]) => (
         <Cell key={tier} $tier={tier}>
-          <Txt align="center" variant={tier === 'regular' ? 'strong' : 'body'}>
+          <CellText align="center" variant={tier === 'regular' ? 'strong' : 'body'}>
             {value}
-          </Txt>
+          </CellText>
         </Cell>
       ))}
     </Line>
@@ -50,13 +54,13 @@ export function TierTable({ current }) {
       <Line style={{ justifyContent: 'flex-end' }}>
         {Object.keys(TIERS).map((tier) => (
           <Cell key={tier} $tier={tier}>
-            <Txt variant="strong" align="center" tone={tier === 'regular' ? 'accent' : undefined}>
+            <CellText variant="strong" align="center" tone={tier === 'regular' ? 'accent' : undefined}>
               {t(`plan.tiers.${tier}`)}
-            </Txt>
+            </CellText>
             {tier === current && (
-              <Txt variant="tiny" align="center">
+              <CellText variant="tiny" align="center">
                 {t('plan.yours')}
-              </Txt>
+              </CellText>
             )}
           </Cell>
         ))}
