@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { startFakeStores } from '../backend/adapters/billing/testing/fakeStores.js';
-import { assertAccessible, goOffline, goOnline, screenshot, see, seeNo, tap } from './testing/page.js';
+import { assertAccessible, goOffline, goOnline, see, seeNo, tap } from './testing/page.js';
 import { startWorld } from './testing/world.js';
 
 const { server, open } = await startWorld();
@@ -21,14 +21,12 @@ test('one member buys the plan, and another sees at once who subscribes', async 
   await buyer.getByLabel('Spots. Free: 3. Regular: 50.').waitFor();
   await buyer.getByLabel('History. Free: 3 days. Regular: 90 days.').waitFor();
   await assertAccessible(buyer);
-  await screenshot(buyer, 'plan-free');
 
   await tap(buyer, 'Get the regular plan');
   await see(buyer, 'You subscribe for the whole family');
   await see(other, 'Ben subscribes for the whole family');
   await seeNo(other, 'Get the regular plan');
   await assertAccessible(other);
-  await screenshot(other, 'plan-regular-light');
 });
 
 test('a purchase that fails leaves the plan free and offers a retry', async (t) => {
@@ -40,7 +38,6 @@ test('a purchase that fails leaves the plan free and offers a retry', async (t) 
   await goOffline(page);
   await tap(page, 'Get the regular plan');
   await see(page, 'That did not go through');
-  await screenshot(page, 'plan-retry-small');
   assert.equal((await ann.ok('GET', '/billing/status')).plan.tier, 'free');
   await goOnline(page);
   await tap(page, 'Try again');

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { until } from '../backend/testing/until.js';
-import { assertAccessible, fill, goOffline, screenshot, see, seeNo, tap } from './testing/page.js';
+import { assertAccessible, fill, goOffline, see, seeNo, tap } from './testing/page.js';
 import { startWorld } from './testing/world.js';
 
 const { server, open } = await startWorld();
@@ -16,7 +16,6 @@ test('a change of profile reaches the family, and unsaved work is not dropped un
   const page = await open(t, ann, { path: '/settings' });
   await see(page, 'gets them late');
   await assertAccessible(page);
-  await screenshot(page, 'settings');
 
   await tap(page, 'Edit your profile');
   await fill(page, 'Nickname', '');
@@ -28,7 +27,6 @@ test('a change of profile reaches the family, and unsaved work is not dropped un
   await tap(page, 'Jade', 'radio');
   await tap(page, 'Professor owl', 'radio');
   await assertAccessible(page);
-  await screenshot(page, 'settings-profile');
   await tap(page, 'Save');
   await page.getByRole('button', { name: /Mum.*Edit your profile/ }).waitFor();
   await see(watcher, 'Mum');
@@ -43,7 +41,6 @@ test('the theme is kept over a reload, and the credits name their sources', asyn
   await assertAccessible(page);
   await tap(page, 'About and credits');
   for (const credit of ['GeoNames', 'CC BY 4.0', 'Natural Earth', 'Rasmus Andersson']) await see(page, credit);
-  await screenshot(page, 'settings-credits-light');
 });
 
 test('signing out asks first, and ends the session on the server', async (t) => {
@@ -85,7 +82,6 @@ test("a member changes the family's name, time zone and invite code, but can rem
   await tap(page, 'Time zone');
   await fill(page, 'City or country', 'sao paulo');
   await see(page, 'America/Sao Paulo');
-  await screenshot(page, 'settings-time-zone');
   await tap(page, 'America/Sao Paulo', 'radio');
   await seeNo(page, 'City or country');
   await tap(page, 'Make a new code');
@@ -104,7 +100,6 @@ test('the organiser removes a member, whose app returns to Create or Join', asyn
   const page = await open(t, ann, { path: '/settings/family', size: 'small', theme: 'light' });
   await see(page, 'Organiser');
   await assertAccessible(page);
-  await screenshot(page, 'settings-family-small');
   await tap(page, 'Remove Ben');
   await see(page, 'Their location history and scheduled messages are deleted');
   await confirm(page, 'Remove member');
@@ -116,7 +111,6 @@ test('an organiser hands over the role, and only then can leave', async (t) => {
   const [ann, ben] = await server.family('Ann', 'Ben');
   const page = await open(t, ann, { path: '/settings/family' });
   await see(page, 'Organiser');
-  await screenshot(page, 'settings-family');
   await tap(page, 'Leave the family');
   await confirm(page, 'Choose an organiser');
   await tap(page, 'Make Ben the organiser');
@@ -137,7 +131,6 @@ test('the last member is told that the family goes with their account', async (t
   await tap(page, 'Delete your account');
   await see(page, 'so The Testers is deleted too');
   await see(page, 'This does not cancel your subscription');
-  await screenshot(page, 'settings-delete');
   await confirm(page, 'Delete for good');
   await seeWelcome(page);
   assert.equal((await server.nobody.call('POST', '/auth/sign-in', ann.credentials)).status, 401);

@@ -3,7 +3,7 @@ import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { linkIn } from '../backend/testing/mailbox.js';
-import { assertAccessible, fill, screenshot, see, seeNo, tap } from './testing/page.js';
+import { assertAccessible, fill, see, seeNo, tap } from './testing/page.js';
 import { startWorld } from './testing/world.js';
 
 const { server, open } = await startWorld();
@@ -30,7 +30,6 @@ test('a new user asks for a link, opens it in another tab, and goes on to Create
   await fill(page, 'E-mail', ' New.User@Example.com ');
   await tap(page, 'Send the link');
   await see(page, 'Ask the server’s operator for your link');
-  await screenshot(page, 'link-asked');
 
   const link = await linkFromFolder('new.user@example.com');
   const tab = await page.context().newPage();
@@ -55,7 +54,6 @@ test("the first link asks for the account's password", async (t) => {
   await tap(page, /^Sign in$/);
   await see(page, 'That is not the password of this account');
   await assertAccessible(page);
-  await screenshot(page, 'link-redeem');
   await fill(page, 'Current password', ann.credentials.password);
   await tap(page, /^Sign in$/);
   await seeStatus(page);
