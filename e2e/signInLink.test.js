@@ -74,6 +74,23 @@ test('someone who has forgotten their password is warned, sets a new one, and si
   await server.nobody.ok('POST', '/auth/sign-in', { ...ann.credentials, password: 'a brand new password' });
 });
 
+test('a member who is signed in changes their password from Settings, and stays signed in on that device', async (t) => {
+  const [ann] = await server.family('Ann');
+  const page = await open(t, ann, { path: '/settings' });
+  await tap(page, 'Change your password');
+  await tap(page, 'Send the link');
+  await see(page, 'Ask the server’s operator for your link');
+
+  await page.goto(await linkFromFolder(ann.credentials.email));
+  await fill(page, 'Current password', ann.credentials.password);
+  await fill(page, 'New password (optional)', 'a brand new password');
+  await tap(page, /^Sign in$/);
+  await seeStatus(page);
+  await page.reload();
+  await see(page, 'Invite your family');
+  await server.nobody.ok('POST', '/auth/sign-in', { ...ann.credentials, password: 'a brand new password' });
+});
+
 test("a link for another account says so before it replaces this device's sign-in", async (t) => {
   const [[ann], [zoe]] = [await server.family('Ann'), await server.family('Zoe')];
   const page = await open(t, ann, { path: await linkFor(zoe) });

@@ -100,8 +100,8 @@ export async function redeemLink(context, { token, password, endPassword, newPas
     if (distrustsPassword && !endPassword) {
       throw conflict('password_needed', "Enter this account's password, or go on without it", 'password');
     }
-    // Whoever knew a password that ends must not stay signed in.
-    if (distrustsPassword || (newHash && user.passwordHash)) await endSignIns(change, user);
+    // Whoever knew a password that ends, or holds a lost phone, must not stay signed in.
+    if (distrustsPassword || newHash) await endSignIns(change, user);
     await forgetLinksTo(change, email);
     const passwordHash = newHash ?? (distrustsPassword ? null : user.passwordHash);
     const emailProvenAt = user.emailProvenAt ?? change.now;

@@ -104,6 +104,14 @@ test('a new password ends the old one and its sessions, and a weak one changes n
   assert.equal(await canSignIn({ email, password: 'a longer password' }), true);
 });
 
+test('a first password also signs out the other devices of an account that only used links', async () => {
+  const email = newAddress();
+  const { token: lostPhone } = await redeem({ token: await tokenFor(email) });
+  await redeem({ token: await tokenFor(email), newPassword: 'a longer password' });
+  const reply = await fetch(`${server.url}/api/me`, { headers: { authorization: `Bearer ${lostPhone}` } });
+  assert.equal(reply.status, 401);
+});
+
 test('a mail that is refused is reported, and the log holds no token or address', async () => {
   const token = await tokenFor(newAddress());
   await redeem({ token });

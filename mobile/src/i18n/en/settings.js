@@ -32,7 +32,7 @@ export const settings = {
     action: 'Remove {{name}}',
     question: 'Remove {{name}} from the family?',
     detail:
-      '{{name}} stops sharing and can no longer see the family. Their location history and scheduled messages are deleted, and they come off spots, plans and to-dos. The invite code is replaced.',
+      '{{name}} stops sharing and can no longer see the family. Their location history and scheduled messages are deleted, they come off spots, plans, to-dos and the leaderboard, and direct threads with them close. The invite code is replaced.',
     confirm: 'Remove member',
   },
   handOver: {
@@ -50,11 +50,17 @@ export const settings = {
     action: 'Leave the family',
     question: 'Leave {{family}}?',
     detail:
-      'You stop sharing and can no longer see the family. Your location history and scheduled messages are deleted, and you come off spots, plans and to-dos. Your account stays.',
+      'You stop sharing and can no longer see the family. Your location history and scheduled messages are deleted, you come off spots, plans, to-dos and the leaderboard, and your direct threads close. Your account stays.',
     lastMember: 'You are the last member, so {{family}} is deleted too, with its spots, plans, photos and messages.',
     subscription:
       'Leaving does not cancel your subscription. Cancel it in the store, or restore it in your next family.',
     confirm: 'Leave for good',
+  },
+  password: {
+    action: 'Change your password',
+    question: 'Change your password by link?',
+    detail:
+      'A link for {{email}} lets you set a new password. That also signs out your other devices, such as a lost phone.',
   },
   signOut: {
     action: 'Sign out',
@@ -109,7 +115,7 @@ export const settings = {
     password: 'Current password',
     passwordHint: 'Asked only this once, to check that it was you who signed up with this address.',
     newPassword: 'New password (optional)',
-    newPasswordHint: 'At least 8 characters. Changing it signs out your other devices.',
+    newPasswordHint: 'At least 8 characters. Setting it signs out your other devices.',
     signIn: 'Sign in',
     endPassword: {
       action: 'I do not know the password',

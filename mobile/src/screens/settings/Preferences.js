@@ -16,6 +16,7 @@ import { useAccountExits } from '../../hooks/useAccountExits';
 import { APPEARANCES, setAppearance, useAppearance } from '../../stores/appearance';
 import { space } from '../../theme';
 import { DeleteAccountRow } from './ExitRows';
+import { PasswordRow } from './PasswordRow';
 
 const APPEARANCE_ICONS = { dark: 'moon', light: 'sunny', system: 'contrast' };
 
@@ -102,6 +103,7 @@ export function Preferences({ navigation }) {
           title={t('settings.credits.title')}
           onPress={opens('Credits')}
         />
+        {me.user && <PasswordRow email={me.user.email} />}
         <ListRow icon="log-out" tone="neutral" title={t('settings.signOut.action')} onPress={askToSignOut} />
         <DeleteAccountRow />
       </RowGroup>

@@ -1,0 +1,35 @@
+import { LINK_MINUTES } from '@family/rules/signInLinkSchemas';
+import { useTranslation } from 'react-i18next';
+import { requestLink } from '../../api/account';
+import { confirmThen } from '../../components/confirmThen';
+import { ListRow } from '../../components/ListRow';
+import { showNotice } from '../../components/notice';
+
+/** A password changes only by a sign-in link, so an unlocked phone is not enough to take an account. */
+export function PasswordRow({ email }) {
+  const { t } = useTranslation();
+  const question = {
+    title: t('settings.password.question'),
+    confirmLabel: t('settings.link.send'),
+    sentences: [t('settings.password.detail', { email })],
+    danger: false,
+  };
+
+  async function sendLink() {
+    const delivery = await requestLink({ email });
+    showNotice({
+      icon: 'mail',
+      title: t(`settings.link.${delivery}.title`),
+      message: t(`settings.link.${delivery}.detail`, { email, minutes: LINK_MINUTES }),
+    });
+  }
+
+  return (
+    <ListRow
+      icon="key"
+      tone="neutral"
+      title={t('settings.password.action')}
+      onPress={() => confirmThen(question, sendLink)}
+    />
+  );
+}
