@@ -126,6 +126,19 @@ test('a message written offline waits through a reload, beside the saved thread,
   assert.equal(await shown(page, 'In a tunnel').count(), 1);
 });
 
+test('an unread message can be read offline, in a thread that was never opened', async (t) => {
+  const [ann, ben] = await server.family('Ann', 'Ben');
+  await say(ben, 'Keys are in the car', { recipientId: ann.id });
+  await say(ben, 'Under the seat', { recipientId: ann.id });
+  const page = await open(t, ann, { path: '/messages' });
+  await page.waitForFunction(() => Object.values(localStorage).some((value) => value.includes('"pageParams"')));
+
+  await goOffline(page);
+  await tap(page, /^Ben, .*, 2 unread$/);
+
+  await page.getByRole('group', { name: 'Ben' }).getByText('Keys are in the car').waitFor();
+});
+
 test('a voice message is recorded by holding, and the other member plays it to the end', async (t) => {
   const [ann, ben] = await server.family('Ann', 'Ben');
   const annsPage = await open(t, ann, { path: `/messages/${ben.id}`, permissions: ['microphone'] });
@@ -133,7 +146,9 @@ test('a voice message is recorded by holding, and the other member plays it to t
   await bensPage.evaluate(() => {
     const { play } = HTMLMediaElement.prototype;
     HTMLMediaElement.prototype.play = function watched() {
-      this.addEventListener('timeupdate', () => (window.hasPlayedToEnd ||= this.ended && this.currentTime > 0));
+      const note = () => (window.hasPlayedToEnd ||= this.ended && this.currentTime > 0);
+      // Ahead of the app's listener, which unloads a clip that has ended.
+      this.addEventListener('timeupdate', note, { capture: true });
       return play.call(this);
     };
   });

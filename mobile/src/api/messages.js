@@ -12,11 +12,28 @@ const threadKey = (threadId) => ['thread', threadId];
 
 const refetchThreads = () => queryClient.invalidateQueries({ queryKey: THREADS_KEY });
 
+const threadQuery = (threadId) => ({
+  queryKey: threadKey(threadId),
+  queryFn: async ({ pageParam, signal }) =>
+    (await http.get('/messages', { params: { with: threadId, cursor: pageParam }, signal })).data,
+  initialPageParam: null,
+  getNextPageParam: (page) => page.nextCursor,
+  meta: { persist: true, topics: ['messages'] },
+});
+
+async function fetchThreads({ signal }) {
+  const { threads } = (await http.get('/threads', { signal })).data;
+  // What shows as unread can then be read with no network.
+  for (const thread of threads.filter(({ unread }) => unread > 0))
+    queryClient.prefetchInfiniteQuery(threadQuery(thread.with));
+  return threads;
+}
+
 /** The query for `[{with, lastMessage, unread, unreadBySender}]`: Everyone, then each other member. */
 export function useThreadsQuery() {
   return useQuery({
     queryKey: THREADS_KEY,
-    queryFn: async ({ signal }) => (await http.get('/threads', { signal })).data.threads,
+    queryFn: fetchThreads,
     enabled: useSession(isInFamily),
     meta: { persist: true, topics: ['messages', 'unread', 'members'] },
   });
@@ -36,15 +53,10 @@ export function useThreadQuery(threadId) {
   useEffect(() => () => void queryClient.setQueryData(threadKey(threadId), keepFirstPage), [threadId]);
 
   return useInfiniteQuery({
-    queryKey: threadKey(threadId),
-    queryFn: async ({ pageParam, signal }) =>
-      (await http.get('/messages', { params: { with: threadId, cursor: pageParam }, signal })).data,
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
+    ...threadQuery(threadId),
     select: loadedMessages,
     // Adding a message to a saved thread makes it look fresh, though earlier ones may have been missed.
     staleTime: 0,
-    meta: { persist: true, topics: ['messages'] },
   });
 }
 
