@@ -15,8 +15,9 @@ export function loadClip(source, { onProgress, onEnd, onFault }) {
   let isHeard = false;
 
   const subscription = player.addListener('playbackStatusUpdate', (status) => {
-    // The system pauses it for a call, for unplugged headphones, and in the background.
-    const isCutOff = isHeard && !status.playing && !status.isBuffering;
+    // The system pauses it for a call, for unplugged headphones, and in the background. A browser's status also says
+    // "not playing" while it is only loading.
+    const isCutOff = isHeard && !status.playing && !status.isBuffering && player.paused;
     isHeard ||= isWanted && status.playing;
     if (status.error) onFault();
     else if (status.didJustFinish || isCutOff) onEnd();

@@ -102,6 +102,10 @@ class Player extends SharedObject {
   listeners = new Set();
   isPlaying = false;
 
+  get paused() {
+    return !this.isPlaying;
+  }
+
   addListener(event, listener) {
     if (event === 'playbackStatusUpdate') this.listeners.add(listener);
     return { remove: () => this.listeners.delete(listener) };

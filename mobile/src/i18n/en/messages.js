@@ -1,7 +1,5 @@
 export const messages = {
   title: 'Messages',
-  unread_one: '{{amount}} unread message',
-  unread_other: '{{amount}} unread messages',
   members: 'Members',
   memberCount_one: '{{count}} member',
   memberCount_other: '{{count}} members',

@@ -16,20 +16,25 @@ export function MemberBadges({ memberId }) {
   return (
     <QueryState query={query}>
       {member && (
-        <RowGroup title={t('badges.heading')}>
-          <Column style={{ padding: space.base }}>
-            <Txt variant="strong">
-              {t('badges.totals', {
-                month: t('badges.points', { count: member.monthPoints }),
-                total: member.totalPoints,
-              })}
-            </Txt>
-            <BadgeShelf member={member} />
-          </Column>
-          {awardsOf([member]).map((award) => (
-            <AwardRow key={award.key} award={award} />
-          ))}
-        </RowGroup>
+        <Column>
+          <Txt variant="heading" role="heading" aria-level={2}>
+            {t('badges.heading')}
+          </Txt>
+          <RowGroup>
+            <Column style={{ padding: space.base }}>
+              <Txt variant="strong">
+                {t('badges.totals', {
+                  month: t('badges.points', { count: member.monthPoints }),
+                  total: member.totalPoints,
+                })}
+              </Txt>
+              <BadgeShelf member={member} />
+            </Column>
+            {awardsOf([member]).map((award) => (
+              <AwardRow key={award.key} award={award} />
+            ))}
+          </RowGroup>
+        </Column>
       )}
     </QueryState>
   );

@@ -6,7 +6,7 @@ import { Inline } from '../../components/Layout';
 import { Pill } from '../../components/Pill';
 import { Sheet } from '../../components/Sheet';
 import { Txt } from '../../components/Txt';
-import { submitOnEnter } from '../../device/enterKey';
+import { submitOnEnter } from '../../device/keys';
 import { useNow } from '../../hooks/useNow';
 import { MessageField } from './MessageField';
 import { MicrophoneHelp } from './MicrophoneHelp';

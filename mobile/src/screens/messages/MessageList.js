@@ -1,10 +1,11 @@
 import { MINUTE } from '@family/rules/durations';
 import { useTranslation } from 'react-i18next';
-import { FlatList, Platform, ScrollView, View } from 'react-native';
+import { FlatList, ScrollView, View } from 'react-native';
 import { useMembers } from '../../api/status';
 import { Button } from '../../components/Button';
 import { QueryState } from '../../components/QueryState';
 import { Txt } from '../../components/Txt';
+import { SCROLLS_BY_KEYS } from '../../device/keys';
 import { useNow } from '../../hooks/useNow';
 import { useSession } from '../../stores/session';
 import { space } from '../../theme';
@@ -12,9 +13,6 @@ import { dayOf, formatDay, localTime } from '../../utils/time';
 import { MessageRow } from './MessageRow';
 
 const RUN_GAP_MS = 5 * MINUTE;
-
-// A browser's keyboard can scroll only what it can focus.
-const SCROLLS_BY_KEYBOARD = Platform.select({ web: { tabIndex: 0 } });
 
 const isSameDay = (earlier, later) => Boolean(earlier && later) && dayOf(earlier.sendAt) === dayOf(later.sendAt);
 
@@ -35,7 +33,7 @@ export function MessageList({ ref, query, messages, namesSenders, empty }) {
 
   if (messages.length === 0) {
     return (
-      <ScrollView {...SCROLLS_BY_KEYBOARD} contentContainerStyle={{ flexGrow: 1, justifyContent: 'center' }}>
+      <ScrollView {...SCROLLS_BY_KEYS} contentContainerStyle={{ flexGrow: 1, justifyContent: 'center' }}>
         <QueryState query={query}>{empty}</QueryState>
       </ScrollView>
     );
@@ -64,7 +62,7 @@ export function MessageList({ ref, query, messages, namesSenders, empty }) {
     <FlatList
       ref={ref}
       inverted
-      {...SCROLLS_BY_KEYBOARD}
+      {...SCROLLS_BY_KEYS}
       data={messages}
       renderItem={drawMessage}
       initialNumToRender={20}

@@ -210,7 +210,8 @@ test('a clip waits while it buffers, and shows as stopped once the system has cu
   await screen.findByText('0:01');
   await button('Pause voice message');
 
-  player.report({ currentTime: 1, playing: false });
+  player.pause();
+  player.report({ currentTime: 1 });
 
   await button(/^Play voice message/);
   await waitFor(() => expect(player.isReleased).toBe(true));

@@ -3,25 +3,25 @@ import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 import { RowGroup } from '../../components/RowGroup';
 import { Txt } from '../../components/Txt';
-import { space } from '../../theme';
+import { space, useTextScale } from '../../theme';
 
 const Line = styled.View`
   flex-direction: row;
-  padding-left: ${space.base}px;
+  flex-wrap: wrap;
+  justify-content: flex-end;
 `;
 
 const Cell = styled.View`
-  width: 28%;
-  flex-shrink: 0;
+  width: ${({ $isStacked }) => ($isStacked ? 50 : 27)}%;
   justify-content: center;
   padding: ${space.snug}px ${space.hair}px;
   background-color: ${({ theme, $tier }) => ($tier === 'regular' ? theme.tones.accent.wash : 'transparent')};
 `;
 
-// Three columns have to fit a small phone.
-const CellText = (props) => <Txt maxFontSizeMultiplier={1.15} {...props} />;
+// Past this size three columns no longer fit, and each label goes above its two values.
+const useIsStacked = () => useTextScale() > 1.15;
 
-const FEATURES = {
+const COMPARED = {
   spots: ({ spotLimit }) => String(spotLimit),
   history: ({ retentionDays }, t) => t('common.time.days', { count: retentionDays }),
   routes: ({ hasRoute }, t) => t(hasRoute ? 'plan.yes' : 'plan.no'),
@@ -31,16 +31,19 @@ const FEATURES = {
 /** A screen reader gets each line as one sentence, since a phone's has no notion of a table. */
 function Feature({ name }) {
   const { t } = useTranslation();
+  const isStacked = useIsStacked();
   const label = t(`plan.features.${name}`);
-  const values = Object.fromEntries(Object.entries(TIERS).map(([tier, limits]) => [tier, FEATURES[name](limits, t)]));
+  const values = Object.fromEntries(Object.entries(TIERS).map(([tier, limits]) => [tier, COMPARED[name](limits, t)]));
   return (
     <Line accessible role="group" aria-label={t('plan.comparison', { label, ...values })}>
-      <CellText style={{ flex: 1, paddingVertical: space.snug }}>{label}</CellText>
+      <Txt style={{ width: isStacked ? '100%' : '46%', paddingLeft: space.base, paddingVertical: space.snug }}>
+        {label}
+      </Txt>
       {Object.entries(values).map(([tier, value]) => (
-        <Cell key={tier} $tier={tier}>
-          <CellText align="center" variant={tier === 'regular' ? 'strong' : 'body'}>
+        <Cell key={tier} $tier={tier} $isStacked={isStacked}>
+          <Txt align="center" variant={tier === 'regular' ? 'strong' : 'body'}>
             {value}
-          </CellText>
+          </Txt>
         </Cell>
       ))}
     </Line>
@@ -49,23 +52,24 @@ function Feature({ name }) {
 
 export function TierTable({ current }) {
   const { t } = useTranslation();
+  const isStacked = useIsStacked();
   return (
     <RowGroup>
-      <Line style={{ justifyContent: 'flex-end' }}>
+      <Line>
         {Object.keys(TIERS).map((tier) => (
-          <Cell key={tier} $tier={tier}>
-            <CellText variant="strong" align="center" tone={tier === 'regular' ? 'accent' : undefined}>
+          <Cell key={tier} $tier={tier} $isStacked={isStacked}>
+            <Txt variant="strong" align="center" tone={tier === 'regular' ? 'accent' : undefined}>
               {t(`plan.tiers.${tier}`)}
-            </CellText>
+            </Txt>
             {tier === current && (
-              <CellText variant="tiny" align="center">
+              <Txt variant="tiny" align="center">
                 {t('plan.yours')}
-              </CellText>
+              </Txt>
             )}
           </Cell>
         ))}
       </Line>
-      {Object.keys(FEATURES).map((name) => (
+      {Object.keys(COMPARED).map((name) => (
         <Feature key={name} name={name} />
       ))}
     </RowGroup>

@@ -12,7 +12,7 @@ import { Sheet } from '../../components/Sheet';
 import { deviceTimeZone } from '../../utils/time';
 import { describeZone, searchZones, zoneLabel } from './timeZones';
 
-export function TimeZoneSheet({ current, onClose }) {
+function ZoneSearch({ current, onSaved }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const update = useUpdateFamily();
@@ -20,7 +20,7 @@ export function TimeZoneSheet({ current, onClose }) {
   const names = query.trim() ? searchZones(query) : uniq([current, own]);
 
   return (
-    <Sheet open tall title={t('settings.timeZone.title')} onClose={onClose}>
+    <>
       <LabelledInput
         icon="search"
         label={t('settings.timeZone.search')}
@@ -45,11 +45,20 @@ export function TimeZoneSheet({ current, onClose }) {
               title={zoneLabel(timeZone)}
               detail={timeZone === own ? t('settings.timeZone.own') : describeZone(timeZone)}
               trailing={timeZone === current && <Icon name="checkmark" tone="accent" />}
-              onPress={() => update.mutate({ timeZone }, { onSuccess: onClose })}
+              onPress={() => update.mutate({ timeZone }, { onSuccess: onSaved })}
             />
           ))}
         </RowGroup>
       )}
+    </>
+  );
+}
+
+export function TimeZoneSheet({ current, onClose }) {
+  const { t } = useTranslation();
+  return (
+    <Sheet open tall title={t('settings.timeZone.title')} onClose={onClose}>
+      <ZoneSearch current={current} onSaved={onClose} />
     </Sheet>
   );
 }

@@ -11,3 +11,6 @@ export const submitOnEnter = (submit) => ({
     submit();
   },
 });
+
+// A browser's keyboard can scroll only what it can focus.
+export const SCROLLS_BY_KEYS = { tabIndex: 0 };
