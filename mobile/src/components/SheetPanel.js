@@ -40,7 +40,10 @@ function Scrim(props) {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={CLOSED} accessibilityLabel={close} />;
 }
 
-const ClearScrim = (props) => <Scrim {...props} opacity={0} />;
+// A view with no opacity takes no touches on a phone, so it is the colour that is clear.
+const ClearScrim = ({ style, ...props }) => (
+  <Scrim {...props} opacity={1} style={[style, { backgroundColor: 'transparent' }]} />
+);
 
 /** What a Sheet looks like. It rises when mounted. Once `isLeaving`, it slides away and calls `onGone`. */
 export function SheetPanel({ title, tall, undimmed, isLeaving, onClose, onGone, children }) {
