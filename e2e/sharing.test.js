@@ -114,6 +114,24 @@ test('an alert shows as it happens, once, opens its member and stays in the inbo
   await assertAccessible(page);
 });
 
+test('the inbox can be read offline without having been opened before', async (t) => {
+  const [mum] = await server.family('Mum', 'Kid');
+  const page = await open(t, mum);
+  await page.waitForFunction(() => Object.values(localStorage).some((saved) => saved.includes('Kid joined')));
+  await goOffline(page);
+  await tap(page, 'Inbox');
+  await see(page, /Kid joined/);
+});
+
+test('a browser beside the reporting phone raises no banner, and can take over', async (t) => {
+  const [mum, kid] = await server.family('Mum', 'Kid');
+  const page = await open(t, await kid.signInAgain(), { at: SCHOOL });
+  await see(page, 'Shared from another device');
+  await seeNo(page, 'Another device shares your location');
+  await tap(page, 'Share from this browser');
+  await seenAt(mum, kid, SCHOOL);
+});
+
 test('a toggle that is off stops that alert', async (t) => {
   const [mum, kid] = await server.family('Mum', 'Kid');
   await mum.addSpot({ name: 'School', ...SCHOOL });

@@ -40,8 +40,11 @@ test('a fresh reply sets the clock, and one that may be cached does not', async 
   await phone.app.http.get('/media/photo');
   expect(phone.app.readClock().offset).toBe(0);
 
+  const onLeap = jest.fn();
+  phone.app.onClockChange(onLeap);
   answer = { status: 200, headers };
   await phone.app.pingServer();
+  expect(onLeap).toHaveBeenCalledTimes(1);
   expect(Math.round(phone.app.readClock().offset / HOUR)).toBe(-5);
 });
 

@@ -1,12 +1,14 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { onRealtime } from '../sync/socket';
 import { http } from './client';
-import { refetchTopics } from './queryClient';
+import { queryClient, refetchTopics } from './queryClient';
+
+const INBOX_KEY = ['inbox'];
 
 /** The inbox, newest first. */
 export const useInbox = () =>
   useInfiniteQuery({
-    queryKey: ['inbox'],
+    queryKey: INBOX_KEY,
     queryFn: async ({ pageParam, signal }) =>
       (await http.get('/notifications', { params: { cursor: pageParam }, signal })).data,
     initialPageParam: undefined,
@@ -14,6 +16,14 @@ export const useInbox = () =>
     select: ({ pages }) => pages.flatMap(({ notifications }) => notifications),
     meta: { persist: true, topics: ['inbox'] },
   });
+
+/** Forgets all but the newest page, as each page that is kept is saved, and fetched again with every alert. */
+export function trimInbox() {
+  queryClient.setQueryData(
+    INBOX_KEY,
+    (inbox) => inbox && { pages: inbox.pages.slice(0, 1), pageParams: inbox.pageParams.slice(0, 1) },
+  );
+}
 
 onRealtime('push', () => refetchTopics(['inbox']));
 

@@ -27,6 +27,8 @@ function useLocationProblem() {
   const { isOn, reporting } = useSharingChoice();
   const { access, quietSince } = useSharingState();
   if (!isOn) return null;
+  // A browser beside a reporting phone is the usual case, which the switch's own row explains.
+  if (reporting === 'elsewhere' && !IS_PHONE) return null;
   if (reporting !== 'here') {
     const tone = reporting === 'elsewhere' ? 'accent' : 'caution';
     return {

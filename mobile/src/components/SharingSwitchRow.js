@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { IS_PHONE } from '../device/locationAccess';
 import { useConnection } from '../stores/connection';
 import { useSharingState } from '../stores/sharing';
 import { useSharingChoice } from '../sync/location/choice';
 import { setSharing, shareFromHere } from '../sync/location/sharingSwitch';
+import { Button } from './Button';
 import { showFailure } from './notice';
 import { SwitchRow } from './SwitchRow';
 
@@ -25,13 +27,23 @@ export function SharingSwitchRow() {
   const state = stateOf({ ...choice, isOffline, isBlocked });
 
   return (
-    <SwitchRow
-      icon={isOn ? 'navigate' : 'eye-off'}
-      tone={isOn ? 'good' : 'neutral'}
-      title={t('sharing.switch.title')}
-      detail={t(`sharing.switch.${state}`)}
-      value={isOn}
-      onValueChange={(on) => (on ? shareFromHere() : setSharing(false)).catch(showFailure)}
-    />
+    <>
+      <SwitchRow
+        icon={isOn ? 'navigate' : 'eye-off'}
+        tone={isOn ? 'good' : 'neutral'}
+        title={t('sharing.switch.title')}
+        detail={t(`sharing.switch.${state}`)}
+        value={isOn}
+        onValueChange={(on) => (on ? shareFromHere() : setSharing(false)).catch(showFailure)}
+      />
+      {state === 'elsewhere' && !IS_PHONE && (
+        <Button
+          compact
+          kind="link"
+          label={t('sharing.shareFrom.browser')}
+          onPress={() => shareFromHere().catch(showFailure)}
+        />
+      )}
+    </>
   );
 }

@@ -1,7 +1,7 @@
 import { SECOND } from '@family/rules/durations';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { serverNow } from '../sync/clock';
+import { onClockChange, serverNow } from '../sync/clock';
 
 /** The server's time in epoch milliseconds. It ticks, and catches up when the app comes to the front. */
 export function useNow(everyMs = 15 * SECOND) {
@@ -10,7 +10,9 @@ export function useNow(everyMs = 15 * SECOND) {
     const tick = () => setNow(serverNow());
     const timer = setInterval(tick, everyMs);
     const listener = AppState.addEventListener('change', tick);
+    const stopFollowing = onClockChange(tick);
     return () => {
+      stopFollowing();
       clearInterval(timer);
       listener.remove();
     };

@@ -1,5 +1,6 @@
 import { MINUTE, SECOND } from '@family/rules/durations';
 import { readStored, writeStored } from '../device/storage';
+import { createListeners } from '../utils/listeners';
 import { logFailure } from '../utils/logFailure';
 
 const KEY = 'clock';
@@ -9,6 +10,17 @@ const TOLERANCE_MS = 2 * SECOND;
 const TRUSTED_FOR_MS = 4 * MINUTE;
 
 let clock = { offset: 0, checkedAt: null };
+
+const corrections = createListeners('a change of the clock');
+
+/** Called whenever `serverNow` leaps, until the returned function is called. */
+export const onClockChange = corrections.add;
+
+function setClock(next) {
+  const hasLeapt = next.offset !== clock.offset;
+  clock = next;
+  if (hasLeapt) corrections.notify();
+}
 
 /** The server's time in epoch milliseconds, however wrong the phone's clock is. */
 export const serverNow = () => Date.now() + clock.offset;
@@ -23,7 +35,7 @@ export const isClockTrusted = () => !isClockSetBack() && serverNow() < clock.che
 
 export async function restoreClock() {
   const stored = await readStored(KEY);
-  if (stored && clock.checkedAt === null) clock = stored;
+  if (stored && clock.checkedAt === null) setClock(stored);
 }
 
 /** The server stamped its reply at some moment between `sentAt` and now, by the phone's clock. */
@@ -31,6 +43,6 @@ export function noteServerTime(serverTime, sentAt) {
   const [least, most] = [serverTime - Date.now(), serverTime - sentAt];
   const holds = clock.offset >= least - TOLERANCE_MS && clock.offset <= most + TOLERANCE_MS;
   const isWorthSaving = !holds || !isClockTrusted();
-  clock = { offset: holds ? clock.offset : least, checkedAt: serverTime };
+  setClock({ offset: holds ? clock.offset : least, checkedAt: serverTime });
   if (isWorthSaving) writeStored(KEY, clock).catch(logFailure("save the server's time"));
 }

@@ -54,7 +54,13 @@ export function ConsentScreen() {
     <Screen footer={footer}>
       <Column $gap={space.tight} style={{ flexGrow: 1, alignItems: 'center', justifyContent: 'center' }}>
         <Ripples member={user} />
-        <Txt variant="title" role="heading" align="center" style={{ marginTop: space.tight }}>
+        <Txt
+          variant="title"
+          role="heading"
+          align="center"
+          maxFontSizeMultiplier={1.3}
+          style={{ marginTop: space.tight }}
+        >
           {t('sharing.consent.title')}
         </Txt>
         <Txt tone="soft" align="center">

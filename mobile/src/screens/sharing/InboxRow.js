@@ -22,7 +22,7 @@ export function InboxRow({ alert: { title, body, data, createdAt }, member, onPr
       <Inline $gap={space.snug}>
         <MemberAvatar member={member} />
         <Column $grow $gap={2}>
-          <Txt weight="medium" numberOfLines={4}>
+          <Txt weight="medium" numberOfLines={data.kind === 'message' ? 4 : undefined}>
             {body}
           </Txt>
           {note ? (

@@ -1,7 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import groupBy from 'lodash/groupBy';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useInbox } from '../../api/notifications';
+import { FlatList } from 'react-native';
+import { trimInbox, useInbox } from '../../api/notifications';
 import { useMembers } from '../../api/status';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -9,7 +10,6 @@ import { IconButton } from '../../components/IconButton';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
-import { WhileShown } from '../../components/WhileShown';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
 import { useNow } from '../../hooks/useNow';
 import { space } from '../../theme';
@@ -29,6 +29,7 @@ export function InboxScreen({ navigation }) {
   const members = useMembers();
   const now = useNow();
   const paddingBottom = useBottomClearance();
+  useEffect(() => trimInbox, []);
 
   const renderItem = ({ item }) =>
     item.day ? (
@@ -70,19 +71,15 @@ export function InboxScreen({ navigation }) {
     <Screen scroll={false} title={t('alerts.inbox.title')} actions={toggles}>
       <QueryState query={inbox}>
         {(alerts) => (
-          <WhileShown>
-            <FlashList
-              data={underDays(alerts)}
-              keyExtractor={({ id }) => id}
-              getItemType={({ day }) => (day ? 'day' : 'alert')}
-              renderItem={renderItem}
-              // By default the list would hold its place, and a new alert would arrive out of sight above it.
-              maintainVisibleContentPosition={{ disabled: true }}
-              ListEmptyComponent={empty}
-              ListFooterComponent={more}
-              contentContainerStyle={{ paddingHorizontal: space.base, paddingBottom }}
-            />
-          </WhileShown>
+          // FlashList would reuse rows for new alerts, and a screen reader would then meet them out of order.
+          <FlatList
+            data={underDays(alerts)}
+            keyExtractor={({ id }) => id}
+            renderItem={renderItem}
+            ListEmptyComponent={empty}
+            ListFooterComponent={more}
+            contentContainerStyle={{ paddingHorizontal: space.base, paddingBottom }}
+          />
         )}
       </QueryState>
     </Screen>

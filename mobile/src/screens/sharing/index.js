@@ -1,3 +1,4 @@
+import { useInbox } from '../../api/notifications';
 import { AlertTogglesScreen } from './AlertTogglesScreen';
 import { ConsentScreen } from './ConsentScreen';
 import { InboxScreen } from './InboxScreen';
@@ -7,6 +8,8 @@ import { useCapture } from './useCapture';
 function Runtime() {
   useCapture();
   useAlerts();
+  // Kept current, so that it can be read offline.
+  useInbox();
   return null;
 }
 
