@@ -30,7 +30,7 @@ export const alerts = {
     departures: { title: 'Departures', detail: 'Someone leaves a spot' },
     todos: { title: 'To-dos', detail: 'Someone completes one' },
     messages: { title: 'Messages', detail: 'Text and voice' },
-    family: { title: 'Family news', detail: 'Members joining and leaving, and praise for your badges' },
+    family: { title: 'Family news', detail: 'Members joining and leaving, badges and praise' },
   },
   delay: {
     title: 'Alerts need this page open',

@@ -6,7 +6,7 @@ import round from 'lodash/round';
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 import { isClockSetBack, readClock, serverNow } from '../clock';
-import { loadOperations, removeOperations } from '../operations';
+import { removeOperations } from '../operations';
 import { discardOperation, getOperations, saveOperation } from '../queue';
 
 // The buffer is the queue's operations of this kind, each one upload: `{rows, clock}`, with the clock that stamped them.
@@ -58,7 +58,6 @@ function dropExpired(now) {
 }
 
 export async function bufferPoints(points) {
-  await loadOperations();
   await dropExpired(points.at(-1).recordedAt);
   const newest = getOperations(POINTS).at(-1);
   const { rows, clock } = newest?.payload ?? {};

@@ -4,6 +4,7 @@ import { readBatteryPct } from '../../device/battery';
 import { takeFix } from '../../device/location';
 import { logFailure } from '../../utils/logFailure';
 import { readClock, serverNow } from '../clock';
+import { loadOperations } from '../operations';
 import { bufferPoints } from './buffer';
 import { isSharingHere } from './choice';
 import { changeTrack } from './track';
@@ -15,6 +16,8 @@ export async function recordFixes(fixes, options) {
     recordedAt: correctFixTime(stamp, Date.now(), readClock().offset),
   }));
   await changeTrack(async (before) => {
+    // Another tab may have just changed the switch or the buffer.
+    await loadOperations();
     if (!isSharingHere()) return;
     const { points, track } = filterFixes(before, timed, serverNow(), options);
     if (points.length > 0) {
