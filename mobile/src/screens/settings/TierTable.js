@@ -7,7 +7,7 @@ import { space, useTextScale } from '../../theme';
 
 const Line = styled.View`
   flex-direction: row;
-  flex-wrap: wrap;
+  flex-wrap: ${({ $isStacked }) => ($isStacked ? 'wrap' : 'nowrap')};
   justify-content: flex-end;
 `;
 
@@ -35,7 +35,7 @@ function Feature({ name }) {
   const label = t(`plan.features.${name}`);
   const values = Object.fromEntries(Object.entries(TIERS).map(([tier, limits]) => [tier, COMPARED[name](limits, t)]));
   return (
-    <Line accessible role="group" aria-label={t('plan.comparison', { label, ...values })}>
+    <Line $isStacked={isStacked} accessible role="group" aria-label={t('plan.comparison', { label, ...values })}>
       <Txt style={{ width: isStacked ? '100%' : '46%', paddingLeft: space.base, paddingVertical: space.snug }}>
         {label}
       </Txt>
