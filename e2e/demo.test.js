@@ -11,7 +11,7 @@ import { findFreePort } from '../backend/testing/serverProcess.js';
 import { until } from '../backend/testing/until.js';
 import { CAST } from '../scripts/demo/cast.js';
 import { ensureWebBuild } from '../scripts/lib/expo.js';
-import { fill, screenshot, see, tap } from './testing/page.js';
+import { fill, screenshot, see, shown, tap } from './testing/page.js';
 import { startBrowser } from './testing/world.js';
 
 await ensureWebBuild();
@@ -47,6 +47,8 @@ test('a newcomer signs in as the demo says, finds a family with a past, and sees
   await fill(page, 'Password', credentials.password);
   await tap(page, /^Sign in$/);
   await see(page, 'Nana');
+  await see(page, 'Shared from another device');
+  assert.equal(await shown(page, 'Another device shares').count(), 0, 'the first sight is the family, not a banner');
   await page
     .getByRole('alert')
     .filter({ hasText: 'Sam arrived at' })
@@ -56,7 +58,7 @@ test('a newcomer signs in as the demo says, finds a family with a past, and sees
   const maya = await new Client({ url }, { credentials }).signInAgain();
   const sam = (await maya.ok('GET', '/leaderboard')).members.find(({ badges }) => badges.length > 0);
   assert.ok((await maya.ok('GET', `/members/${sam.id}/spot-events`)).events.length > 12);
-  assert.equal((await maya.ok('GET', '/messages?with=everyone')).messages.length, 3);
+  assert.equal((await maya.ok('GET', '/messages?with=everyone')).messages.length, 7);
 
   await stop();
   // Windows cannot send a program Ctrl+C: it is ended outright, with no chance to tidy.
