@@ -1,3 +1,5 @@
+import { DAY } from '@family/rules/durations';
+
 const KEYS = { attempts: 'key', spotEvents: 'id', notifications: 'id' };
 
 export const EXPIRING_TABLES = Object.keys(KEYS);
@@ -15,10 +17,22 @@ const HISTORY = [
   { table: 'notifications', owner: 'userId', time: 'at' },
 ];
 
+/** An inbox is indexed by id alone. Nothing is stored a day before it happens, so all from `since` on is past this id. */
+async function findInboxIdBefore(tx, userId, since) {
+  const older = tx
+    .selectFrom('notifications')
+    .select('id')
+    .where('userId', '=', userId)
+    .where('createdAt', '<', since - DAY);
+  return (await older.orderBy('id', 'desc').limit(1).executeTakeFirst())?.id ?? 0;
+}
+
 /** Gives a new retention to a member's unexpired history, from the time `since` on. */
 export async function restampHistory(tx, { trackId, userId }, retentionMs, now, since) {
+  const inboxId = await findInboxIdBefore(tx, userId, since);
   for (const { table, owner, time } of HISTORY) {
-    const isInRange = (row) => row(owner, '=', { trackId, userId }[owner]).and(time, '>=', since);
+    const isSince = (row) => row(owner, '=', { trackId, userId }[owner]).and(time, '>=', since);
+    const isInRange = table === 'notifications' ? (row) => isSince(row).and('id', '>', inboxId) : isSince;
     const newExpiry = (row) => row(time, '+', retentionMs);
     await tx.deleteFrom(table).where(isInRange).where('expiresAt', '<=', now).execute();
     await tx
