@@ -3,6 +3,7 @@ import { LIMITS } from '@family/rules/limits';
 import autoload from '@fastify/autoload';
 import Fastify from 'fastify';
 import { guardRoutes, identifyByToken } from './plugins/access.js';
+import { allowOtherOrigins } from './plugins/crossOrigin.js';
 import { answerErrors, answerFrameworkError } from './plugins/errors.js';
 import { observeRequests } from './plugins/observe.js';
 import { validateWithYup } from './plugins/validation.js';
@@ -28,6 +29,7 @@ export async function buildApp(context) {
   await app.register(
     async (api) => {
       api.addHook('onRoute', (route) => !['HEAD', 'OPTIONS'].includes(route.method) && app.apiRoutes.push(route));
+      await allowOtherOrigins(api);
       await guardRoutes(api, context);
       await api.register(autoload, {
         dir: join(import.meta.dirname, 'routes'),

@@ -16,8 +16,8 @@ const PRAGMAS = [
   // Only a backstop: the server checkpoints on another thread.
   'wal_autocheckpoint = 100000',
   'journal_size_limit = 64000000',
-  // Each commit scans the cache, so a larger one is slower. The system caches the file in any case.
-  'cache_size = -2000',
+  // In kilobytes, for each connection. The system caches the file too.
+  'cache_size = -8000',
   'foreign_keys = ON',
   'secure_delete = FAST',
   'temp_store = MEMORY',

@@ -1,4 +1,3 @@
-import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
 import { conflict, noFamily, signedOut, tooFast } from '../errors.js';
 import { authenticate } from '../services/sessions.js';
@@ -36,12 +35,6 @@ export async function guardRoutes(api, context) {
     }
   }
 
-  // Tokens travel in a header, never a cookie, so another site gains nothing by calling.
-  await api.register(cors, {
-    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
-    exposedHeaders: ['x-server-time', 'retry-after'],
-    maxAge: 86_400,
-  });
   await api.register(rateLimit, {
     global: false,
     cache: 20_000,

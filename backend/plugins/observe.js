@@ -1,14 +1,18 @@
 /** Stamps each reply with the server's time, by which phones correct their clocks, and logs it. */
 export function observeRequests(app, { log }) {
-  app.addHook('onRequest', (_request, reply, done) => {
-    reply.header('x-server-time', Date.now()).header('cache-control', 'no-store');
+  app.decorateRequest('receivedAt', 0);
+  app.addHook('onRequest', (request, reply, done) => {
+    request.receivedAt = Date.now();
+    reply.header('x-server-time', request.receivedAt);
+    // Nothing caches the reply to a POST.
+    if (request.method !== 'POST') reply.header('cache-control', 'no-store');
     done();
   });
 
   // The route's pattern, not the URL: a query can hold coordinates or a token.
-  app.addHook('onResponse', (request, reply, done) => {
+  app.addHook('onSend', (request, reply, payload, done) => {
     const route = `${request.method} ${request.routeOptions.url ?? '(no route)'}`;
-    log.info({ route, status: reply.statusCode, ms: Math.round(reply.elapsedTime) });
-    done();
+    log.info({ route, status: reply.statusCode, ms: Date.now() - request.receivedAt });
+    done(null, payload);
   });
 }
