@@ -18,7 +18,7 @@ const Halo = styled.View`
   width: ${TARGET}px;
   height: ${TARGET}px;
   padding: 2px;
-  border-radius: ${corner.full}px;
+  border-radius: ${corner.round}px;
   border-width: 2px;
   border-color: ${({ theme, $chosen }) => ($chosen ? theme.color.ink : 'transparent')};
 `;
@@ -27,7 +27,7 @@ const Swatch = styled.View`
   flex: 1;
   align-items: center;
   justify-content: center;
-  border-radius: ${corner.full}px;
+  border-radius: ${corner.round}px;
   background-color: ${({ $color }) => $color};
 `;
 

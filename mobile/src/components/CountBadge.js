@@ -6,7 +6,7 @@ const Bubble = styled.View`
   min-width: 18px;
   padding: 2px ${space.hair}px;
   align-items: center;
-  border-radius: ${corner.full}px;
+  border-radius: ${corner.round}px;
   background-color: ${({ theme }) => theme.color.alertDot};
 `;
 

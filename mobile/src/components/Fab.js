@@ -15,14 +15,14 @@ const Disc = styled(AccentFill)`
   height: ${SIZE}px;
   align-items: center;
   justify-content: center;
-  border-radius: ${corner.full}px;
+  border-radius: ${corner.round}px;
 `;
 
 /** The screen's main action. Give it to Screen as `fab`. */
 export function Fab({ icon = 'add', label, ...props }) {
   const { lift } = useTheme();
   const bottom = useBottomClearance();
-  const place = { position: 'absolute', right: space.base, bottom, borderRadius: corner.full, boxShadow: lift.strong };
+  const place = { position: 'absolute', right: space.base, bottom, borderRadius: corner.round, boxShadow: lift.strong };
   return (
     <Tappable aria-label={label} style={place} {...props}>
       <Disc>

@@ -8,7 +8,7 @@ const Disc = styled(Tappable)`
   height: ${TARGET}px;
   align-items: center;
   justify-content: center;
-  border-radius: ${corner.full}px;
+  border-radius: ${corner.round}px;
   border-width: 1px;
   border-color: ${({ theme, $plain }) => ($plain ? 'transparent' : theme.color.hairline)};
   background-color: ${({ theme, $plain }) => ($plain ? 'transparent' : theme.color.frost)};

@@ -11,7 +11,7 @@ const Ring = styled.View(({ theme, $size, $shades }) => ({
   borderWidth: $size < 32 ? 1 : 2,
   borderColor: $shades.fill,
   // A pale figure would be lost on a pale wash of its own colour.
-  backgroundColor: theme.isDark ? $shades.wash : theme.color.card,
+  backgroundColor: theme.isDark ? $shades.wash : theme.color.pane,
 }));
 
 /** A member's character in a ring of their colour. With no `member` (one who has left), a grey figure. */

@@ -11,7 +11,7 @@ function Tint({ color }) {
       colors={[color, withAlpha(color, 0)]}
       start={{ x: 0, y: 0.5 }}
       end={{ x: 0.7, y: 0.5 }}
-      style={[StyleSheet.absoluteFill, { borderRadius: corner.card - 1, pointerEvents: 'none' }]}
+      style={[StyleSheet.absoluteFill, { borderRadius: corner.pane - 1, pointerEvents: 'none' }]}
     />
   );
 }
@@ -25,7 +25,7 @@ export function Pane({ color, padded = true, style, children, ...props }) {
     backgroundColor: theme.color.frost,
     borderColor: shades ? shades.edge : theme.color.hairline,
     borderWidth: 1,
-    borderRadius: corner.card,
+    borderRadius: corner.pane,
     boxShadow: theme.lift.soft,
     ...(padded ? { padding: space.base, gap: space.snug } : { overflow: 'hidden' }),
   };

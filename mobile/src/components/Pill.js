@@ -11,7 +11,7 @@ const Face = styled.View`
   gap: 6px;
   min-height: ${({ $small }) => ($small ? 24 : 36)}px;
   padding: 2px ${({ $small }) => ($small ? space.tight : space.snug)}px;
-  border-radius: ${corner.full}px;
+  border-radius: ${corner.round}px;
   border-width: 1px;
   flex-shrink: 1;
 `;

@@ -22,7 +22,7 @@ const Mark = styled.View(({ theme, $size, $ground }) => ({
   justifyContent: 'center',
   borderRadius: $size / 2,
   borderWidth: 2,
-  borderColor: theme.color.card,
+  borderColor: theme.color.pane,
   backgroundColor: $ground,
 }));
 

@@ -25,7 +25,7 @@ function Choices({ label, options, chosen, onChange }) {
       borderWidth: 0,
       borderRadius: corner.control,
       outlineOffset: -2,
-      backgroundColor: color.card,
+      backgroundColor: color.pane,
       color: color.ink,
       colorScheme: isDark ? 'dark' : 'light',
       fontFamily: font.regular,

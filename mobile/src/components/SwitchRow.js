@@ -7,14 +7,14 @@ const Track = styled.View`
   width: 48px;
   padding: 3px;
   align-items: ${({ $on }) => ($on ? 'flex-end' : 'flex-start')};
-  border-radius: ${corner.full}px;
+  border-radius: ${corner.round}px;
   background-color: ${({ theme, $on }) => ($on ? theme.color.accent : theme.color.track)};
 `;
 
 const Thumb = styled.View`
   width: 22px;
   height: 22px;
-  border-radius: ${corner.full}px;
+  border-radius: ${corner.round}px;
   background-color: ${({ theme }) => theme.color.onAccent};
 `;
 

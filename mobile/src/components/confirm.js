@@ -29,7 +29,7 @@ const Panel = styled(ScrollView)`
   border-radius: ${corner.large}px;
   border-width: 1px;
   border-color: ${({ theme }) => theme.color.hairline};
-  background-color: ${({ theme }) => theme.color.card};
+  background-color: ${({ theme }) => theme.color.pane};
 `;
 
 /** Mounted once, at the app's root. */

@@ -27,10 +27,10 @@ const Slip = styled.View`
   align-items: center;
   width: 92%;
   padding-right: ${space.hair}px;
-  border-radius: ${corner.card}px;
+  border-radius: ${corner.pane}px;
   border-width: 1px;
   border-color: ${({ $shades }) => $shades.edge};
-  background-color: ${({ theme }) => theme.color.card};
+  background-color: ${({ theme }) => theme.color.pane};
 `;
 
 const Words = styled(Tappable)`

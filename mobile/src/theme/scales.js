@@ -1,6 +1,6 @@
 export const space = { hair: 4, tight: 8, snug: 12, base: 16, wide: 24, vast: 32 };
 
-export const corner = { small: 10, control: 14, card: 18, large: 24, sheet: 28, full: 999 };
+export const corner = { small: 10, control: 14, pane: 18, large: 24, sheet: 28, round: 999 };
 
 export const font = {
   regular: 'Inter_400Regular',

@@ -27,9 +27,9 @@ function washOf(color, isDark) {
 }
 
 /** As much of the colour as a card can take while text stays about as readable as on a wash. */
-function tintOf(color, card, isDark) {
+function tintOf(color, pane, isDark) {
   const isTooStrong = (share) => {
-    const brightness = Color(card).mix(Color(color), share).luminosity();
+    const brightness = Color(pane).mix(Color(color), share).luminosity();
     return isDark ? brightness > 0.037 : brightness < 0.8;
   };
   let percent = 20;
@@ -42,14 +42,14 @@ function tintOf(color, card, isDark) {
  * `fill` for dots, bars and markers, with `onFill` as the text on it; `wash` for a tinted ground, with `edge` as its
  * outline; `tint` to lay over a card; and `ink` for text on the page, on a card or on the wash.
  */
-export function shadesOf(color, { isDark, card, page, pageWash }) {
+export function shadesOf(color, { isDark, pane, page, pageWash }) {
   const wash = washOf(color, isDark);
   return {
     fill: color,
     onFill: maxBy([NAVY, '#FFFFFF'], (text) => Color(color).contrast(Color(text))),
     wash,
-    tint: tintOf(color, card, isDark),
+    tint: tintOf(color, pane, isDark),
     edge: withAlpha(color, isDark ? 0.4 : 0.55),
-    ink: readableOn([wash, card, page, pageWash], color, isDark),
+    ink: readableOn([wash, pane, page, pageWash], color, isDark),
   };
 }

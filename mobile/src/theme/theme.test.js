@@ -14,8 +14,8 @@ describe.each(Object.entries(themes))('the %s theme', (_, { color, tones, member
 
   test('every text colour has a contrast of 4.5 on every ground', () => {
     const inks = [color.ink, color.inkSoft, ...shades.map(({ ink }) => ink)];
-    const tinted = shades.map(({ fill, tint }) => Color(color.card).mix(Color(fill), Color(tint).alpha()).hex());
-    const grounds = [color.page, color.pageWash, color.card, color.sheet, ...shades.map(({ wash }) => wash), ...tinted];
+    const tinted = shades.map(({ fill, tint }) => Color(color.pane).mix(Color(fill), Color(tint).alpha()).hex());
+    const grounds = [color.page, color.pageWash, color.pane, color.sheet, ...shades.map(({ wash }) => wash), ...tinted];
     expect(unreadable(inks, grounds)).toEqual([]);
   });
 

@@ -40,7 +40,7 @@ const MoreBadge = styled.View`
   bottom: 0;
   padding: 1px 5px;
   border-top-left-radius: ${corner.small}px;
-  background-color: ${({ theme }) => theme.color.card};
+  background-color: ${({ theme }) => theme.color.pane};
 `;
 
 /** The first photo, or the one that is being sent, with its progress. */

@@ -20,12 +20,12 @@ const EMBLEMS = {
 export function Medal({ badgeCode, color, size = 48 }) {
   const theme = useTheme();
   const { fill, onFill, ink, wash } = theme.memberShades(color);
-  const { card, track } = theme.color;
+  const { pane, track } = theme.color;
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 64 64">
         <Path d={RIBBONS} fill={color ? ink : track} opacity={color ? 0.6 : 0.35} />
-        <Circle cx={32} cy={28} r={25} fill={color ? fill : card} stroke={color ? wash : track} strokeWidth={1.5} />
+        <Circle cx={32} cy={28} r={25} fill={color ? fill : pane} stroke={color ? wash : track} strokeWidth={1.5} />
         {color && <Circle cx={32} cy={28} r={20.5} fill="none" stroke={onFill} strokeOpacity={0.3} strokeWidth={1.2} />}
         <Path d={EMBLEMS[badgeCode]} fill={color ? onFill : track} fillRule="evenodd" />
       </Svg>

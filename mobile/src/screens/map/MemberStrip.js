@@ -20,10 +20,10 @@ const Chip = styled(Tappable)(({ theme, $shades }) => ({
   minWidth: 56,
   maxWidth: 210,
   minHeight: 56,
-  borderRadius: corner.full,
+  borderRadius: corner.round,
   borderWidth: 1,
   borderColor: $shades?.fill ?? theme.color.hairline,
-  backgroundColor: $shades?.wash ?? theme.color.card,
+  backgroundColor: $shades?.wash ?? theme.color.pane,
 }));
 
 function MemberChip({ member, now, isChosen, onPress }) {

@@ -24,7 +24,7 @@ const FACE_ROW_WIDTH = 120;
 function Face({ member, now, size, style }) {
   const theme = useTheme();
   const ring = isStale(member.location, now) ? { borderStyle: 'dashed', borderWidth: 2 } : { borderWidth: 3 };
-  const rim = { padding: 2, borderRadius: corner.full, backgroundColor: theme.color.card };
+  const rim = { padding: 2, borderRadius: corner.round, backgroundColor: theme.color.pane };
   return (
     <View style={[rim, style]}>
       <MemberAvatar member={member} mood={moodOf(member, now)} size={size} style={ring} />
@@ -130,14 +130,14 @@ export function ClusterPin({ place, members, caption, now, onPress }) {
   const names = members.map(({ nickname }) => nickname).join(', ');
   const faces = members.length > MOST_FACES ? members.slice(0, MOST_FACES - 1) : members;
   const oldest = members.map(({ location }) => location).reduce((a, b) => (a.recordedAt < b.recordedAt ? a : b));
-  const { card, track } = theme.color;
+  const { pane, track } = theme.color;
   const plate = {
     gap: 2,
     padding: 3,
     borderRadius: corner.large,
     borderWidth: 1.5,
     borderColor: track,
-    backgroundColor: card,
+    backgroundColor: pane,
     boxShadow: shadowIn(theme),
   };
 

@@ -13,7 +13,7 @@ export function PlacePin({ place, label, color, icon = 'flag' }) {
   return (
     <MapMarker testID="place-pin" place={place} label={label} look={fill} layer={LAYER.chosen}>
       <Upright>
-        <View style={{ padding: 9, borderRadius: corner.full, backgroundColor: fill, boxShadow: shadowIn(theme) }}>
+        <View style={{ padding: 9, borderRadius: corner.round, backgroundColor: fill, boxShadow: shadowIn(theme) }}>
           <Icon name={icon} size={16} color={onFill} style={{ width: 16, height: 16, lineHeight: 16 }} />
         </View>
         <Tip $color={fill} />

@@ -17,10 +17,10 @@ export const Tag = styled.View(({ theme, $edge, $ground }) => ({
   maxWidth: TAG_WIDTH.long,
   paddingVertical: 3,
   paddingHorizontal: space.tight,
-  borderRadius: corner.full,
+  borderRadius: corner.round,
   borderWidth: 1,
   borderColor: $edge ?? theme.color.hairline,
-  backgroundColor: $ground ?? theme.color.card,
+  backgroundColor: $ground ?? theme.color.pane,
 }));
 
 /** Text on a map cannot reflow, so it grows only a little with the system's text size. */

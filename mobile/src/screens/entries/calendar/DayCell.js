@@ -15,7 +15,7 @@ const Disc = styled.View(({ $ground }) => ({
   minHeight: 30,
   alignItems: 'center',
   justifyContent: 'center',
-  borderRadius: corner.full,
+  borderRadius: corner.round,
   backgroundColor: $ground,
 }));
 

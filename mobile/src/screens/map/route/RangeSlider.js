@@ -19,7 +19,7 @@ const Track = styled.View(({ theme }) => ({
 const Grip = styled.View(({ theme }) => ({
   width: GRIP_WIDTH,
   height: TARGET - 4,
-  borderRadius: corner.full,
+  borderRadius: corner.round,
   borderWidth: 2,
   borderColor: theme.color.onAccent,
   backgroundColor: theme.color.accent,

@@ -20,7 +20,7 @@ const Dot = styled.View(({ theme, $color }) => ({
   borderRadius: 6,
   borderWidth: 3,
   borderColor: $color,
-  backgroundColor: theme.color.card,
+  backgroundColor: theme.color.pane,
 }));
 
 const timeOf = ({ at, until }, t) =>
