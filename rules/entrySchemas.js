@@ -1,10 +1,10 @@
 import { DateTime } from 'luxon';
-import { array, object } from 'yup';
+import { object } from 'yup';
 import { isDay } from './days.js';
 import {
   ZONED_INSTANT,
   flag,
-  identifier,
+  idList,
   latitude,
   longitude,
   name,
@@ -60,11 +60,6 @@ const dayOrInstant = (label) =>
     );
 
 const choice = (label, values) => verbatim(label).oneOf(values, `${label} must be one of ${values.join(', ')}`);
-
-const idList = (label) =>
-  array(identifier(label).required())
-    .typeError(`${label}s must be a list`)
-    .transform((ids) => (Array.isArray(ids) ? [...new Set(ids)] : ids));
 
 const fields = {
   type: choice('Type', ENTRY_TYPES),
