@@ -56,6 +56,16 @@ test('an empty calendar is ready at a cold start too', async () => {
   expect(phone.app.getView().isReady).toBe(true);
 });
 
+test('a first pull of several pages shows nothing until it is whole', async () => {
+  const MORE_THAN_A_PAGE = 501;
+  for (let count = 0; count < MORE_THAN_A_PAGE; count++) await putOnServer(BINS);
+  const phone = await home.phoneOf(home.kid);
+  const sizes = new Set();
+  phone.app.useReplica.subscribe(() => sizes.add(phone.app.getView().entries.size));
+  await phone.app.pullChanges();
+  expect([...sizes]).toEqual([0, MORE_THAN_A_PAGE]);
+});
+
 test('a change never flickers back while it is being sent', async () => {
   const id = await putOnServer(BINS);
   const phone = await syncedPhone();

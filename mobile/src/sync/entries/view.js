@@ -4,6 +4,9 @@ import { ALL_KINDS } from './kinds';
 import { overlay } from './overlay';
 import { loadReplica, useReplica } from './replica';
 
+// Half a calendar gives wrong counts, as an entry can come pages before its tick, and each page would redraw it all.
+const NOTHING_YET = { entries: new Map(), marks: new Map(), isComplete: false };
+
 let last = { inputs: [] };
 
 /**
@@ -11,14 +14,10 @@ let last = { inputs: [] };
  * It is the same object until something in it changes.
  */
 export function getView() {
-  const replica = useReplica.getState();
+  const replica = useReplica.getState().isComplete ? useReplica.getState() : NOTHING_YET;
   const operations = getOperations(...ALL_KINDS);
   // An upload's progress is left out, or each step of it would redraw the calendar.
-  const inputs = [
-    replica.entries,
-    replica.isComplete,
-    ...operations.flatMap(({ payload, status }) => [payload, status]),
-  ];
+  const inputs = [replica.entries, ...operations.flatMap(({ payload, status }) => [payload, status])];
   if (inputs.length !== last.inputs.length || inputs.some((input, index) => input !== last.inputs[index])) {
     const view = { ...overlay(replica, operations, useSession.getState().userId), isReady: replica.isComplete };
     last = { inputs, view };
