@@ -1,3 +1,5 @@
+import groupBy from 'lodash/groupBy';
+import keyBy from 'lodash/keyBy';
 import { create } from 'zustand';
 import { http } from '../../api/client';
 import { onFamilyForgotten } from '../../stores/familyStorage';
@@ -21,7 +23,9 @@ function withPages(replica, pages) {
   for (const page of pages) {
     if (page.after === 0) [entries, marks].forEach((map) => map.clear());
     for (const entry of page.entries) entries.set(entry.id, entry);
-    for (const mark of page.marks) marks.set(mark.entryId, { ...marks.get(mark.entryId), [mark.slot]: mark });
+    for (const [entryId, ofEntry] of Object.entries(groupBy(page.marks, 'entryId'))) {
+      marks.set(entryId, { ...marks.get(entryId), ...keyBy(ofEntry, 'slot') });
+    }
     for (const id of page.deletedIds) [entries, marks].forEach((map) => map.delete(id));
     cursor = page.cursor;
     isComplete = (isComplete && page.after !== 0) || !page.hasMore;
