@@ -9,7 +9,7 @@ export const SPOTS = {
   Home: { lat: 51.5794, lng: -0.1236, radiusM: 120 },
   School: { lat: 51.5838, lng: -0.1302, radiusM: 150 },
   Park: { lat: 51.5842, lng: -0.1195, radiusM: 150 },
-  Pool: { lat: 51.5781, lng: -0.1345, radiusM: 100 },
+  Pool: { lat: 51.5781, lng: -0.1148, radiusM: 100 },
   Work: { lat: 51.5712, lng: -0.1148, radiusM: 200 },
   'Nana’s': { lat: 51.5745, lng: -0.1278, radiusM: 100 },
 };
