@@ -21,6 +21,8 @@ const Disc = styled.View(({ $ground }) => ({
 
 const Dot = styled.View(({ $color }) => ({ width: 6, height: 6, borderRadius: 3, backgroundColor: $color }));
 
+// Two rows of them. The day's label names everyone.
+const MOST_DOTS = 10;
 const BAR = { alignSelf: 'stretch', flexDirection: 'row', height: 4 };
 const DOTS = { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 2, maxWidth: 40 };
 
@@ -76,7 +78,7 @@ export const DayCell = memo(function DayCell({
         plan ? <SpanBar key={lane} day={day} occurrence={plan} members={members} /> : <View key={lane} style={BAR} />,
       )}
       <View style={DOTS}>
-        {dots.map((member) => (
+        {dots.slice(0, MOST_DOTS).map((member) => (
           <Dot key={member.id} testID="day-dot" $color={memberShades(member.color).fill} />
         ))}
       </View>
