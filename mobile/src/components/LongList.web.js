@@ -1,10 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
 import { Freeze } from 'react-freeze';
+import { FlatList } from 'react-native';
 
 /**
- * Holds back a FlashList's renders while its screen is covered. A covered screen has no size in a browser, so the list
- * would measure its rows as empty and leave them out.
+ * A covered screen has no size in a browser. FlashList then measures its rows as empty and can leave them out for good.
+ * FlatList measures again, and is held still meanwhile so that it keeps its place.
  */
-export function WhileShown({ children }) {
-  return <Freeze freeze={!useIsFocused()}>{children}</Freeze>;
+export function LongList({ getItemType: _, ...props }) {
+  return (
+    <Freeze freeze={!useIsFocused()}>
+      <FlatList windowSize={3} {...props} />
+    </Freeze>
+  );
 }
