@@ -14,8 +14,10 @@ export const see = (page, text) => shown(page, text).first().waitFor();
 export const seeNo = (page, text) => shown(page, text).first().waitFor({ state: 'detached' });
 
 export const tap = (page, name, role = 'button') => page.getByRole(role, { name }).click();
-export const fill = (page, label, value) =>
-  page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(value);
+
+// A sheet that is sliding away still shows its fields.
+const usable = (page) => page.locator(':not([aria-hidden=true] *)').filter({ visible: true });
+export const fill = (page, label, value) => page.getByLabel(label, { exact: true }).and(usable(page)).fill(value);
 
 export const moveTo = (page, { lat, lng, accuracyM = 10 }) =>
   page.context().setGeolocation({ latitude: lat, longitude: lng, accuracy: accuracyM });

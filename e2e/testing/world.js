@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after } from 'node:test';
 import { chromium } from 'playwright-core';
+import { createFamily } from '../../backend/testing/client.js';
 import { startServerProcess } from '../../backend/testing/serverProcess.js';
 import { findChromium } from '../../scripts/lib/chromium.js';
 import { ensureWebBuild } from '../../scripts/lib/expo.js';
@@ -74,10 +75,21 @@ export async function startBrowser(url) {
   };
 }
 
+/** A notice of each join would slide over the header as the page opens, and could take a tap meant for it. */
+async function settledFamily(server, nicknames) {
+  const members = await createFamily(server, nicknames);
+  for (const member of members) {
+    const [newest] = (await member.ok('GET', '/notifications')).notifications;
+    if (newest) await member.ok('POST', '/notifications/acknowledge', { throughId: newest.id });
+  }
+  return members;
+}
+
 /** The real server, with an up-to-date browser version, and Chromium. Await it at the top of a test file. */
 export async function startWorld(env) {
   await ensureWebBuild();
   const server = await startServerProcess(env);
   after(() => server.close());
+  server.family = (...nicknames) => settledFamily(server, nicknames);
   return { server, open: await startBrowser(server.url) };
 }
