@@ -4,9 +4,10 @@ import { open } from 'node:fs/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { startThread } from '../thread.js';
 
-const EVERY_MS = 500;
-const LONG_LOG_PAGES = 4000;
-const FEW_PAGES = 400;
+// Often, since a commit's own sync waits behind whatever the disk is already writing.
+const EVERY_MS = 100;
+const LONG_LOG_PAGES = 8000;
+const FEW_PAGES = 200;
 const MOST_PASSES = 5;
 
 /** Checkpoints on a thread of its own. `stop(closeDatabase)` ends that, and closes the database at the right moment. */
@@ -15,15 +16,22 @@ export async function startCheckpoints({ file, takeWriteTurn, log }) {
   const handle = await open(file, 'r+');
   const stopping = new AbortController();
 
+  let pages = 0;
+
+  /** Returns whether the log has changed much. SQLite itself syncs the file only when it reaches the log's end. */
+  async function copyAndSync() {
+    const before = pages;
+    pages = await thread.call();
+    if (pages !== before) await handle.datasync();
+    return Math.abs(pages - before) > FEW_PAGES;
+  }
+
   // The log starts afresh only when a checkpoint reaches its end, which on a busy server needs a pause in the writes.
-  // Each pass leaves less for that pause. SQLite syncs the file only in the last, so the others are synced here.
+  // Each pass leaves less for that pause.
   async function checkpoint() {
-    let [before, pages] = [0, await thread.call()];
+    let isBehind = await copyAndSync();
     if (pages < LONG_LOG_PAGES) return;
-    for (let pass = 0; pass < MOST_PASSES && pages - before > FEW_PAGES; pass++) {
-      await handle.datasync();
-      [before, pages] = [pages, await thread.call()];
-    }
+    for (let pass = 0; pass < MOST_PASSES && isBehind; pass++) isBehind = await copyAndSync();
     await takeWriteTurn(thread.call);
   }
 
