@@ -141,10 +141,14 @@ test('a long list draws only the rows in view, and keeps its place under an entr
     await addEntry(mum, { title: `Round ${hour}`, start: march(12, `${hour}:00`), repeat: 'daily' });
   const page = await openTab(await open(t, mum), 'Calendar');
   await tap(page, 'Show the agenda');
-  await rowOf(page, 'Round 10').first().hover();
-  await page.mouse.wheel(0, 1500);
-  const isScrolled = () => [...document.querySelectorAll('div')].some(({ scrollTop }) => scrollTop === 1500);
-  await page.waitForFunction(isScrolled);
+  await see(page, 'Tomorrow');
+  const list = await rowOf(page, 'Round 10')
+    .first()
+    .evaluateHandle((node) => {
+      while (getComputedStyle(node).overflowY !== 'auto') node = node.parentElement;
+      return node;
+    });
+  await page.waitForFunction((node) => ((node.scrollTop = 1500), node.scrollTop === 1500), list);
 
   // A row that is clear of the header and the tab bar, so that clicking it scrolls nothing.
   const rowInView = (title) =>
@@ -158,6 +162,6 @@ test('a long list draws only the rows in view, and keeps its place under an entr
   await tap(page, 'Save');
   await tap(page, 'Back');
   await page.waitForFunction(rowInView, 'Tea');
-  await page.waitForFunction(isScrolled);
+  await page.waitForFunction((node) => node.scrollTop === 1500, list);
   assert.ok((await page.getByRole('group').count()) < 50);
 });

@@ -17,8 +17,9 @@ function project(platform) {
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/testing/installFakes.js'],
     setupFilesAfterEnv: ['<rootDir>/testing/tidyUp.js'],
     transformIgnorePatterns: [packagesToSkip.replace('(?!(', `(?!(${ESM_PACKAGES.join('|')}|`), ...alsoSkipped],
-    // Node's build of axios makes real requests, where the phone's needs a native XMLHttpRequest.
     moduleNameMapper: {
+      '\\.css$': '<rootDir>/testing/styleSheet.js',
+      // Node's build of axios makes real requests, where the phone's needs a native XMLHttpRequest.
       '^axios$': path.join(path.dirname(require.resolve('axios/package.json')), 'dist/node/axios.cjs'),
     },
   };

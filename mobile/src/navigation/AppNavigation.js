@@ -8,6 +8,7 @@ import { SheetHost } from '../components/Sheet';
 import { useFarewell } from '../hooks/useFarewell';
 import { useStage } from '../hooks/useStage';
 import { familyScope, isInFamily, useSession } from '../stores/session';
+import './coveredScreens.css';
 import { MemberTabs } from './MemberTabs';
 import { linkingAt, runtimes, screensAt, startAt } from './routes';
 import { Viewport } from './Viewport';

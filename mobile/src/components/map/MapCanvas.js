@@ -36,7 +36,7 @@ function MeasuredMap({ places, focusKey, maxZoom = 16, frame, children, ...surfa
 export function MapCanvas({ inset, style, ...props }) {
   const theme = useTheme();
   const [size, setSize] = useState(null);
-  // A screen that is covered by another measures nothing.
+  // Places cannot be fitted into a frame with no size.
   const measure = ({ width, height }) => width > 0 && height > 0 && setSize({ width, height });
 
   return (

@@ -25,7 +25,7 @@ function createMap(element, { camera, still, t }) {
     zoomSnap: ZOOM.step,
     zoomControl: false,
     attributionControl: false,
-    // A covered screen has no size, so the frame says when to measure.
+    // The frame can change while the window does not, so it says when to measure.
     trackResize: false,
     worldCopyJump: true,
     renderer: L.svg({ padding: 0.5 }),

@@ -1,0 +1,1 @@
+// Metro gives a phone an empty module for each style sheet.
