@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
+import { MINUTE } from '@family/rules/durations';
 import { until } from '../backend/testing/until.js';
 import { addEntry, march, openEntry, openTab, rowOf, setClock } from './testing/entries.js';
 import { assertAccessible, fill, goOffline, goOnline, see, seeNo, tap } from './testing/page.js';
@@ -107,4 +108,25 @@ test("Member Detail lists that member's week, and adds to it", async (t) => {
   await fill(page, 'Title', 'Sleepover');
   await tap(page, 'Save');
   await rowOf(page, 'Sleepover').getByText('Kid').waitFor();
+});
+
+test("an entry's alert shows on its assignee's open page, and opens the entry", async (t) => {
+  const [mum, kid] = await server.family('Mum', 'Kid');
+  const due = march(12, '18:00');
+  await addEntry(mum, {
+    title: 'Pack your bag',
+    note: 'And the recorder',
+    due,
+    alertMinutes: 10,
+    assigneeIds: [kid.id],
+  });
+  const page = await open(t, kid);
+  await page.clock.install();
+  await page.goto('/todos');
+  await see(page, 'Today 18:00 · 10 points');
+  await page.clock.runFor(2000);
+
+  await page.clock.fastForward(20 * MINUTE);
+  await page.getByRole('alert').filter({ hasText: 'Pack your bag' }).getByText('Due 18:00').click();
+  await see(page, 'And the recorder');
 });
