@@ -14,7 +14,7 @@ import {
   setClock,
   storedEntries,
 } from './testing/entries.js';
-import { assertAccessible, fill, goOffline, goOnline, see, seeNo, tap } from './testing/page.js';
+import { assertAccessible, fill, goOffline, goOnline, see, seeNo, tap, tapToLeave } from './testing/page.js';
 import { startWorld } from './testing/world.js';
 
 const { server, open } = await startWorld();
@@ -48,7 +48,7 @@ test('acceptance 10: an entry made offline with an image is pending, outlasts a 
   await see(page, 'Offline');
   await startPlan(page, 'School play', [await picture('teal', { width: 3000, height: 1500 })]);
   await see(page, 'Photos · 1 of 4');
-  await tap(page, 'Save');
+  await tapToLeave(page, 'Save');
   await rowOf(page, 'School play').getByText('Pending').waitFor();
 
   await page.reload();
@@ -74,7 +74,7 @@ test('an image that is refused leaves the entry saved, with a retry chip that ou
   await fill(page, 'Note', 'Penguins at noon');
   await choosePhotos(page, [await picture('orange', { width: 123 })]);
   await see(page, 'Photos · 1 of 4');
-  await tap(page, 'Save');
+  await tapToLeave(page, 'Save');
   await see(page, 'Pending');
 
   const imageKeys = await Promise.all(['red', 'green', 'blue', 'grey'].map((color) => upload(dad, color)));

@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { choosePhotos, march, openEntry, openTab, picture, rowOf, seePicture, setClock } from './testing/entries.js';
-import { fill, goOffline, goOnline, moveTo, see, seeNo, shown, tap } from './testing/page.js';
+import { fill, goOffline, goOnline, moveTo, see, seeNo, shown, tap, tapToLeave } from './testing/page.js';
 import { startWorld } from './testing/world.js';
 
 const { server, open } = await startWorld();
@@ -59,7 +59,7 @@ async function addSpot(page, name, place) {
   await pasteCoordinates(page, place);
   await page.getByRole('dialog').waitFor({ state: 'detached' });
   await fill(page, 'Name', name);
-  await tap(page, 'Save spot');
+  await tapToLeave(page, 'Save spot');
 }
 
 /** A new entry starts as its author's, so `toggled` names them too if it is for someone else. */
@@ -116,7 +116,7 @@ on(SUNDAY, '18:00', 'Sunday: three members set up, and mark the three spots of t
 
   await tap(cardOf(mum, 'Mum'), 'Make a spot here');
   await fill(mum, 'Name', 'Home');
-  await tap(mum, 'Save spot');
+  await tapToLeave(mum, 'Save spot');
   await see(cardOf(dad, 'Sam'), 'At Home');
   await mum.goto('/spots');
   await addSpot(mum, 'School', SCHOOL);

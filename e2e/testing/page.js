@@ -15,6 +15,13 @@ export const seeNo = (page, text) => shown(page, text).first().waitFor({ state: 
 
 export const tap = (page, name, role = 'button') => page.getByRole(role, { name }).click();
 
+/** Taps a button that closes its screen. The address follows a moment later, and would cancel a `goto` or a reload. */
+export async function tapToLeave(page, name) {
+  const left = page.url();
+  await tap(page, name);
+  await page.waitForURL(({ href }) => href !== left);
+}
+
 // A sheet that is sliding away still shows its fields.
 const usable = (page) => page.locator(':not([aria-hidden=true] *)').filter({ visible: true });
 export const fill = (page, label, value) => page.getByLabel(label, { exact: true }).and(usable(page)).fill(value);
