@@ -24,6 +24,7 @@ test('one member buys the plan, and another sees at once who subscribes', async 
 
   await tap(buyer, 'Get the regular plan');
   await see(buyer, 'You subscribe for the whole family');
+  await see(buyer.getByRole('status'), 'Your family has the regular plan');
   await see(other, 'Ben subscribes for the whole family');
   await seeNo(other, 'Get the regular plan');
   await assertAccessible(other);

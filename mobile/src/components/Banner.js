@@ -6,6 +6,7 @@ import { Column } from './Layout';
 import { Txt } from './Txt';
 
 const ICONS = { accent: 'information-circle', good: 'checkmark-circle', caution: 'warning', danger: 'alert-circle' };
+const ROLES = { good: 'status', danger: 'alert' };
 
 const Strip = styled.View`
   flex-direction: row;
@@ -21,7 +22,7 @@ const Strip = styled.View`
 export function Banner({ tone = 'caution', icon, title, message, actionLabel, onAction, busy, style }) {
   const { tones } = useTheme();
   return (
-    <Strip $shades={tones[tone]} role={tone === 'danger' ? 'alert' : undefined} style={style}>
+    <Strip $shades={tones[tone]} role={ROLES[tone]} style={style}>
       <Icon name={icon ?? ICONS[tone] ?? ICONS.accent} tone={tone} />
       <Column $grow $gap={2}>
         {title ? (

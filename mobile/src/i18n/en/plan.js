@@ -18,7 +18,7 @@ export const plan = {
   terms: 'It renews each month until you cancel it in the store, which shows the price before you pay.',
   pricedTerms: '{{price}} a month. It renews until you cancel it in the store.',
   localTerms: 'This server gives 30 days without payment.',
-  upgraded: 'Your family has the regular plan',
+  upgraded: 'Done. Your family has the regular plan.',
   pending: 'The store is waiting for approval or payment. The plan starts when you open the app after that.',
   nothing: 'There is no subscription to restore. It works on a phone with the store account that paid.',
   failed: 'That did not go through',

@@ -45,7 +45,7 @@ afterAll(() => {
 
 const tap = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
 const tierOnServer = async () => (await mum.api.get('/billing/status')).data.plan.tier;
-const seeUpgrade = () => screen.findByText('Your family has the regular plan');
+const seeUpgrade = () => screen.findByText('Done. Your family has the regular plan.');
 const failWith = (code) => () => {
   throw Object.assign(new Error(code), { code });
 };

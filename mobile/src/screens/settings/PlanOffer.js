@@ -4,10 +4,12 @@ import { buyPlan, restorePlan, sellerOf, usePrice } from '../../api/billing';
 import { ApiError } from '../../api/client';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { showFailure, showNotice } from '../../components/notice';
+import { showFailure } from '../../components/notice';
 import { Txt } from '../../components/Txt';
 import { store } from '../../device/purchases';
 import { useSession } from '../../stores/session';
+
+const OUTCOME_TONES = { upgraded: 'good', pending: 'accent', nothing: 'accent' };
 
 function Outcome({ attempt }) {
   const { t } = useTranslation();
@@ -23,7 +25,7 @@ function Outcome({ attempt }) {
       />
     );
   }
-  return ['pending', 'nothing'].includes(outcome) ? <Banner tone="accent" message={t(`plan.${outcome}`)} /> : null;
+  return OUTCOME_TONES[outcome] ? <Banner tone={OUTCOME_TONES[outcome]} message={t(`plan.${outcome}`)} /> : null;
 }
 
 /** Buying, restoring and managing the subscription, or why this device cannot. */
@@ -33,10 +35,7 @@ export function PlanOffer({ status }) {
   const { data: price } = usePrice(status);
   const isFree = status.plan.tier === 'free';
   const isSubscriber = useSession((session) => session.userId === status.plan.subscriberId);
-  const attempt = useMutation({
-    mutationFn: (action) => action(status),
-    onSuccess: (outcome) => outcome === 'upgraded' && showNotice({ tone: 'good', title: t('plan.upgraded') }),
-  });
+  const attempt = useMutation({ mutationFn: (action) => action(status) });
   const running = (action) => ({
     busy: attempt.isPending && attempt.variables === action,
     onPress: () => attempt.isPending || attempt.mutate(action),
