@@ -1,6 +1,7 @@
 import { execFile } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
 import { createStorage } from './storage.js';
+import { tidyUp } from './tidyUp.js';
 
 /** Runs `commands/<name>.js` as an operator would. Gives `{ code, output }`. */
 export function command(name, { DATA_DIR, DATABASE_URL }, ...args) {
@@ -18,6 +19,6 @@ export function command(name, { DATA_DIR, DATABASE_URL }, ...args) {
 /** The settings of an empty installation that lasts as long as the test. */
 export async function emptyInstallation(t) {
   const { env, remove } = await createStorage();
-  t.after(remove);
+  tidyUp(t, remove);
   return env;
 }

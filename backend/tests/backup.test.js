@@ -13,6 +13,7 @@ import { createHousehold } from '../testing/household.js';
 import { say } from '../testing/messages.js';
 import { startServerProcess } from '../testing/serverProcess.js';
 import { withStoredData } from '../testing/storedData.js';
+import { tidyUp } from '../testing/tidyUp.js';
 import { eventTypes, fixAt, routePath } from '../testing/walking.js';
 import { startWorkload } from '../testing/workload.js';
 
@@ -37,7 +38,7 @@ async function startRestored(t, backup, overrides) {
   const env = { ...(await emptyInstallation(t)), ...overrides };
   await succeed('restore', env, backup);
   const restored = await startServerProcess(env);
-  t.after(() => restored.close());
+  tidyUp(t, () => restored.close());
   await restored.advance(server.aheadMs);
   return restored;
 }

@@ -3,14 +3,16 @@ import pg from 'pg';
 import { findOwner, startPostgres } from '../testing/postgresServer.js';
 import { startServerProcess } from '../testing/serverProcess.js';
 import { assertSurvivesFilling, mountSmallDisk, whyNoSmallDisk } from '../testing/smallDisk.js';
+import { tidyUp } from '../testing/tidyUp.js';
 
 const skip = whyNoSmallDisk(findOwner());
 
 // With no room for its write-ahead log PostgreSQL stops instead, which databaseRestart.postgres.js covers.
 test("when the disk of PostgreSQL's tables fills, it answers 503, recovers and loses nothing", { skip }, async (t) => {
   const disk = await mountSmallDisk(findOwner());
+  tidyUp(t, disk.close);
   const postgres = await startPostgres();
-  t.after(() => postgres.close().finally(disk.close));
+  tidyUp(t, postgres.close);
   const admin = new pg.Client(postgres.url);
   await admin.connect();
   await admin.query(`create tablespace small location ${pg.escapeLiteral(disk.fromOutside)}`);
@@ -18,6 +20,6 @@ test("when the disk of PostgreSQL's tables fills, it answers 503, recovers and l
   await admin.end();
 
   const server = await startServerProcess({ DATABASE_URL: new URL('cramped', postgres.url).href });
-  t.after(() => server.close());
+  tidyUp(t, () => server.close());
   await assertSurvivesFilling(server, disk);
 });

@@ -8,6 +8,7 @@ import { command, emptyInstallation } from '../testing/commands.js';
 import { createHousehold } from '../testing/household.js';
 import { startServerProcess } from '../testing/serverProcess.js';
 import { withStoredData } from '../testing/storedData.js';
+import { tidyUp } from '../testing/tidyUp.js';
 import { eventTypes, fixAt } from '../testing/walking.js';
 
 requirePostgres();
@@ -40,7 +41,7 @@ test('after the move, the same sign-ins see the same things, and ids and spot st
   assert.deepEqual({ ...counters, ...(await withStoredData(onSqlite, readCounters)) }, counters);
 
   const onPostgres = await startServerProcess(env);
-  t.after(() => onPostgres.close());
+  tidyUp(t, () => onPostgres.close());
   const [child, organiser] = [household.child, household.organiser].map((member) => through(onPostgres, member));
   assert.deepEqual(await household.read(child), beforeTheMove);
   await child.upload([fixAt(900, onPostgres.now() + 4 * MINUTE)]);
