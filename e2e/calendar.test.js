@@ -159,6 +159,7 @@ test('a long list draws only the rows in view, and keeps its place under an entr
   await (await page.waitForFunction(rowInView, 'Round')).click();
   await tap(page, 'Edit');
   await fill(page, 'Title', 'Tea');
+  assert.ok((await list.evaluate((node) => node.clientHeight)) > 0, 'a covered list keeps its size');
   await tap(page, 'Save');
   await tap(page, 'Back');
   await page.waitForFunction(rowInView, 'Tea');
