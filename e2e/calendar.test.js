@@ -148,7 +148,10 @@ test('a long list draws only the rows in view, and keeps its place under an entr
       while (getComputedStyle(node).overflowY !== 'auto') node = node.parentElement;
       return node;
     });
-  await page.waitForFunction((node) => ((node.scrollTop = 1500), node.scrollTop === 1500), list);
+  const untilScrolled = () => page.waitForFunction((node) => node.scrollTop === 1500, list);
+  await rowOf(page, 'Round 10').first().hover();
+  await page.mouse.wheel(0, 1500);
+  await untilScrolled();
 
   // A row that is clear of the header and the tab bar, so that clicking it scrolls nothing.
   const rowInView = (title) =>
@@ -163,6 +166,6 @@ test('a long list draws only the rows in view, and keeps its place under an entr
   await tap(page, 'Save');
   await tap(page, 'Back');
   await page.waitForFunction(rowInView, 'Tea');
-  await page.waitForFunction((node) => node.scrollTop === 1500, list);
+  await untilScrolled();
   assert.ok((await page.getByRole('group').count()) < 50);
 });
