@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
+import { tidyUp } from '../testing/tidyUp.js';
 import { openSqlite, sqliteFile } from './sqlite.js';
 
 const ROW_BYTES = 100_000;
@@ -13,7 +14,7 @@ const MOST_ROWS = 1800;
 
 test('the log is used again while writes go on, and closing leaves all of them in the file', async (t) => {
   const dataDir = mkdtempSync(join(tmpdir(), 'family-checkpoints-'));
-  t.after(() => rmSync(dataDir, { recursive: true }));
+  tidyUp(t, () => rmSync(dataDir, { recursive: true }));
   const logFile = `${sqliteFile(dataDir)}-wal`;
   const db = openSqlite(dataDir, { warn: assert.fail, error: assert.fail });
   await db.startUpkeep();
@@ -30,6 +31,6 @@ test('the log is used again while writes go on, and closing leaves all of them i
   assert.ok(rows < MOST_ROWS, 'the log only grew');
   assert.equal(existsSync(logFile), false);
   const reopened = openSqlite(dataDir);
-  t.after(reopened.close);
+  tidyUp(t, reopened.close);
   assert.deepEqual((await sql`select count(*) as count from filler`.execute(reopened.read)).rows, [{ count: rows }]);
 });
