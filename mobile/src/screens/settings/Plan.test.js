@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { DAY } from '@family/rules/durations';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { App } from '../../../App';
 import { thisPhone } from '../../../testing/phone';
 import { startServer } from '../../../testing/server';
@@ -45,7 +45,8 @@ afterAll(() => {
 
 const tap = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
 const tierOnServer = async () => (await mum.api.get('/billing/status')).data.plan.tier;
-const seeUpgrade = () => screen.findByText('Done. Your family has the regular plan.');
+const UPGRADED = 'Done. Your family has the regular plan.';
+const seeUpgrade = () => screen.findByText(UPGRADED);
 const failWith = (code) => () => {
   throw Object.assign(new Error(code), { code });
 };
@@ -61,6 +62,7 @@ test("buying shows the store's sheet, has the server verify it, and only then fi
   await openPlan();
   await tap('Get the regular plan');
   await seeUpgrade();
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(UPGRADED);
   expect([await tierOnServer(), shop.owned[0].isFinished]).toEqual(['regular', true]);
   await tap('Manage your subscription');
   await waitFor(() => expect(shop.openedWith.skuAndroid).toBe('regular_plan'));

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { buyPlan, restorePlan, sellerOf, usePrice } from '../../api/billing';
 import { ApiError } from '../../api/client';
 import { Banner } from '../../components/Banner';
@@ -35,7 +36,10 @@ export function PlanOffer({ status }) {
   const { data: price } = usePrice(status);
   const isFree = status.plan.tier === 'free';
   const isSubscriber = useSession((session) => session.userId === status.plan.subscriberId);
-  const attempt = useMutation({ mutationFn: (action) => action(status) });
+  const attempt = useMutation({
+    mutationFn: (action) => action(status),
+    onSuccess: (outcome) => outcome === 'upgraded' && AccessibilityInfo.announceForAccessibility(t('plan.upgraded')),
+  });
   const running = (action) => ({
     busy: attempt.isPending && attempt.variables === action,
     onPress: () => attempt.isPending || attempt.mutate(action),
