@@ -1,9 +1,9 @@
 import { Cron } from 'croner';
-import { jobs as billingJobs } from './services/billing.js';
-import { cleanUp } from './services/cleanup.js';
+import { jobs as billingJobs } from './services/billing/billing.js';
+import { cleanUp } from './services/upkeep/cleanup.js';
 import { jobs as entryJobs } from './services/entries/jobs.js';
 import { jobs as messageJobs } from './services/messages/jobs.js';
-import { jobs as linkJobs } from './services/signInLinks.js';
+import { jobs as linkJobs } from './services/accounts/signInLinks.js';
 
 // Every process runs every job, so each job claims its work in a transaction.
 const JOBS = [

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { DAY } from '@family/rules/durations';
+import { DAY } from '@family/rules/time/durations';
 import { assertAccessible, see, tap } from './testing/page.js';
 import { startWorld } from './testing/world.js';
 

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { until } from '../backend/testing/until.js';
-import { offsetBy } from '../rules/geo.js';
-import { MEMBER_COLORS } from '../rules/palette.js';
+import { offsetBy } from '../rules/location/geo.js';
+import { MEMBER_COLORS } from '../rules/accounts/palette.js';
 import { addEntry, march, openEntry, openTab, rowOf, setClock } from './testing/entries.js';
 import { assertAccessible, fill, see, seeNo, shown, tap } from './testing/page.js';
 import { startWorld } from './testing/world.js';

@@ -5,7 +5,7 @@ import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { MINUTE } from '@family/rules/durations';
+import { MINUTE } from '@family/rules/time/durations';
 import { Client } from '../backend/testing/client.js';
 import { findFreePort } from '../backend/testing/serverProcess.js';
 import { until } from '../backend/testing/until.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { HOUR, MINUTE } from '@family/rules/durations';
+import { HOUR, MINUTE } from '@family/rules/time/durations';
 import { DateTime } from 'luxon';
 import { say, textsOf, threadOf } from '../backend/testing/messages.js';
 import { until } from '../backend/testing/until.js';

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { offsetBy } from '@family/rules/geo';
-import { NAMED_COLORS } from '@family/rules/palette';
+import { offsetBy } from '@family/rules/location/geo';
+import { NAMED_COLORS } from '@family/rules/accounts/palette';
 import { until } from '../backend/testing/until.js';
 import { assertAccessible, fill, moveTo, see, seeNo, tap } from './testing/page.js';
 import { startWorld } from './testing/world.js';

@@ -6,7 +6,7 @@ import { existsSync, mkdirSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
-import { offsetBy } from '@family/rules/geo';
+import { offsetBy } from '@family/rules/location/geo';
 import { createFamily } from '../backend/testing/client.js';
 import { findFreePort } from '../backend/testing/serverProcess.js';
 import { until } from '../backend/testing/until.js';

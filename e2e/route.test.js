@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { MINUTE } from '@family/rules/durations';
-import { offsetBy } from '@family/rules/geo';
+import { MINUTE } from '@family/rules/time/durations';
+import { offsetBy } from '@family/rules/location/geo';
 import { DateTime } from 'luxon';
 import { until } from '../backend/testing/until.js';
 import { assertAccessible, screenshot, see, tap } from './testing/page.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { MINUTE } from '@family/rules/durations';
-import { metresBetween, offsetBy } from '@family/rules/geo';
+import { MINUTE } from '@family/rules/time/durations';
+import { metresBetween, offsetBy } from '@family/rules/location/geo';
 import { until } from '../backend/testing/until.js';
 import { assertAccessible, goOffline, goOnline, moveTo, see, seeNo, shown, tap } from './testing/page.js';
 import { startWorld } from './testing/world.js';

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { MINUTE } from '@family/rules/durations';
-import { offsetBy } from '@family/rules/geo';
-import { NAMED_COLORS } from '@family/rules/palette';
+import { MINUTE } from '@family/rules/time/durations';
+import { offsetBy } from '@family/rules/location/geo';
+import { NAMED_COLORS } from '@family/rules/accounts/palette';
 import { assertAccessible, goOffline, goOnline, moveTo, see, seeNo, shown, tap } from './testing/page.js';
 import { startWorld } from './testing/world.js';
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
-import { MINUTE } from '@family/rules/durations';
+import { MINUTE } from '@family/rules/time/durations';
 import { until } from '../backend/testing/until.js';
 import { addEntry, march, openEntry, openTab, rowOf, setClock } from './testing/entries.js';
 import { assertAccessible, fill, goOffline, goOnline, see, seeNo, tap } from './testing/page.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { email } from './accountSchemas.js';
+import { email } from './accounts/accountSchemas.js';
 import { idList, instant, longitude, name } from './fields.js';
 
 test('a number may come as text, but is never pieced together', () => {

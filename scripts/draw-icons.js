@@ -1,7 +1,7 @@
 // Redraws mobile/assets: node scripts/draw-icons.js
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
-import { ACCENT_COLORS, NAMED_COLORS } from '@family/rules/palette';
+import { ACCENT_COLORS, NAMED_COLORS } from '@family/rules/accounts/palette';
 import sharp from 'sharp';
 
 const FOLDER = join(import.meta.dirname, '../mobile/assets');

@@ -1,6 +1,6 @@
 // Retakes the README's picture from the demo: node scripts/take-screenshots.js
 import { join } from 'node:path';
-import { MINUTE } from '@family/rules/durations';
+import { MINUTE } from '@family/rules/time/durations';
 import { chromium } from 'playwright-core';
 import sharp from 'sharp';
 import { fill, see, SIZES, tap } from '../e2e/testing/page.js';

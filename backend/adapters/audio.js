@@ -1,7 +1,7 @@
 import { execFile } from 'node:child_process';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import { SECOND } from '@family/rules/durations';
+import { SECOND } from '@family/rules/time/durations';
 
 const COMMAND = ['--max-old-space-size=96', join(import.meta.dirname, 'measureAudio.js')];
 const TIME_LIMIT_MS = 30 * SECOND;

@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { chmod, mkdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { SECOND } from '@family/rules/durations';
+import { SECOND } from '@family/rules/time/durations';
 import nodemailer from 'nodemailer';
 
 // A phone waits 20 seconds for the server, and nodemailer's own limits run to minutes.

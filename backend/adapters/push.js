@@ -1,4 +1,4 @@
-import { savePushToken } from '../models/pushTokens.js';
+import { savePushToken } from '../models/accounts/pushTokens.js';
 
 /** The `PushSender` that needs no vendor: it logs ids and sends the notification down the readers' sockets. */
 export const createLocalPushSender = ({ db, log, realtime }) => ({

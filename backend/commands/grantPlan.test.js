@@ -3,7 +3,7 @@ import { execFile } from 'node:child_process';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { promisify } from 'node:util';
-import { DAY } from '@family/rules/durations';
+import { DAY } from '@family/rules/time/durations';
 import { startServerProcess } from '../testing/serverProcess.js';
 
 const server = await startServerProcess({ BILLING: 'stores' });

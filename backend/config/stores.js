@@ -1,6 +1,6 @@
 import { createPrivateKey } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { SECOND } from '@family/rules/durations';
+import { SECOND } from '@family/rules/time/durations';
 import { boolean, object, string } from 'yup';
 import { amount, neededWith, webAddress } from './fields.js';
 

@@ -4,7 +4,7 @@ import { basename, join } from 'node:path';
 import { writeCounter } from '../database/catalog.js';
 import { migrate } from '../database/migrate.js';
 import { sqliteFile } from '../database/sqlite.js';
-import { restartFeeds } from '../models/calendars.js';
+import { restartFeeds } from '../models/entries/calendars.js';
 import { moveToPostgres, withDatabase } from './databases.js';
 import { copyNewFiles, listFiles, mediaFolder, syncFiles, syncFolder, withWorkFolder } from './files.js';
 import { verifyBackup } from './manifest.js';

@@ -1,7 +1,7 @@
 import rateLimit from '@fastify/rate-limit';
 import { conflict, noFamily, signedOut, tooFast } from '../errors.js';
-import { authenticate } from '../services/sessions.js';
-import { hashToken } from '../services/tokens.js';
+import { authenticate } from '../services/accounts/sessions.js';
+import { hashToken } from '../services/accounts/tokens.js';
 
 const DEFAULT_PER_MINUTE = 600;
 const QUIET = { 'x-ratelimit-limit': false, 'x-ratelimit-remaining': false, 'x-ratelimit-reset': false };

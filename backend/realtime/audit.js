@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import lodash from 'lodash';
-import { listListeners } from '../models/listeners.js';
+import { listListeners } from '../models/accounts/listeners.js';
 import { roomsOf } from './rooms.js';
 
 const AUDIT_EVERY_MS = 10_000;

@@ -1,8 +1,8 @@
-import { ALERT_TOGGLES, DEVICE_ISSUES } from '@family/rules/accountSchemas';
-import { ENTRY_TYPES, REPEATS } from '@family/rules/entrySchemas';
-import { MEMBER_COLORS } from '@family/rules/palette';
-import { TIERS } from '@family/rules/plans';
-import { BADGES } from '@family/rules/scoring';
+import { ALERT_TOGGLES, DEVICE_ISSUES } from '@family/rules/accounts/accountSchemas';
+import { ENTRY_TYPES, REPEATS } from '@family/rules/entries/entrySchemas';
+import { MEMBER_COLORS } from '@family/rules/accounts/palette';
+import { TIERS } from '@family/rules/billing/tiers';
+import { BADGES } from '@family/rules/entries/scoring';
 import lodash from 'lodash';
 import {
   DAY,

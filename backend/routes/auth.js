@@ -1,6 +1,6 @@
-import { signInSchema, signUpSchema } from '@family/rules/accountSchemas';
-import { signIn, signUp } from '../services/accounts.js';
-import { signOut } from '../services/sessions.js';
+import { signInSchema, signUpSchema } from '@family/rules/accounts/accountSchemas';
+import { signIn, signUp } from '../services/accounts/accounts.js';
+import { signOut } from '../services/accounts/sessions.js';
 
 const config = { access: 'public', perMinute: 20 };
 

@@ -1,5 +1,5 @@
-import { purchaseSchema } from '@family/rules/billingSchemas';
-import { readBillingStatus, settlePurchase } from '../services/billing.js';
+import { purchaseSchema } from '@family/rules/billing/billingSchemas';
+import { readBillingStatus, settlePurchase } from '../services/billing/billing.js';
 
 // Each call costs a request to a store.
 const config = { perMinute: 10 };

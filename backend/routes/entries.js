@@ -1,4 +1,4 @@
-import { entryChangeSchema, uuid } from '@family/rules/entrySchemas';
+import { entryChangeSchema, uuid } from '@family/rules/entries/entrySchemas';
 import { cursor, identifier, instant } from '@family/rules/fields';
 import { object } from 'yup';
 import { removeEntry, putEntry, readEntry } from '../services/entries/entries.js';

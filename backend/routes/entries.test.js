@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { DAY, HOUR, MINUTE } from '@family/rules/durations';
+import { DAY, HOUR, MINUTE } from '@family/rules/time/durations';
 import { LIMITS } from '@family/rules/limits';
 import { addEntry, putFields, iso, readEntry, uploadImage } from '../testing/entries.js';
 import { startTestApp } from '../testing/testApp.js';

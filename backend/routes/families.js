@@ -1,6 +1,6 @@
-import { createFamilySchema, familyChangeSchema, inviteSchema, joinFamilySchema } from '@family/rules/familySchemas';
-import { createFamily, editFamily, joinFamily } from '../services/families.js';
-import { previewFamily, readInvite, renewInvite } from '../services/invites.js';
+import { createFamilySchema, familyChangeSchema, inviteSchema, joinFamilySchema } from '@family/rules/accounts/familySchemas';
+import { createFamily, editFamily, joinFamily } from '../services/families/families.js';
+import { previewFamily, readInvite, renewInvite } from '../services/families/invites.js';
 
 const config = { access: 'user' };
 

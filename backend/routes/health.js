@@ -1,4 +1,4 @@
-import { createHealthCheck } from '../services/health.js';
+import { createHealthCheck } from '../services/upkeep/health.js';
 
 export default async function healthRoutes(api, { context }) {
   const checkHealth = createHealthCheck(context);

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { addMonths, dayIn, startOfDay } from '@family/rules/days';
-import { DAY, HOUR, MINUTE } from '@family/rules/durations';
+import { addMonths, dayIn, startOfDay } from '@family/rules/time/days';
+import { DAY, HOUR, MINUTE } from '@family/rules/time/durations';
 import { addEntry, putFields, iso, scoreOf, tick, untick } from '../testing/entries.js';
 import { startTestApp } from '../testing/testApp.js';
 

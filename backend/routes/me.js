@@ -1,7 +1,7 @@
-import { deviceSchema, meChangeSchema, pushTokenSchema } from '@family/rules/accountSchemas';
-import { deleteAccount } from '../services/leaving.js';
-import { readMe } from '../services/me.js';
-import { changeProfile, reportDeviceIssue } from '../services/profile.js';
+import { deviceSchema, meChangeSchema, pushTokenSchema } from '@family/rules/accounts/accountSchemas';
+import { deleteAccount } from '../services/families/leaving.js';
+import { readMe } from '../services/accounts/me.js';
+import { changeProfile, reportDeviceIssue } from '../services/accounts/profile.js';
 
 const config = { access: 'user' };
 

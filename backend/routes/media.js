@@ -1,4 +1,4 @@
-import { uuid } from '@family/rules/entrySchemas';
+import { uuid } from '@family/rules/entries/entrySchemas';
 import { LIMITS } from '@family/rules/limits';
 import multipart from '@fastify/multipart';
 import fastifyStatic from '@fastify/static';

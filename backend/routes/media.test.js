@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import { after, test } from 'node:test';
-import { DAY, HOUR, MINUTE } from '@family/rules/durations';
+import { DAY, HOUR, MINUTE } from '@family/rules/time/durations';
 import { LIMITS } from '@family/rules/limits';
 import sharp from 'sharp';
 import { sweepMedia } from '../services/media/sweep.js';

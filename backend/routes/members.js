@@ -1,8 +1,8 @@
 import { cursor, instant } from '@family/rules/fields';
 import { object, ref } from 'yup';
-import { readRoute, readSpotEvents } from '../services/history.js';
-import { removeMember } from '../services/leaving.js';
-import { readStatus } from '../services/status.js';
+import { readRoute, readSpotEvents } from '../services/location/history.js';
+import { removeMember } from '../services/families/leaving.js';
+import { readStatus } from '../services/location/status.js';
 
 const page = object({ cursor: cursor() });
 const span = object({

@@ -1,6 +1,6 @@
-import { uuid } from '@family/rules/entrySchemas';
+import { uuid } from '@family/rules/entries/entrySchemas';
 import { cursor, identifier } from '@family/rules/fields';
-import { EVERYONE, messageSchema } from '@family/rules/messageSchemas';
+import { EVERYONE, messageSchema } from '@family/rules/messages/messageSchemas';
 import { object } from 'yup';
 import { markReadThrough, readThread, readThreads } from '../services/messages/reading.js';
 import { cancelMessage, acceptMessage } from '../services/messages/sending.js';

@@ -1,6 +1,6 @@
 import { cursor } from '@family/rules/fields';
 import { object } from 'yup';
-import { readInbox, readUnacknowledged } from '../services/inbox.js';
+import { readInbox, readUnacknowledged } from '../services/alerts/inbox.js';
 import { receiveAcknowledgement } from '../services/uploads/index.js';
 
 const config = { access: 'user' };

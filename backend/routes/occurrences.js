@@ -1,5 +1,5 @@
-import { daysBetween } from '@family/rules/days';
-import { day } from '@family/rules/entrySchemas';
+import { daysBetween } from '@family/rules/time/days';
+import { day } from '@family/rules/entries/entrySchemas';
 import { identifier, instant, verbatim } from '@family/rules/fields';
 import { LIMITS } from '@family/rules/limits';
 import { object } from 'yup';

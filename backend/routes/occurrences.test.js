@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { addDays, dayIn, startOfDay } from '@family/rules/days';
-import { MINUTE } from '@family/rules/durations';
+import { addDays, dayIn, startOfDay } from '@family/rules/time/days';
+import { MINUTE } from '@family/rules/time/durations';
 import { addEntry, putFields, iso, listOccurrences, tick } from '../testing/entries.js';
 import { startTestApp } from '../testing/testApp.js';
 

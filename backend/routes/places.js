@@ -1,6 +1,6 @@
 import { latitude, longitude, text } from '@family/rules/fields';
 import { object } from 'yup';
-import { readMapLabels, searchPlaces } from '../services/places.js';
+import { readMapLabels, searchPlaces } from '../services/places/places.js';
 
 // "lat=&lng=" means that the caller does not know where it is.
 const optional = (field) => field.transform((value, given) => (given === '' ? undefined : value));

@@ -1,5 +1,5 @@
-import { linkRequestSchema, linkSchema, redeemSchema } from '@family/rules/signInLinkSchemas';
-import { previewLink, redeemLink, requestLink } from '../services/signInLinks.js';
+import { linkRequestSchema, linkSchema, redeemSchema } from '@family/rules/accounts/signInLinkSchemas';
+import { previewLink, redeemLink, requestLink } from '../services/accounts/signInLinks.js';
 
 const config = { access: 'public', perMinute: 20 };
 

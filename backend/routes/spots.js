@@ -1,5 +1,5 @@
-import { spotChangeSchema, spotSchema } from '@family/rules/spotSchemas';
-import { addSpot, editSpot, readSpots, removeSpot } from '../services/spots.js';
+import { spotChangeSchema, spotSchema } from '@family/rules/location/spotSchemas';
+import { addSpot, editSpot, readSpots, removeSpot } from '../services/location/spots.js';
 
 export default async function spotRoutes(api, { context }) {
   api.get('/spots', { schema: { summary: "List the family's spots" } }, ({ user }) => readSpots(context, user));

@@ -1,4 +1,4 @@
-import { HOUR, MINUTE } from '@family/rules/durations';
+import { HOUR, MINUTE } from '@family/rules/time/durations';
 import { createFamily } from './client.js';
 import { addEntry, picture, tick, uploadImage } from './entries.js';
 import { fromNow, say, speak } from './messages.js';

@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFile, readdir } from 'node:fs/promises';
 import { join } from 'node:path';
-import { DAY, MINUTE } from '@family/rules/durations';
+import { DAY, MINUTE } from '@family/rules/time/durations';
 import { formWith } from './entries.js';
 import { linkIn } from './mailbox.js';
 import { fromNow } from './messages.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { HOUR, SECOND } from '@family/rules/durations';
+import { HOUR, SECOND } from '@family/rules/time/durations';
 import { formWith, picture } from './entries.js';
 import { until } from './until.js';
 import { eventTypes, familyWithHome, fixAt, routePath } from './walking.js';

@@ -3,7 +3,7 @@ import { appendFile, mkdtemp, readdir, rename, rm, stat } from 'node:fs/promises
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
-import { MINUTE } from '@family/rules/durations';
+import { MINUTE } from '@family/rules/time/durations';
 import Sqlite from 'better-sqlite3';
 import lodash from 'lodash';
 import { copyNewFiles, listFiles } from '../operations/files.js';

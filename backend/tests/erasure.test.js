@@ -8,7 +8,7 @@ import { addEntry, putFields, picture, tick, uploadImage } from '../testing/entr
 import { createHousehold } from '../testing/household.js';
 import { say, speak } from '../testing/messages.js';
 import { startTestApp } from '../testing/testApp.js';
-import { hashToken } from '../services/tokens.js';
+import { hashToken } from '../services/accounts/tokens.js';
 
 /** The text of every table, and of every file in the data folder other than the database's own. */
 async function readEverything({ db, config }) {

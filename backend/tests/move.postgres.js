@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { MINUTE } from '@family/rules/durations';
+import { MINUTE } from '@family/rules/time/durations';
 import { sql } from 'kysely';
 import { countRows, readCounters } from '../database/catalog.js';
 import { requirePostgres, through } from '../testing/cluster.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import lodash from 'lodash';
-import { hashPassword } from '../services/passwords.js';
+import { hashPassword } from '../services/accounts/passwords.js';
 import { untilHealthIs } from '../testing/health.js';
 import { startServerProcess } from '../testing/serverProcess.js';
 import { startTestApp } from '../testing/testApp.js';

@@ -1,4 +1,4 @@
-import { metresBetween } from '@family/rules/geo';
+import { metresBetween } from '@family/rules/location/geo';
 import { Platform } from 'react-native';
 
 // What the operating system does to a phone from `createPhone`: it runs registered tasks, loading the app if need be.

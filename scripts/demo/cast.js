@@ -1,5 +1,5 @@
-import { MINUTE, SECOND } from '@family/rules/durations';
-import { NAMED_COLORS } from '@family/rules/palette';
+import { MINUTE, SECOND } from '@family/rules/time/durations';
+import { NAMED_COLORS } from '@family/rules/accounts/palette';
 
 export const FAMILY_NAME = 'The Okafors';
 export const PASSWORD = 'demo-family';

@@ -1,4 +1,4 @@
-import { MINUTE, SECOND } from '@family/rules/durations';
+import { MINUTE, SECOND } from '@family/rules/time/durations';
 import lodash from 'lodash';
 import { DateTime } from 'luxon';
 import { SPOTS } from './cast.js';

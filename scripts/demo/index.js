@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { DAY, MINUTE, SECOND } from '@family/rules/durations';
+import { DAY, MINUTE, SECOND } from '@family/rules/time/durations';
 import lodash from 'lodash';
 import { DateTime } from 'luxon';
 import { Client } from '../../backend/testing/client.js';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { HOUR, MINUTE } from '@family/rules/durations';
+import { HOUR, MINUTE } from '@family/rules/time/durations';
 import { DateTime } from 'luxon';
 import sharp from 'sharp';
 import { SPOTS } from './cast.js';

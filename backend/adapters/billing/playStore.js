@@ -1,4 +1,4 @@
-import { MINUTE, SECOND } from '@family/rules/durations';
+import { MINUTE, SECOND } from '@family/rules/time/durations';
 import { SignJWT } from 'jose';
 import { callStore, PurchaseRefused } from './storeCall.js';
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { DAY } from '@family/rules/durations';
+import { DAY } from '@family/rules/time/durations';
 import { readConfig } from '../../config.js';
 import { createBilling } from './index.js';
 import { StoreUnavailable } from './storeCall.js';

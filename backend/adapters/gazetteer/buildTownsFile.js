@@ -1,7 +1,7 @@
 // Run by `ensureTownsFile` as `node buildTownsFile.js <file>`.
 import { mkdirSync, renameSync, rmSync } from 'node:fs';
 import path from 'node:path';
-import { MINUTE } from '@family/rules/durations';
+import { MINUTE } from '@family/rules/time/durations';
 import Database from 'better-sqlite3';
 import KDBush from 'kdbush';
 import { readBundledTowns } from './bundledTowns.js';

@@ -1,5 +1,5 @@
 import { createRequire } from 'node:module';
-import { metresBetween } from '@family/rules/geo';
+import { metresBetween } from '@family/rules/location/geo';
 import lodash from 'lodash';
 import { readGeoNames } from './geonames.js';
 import { SOURCES } from './townsFile.js';

@@ -1,7 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import { promisify } from 'node:util';
-import { isOnGlobe } from '@family/rules/geo';
+import { isOnGlobe } from '@family/rules/location/geo';
 import yauzl from 'yauzl';
 
 const COLUMNS = 19;

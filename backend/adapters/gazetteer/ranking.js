@@ -1,4 +1,4 @@
-import { metresBetween } from '@family/rules/geo';
+import { metresBetween } from '@family/rules/location/geo';
 import lodash from 'lodash';
 import { beginsWords, fold } from './words.js';
 

@@ -1,14 +1,14 @@
-import { isDay } from '@family/rules/days';
-import { mergeChanges } from '@family/rules/entryMerge';
-import { ENTRY_DEFAULTS, findTimeFault } from '@family/rules/entrySchemas';
+import { isDay } from '@family/rules/time/days';
+import { mergeChanges } from '@family/rules/entries/entryMerge';
+import { ENTRY_DEFAULTS, findTimeFault } from '@family/rules/entries/entrySchemas';
 import { LIMITS } from '@family/rules/limits';
 import isEqual from 'lodash/isEqual.js';
 import { conflict, invalid } from '../../errors.js';
-import { findCalendar } from '../../models/calendars.js';
-import { findRecord } from '../../models/entries.js';
-import { changeAsMember } from '../changes.js';
-import { requireMembers } from '../members.js';
-import { iso } from '../views.js';
+import { findCalendar } from '../../models/entries/calendars.js';
+import { findRecord } from '../../models/entries/entries.js';
+import { changeAsMember } from '../transactions.js';
+import { requireMembers } from '../families/members.js';
+import { iso } from '../location/views.js';
 import { withImageKeys } from './images.js';
 import { bury, entryNotFound, isLiveIn, publish, requireRecord, timeOfChange } from './records.js';
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { HOUR } from '@family/rules/durations';
-import { restartFeeds } from '../../models/calendars.js';
+import { HOUR } from '@family/rules/time/durations';
+import { restartFeeds } from '../../models/entries/calendars.js';
 import { addEntry, putFields, tick } from '../../testing/entries.js';
 import { startTestApp } from '../../testing/testApp.js';
 

@@ -1,11 +1,11 @@
-import { TOO_MANY_IMAGES } from '@family/rules/entrySchemas';
+import { TOO_MANY_IMAGES } from '@family/rules/entries/entrySchemas';
 import { LIMITS } from '@family/rules/limits';
 import difference from 'lodash/difference.js';
 import isEqual from 'lodash/isEqual.js';
 import union from 'lodash/union.js';
 import without from 'lodash/without.js';
 import { conflict } from '../../errors.js';
-import { changeAsMember } from '../changes.js';
+import { changeAsMember } from '../transactions.js';
 import { attachMedia, detachImage } from '../media/attachments.js';
 import { publish, requireRecord } from './records.js';
 

@@ -1,13 +1,13 @@
-import { clockIn } from '@family/rules/alerts';
-import { SHOWN_BEFORE_MS, isKnownLate, nextLateWindow } from '@family/rules/attendance';
-import { findRecord } from '../../models/entries.js';
-import { claimLateNotice, listDueLateChecks, setLateCheck } from '../../models/lateChecks.js';
-import { listPoints } from '../../models/points.js';
-import { listSpots } from '../../models/spots.js';
-import { findTrack } from '../../models/tracks.js';
-import { listMembers } from '../../models/users.js';
-import { changeFamily } from '../changes.js';
-import { notify } from '../inbox.js';
+import { clockIn } from '@family/rules/alerts/spotAlerts';
+import { SHOWN_BEFORE_MS, isKnownLate, nextLateWindow } from '@family/rules/entries/attendance';
+import { findRecord } from '../../models/entries/entries.js';
+import { claimLateNotice, listDueLateChecks, setLateCheck } from '../../models/entries/lateChecks.js';
+import { listPoints } from '../../models/location/points.js';
+import { listSpots } from '../../models/location/spots.js';
+import { findTrack } from '../../models/location/tracks.js';
+import { listMembers } from '../../models/accounts/users.js';
+import { changeFamily } from '../transactions.js';
+import { notify } from '../alerts/inbox.js';
 
 // One a second, for the hour around a start.
 const MAX_POINTS = 3600;

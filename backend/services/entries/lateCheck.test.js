@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { DAY, HOUR, MINUTE } from '@family/rules/durations';
-import { offsetBy } from '@family/rules/geo';
+import { DAY, HOUR, MINUTE } from '@family/rules/time/durations';
+import { offsetBy } from '@family/rules/location/geo';
 import { addEntry, iso } from '../../testing/entries.js';
 import { startTestApp } from '../../testing/testApp.js';
 import { checkLateArrivals } from './lateCheck.js';

@@ -7,9 +7,9 @@ import {
   listFamilyIdsWithEntriesBy,
   listRecordsCreatedBy,
   listRecordsMentioning,
-} from '../../models/entries.js';
-import { deleteMediaOf, listImageAttachmentsOf } from '../../models/media.js';
-import { withFamily } from '../changes.js';
+} from '../../models/entries/entries.js';
+import { deleteMediaOf, listImageAttachmentsOf } from '../../models/media/media.js';
+import { withFamily } from '../transactions.js';
 import { abandonFolder, removeFilesAfterCommit } from '../media/files.js';
 import { bury, publish } from './records.js';
 

@@ -1,7 +1,7 @@
-import { nextLateWindow } from '@family/rules/attendance';
+import { nextLateWindow } from '@family/rules/entries/attendance';
 import { notFound } from '../../errors.js';
-import { takeVersions } from '../../models/calendars.js';
-import { deleteRowsUnder, findRecord, saveRecords } from '../../models/entries.js';
+import { takeVersions } from '../../models/entries/calendars.js';
+import { deleteRowsUnder, findRecord, saveRecords } from '../../models/entries/entries.js';
 import { detachAllImages } from '../media/attachments.js';
 
 export const entryNotFound = () => notFound('Entry not found');

@@ -1,5 +1,5 @@
 import { invalid } from '../../errors.js';
-import { deleteAttachments, findMedia, insertAttachment, setMediaExpiry } from '../../models/media.js';
+import { deleteAttachments, findMedia, insertAttachment, setMediaExpiry } from '../../models/media/media.js';
 import { removeFilesAfterCommit } from './files.js';
 
 const NOT_FOUND = { image: 'Image not found. Upload it again', voice: 'Voice clip not found. Upload it again' };

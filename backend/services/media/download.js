@@ -1,6 +1,6 @@
 import { thumbnailOf } from '../../adapters/media.js';
 import { notFound } from '../../errors.js';
-import { findMedia, listHolderIds } from '../../models/media.js';
+import { findMedia, listHolderIds } from '../../models/media/media.js';
 import { mayHearClip } from '../messages/clips.js';
 import { isOpenTo } from './attachments.js';
 

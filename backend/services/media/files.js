@@ -1,4 +1,4 @@
-import { deleteAbandonedFolder, insertAbandonedFolder } from '../../models/media.js';
+import { deleteAbandonedFolder, insertAbandonedFolder } from '../../models/media/media.js';
 
 const leaveToSweep = (log) => (error) => log.warn({ code: error.code }, 'left a media file for the sweep');
 

@@ -1,7 +1,7 @@
-import { HOUR } from '@family/rules/durations';
-import { findFamily } from '../../models/families.js';
-import { deleteExpiredMedia, listAbandonedFolders, listMediaFiles } from '../../models/media.js';
-import { transact } from '../changes.js';
+import { HOUR } from '@family/rules/time/durations';
+import { findFamily } from '../../models/families/families.js';
+import { deleteExpiredMedia, listAbandonedFolders, listMediaFiles } from '../../models/media/media.js';
+import { transact } from '../transactions.js';
 import { removeAbandonedFolder, removeFilesAfterCommit } from './files.js';
 
 const ROWS_PER_BATCH = 200;

@@ -3,7 +3,7 @@ import { LIMITS } from '@family/rules/limits';
 import clamp from 'lodash/clamp.js';
 import { identifyAudio } from '../../adapters/audio.js';
 import { tooLarge } from '../../errors.js';
-import { findMessage } from '../../models/messages.js';
+import { findMessage } from '../../models/messages/messages.js';
 import { maySee } from './threads.js';
 
 /** Gives `{contentType, durationS}` for an uploaded file, or null if it is not audio. Refuses one past the limits. */

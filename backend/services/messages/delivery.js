@@ -1,7 +1,7 @@
-import { threadOf } from '@family/rules/messageSchemas';
-import { findLastSent, updateMessage } from '../../models/messages.js';
-import { listMembers } from '../../models/users.js';
-import { notify } from '../inbox.js';
+import { threadOf } from '@family/rules/messages/messageSchemas';
+import { findLastSent, updateMessage } from '../../models/messages/messages.js';
+import { listMembers } from '../../models/accounts/users.js';
+import { notify } from '../alerts/inbox.js';
 import { maySee, viewMessage } from './threads.js';
 
 const PREVIEW_LENGTH = 200;

@@ -1,5 +1,5 @@
-import { listDue, listFamiliesWithDue } from '../../models/messages.js';
-import { changeFamily } from '../changes.js';
+import { listDue, listFamiliesWithDue } from '../../models/messages/messages.js';
+import { changeFamily } from '../transactions.js';
 import { deliverMessage } from './delivery.js';
 
 const MESSAGES_PER_BATCH = 50;

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { HOUR, SECOND } from '@family/rules/durations';
+import { HOUR, SECOND } from '@family/rules/time/durations';
 import { Client } from '../../testing/client.js';
 import { fromNow, say, threadOf } from '../../testing/messages.js';
 import { findFreePort, startServerProcess } from '../../testing/serverProcess.js';

@@ -1,6 +1,6 @@
-import { deleteMessagesInvolving, listScheduledInvolving, listVoiceMessageIdsTo } from '../../models/messages.js';
-import { deleteMark, deleteMarksOf } from '../../models/readMarks.js';
-import { listMembers } from '../../models/users.js';
+import { deleteMessagesInvolving, listScheduledInvolving, listVoiceMessageIdsTo } from '../../models/messages/messages.js';
+import { deleteMark, deleteMarksOf } from '../../models/messages/readMarks.js';
+import { listMembers } from '../../models/accounts/users.js';
 import { detachClips } from '../media/attachments.js';
 import { withdraw } from './sending.js';
 import { threadKey } from './threads.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { HOUR, MINUTE } from '@family/rules/durations';
+import { HOUR, MINUTE } from '@family/rules/time/durations';
 import { fromNow, say, speak, textsOf, threadOf } from '../../testing/messages.js';
 import { startTestApp } from '../../testing/testApp.js';
 

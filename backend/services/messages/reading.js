@@ -1,11 +1,11 @@
-import { EVERYONE } from '@family/rules/messageSchemas';
+import { EVERYONE } from '@family/rules/messages/messageSchemas';
 import countBy from 'lodash/countBy.js';
 import { notFound } from '../../errors.js';
-import { findLastSent, findMessage, listScheduledBy, listSendersAfter, listSentBefore } from '../../models/messages.js';
-import { listMarksIn, listMarksOf, raiseMark } from '../../models/readMarks.js';
-import { listMembers } from '../../models/users.js';
-import { announceTo, changeAsMember } from '../changes.js';
-import { requireMember } from '../members.js';
+import { findLastSent, findMessage, listScheduledBy, listSendersAfter, listSentBefore } from '../../models/messages/messages.js';
+import { listMarksIn, listMarksOf, raiseMark } from '../../models/messages/readMarks.js';
+import { listMembers } from '../../models/accounts/users.js';
+import { announceTo, changeAsMember } from '../transactions.js';
+import { requireMember } from '../families/members.js';
 import { releaseInFamily } from './jobs.js';
 import { maySee, threadKey, viewMessage } from './threads.js';
 

@@ -1,10 +1,10 @@
-import { TOO_SOON, hasEnoughLead } from '@family/rules/messageSchemas';
+import { TOO_SOON, hasEnoughLead } from '@family/rules/messages/messageSchemas';
 import { conflict, invalid, notFound } from '../../errors.js';
-import { findMessage, insertMessage, updateMessage } from '../../models/messages.js';
-import { listMarksIn } from '../../models/readMarks.js';
-import { announceTo, changeAsMember } from '../changes.js';
+import { findMessage, insertMessage, updateMessage } from '../../models/messages/messages.js';
+import { listMarksIn } from '../../models/messages/readMarks.js';
+import { announceTo, changeAsMember } from '../transactions.js';
 import { attachMedia, detachClips } from '../media/attachments.js';
-import { requireMembers } from '../members.js';
+import { requireMembers } from '../families/members.js';
 import { deliverMessage } from './delivery.js';
 import { threadKey, viewMessage } from './threads.js';
 

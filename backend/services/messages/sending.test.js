@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { MINUTE } from '@family/rules/durations';
+import { MINUTE } from '@family/rules/time/durations';
 import { fromNow, payloadsOf, say, textsOf, threadOf } from '../../testing/messages.js';
 import { startTestApp } from '../../testing/testApp.js';
 

@@ -1,14 +1,14 @@
-import { dayIn, startOfDay } from '@family/rules/days';
-import { BADGES } from '@family/rules/scoring';
+import { dayIn, startOfDay } from '@family/rules/time/days';
+import { BADGES } from '@family/rules/entries/scoring';
 import orderBy from 'lodash/orderBy.js';
 import { forbidden, noFamily, notFound } from '../../errors.js';
-import { insertPraise, listBadges } from '../../models/badges.js';
-import { findFamily } from '../../models/families.js';
-import { listScores } from '../../models/scores.js';
-import { changeAsMember } from '../changes.js';
-import { notify } from '../inbox.js';
-import { requireMember } from '../members.js';
-import { iso } from '../views.js';
+import { insertPraise, listBadges } from '../../models/scores/badges.js';
+import { findFamily } from '../../models/families/families.js';
+import { listScores } from '../../models/scores/scores.js';
+import { changeAsMember } from '../transactions.js';
+import { notify } from '../alerts/inbox.js';
+import { requireMember } from '../families/members.js';
+import { iso } from '../location/views.js';
 
 const viewBadge = ({ userId, badgeCode, awardedAt, praisedBy }) => ({
   userId,

@@ -1,10 +1,10 @@
-import { awardsFor, badgesReachedAt } from '@family/rules/scoring';
+import { awardsFor, badgesReachedAt } from '@family/rules/entries/scoring';
 import partition from 'lodash/partition.js';
 import sumBy from 'lodash/sumBy.js';
-import { insertBadges } from '../../models/badges.js';
-import { addToTotal, deletePointEvents, insertPointEvents } from '../../models/scores.js';
-import { listMembers } from '../../models/users.js';
-import { notify } from '../inbox.js';
+import { insertBadges } from '../../models/scores/badges.js';
+import { addToTotal, deletePointEvents, insertPointEvents } from '../../models/scores/scores.js';
+import { listMembers } from '../../models/accounts/users.js';
+import { notify } from '../alerts/inbox.js';
 
 /** Takes back what an occurrence paid. Badges stay. */
 export async function reversePoints({ tx, announce }, entryId, slot) {

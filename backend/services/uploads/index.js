@@ -1,8 +1,8 @@
 import { LIMITS } from '@family/rules/limits';
-import { readPoints } from '@family/rules/points';
+import { readPoints } from '@family/rules/location/points';
 import { conflict, invalid, signedOut, tooLarge } from '../../errors.js';
-import { deliver } from '../push.js';
-import { iso, viewSpotEvent, viewWhereabouts } from '../views.js';
+import { deliver } from '../alerts/push.js';
+import { iso, viewSpotEvent, viewWhereabouts } from '../location/views.js';
 
 const REFUSALS = {
   signed_out: signedOut,

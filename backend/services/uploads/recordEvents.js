@@ -1,11 +1,11 @@
-import { chooseAlerts, wordAlert } from '@family/rules/alerts';
-import { retentionMsAt } from '@family/rules/plans';
-import { findFamily } from '../../models/families.js';
-import { insertNotifications } from '../../models/notifications.js';
-import { confirmSpotEvent, insertSpotEvents } from '../../models/spotEvents.js';
-import { listMembers } from '../../models/users.js';
-import { inboxRow } from '../inbox.js';
-import { iso } from '../views.js';
+import { chooseAlerts, wordAlert } from '@family/rules/alerts/spotAlerts';
+import { retentionMsAt } from '@family/rules/billing/tiers';
+import { findFamily } from '../../models/families/families.js';
+import { insertNotifications } from '../../models/alerts/notifications.js';
+import { confirmSpotEvent, insertSpotEvents } from '../../models/location/spotEvents.js';
+import { listMembers } from '../../models/accounts/users.js';
+import { inboxRow } from '../alerts/inbox.js';
+import { iso } from '../location/views.js';
 
 async function writeAlerts(tx, { userId, familyId }, confirmations, now) {
   const family = await findFamily(tx, familyId);

@@ -1,8 +1,8 @@
 import { LruMap } from 'toad-cache';
-import { listSpotsOfFamilies } from '../../models/spots.js';
-import { decodeState } from '../../models/tracks.js';
-import { lockUploaders } from '../../models/uploaders.js';
-import { isLive } from '../sessions.js';
+import { listSpotsOfFamilies } from '../../models/location/spots.js';
+import { decodeState } from '../../models/location/tracks.js';
+import { lockUploaders } from '../../models/location/uploaders.js';
+import { isLive } from '../accounts/sessions.js';
 
 // Keyed by the family's count of spot changes, which is read under its lock, so a copy is never out of date.
 const rememberedSpots = new LruMap(5000);

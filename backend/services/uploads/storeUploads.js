@@ -1,10 +1,10 @@
-import { retentionMsAt } from '@family/rules/plans';
-import { advanceTrack, currentSpot, isPending, watches } from '@family/rules/track';
-import { insertPoints, toPointRow } from '../../models/points.js';
-import { acknowledgeThrough, updateSessions } from '../../models/sessions.js';
-import { saveTracks } from '../../models/tracks.js';
-import { listUnacknowledged } from '../inbox.js';
-import { isDueForTouch } from '../sessions.js';
+import { retentionMsAt } from '@family/rules/billing/tiers';
+import { advanceTrack, currentSpot, isPending, watches } from '@family/rules/location/track';
+import { insertPoints, toPointRow } from '../../models/location/points.js';
+import { acknowledgeThrough, updateSessions } from '../../models/accounts/sessions.js';
+import { saveTracks } from '../../models/location/tracks.js';
+import { listUnacknowledged } from '../alerts/inbox.js';
+import { isDueForTouch } from '../accounts/sessions.js';
 import { recordEvents } from './recordEvents.js';
 import { loadSenders } from './senders.js';
 

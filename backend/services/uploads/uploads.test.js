@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { HOUR, MINUTE, SECOND } from '@family/rules/durations';
-import { offsetBy } from '@family/rules/geo';
+import { HOUR, MINUTE, SECOND } from '@family/rules/time/durations';
+import { offsetBy } from '@family/rules/location/geo';
 import fc from 'fast-check';
 import lodash from 'lodash';
 import { startTestApp } from '../../testing/testApp.js';

@@ -1,4 +1,4 @@
-import { SECOND } from '@family/rules/durations';
+import { SECOND } from '@family/rules/time/durations';
 import { create, isCancel } from 'axios';
 import { t } from '../i18n';
 import { setOffline } from '../stores/connection';

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { HOUR } from '@family/rules/durations';
+import { HOUR } from '@family/rules/time/durations';
 import { createPhone } from '../../testing/phone';
 
 // Plays what can stand between a phone and its server: a proxy, a cache or a Wi-Fi sign-in page.

@@ -1,4 +1,4 @@
-import { MINUTE } from '@family/rules/durations';
+import { MINUTE } from '@family/rules/time/durations';
 import { copyFile, listFolder, removeFile, removeFolder } from '../device/files';
 import { newId } from '../device/ids';
 import { fileRequest, fileSource, forgetDownloads, releaseSource, serverSource } from '../device/media';

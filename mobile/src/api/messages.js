@@ -1,4 +1,4 @@
-import { threadOf } from '@family/rules/messageSchemas';
+import { threadOf } from '@family/rules/messages/messageSchemas';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import uniqBy from 'lodash/uniqBy';
 import { useEffect } from 'react';

@@ -1,4 +1,4 @@
-import { MINUTE } from '@family/rules/durations';
+import { MINUTE } from '@family/rules/time/durations';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import round from 'lodash/round';
 import { http } from './client';

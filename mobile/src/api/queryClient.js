@@ -1,4 +1,4 @@
-import { DAY, SECOND } from '@family/rules/durations';
+import { DAY, SECOND } from '@family/rules/time/durations';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
 import { persistQueryClientRestore, persistQueryClientSubscribe } from '@tanstack/react-query-persist-client';

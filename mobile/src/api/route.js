@@ -1,5 +1,5 @@
-import { MINUTE, SECOND } from '@family/rules/durations';
-import { traceRoute } from '@family/rules/route';
+import { MINUTE, SECOND } from '@family/rules/time/durations';
+import { traceRoute } from '@family/rules/location/route';
 import { useQueries } from '@tanstack/react-query';
 import throttle from 'lodash/throttle';
 import { useEffect } from 'react';

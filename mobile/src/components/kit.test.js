@@ -1,15 +1,15 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { MEMBER_COLORS } from '@family/rules/palette';
+import { MEMBER_COLORS } from '@family/rules/accounts/palette';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { ThemeProvider } from 'styled-components/native';
 import '../i18n';
 import { CrashGuard } from '../navigation/CrashGuard';
 import { themes } from '../theme';
-import { Button } from './Button';
-import { ColorPicker } from './ColorPicker';
-import { askToConfirm, ConfirmHost } from './confirm';
-import { QueryState } from './QueryState';
-import { Txt } from './Txt';
+import { Button } from './controls/Button';
+import { ColorPicker } from './members/ColorPicker';
+import { askToConfirm, ConfirmHost } from './feedback/confirm';
+import { QueryState } from './feedback/QueryState';
+import { Txt } from './content/Txt';
 
 // A glyph draws nothing until its font has loaded.
 beforeAll(() => Ionicons.loadFont());

@@ -1,5 +1,5 @@
-import { STILL_FIX_EVERY_MS } from '@family/rules/capture';
-import { SECOND } from '@family/rules/durations';
+import { STILL_FIX_EVERY_MS } from '@family/rules/location/capture';
+import { SECOND } from '@family/rules/time/durations';
 import * as BackgroundTask from 'expo-background-task';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';

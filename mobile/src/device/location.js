@@ -1,4 +1,4 @@
-import { SECOND } from '@family/rules/durations';
+import { SECOND } from '@family/rules/time/durations';
 import * as Location from 'expo-location';
 import { withDeadline } from '../utils/withDeadline';
 import { isInForeground } from './appState';

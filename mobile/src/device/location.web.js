@@ -1,4 +1,4 @@
-import { SECOND } from '@family/rules/durations';
+import { SECOND } from '@family/rules/time/durations';
 import { toFix } from './fixes';
 
 // expo-location's web version answers with cached positions of any age, and loses track of its watches.

@@ -4,7 +4,7 @@ import sortBy from 'lodash/sortBy';
 import { Platform } from 'react-native';
 import { t } from '../i18n';
 import { createListeners } from '../utils/listeners';
-import { takeTurns } from '../utils/takeTurns';
+import { takeTurns } from '../utils/withLock';
 import { isInForeground } from './appState';
 
 // iOS keeps 64 pending notifications and silently drops the rest.

@@ -1,4 +1,4 @@
-import { DAY } from '@family/rules/durations';
+import { DAY } from '@family/rules/time/durations';
 import { createListeners } from '../utils/listeners';
 import { logFailure } from '../utils/logFailure';
 import { isInForeground, onForeground } from './appState';

@@ -1,4 +1,4 @@
-import { takeTurns } from '../utils/takeTurns';
+import { takeTurns } from '../utils/withLock';
 
 /** A page served over plain HTTP has no Web Locks. Its tabs may then repeat a write, which the server ignores. */
 export const exclusively = (name, work) =>

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { deleteAccount, signOut } from '../api/account';
 import { useMe } from '../api/me';
-import { confirmThen } from '../components/confirmThen';
-import { showNotice } from '../components/notice';
+import { confirmThen } from '../components/feedback/confirmThen';
+import { showNotice } from '../components/feedback/toast';
 import { getOperations } from '../sync/queue';
 
 const countUnsent = () => getOperations().filter(({ kind }) => !kind.startsWith('sharing.')).length;

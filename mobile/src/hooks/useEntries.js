@@ -1,4 +1,4 @@
-import { MINUTE } from '@family/rules/durations';
+import { MINUTE } from '@family/rules/time/durations';
 import orderBy from 'lodash/orderBy';
 import uniqBy from 'lodash/uniqBy';
 import { useEffect, useMemo, useSyncExternalStore } from 'react';

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { showNotice } from '../components/notice';
+import { showNotice } from '../components/feedback/toast';
 import { t } from '../i18n';
 import { useSession } from '../stores/session';
 

@@ -1,4 +1,4 @@
-import { SECOND } from '@family/rules/durations';
+import { SECOND } from '@family/rules/time/durations';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { onClockChange, serverNow } from '../sync/clock';

@@ -4,7 +4,7 @@ import { hide as hideSplash } from 'expo-splash-screen';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from 'styled-components/native';
-import { SheetHost } from '../components/Sheet';
+import { SheetHost } from '../components/layout/Sheet';
 import { useFarewell } from '../hooks/useFarewell';
 import { useStage } from '../hooks/useStage';
 import { familyScope, isInFamily, useSession } from '../stores/session';

@@ -1,6 +1,6 @@
 import { hide as hideSplash } from 'expo-splash-screen';
 import { Component } from 'react';
-import { EmptyState } from '../components/EmptyState';
+import { EmptyState } from '../components/feedback/EmptyState';
 import { t } from '../i18n';
 
 /** Offers a fresh start in place of a blank screen when rendering throws. React itself logs the error. */

@@ -2,11 +2,11 @@ import { BlurView } from 'expo-blur';
 import { useTranslation } from 'react-i18next';
 import { styled, useTheme } from 'styled-components/native';
 import { useMe } from '../api/me';
-import { CountBadge } from '../components/CountBadge';
-import { Icon } from '../components/Icon';
-import { MemberAvatar } from '../components/MemberAvatar';
-import { Tappable } from '../components/Tappable';
-import { Txt } from '../components/Txt';
+import { CountBadge } from '../components/feedback/CountBadge';
+import { Icon } from '../components/content/Icon';
+import { MemberAvatar } from '../components/members/MemberAvatar';
+import { Tappable } from '../components/controls/Tappable';
+import { Txt } from '../components/content/Txt';
 import { corner, space, TARGET } from '../theme';
 import { tabs } from './routes';
 

@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useTheme } from 'styled-components/native';
-import { AppName } from '../components/AppName';
+import { AppName } from '../components/content/AppName';
 import { COLUMN_WIDTH, space, withAlpha } from '../theme';
 
 const ROOM_FOR_NAME = 240;

@@ -1,4 +1,4 @@
-import { MINUTE, SECOND } from '@family/rules/durations';
+import { MINUTE, SECOND } from '@family/rules/time/durations';
 import { readStored, writeStored } from '../device/storage';
 import { createListeners } from '../utils/listeners';
 import { logFailure } from '../utils/logFailure';

@@ -1,4 +1,4 @@
-import { SECOND } from '@family/rules/durations';
+import { SECOND } from '@family/rules/time/durations';
 import throttle from 'lodash/throttle';
 import { refreshMe, watchMe } from '../api/me';
 import { queryClient, refetchTopics } from '../api/queryClient';

@@ -5,7 +5,7 @@ import { onOtherTabWrite } from '../device/tabs';
 import { QUEUE_FOLDER } from '../stores/familyStorage';
 import { familyKey, familyScope, isInFamily, useSession } from '../stores/session';
 import { logFailure } from '../utils/logFailure';
-import { takeTurns } from '../utils/takeTurns';
+import { takeTurns } from '../utils/withLock';
 
 /** A mirror of the queue on disk, oldest first. Each operation has a key of its own, so no writer overwrites another. */
 export const useOperationStore = create(() => ({ operations: [] }));

@@ -1,4 +1,4 @@
-import { SECOND } from '@family/rules/durations';
+import { SECOND } from '@family/rules/time/durations';
 import memoize from 'lodash/memoize';
 import { io } from 'socket.io-client';
 import { expireSession, sessionToken, useSession } from '../stores/session';

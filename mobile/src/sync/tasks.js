@@ -1,11 +1,11 @@
-import { isPointDue } from '@family/rules/capture';
+import { isPointDue } from '@family/rules/location/capture';
 import { refreshMe } from '../api/me';
 import { defineBackgroundTasks, stopPeriodicCheck } from '../device/background';
 import { clearNotifications } from '../device/notifications';
 import { onFamilyForgotten } from '../stores/familyStorage';
 import { isInFamily } from '../stores/session';
 import { logFailure } from '../utils/logFailure';
-import { collectAlerts } from './alerts/delivery';
+import { collectAlerts } from '../alerts/delivery';
 import { serverNow } from './clock';
 import { refreshEntryAlerts } from './entries/alerts';
 import { armCapture, rearmCapture } from './location/arming';

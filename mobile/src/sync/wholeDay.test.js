@@ -1,5 +1,5 @@
-import { HOUR, MINUTE, SECOND } from '@family/rules/durations';
-import { metresBetween, offsetBy } from '@family/rules/geo';
+import { HOUR, MINUTE, SECOND } from '@family/rules/time/durations';
+import { metresBetween, offsetBy } from '@family/rules/location/geo';
 import { Platform } from 'react-native';
 import { createPhone } from '../../testing/phone';
 import { startServer } from '../../testing/server';
@@ -14,7 +14,7 @@ const METRES_A_MINUTE = 125;
 
 const loadRuntime = () => ({
   ...require('../device/background'),
-  ...require('./alerts/delivery'),
+  ...require('../alerts/delivery'),
   ...require('./location/arming'),
   ...require('./location/fences'),
 });

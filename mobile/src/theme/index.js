@@ -1,4 +1,4 @@
-import { ACCENT_COLORS } from '@family/rules/palette';
+import { ACCENT_COLORS } from '@family/rules/accounts/palette';
 import memoize from 'lodash/memoize';
 import { corner, font, space } from './scales';
 import { shadesOf } from './shades';

@@ -1,5 +1,5 @@
-import { CHARACTER_COUNT } from '@family/rules/familySchemas';
-import { MEMBER_COLORS } from '@family/rules/palette';
+import { CHARACTER_COUNT } from '@family/rules/accounts/familySchemas';
+import { MEMBER_COLORS } from '@family/rules/accounts/palette';
 import Color from 'color';
 import { themes } from '.';
 import { CHARACTER_NAMES, characterSvg } from './characters';

@@ -1,4 +1,4 @@
-import { SECOND } from '@family/rules/durations';
+import { SECOND } from '@family/rules/time/durations';
 
 const LONGEST_WAIT_MS = 60 * SECOND;
 

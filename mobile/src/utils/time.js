@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE } from '@family/rules/durations';
+import { DAY, HOUR, MINUTE } from '@family/rules/time/durations';
 import { getCalendars, getLocales } from 'expo-localization';
 import lowerFirst from 'lodash/lowerFirst';
 import { DateTime } from 'luxon';

@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE } from '@family/rules/durations';
+import { DAY, HOUR, MINUTE } from '@family/rules/time/durations';
 import { Settings } from 'luxon';
 import { formatAge, formatDay, formatMoment, formatSpan } from './time';
 

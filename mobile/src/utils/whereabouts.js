@@ -1,4 +1,4 @@
-import { isStale } from '@family/rules/position';
+import { isStale } from '@family/rules/location/position';
 import lowerFirst from 'lodash/lowerFirst';
 import { t } from '../i18n';
 import { formatMomentInSentence } from './time';

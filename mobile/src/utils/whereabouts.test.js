@@ -1,4 +1,4 @@
-import { MINUTE } from '@family/rules/durations';
+import { MINUTE } from '@family/rules/time/durations';
 import { Settings } from 'luxon';
 import { describePlace, describeTrouble, moodOf, placeTellsLastEvent } from './whereabouts';
 

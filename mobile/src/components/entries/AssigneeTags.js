@@ -1,14 +1,14 @@
-import { attendanceOf, isAttendanceShown } from '@family/rules/attendance';
+import { attendanceOf, isAttendanceShown } from '@family/rules/entries/attendance';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSpots } from '../../api/spots';
 import { space } from '../../theme';
 import { formatDistance } from '../../utils/distance';
 import { joinFacts } from '../../utils/joinFacts';
-import { Inline } from '../Layout';
-import { MemberAvatar } from '../MemberAvatar';
-import { Pill } from '../Pill';
-import { Txt } from '../Txt';
+import { Inline } from '../layout/Layout';
+import { MemberAvatar } from '../members/MemberAvatar';
+import { Pill } from '../controls/Pill';
+import { Txt } from '../content/Txt';
 
 // Past this many, the characters stand alone, so that a plan for the whole family stays a short row.
 const MOST_NAMED = 3;

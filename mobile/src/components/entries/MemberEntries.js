@@ -1,4 +1,4 @@
-import { addDays } from '@family/rules/days';
+import { addDays } from '@family/rules/time/days';
 import { useNavigation } from '@react-navigation/native';
 import sortBy from 'lodash/sortBy';
 import unionBy from 'lodash/unionBy';
@@ -9,10 +9,10 @@ import { useEntriesQuery, useOccurrences, useTodos } from '../../hooks/useEntrie
 import { useNow } from '../../hooks/useNow';
 import { space } from '../../theme';
 import { dayOf } from '../../utils/time';
-import { Button } from '../Button';
-import { Column } from '../Layout';
-import { QueryState } from '../QueryState';
-import { Txt } from '../Txt';
+import { Button } from '../controls/Button';
+import { Column } from '../layout/Layout';
+import { QueryState } from '../feedback/QueryState';
+import { Txt } from '../content/Txt';
 import { assignedTo } from './assignees';
 import { EntryRow } from './EntryRow';
 

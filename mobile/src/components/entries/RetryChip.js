@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { retryImage } from '../../sync/entries/actions';
-import { showFailure } from '../notice';
-import { Pill } from '../Pill';
+import { showFailure } from '../feedback/toast';
+import { Pill } from '../controls/Pill';
 
 const needsRetry = ({ status }) => status === 'failed' || status === 'stalled';
 

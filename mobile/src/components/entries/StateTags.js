@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Pill } from '../Pill';
+import { Pill } from '../controls/Pill';
 
 const isOnItsWay = ({ status }) => status !== 'saved' && status !== 'failed';
 

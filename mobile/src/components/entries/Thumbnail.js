@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { corner } from '../../theme';
-import { Icon } from '../Icon';
+import { Icon } from '../content/Icon';
 import { usePicture } from './usePicture';
 
 /** Fills its parent. Screen readers skip it: label its control instead. */

@@ -1,7 +1,7 @@
 import { styled, useTheme } from 'styled-components/native';
 import { TARGET } from '../../theme';
-import { Icon } from '../Icon';
-import { Tappable } from '../Tappable';
+import { Icon } from '../content/Icon';
+import { Tappable } from '../controls/Tappable';
 
 const Box = styled.View(({ $shades, $checked }) => ({
   width: 26,

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 import { useImageProgress } from '../../hooks/useEntries';
-import { Icon } from '../Icon';
+import { Icon } from '../content/Icon';
 
 const Veil = styled.View`
   position: absolute;

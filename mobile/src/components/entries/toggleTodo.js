@@ -1,10 +1,10 @@
-import { awardsFor } from '@family/rules/scoring';
+import { awardsFor } from '@family/rules/entries/scoring';
 import sumBy from 'lodash/sumBy';
 import { t } from '../../i18n';
 import { serverNow } from '../../sync/clock';
 import { setOccurrenceStatus } from '../../sync/entries/actions';
 import { joinFacts } from '../../utils/joinFacts';
-import { showFailure, showNotice } from '../notice';
+import { showFailure, showNotice } from '../feedback/toast';
 
 /** Says nothing of a second tick, as only the server knows whether that pays. */
 function describeEarnings(occurrence) {

@@ -1,6 +1,6 @@
-import { attendanceOf, isAttendanceShown } from '@family/rules/attendance';
-import { addDays } from '@family/rules/days';
-import { MINUTE } from '@family/rules/durations';
+import { attendanceOf, isAttendanceShown } from '@family/rules/entries/attendance';
+import { addDays } from '@family/rules/time/days';
+import { MINUTE } from '@family/rules/time/durations';
 import { useMemo } from 'react';
 import { useSpots } from '../../api/spots';
 import { useOccurrences, useTodos } from '../../hooks/useEntries';

@@ -1,5 +1,5 @@
-import { daysBetween } from '@family/rules/days';
-import { MINUTE } from '@family/rules/durations';
+import { daysBetween } from '@family/rules/time/days';
+import { MINUTE } from '@family/rules/time/durations';
 import { t } from '../../i18n';
 import { allDayAlertTime } from '../../sync/entries/alerts';
 import { joinFacts } from '../../utils/joinFacts';

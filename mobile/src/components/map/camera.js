@@ -1,4 +1,4 @@
-import { offsetBy } from '@family/rules/geo';
+import { offsetBy } from '@family/rules/location/geo';
 import clamp from 'lodash/clamp';
 
 const RADIANS = Math.PI / 180;

@@ -1,4 +1,4 @@
-import { metresBetween, offsetBy } from '@family/rules/geo';
+import { metresBetween, offsetBy } from '@family/rules/location/geo';
 import fc from 'fast-check';
 import identity from 'lodash/identity';
 import { cameraFor, isWithin, shows, viewThrough } from './camera';

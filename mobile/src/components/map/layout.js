@@ -1,4 +1,4 @@
-import { offsetBy } from '@family/rules/geo';
+import { offsetBy } from '@family/rules/location/geo';
 import truncate from 'lodash/truncate';
 import { t } from '../../i18n';
 import { describePlace, presenceOf } from '../../utils/whereabouts';

@@ -1,5 +1,5 @@
-import { HOUR } from '@family/rules/durations';
-import { offsetBy } from '@family/rules/geo';
+import { HOUR } from '@family/rules/time/durations';
+import { offsetBy } from '@family/rules/location/geo';
 import { formatClock } from '../../utils/time';
 import { layOutMembers, layOutSpotNames } from './layout';
 

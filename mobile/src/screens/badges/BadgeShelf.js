@@ -1,8 +1,8 @@
-import { BADGES } from '@family/rules/scoring';
+import { BADGES } from '@family/rules/entries/scoring';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Column, Inline } from '../../components/Layout';
-import { Txt } from '../../components/Txt';
+import { Column, Inline } from '../../components/layout/Layout';
+import { Txt } from '../../components/content/Txt';
 import { space } from '../../theme';
 import { Medal } from './Medal';
 import { ScoreBar } from './ScoreBar';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Column } from '../../components/Layout';
-import { QueryState } from '../../components/QueryState';
-import { RowGroup } from '../../components/RowGroup';
-import { Txt } from '../../components/Txt';
+import { Column } from '../../components/layout/Layout';
+import { QueryState } from '../../components/feedback/QueryState';
+import { RowGroup } from '../../components/layout/RowGroup';
+import { Txt } from '../../components/content/Txt';
 import { space } from '../../theme';
 import { AwardRow, awardsOf } from './Awards';
 import { BadgeShelf } from './BadgeShelf';

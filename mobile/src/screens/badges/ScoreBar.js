@@ -1,5 +1,5 @@
 import { useTheme } from 'styled-components/native';
-import { Meter } from '../../components/Meter';
+import { Meter } from '../../components/feedback/Meter';
 
 /** Points in a member's `color`. The track is neutral, since a tinted one with no points on it looks full. */
 export function ScoreBar({ color, ...props }) {

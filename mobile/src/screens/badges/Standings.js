@@ -1,13 +1,13 @@
-import { ON_TIME_BONUS } from '@family/rules/scoring';
+import { ON_TIME_BONUS } from '@family/rules/entries/scoring';
 import orderBy from 'lodash/orderBy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from 'styled-components/native';
-import { Column, Inline } from '../../components/Layout';
-import { MemberAvatar } from '../../components/MemberAvatar';
-import { Pill } from '../../components/Pill';
-import { RowGroup } from '../../components/RowGroup';
-import { Txt } from '../../components/Txt';
+import { Column, Inline } from '../../components/layout/Layout';
+import { MemberAvatar } from '../../components/members/MemberAvatar';
+import { Pill } from '../../components/controls/Pill';
+import { RowGroup } from '../../components/layout/RowGroup';
+import { Txt } from '../../components/content/Txt';
 import { space } from '../../theme';
 import { ScoreBar } from './ScoreBar';
 

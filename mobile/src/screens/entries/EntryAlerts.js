@@ -1,4 +1,4 @@
-import { HOUR } from '@family/rules/durations';
+import { HOUR } from '@family/rules/time/durations';
 import debounce from 'lodash/debounce';
 import { useEffect } from 'react';
 import { onForeground } from '../../device/appState';

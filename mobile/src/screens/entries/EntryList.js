@@ -3,7 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useRef } from 'react';
 import { View } from 'react-native';
 import { EntryRow } from '../../components/entries/EntryRow';
-import { FAB_CLEARANCE } from '../../components/Fab';
+import { FAB_CLEARANCE } from '../../components/controls/Fab';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
 import { space } from '../../theme';
 

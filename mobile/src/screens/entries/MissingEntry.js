@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState';
-import { QueryState } from '../../components/QueryState';
-import { Screen } from '../../components/Screen';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { QueryState } from '../../components/feedback/QueryState';
+import { Screen } from '../../components/layout/Screen';
 import { useEntriesQuery } from '../../hooks/useEntries';
 
 /** Stands in for an entry that is still loading, or that a link or an alert has outlived. */

@@ -1,6 +1,6 @@
 import uniq from 'lodash/uniq';
 import { RetryChip } from '../../components/entries/RetryChip';
-import { Txt } from '../../components/Txt';
+import { Txt } from '../../components/content/Txt';
 
 /** Why any of an entry's images were refused, and the chip that tries again. */
 export function UploadTrouble({ entry }) {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { addDays } from '@family/rules/days';
-import { HOUR, MINUTE } from '@family/rules/durations';
+import { addDays } from '@family/rules/time/days';
+import { HOUR, MINUTE } from '@family/rules/time/durations';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import { App } from '../../../App';

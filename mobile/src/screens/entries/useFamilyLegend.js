@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useMembers } from '../../api/status';
 import { space } from '../../theme';
-import { MemberFilter } from '../../components/MemberFilter';
+import { MemberFilter } from '../../components/members/MemberFilter';
 
 /**
  * Gives the chosen `memberIds`, less anyone who has since left, and the `legend` that chooses them.

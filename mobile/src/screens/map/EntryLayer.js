@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useTheme } from 'styled-components/native';
 import { assigneesOf } from '../../components/entries/assignees';
-import { Icon } from '../../components/Icon';
+import { Icon } from '../../components/content/Icon';
 import { MapMarker } from '../../components/map/engine';
 import { LAYER } from '../../components/map/mapView';
 import { Stripe, Stripes, Tag, TagText, Upright } from '../../components/map/pins/parts';
-import { MemberAvatar } from '../../components/MemberAvatar';
+import { MemberAvatar } from '../../components/members/MemberAvatar';
 
 const MOST_FACES = 3;
 

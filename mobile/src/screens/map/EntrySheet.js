@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { assigneesOf } from '../../components/entries/assignees';
 import { describeWhen } from '../../components/entries/wording';
-import { MemberAvatar } from '../../components/MemberAvatar';
-import { ListRow } from '../../components/ListRow';
-import { RowGroup } from '../../components/RowGroup';
-import { Sheet } from '../../components/Sheet';
+import { MemberAvatar } from '../../components/members/MemberAvatar';
+import { ListRow } from '../../components/layout/ListRow';
+import { RowGroup } from '../../components/layout/RowGroup';
+import { Sheet } from '../../components/layout/Sheet';
 import { useNow } from '../../hooks/useNow';
 
 /** The choice between several of today's entries that share one pin. */

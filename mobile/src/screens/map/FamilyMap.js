@@ -1,4 +1,4 @@
-import { metresBetween } from '@family/rules/geo';
+import { metresBetween } from '@family/rules/location/geo';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,8 +7,8 @@ import { useSpots } from '../../api/spots';
 import { useStatus } from '../../api/status';
 import { useTodaysPlaces } from '../../components/entries/useToday';
 import { MapCanvas } from '../../components/map/MapCanvas';
-import { QueryState } from '../../components/QueryState';
-import { Screen } from '../../components/Screen';
+import { QueryState } from '../../components/feedback/QueryState';
+import { Screen } from '../../components/layout/Screen';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
 import { space, TARGET } from '../../theme';
 import { EntrySheet } from './EntrySheet';

@@ -1,5 +1,5 @@
-import { MINUTE } from '@family/rules/durations';
-import { metresBetween, offsetBy } from '@family/rules/geo';
+import { MINUTE } from '@family/rules/time/durations';
+import { metresBetween, offsetBy } from '@family/rules/location/geo';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { useMe } from '../../api/me';
-import { IconButton } from '../../components/IconButton';
-import { Inline } from '../../components/Layout';
-import { Pill } from '../../components/Pill';
+import { IconButton } from '../../components/controls/IconButton';
+import { Inline } from '../../components/layout/Layout';
+import { Pill } from '../../components/controls/Pill';
 import { NARROW_WINDOW, space } from '../../theme';
 
 /** The row over the top of the map: its layers, the way to routes, and the way to the list of spots. */

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../api/me';
-import { Button } from '../../components/Button';
-import { Pane } from '../../components/Pane';
-import { Inline } from '../../components/Layout';
-import { MemberSummary } from '../../components/MemberSummary';
-import { Sheet } from '../../components/Sheet';
+import { Button } from '../../components/controls/Button';
+import { Pane } from '../../components/layout/Pane';
+import { Inline } from '../../components/layout/Layout';
+import { MemberSummary } from '../../components/members/MemberSummary';
+import { Sheet } from '../../components/layout/Sheet';
 import { useSpotMaker } from '../status/useSpotMaker';
 
 /** The member whose marker was tapped, or all those of a cluster that zooming would not part. */

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { IconButton } from '../../components/IconButton';
-import { Inline } from '../../components/Layout';
-import { Pill } from '../../components/Pill';
-import { Sheet } from '../../components/Sheet';
-import { Txt } from '../../components/Txt';
+import { IconButton } from '../../components/controls/IconButton';
+import { Inline } from '../../components/layout/Layout';
+import { Pill } from '../../components/controls/Pill';
+import { Sheet } from '../../components/layout/Sheet';
+import { Txt } from '../../components/content/Txt';
 import { submitOnEnter } from '../../device/keys';
 import { useNow } from '../../hooks/useNow';
 import { MessageField } from './MessageField';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
-import { Txt } from '../../components/Txt';
+import { Txt } from '../../components/content/Txt';
 import { corner, font, growingText, space } from '../../theme';
 
 const Well = styled.View`

@@ -1,10 +1,10 @@
-import { MINUTE } from '@family/rules/durations';
+import { MINUTE } from '@family/rules/time/durations';
 import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, View } from 'react-native';
 import { useMembers } from '../../api/status';
-import { Button } from '../../components/Button';
-import { QueryState } from '../../components/QueryState';
-import { Txt } from '../../components/Txt';
+import { Button } from '../../components/controls/Button';
+import { QueryState } from '../../components/feedback/QueryState';
+import { Txt } from '../../components/content/Txt';
 import { SCROLLS_BY_KEYS } from '../../device/keys';
 import { useNow } from '../../hooks/useNow';
 import { useSession } from '../../stores/session';

@@ -1,12 +1,12 @@
-import { ACCENT_COLORS } from '@family/rules/palette';
+import { ACCENT_COLORS } from '@family/rules/accounts/palette';
 import Color from 'color';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useTheme } from 'styled-components/native';
-import { AccentFill } from '../../components/AccentFill';
-import { Column, Inline } from '../../components/Layout';
-import { MemberAvatar } from '../../components/MemberAvatar';
-import { Txt } from '../../components/Txt';
+import { AccentFill } from '../../components/controls/AccentFill';
+import { Column, Inline } from '../../components/layout/Layout';
+import { MemberAvatar } from '../../components/members/MemberAvatar';
+import { Txt } from '../../components/content/Txt';
 import { space } from '../../theme';
 import { formatClock } from '../../utils/time';
 import { UnsentMark } from './UnsentMark';

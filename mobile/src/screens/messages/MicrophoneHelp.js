@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { showFailure } from '../../components/notice';
-import { Sheet } from '../../components/Sheet';
-import { Txt } from '../../components/Txt';
+import { Button } from '../../components/controls/Button';
+import { showFailure } from '../../components/feedback/toast';
+import { Sheet } from '../../components/layout/Sheet';
+import { Txt } from '../../components/content/Txt';
 import { openAppSettings } from '../../device/locationAccess';
 
 export function MicrophoneHelp({ open, onClose }) {

@@ -1,11 +1,11 @@
-import { SECOND } from '@family/rules/durations';
+import { SECOND } from '@family/rules/time/durations';
 import { LIMITS } from '@family/rules/limits';
 import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
-import { Icon } from '../../components/Icon';
-import { IconButton } from '../../components/IconButton';
-import { Column } from '../../components/Layout';
-import { Txt } from '../../components/Txt';
+import { Icon } from '../../components/content/Icon';
+import { IconButton } from '../../components/controls/IconButton';
+import { Column } from '../../components/layout/Layout';
+import { Txt } from '../../components/content/Txt';
 import { corner, space } from '../../theme';
 import { clipLength } from './wording';
 

@@ -1,6 +1,6 @@
-import { AccentFill } from '../../components/AccentFill';
-import { Icon } from '../../components/Icon';
-import { Tappable } from '../../components/Tappable';
+import { AccentFill } from '../../components/controls/AccentFill';
+import { Icon } from '../../components/content/Icon';
+import { Tappable } from '../../components/controls/Tappable';
 
 const SIZE = 48;
 const DISC = { width: SIZE, height: SIZE, borderRadius: SIZE / 2, alignItems: 'center', justifyContent: 'center' };

@@ -1,9 +1,9 @@
-import { TOO_SOON, hasEnoughLead } from '@family/rules/messageSchemas';
+import { TOO_SOON, hasEnoughLead } from '@family/rules/messages/messageSchemas';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { DateTimeField } from '../../components/DateTimeField';
-import { Txt } from '../../components/Txt';
+import { Button } from '../../components/controls/Button';
+import { DateTimeField } from '../../components/forms/DateTimeField';
+import { Txt } from '../../components/content/Txt';
 import { serverNow } from '../../sync/clock';
 import { localTime } from '../../utils/time';
 

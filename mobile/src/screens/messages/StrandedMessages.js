@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '../../components/ListRow';
-import { RowGroup } from '../../components/RowGroup';
+import { ListRow } from '../../components/layout/ListRow';
+import { RowGroup } from '../../components/layout/RowGroup';
 import { DeleteUnsent } from './UnsentMark';
 import { gistOf } from './wording';
 

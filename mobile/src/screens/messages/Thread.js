@@ -1,11 +1,11 @@
-import { EVERYONE } from '@family/rules/messageSchemas';
+import { EVERYONE } from '@family/rules/messages/messageSchemas';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMembers, useStatus } from '../../api/status';
-import { EmptyState } from '../../components/EmptyState';
-import { QueryState, Spinner } from '../../components/QueryState';
-import { Hairline } from '../../components/RowGroup';
-import { Screen } from '../../components/Screen';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { QueryState, Spinner } from '../../components/feedback/QueryState';
+import { Hairline } from '../../components/layout/RowGroup';
+import { Screen } from '../../components/layout/Screen';
 import { useSession } from '../../stores/session';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';

@@ -1,6 +1,6 @@
-import { AccentFill } from '../../components/AccentFill';
-import { Icon } from '../../components/Icon';
-import { MemberAvatar } from '../../components/MemberAvatar';
+import { AccentFill } from '../../components/controls/AccentFill';
+import { Icon } from '../../components/content/Icon';
+import { MemberAvatar } from '../../components/members/MemberAvatar';
 
 /** The member at the other end of a thread or, with none, the whole family. */
 export function ThreadAvatar({ member, size }) {

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { styled, useTheme } from 'styled-components/native';
-import { CountBadge } from '../../components/CountBadge';
-import { Column, Inline } from '../../components/Layout';
-import { Tappable } from '../../components/Tappable';
-import { Txt } from '../../components/Txt';
+import { CountBadge } from '../../components/feedback/CountBadge';
+import { Column, Inline } from '../../components/layout/Layout';
+import { Tappable } from '../../components/controls/Tappable';
+import { Txt } from '../../components/content/Txt';
 import { useNow } from '../../hooks/useNow';
 import { useSession } from '../../stores/session';
 import { space } from '../../theme';

@@ -1,12 +1,12 @@
-import { EVERYONE, threadOf } from '@family/rules/messageSchemas';
+import { EVERYONE, threadOf } from '@family/rules/messages/messageSchemas';
 import orderBy from 'lodash/orderBy';
 import { useTranslation } from 'react-i18next';
 import { useMembers } from '../../api/status';
-import { Pane } from '../../components/Pane';
-import { EmptyState } from '../../components/EmptyState';
-import { QueryState } from '../../components/QueryState';
-import { RowGroup } from '../../components/RowGroup';
-import { Screen } from '../../components/Screen';
+import { Pane } from '../../components/layout/Pane';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { QueryState } from '../../components/feedback/QueryState';
+import { RowGroup } from '../../components/layout/RowGroup';
+import { Screen } from '../../components/layout/Screen';
 import { useThreads } from '../../hooks/useThreads';
 import { SEND } from '../../sync/messages';
 import { useOperations } from '../../sync/queue';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { confirmThen } from '../../components/confirmThen';
-import { IconLine } from '../../components/IconLine';
-import { Inline } from '../../components/Layout';
-import { showFailure } from '../../components/notice';
-import { Pill } from '../../components/Pill';
+import { confirmThen } from '../../components/feedback/confirmThen';
+import { IconLine } from '../../components/content/IconLine';
+import { Inline } from '../../components/layout/Layout';
+import { showFailure } from '../../components/feedback/toast';
+import { Pill } from '../../components/controls/Pill';
 import { useConnection } from '../../stores/connection';
 import { discardOperation, retryOperation } from '../../sync/queue';
 

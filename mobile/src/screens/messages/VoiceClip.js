@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { Meter } from '../../components/Meter';
-import { Tappable } from '../../components/Tappable';
-import { Txt } from '../../components/Txt';
+import { Icon } from '../../components/content/Icon';
+import { Meter } from '../../components/feedback/Meter';
+import { Tappable } from '../../components/controls/Tappable';
+import { Txt } from '../../components/content/Txt';
 import { space, TARGET } from '../../theme';
 import { usePlayback } from './usePlayback';
 import { clipLength } from './wording';

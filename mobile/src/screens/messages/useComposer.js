@@ -1,7 +1,7 @@
-import { EVERYONE, messageText } from '@family/rules/messageSchemas';
+import { EVERYONE, messageText } from '@family/rules/messages/messageSchemas';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showNotice } from '../../components/notice';
+import { showNotice } from '../../components/feedback/toast';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useUnloadWarning } from '../../hooks/useUnloadWarning';
 import { queueText, queueVoice } from '../../sync/messages';

@@ -1,4 +1,4 @@
-import { threadOf } from '@family/rules/messageSchemas';
+import { threadOf } from '@family/rules/messages/messageSchemas';
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import { useMemo } from 'react';

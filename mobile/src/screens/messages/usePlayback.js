@@ -1,7 +1,7 @@
 import { useEffect, useId, useRef, useState } from 'react';
 import { create } from 'zustand';
 import { pingServer } from '../../api/client';
-import { showNotice } from '../../components/notice';
+import { showNotice } from '../../components/feedback/toast';
 import { loadClip } from '../../device/speaker';
 import { useMediaSource } from '../../hooks/useMediaSource';
 import { t } from '../../i18n';

@@ -1,7 +1,7 @@
-import { SECOND } from '@family/rules/durations';
+import { SECOND } from '@family/rules/time/durations';
 import { LIMITS } from '@family/rules/limits';
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
-import { showNotice } from '../../components/notice';
+import { showNotice } from '../../components/feedback/toast';
 import { askForMicrophone, onMicrophoneLost, useMicrophone } from '../../device/microphone';
 import { t } from '../../i18n';
 import { logFailure } from '../../utils/logFailure';

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { signOut } from '../../api/account';
 import { useMe } from '../../api/me';
-import { Button } from '../../components/Button';
-import { QueryState } from '../../components/QueryState';
-import { Screen } from '../../components/Screen';
+import { Button } from '../../components/controls/Button';
+import { QueryState } from '../../components/feedback/QueryState';
+import { Screen } from '../../components/layout/Screen';
 
 /** Between signing in and hearing whether the account has a family. */
 export function AccountLoading() {

@@ -1,11 +1,11 @@
-import { inviteSchema } from '@family/rules/familySchemas';
+import { inviteSchema } from '@family/rules/accounts/familySchemas';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFamilyPreview } from '../../api/family';
-import { Button } from '../../components/Button';
-import { LabelledInput } from '../../components/LabelledInput';
-import { Screen } from '../../components/Screen';
+import { Button } from '../../components/controls/Button';
+import { LabelledInput } from '../../components/forms/LabelledInput';
+import { Screen } from '../../components/layout/Screen';
 import { font } from '../../theme';
 import { JoinProfile } from './JoinProfile';
 

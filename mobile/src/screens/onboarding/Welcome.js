@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { AppName } from '../../components/AppName';
-import { Button } from '../../components/Button';
-import { IconTile } from '../../components/IconTile';
-import { Column, Inline } from '../../components/Layout';
-import { Screen } from '../../components/Screen';
-import { Txt } from '../../components/Txt';
+import { AppName } from '../../components/content/AppName';
+import { Button } from '../../components/controls/Button';
+import { IconTile } from '../../components/content/IconTile';
+import { Column, Inline } from '../../components/layout/Layout';
+import { Screen } from '../../components/layout/Screen';
+import { Txt } from '../../components/content/Txt';
 import { space } from '../../theme';
 import { ServerChooser } from './ServerChooser';
 import { WelcomeHero } from './WelcomeHero';

@@ -1,11 +1,11 @@
-import { NAMED_COLORS } from '@family/rules/palette';
+import { NAMED_COLORS } from '@family/rules/accounts/palette';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Circle, Defs, Mask, Path, RadialGradient, Rect, Stop, G } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
-import { MemberAvatar } from '../../components/MemberAvatar';
-import { Pill } from '../../components/Pill';
+import { MemberAvatar } from '../../components/members/MemberAvatar';
+import { Pill } from '../../components/controls/Pill';
 
 const [WIDTH, HEIGHT] = [360, 320];
 const STREETS = 'M-10 96L370 44M-10 214L370 170M-10 310L370 268M62 -10L104 330M186 -10L214 330M296 -10L316 330';

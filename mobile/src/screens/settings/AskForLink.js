@@ -1,15 +1,15 @@
-import { LINK_MINUTES, linkRequestSchema } from '@family/rules/signInLinkSchemas';
+import { LINK_MINUTES, linkRequestSchema } from '@family/rules/accounts/signInLinkSchemas';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { requestLink } from '../../api/account';
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { EmailField } from '../../components/EmailField';
-import { EmptyState } from '../../components/EmptyState';
-import { FormFailure } from '../../components/FormFailure';
-import { Txt } from '../../components/Txt';
+import { Banner } from '../../components/feedback/Banner';
+import { Button } from '../../components/controls/Button';
+import { EmailField } from '../../components/forms/EmailField';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { FormFailure } from '../../components/forms/FormFailure';
+import { Txt } from '../../components/content/Txt';
 import { useSession } from '../../stores/session';
 import { submitting } from '../../utils/formErrors';
 

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { version } from '../../../package.json';
-import { Icon } from '../../components/Icon';
-import { showFailure } from '../../components/notice';
-import { ListRow } from '../../components/ListRow';
-import { RowGroup } from '../../components/RowGroup';
-import { Screen } from '../../components/Screen';
+import { Icon } from '../../components/content/Icon';
+import { showFailure } from '../../components/feedback/toast';
+import { ListRow } from '../../components/layout/ListRow';
+import { RowGroup } from '../../components/layout/RowGroup';
+import { Screen } from '../../components/layout/Screen';
 import { useSession } from '../../stores/session';
 
 const SOURCES = {

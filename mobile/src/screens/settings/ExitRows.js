@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useRemoveMember } from '../../api/family';
 import { useMe } from '../../api/me';
 import { useMembers } from '../../api/status';
-import { askToConfirm } from '../../components/confirm';
-import { confirmThen } from '../../components/confirmThen';
-import { ListRow } from '../../components/ListRow';
+import { askToConfirm } from '../../components/feedback/confirm';
+import { confirmThen } from '../../components/feedback/confirmThen';
+import { ListRow } from '../../components/layout/ListRow';
 import { useAccountExits } from '../../hooks/useAccountExits';
 
 /** An organiser with others in the family cannot go. `unlessOrganiser(ask)` shows them the way to hand over instead. */

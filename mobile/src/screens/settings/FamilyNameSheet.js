@@ -1,12 +1,12 @@
-import { createFamilySchema } from '@family/rules/familySchemas';
+import { createFamilySchema } from '@family/rules/accounts/familySchemas';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useUpdateFamily } from '../../api/family';
-import { Button } from '../../components/Button';
-import { FormFailure } from '../../components/FormFailure';
-import { FormField } from '../../components/FormField';
-import { Sheet } from '../../components/Sheet';
+import { Button } from '../../components/controls/Button';
+import { FormFailure } from '../../components/forms/FormFailure';
+import { FormField } from '../../components/forms/FormField';
+import { Sheet } from '../../components/layout/Sheet';
 import { submitting } from '../../utils/formErrors';
 
 const nameSchema = createFamilySchema.pick(['name']);

@@ -2,13 +2,13 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useRemoveMember, useUpdateFamily } from '../../api/family';
 import { useStatus } from '../../api/status';
-import { confirmThen } from '../../components/confirmThen';
-import { IconButton } from '../../components/IconButton';
-import { MemberAvatar } from '../../components/MemberAvatar';
-import { QueryState } from '../../components/QueryState';
-import { ListRow } from '../../components/ListRow';
-import { RowGroup } from '../../components/RowGroup';
-import { Sheet } from '../../components/Sheet';
+import { confirmThen } from '../../components/feedback/confirmThen';
+import { IconButton } from '../../components/controls/IconButton';
+import { MemberAvatar } from '../../components/members/MemberAvatar';
+import { QueryState } from '../../components/feedback/QueryState';
+import { ListRow } from '../../components/layout/ListRow';
+import { RowGroup } from '../../components/layout/RowGroup';
+import { Sheet } from '../../components/layout/Sheet';
 
 function RemoveButton({ member: { id, nickname: name } }) {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
-import { LINK_MINUTES } from '@family/rules/signInLinkSchemas';
+import { LINK_MINUTES } from '@family/rules/accounts/signInLinkSchemas';
 import { useTranslation } from 'react-i18next';
 import { requestLink } from '../../api/account';
-import { confirmThen } from '../../components/confirmThen';
-import { ListRow } from '../../components/ListRow';
-import { showNotice } from '../../components/notice';
+import { confirmThen } from '../../components/feedback/confirmThen';
+import { ListRow } from '../../components/layout/ListRow';
+import { showNotice } from '../../components/feedback/toast';
 
 /** A password changes only by a sign-in link, so an unlocked phone is not enough to take an account. */
 export function PasswordRow({ email }) {

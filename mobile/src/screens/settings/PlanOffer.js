@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { buyPlan, restorePlan, sellerOf, usePrice } from '../../api/billing';
 import { ApiError } from '../../api/client';
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { showFailure } from '../../components/notice';
-import { Txt } from '../../components/Txt';
+import { Banner } from '../../components/feedback/Banner';
+import { Button } from '../../components/controls/Button';
+import { showFailure } from '../../components/feedback/toast';
+import { Txt } from '../../components/content/Txt';
 import { store } from '../../device/purchases';
 import { useSession } from '../../stores/session';
 

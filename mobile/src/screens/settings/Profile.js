@@ -1,14 +1,14 @@
-import { profileSchema } from '@family/rules/familySchemas';
+import { profileSchema } from '@family/rules/accounts/familySchemas';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { updateMe, useMe } from '../../api/me';
 import { refetchStatus, useMembers } from '../../api/status';
-import { Button } from '../../components/Button';
-import { FormFailure } from '../../components/FormFailure';
-import { ProfileFields } from '../../components/ProfileFields';
-import { QueryState } from '../../components/QueryState';
-import { Screen } from '../../components/Screen';
+import { Button } from '../../components/controls/Button';
+import { FormFailure } from '../../components/forms/FormFailure';
+import { ProfileFields } from '../../components/members/ProfileFields';
+import { QueryState } from '../../components/feedback/QueryState';
+import { Screen } from '../../components/layout/Screen';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { submitting } from '../../utils/formErrors';
 

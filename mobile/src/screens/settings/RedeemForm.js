@@ -1,12 +1,12 @@
-import { linkPasswordsSchema } from '@family/rules/signInLinkSchemas';
+import { linkPasswordsSchema } from '@family/rules/accounts/signInLinkSchemas';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { redeemLink } from '../../api/account';
-import { Button } from '../../components/Button';
-import { askToConfirm } from '../../components/confirm';
-import { FormFailure } from '../../components/FormFailure';
-import { FormField } from '../../components/FormField';
+import { Button } from '../../components/controls/Button';
+import { askToConfirm } from '../../components/feedback/confirm';
+import { FormFailure } from '../../components/forms/FormFailure';
+import { FormField } from '../../components/forms/FormField';
 import { submitting } from '../../utils/formErrors';
 
 const AS_TYPED = { secret: true, autoCapitalize: 'none', autoCorrect: false, enterKeyHint: 'go' };

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/Screen';
+import { Screen } from '../../components/layout/Screen';
 import { useSession } from '../../stores/session';
 import { AskForLink } from './AskForLink';
 import { RedeemLink } from './RedeemLink';

@@ -1,8 +1,8 @@
-import { TIERS } from '@family/rules/plans';
+import { TIERS } from '@family/rules/billing/tiers';
 import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
-import { RowGroup } from '../../components/RowGroup';
-import { Txt } from '../../components/Txt';
+import { RowGroup } from '../../components/layout/RowGroup';
+import { Txt } from '../../components/content/Txt';
 import { space, useTextScale } from '../../theme';
 
 const Line = styled.View`

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
-import { MemberAvatar } from '../../components/MemberAvatar';
+import { MemberAvatar } from '../../components/members/MemberAvatar';
 
 const Ripple = styled.View(({ $size, $shades }) => ({
   width: $size,

@@ -1,8 +1,8 @@
 import { useInbox } from '../../api/notifications';
-import { AlertTogglesScreen } from './AlertTogglesScreen';
+import { AlertTogglesScreen } from '../alerts/AlertTogglesScreen';
 import { ConsentScreen } from './ConsentScreen';
-import { InboxScreen } from './InboxScreen';
-import { useAlerts } from './useAlerts';
+import { InboxScreen } from '../alerts/InboxScreen';
+import { useAlerts } from '../alerts/useAlerts';
 import { useCapture } from './useCapture';
 
 function Runtime() {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { HOUR, MINUTE } from '@family/rules/durations';
-import { offsetBy } from '@family/rules/geo';
+import { HOUR, MINUTE } from '@family/rules/time/durations';
+import { offsetBy } from '@family/rules/location/geo';
 import { act, cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import { App } from '../../../App';

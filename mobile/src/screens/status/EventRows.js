@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Icon } from '../../components/Icon';
-import { IconLine } from '../../components/IconLine';
-import { Column, Inline } from '../../components/Layout';
-import { ListRow } from '../../components/ListRow';
-import { Tappable } from '../../components/Tappable';
-import { Txt } from '../../components/Txt';
+import { Icon } from '../../components/content/Icon';
+import { IconLine } from '../../components/content/IconLine';
+import { Column, Inline } from '../../components/layout/Layout';
+import { ListRow } from '../../components/layout/ListRow';
+import { Tappable } from '../../components/controls/Tappable';
+import { Txt } from '../../components/content/Txt';
 import { space, TARGET } from '../../theme';
 import { formatClock, formatSpan } from '../../utils/time';
 import { beganStay, describeEvent, EVENT_ICONS, presenceOf } from '../../utils/whereabouts';

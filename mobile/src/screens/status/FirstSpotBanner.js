@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSpots } from '../../api/spots';
-import { Banner } from '../../components/Banner';
+import { Banner } from '../../components/feedback/Banner';
 
 /** A family with no spots gets no alerts, which are what they came for. */
 export function FirstSpotBanner() {

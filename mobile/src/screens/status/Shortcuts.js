@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../api/me';
-import { Button } from '../../components/Button';
-import { Icon } from '../../components/Icon';
-import { Column, Inline } from '../../components/Layout';
-import { Pane } from '../../components/Pane';
-import { Txt } from '../../components/Txt';
+import { Button } from '../../components/controls/Button';
+import { Icon } from '../../components/content/Icon';
+import { Column, Inline } from '../../components/layout/Layout';
+import { Pane } from '../../components/layout/Pane';
+import { Txt } from '../../components/content/Txt';
 import { space } from '../../theme';
 import { useSpotMaker } from './useSpotMaker';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useTodoProgress } from '../../components/entries/useToday';
-import { Inline } from '../../components/Layout';
-import { Pill } from '../../components/Pill';
+import { Inline } from '../../components/layout/Layout';
+import { Pill } from '../../components/controls/Pill';
 import { useUnreadFrom } from '../../hooks/useThreads';
 
 /** Short enough for the name's line, and in the member's colour only when there is something to count. */

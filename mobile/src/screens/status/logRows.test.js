@@ -1,4 +1,4 @@
-import { HOUR } from '@family/rules/durations';
+import { HOUR } from '@family/rules/time/durations';
 import { Settings } from 'luxon';
 import { logRows } from './logRows';
 

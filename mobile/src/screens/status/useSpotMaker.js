@@ -1,4 +1,4 @@
-import { isUsable } from '@family/rules/position';
+import { isUsable } from '@family/rules/location/position';
 import { useNavigation } from '@react-navigation/native';
 
 /** What "Make a spot here" does, or null if the member is in a spot already or their position is too vague for one. */

@@ -1,6 +1,6 @@
-import { withWholeTimeGroup } from '@family/rules/entryMerge';
-import { entryChangeSchema } from '@family/rules/entrySchemas';
-import { findMark } from '@family/rules/occurrenceStatus';
+import { withWholeTimeGroup } from '@family/rules/entries/entryMerge';
+import { entryChangeSchema } from '@family/rules/entries/entrySchemas';
+import { findMark } from '@family/rules/entries/occurrenceStatus';
 import { keepUpload, releaseUpload } from '../../api/media';
 import { newId } from '../../device/ids';
 import { useSession } from '../../stores/session';

@@ -1,5 +1,5 @@
-import { addDays } from '@family/rules/days';
-import { HOUR, MINUTE } from '@family/rules/durations';
+import { addDays } from '@family/rules/time/days';
+import { HOUR, MINUTE } from '@family/rules/time/durations';
 import { replaceScheduledNotifications } from '../../device/notifications';
 import { t } from '../../i18n';
 import { isInFamily, useSession } from '../../stores/session';

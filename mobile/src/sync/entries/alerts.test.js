@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { HOUR, MINUTE } from '@family/rules/durations';
+import { HOUR, MINUTE } from '@family/rules/time/durations';
 import { loadEntries, restart } from '../../../testing/entries';
 import { setUpHousehold } from '../../../testing/household';
 

@@ -1,6 +1,6 @@
-import { addDays, dayIn, startOfDay } from '@family/rules/days';
-import { DAY } from '@family/rules/durations';
-import { findMark, statusOf } from '@family/rules/occurrenceStatus';
+import { addDays, dayIn, startOfDay } from '@family/rules/time/days';
+import { DAY } from '@family/rules/time/durations';
+import { findMark, statusOf } from '@family/rules/entries/occurrenceStatus';
 import {
   LONGEST_GAP_DAYS,
   anchorOf,
@@ -9,7 +9,7 @@ import {
   occurrenceOn,
   occurrencesBetween,
   repeats,
-} from '@family/rules/repeats';
+} from '@family/rules/entries/repeats';
 import orderBy from 'lodash/orderBy';
 import { deviceTimeZone } from '../../utils/time';
 

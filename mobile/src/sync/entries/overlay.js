@@ -1,5 +1,5 @@
-import { ENTRY_DEFAULTS } from '@family/rules/entrySchemas';
-import { findMark, slotOf } from '@family/rules/occurrenceStatus';
+import { ENTRY_DEFAULTS } from '@family/rules/entries/entrySchemas';
+import { findMark, slotOf } from '@family/rules/entries/occurrenceStatus';
 import groupBy from 'lodash/groupBy';
 import { ADD_IMAGE, DELETE, REMOVE_IMAGE, SAVE, TICK, isFailed } from './kinds';
 

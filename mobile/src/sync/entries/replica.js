@@ -6,7 +6,7 @@ import { onFamilyForgotten } from '../../stores/familyStorage';
 import { familyScope, isInFamily, useSession } from '../../stores/session';
 import { createListeners } from '../../utils/listeners';
 import { logFailure } from '../../utils/logFailure';
-import { takeTurns } from '../../utils/takeTurns';
+import { takeTurns } from '../../utils/withLock';
 import { clearJournal, journalOf, readPages, removeOtherJournals, savePage } from './journal';
 
 const EMPTY = { entries: new Map(), marks: new Map(), cursor: 0, isLoaded: false, isComplete: false, error: null };

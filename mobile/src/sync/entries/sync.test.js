@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { HOUR, MINUTE } from '@family/rules/durations';
+import { HOUR, MINUTE } from '@family/rules/time/durations';
 import { entryOn, filesIn, loadEntries, occurrencesOn, restart, settle } from '../../../testing/entries';
 import { setUpHousehold } from '../../../testing/household';
 import { until } from '../../../testing/until';

@@ -1,5 +1,5 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
-import { HOUR, MINUTE } from '@family/rules/durations';
+import { HOUR, MINUTE } from '@family/rules/time/durations';
 import fc from 'fast-check';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';

@@ -1,11 +1,11 @@
-import { paceOf, quietSince } from '@family/rules/capture';
+import { paceOf, quietSince } from '@family/rules/location/capture';
 import isEqual from 'lodash/isEqual';
 import { http } from '../../api/client';
 import { isInForeground } from '../../device/appState';
 import { setFences, startTracking, stopTracking } from '../../device/background';
 import { readLocationAccess } from '../../device/locationAccess';
 import { useSharingState } from '../../stores/sharing';
-import { takeTurns } from '../../utils/takeTurns';
+import { takeTurns } from '../../utils/withLock';
 import { serverNow } from '../clock';
 import { defineOperation, enqueue } from '../queue';
 import { isSharingHere, LOCATION_LANE } from './choice';

@@ -1,5 +1,5 @@
-import { HOUR, MINUTE, SECOND } from '@family/rules/durations';
-import { metresBetween, offsetBy } from '@family/rules/geo';
+import { HOUR, MINUTE, SECOND } from '@family/rules/time/durations';
+import { metresBetween, offsetBy } from '@family/rules/location/geo';
 import { Platform } from 'react-native';
 import { setUpHousehold } from '../../../testing/household';
 import { carryTo, runTask, taskOf } from '../../../testing/system';

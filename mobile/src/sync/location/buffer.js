@@ -1,4 +1,4 @@
-import { CLOCK_SLACK_MS, countExpired, mendTimes, runsBackwards } from '@family/rules/clockErrors';
+import { CLOCK_SLACK_MS, countExpired, mendTimes, runsBackwards } from '@family/rules/location/clockErrors';
 import { LIMITS } from '@family/rules/limits';
 import chunk from 'lodash/chunk';
 import groupBy from 'lodash/groupBy';

@@ -1,5 +1,5 @@
-import { DAY, HOUR, MINUTE, SECOND } from '@family/rules/durations';
-import { offsetBy } from '@family/rules/geo';
+import { DAY, HOUR, MINUTE, SECOND } from '@family/rules/time/durations';
+import { offsetBy } from '@family/rules/location/geo';
 import { setUpHousehold } from '../../../testing/household';
 import { carryTo, runTask } from '../../../testing/system';
 import { until } from '../../../testing/until';

@@ -1,4 +1,4 @@
-import { metresBetween } from '@family/rules/geo';
+import { metresBetween } from '@family/rules/location/geo';
 import pick from 'lodash/pick';
 import sortBy from 'lodash/sortBy';
 import { http } from '../../api/client';

@@ -1,5 +1,5 @@
-import { isPointDue } from '@family/rules/capture';
-import { SECOND } from '@family/rules/durations';
+import { isPointDue } from '@family/rules/location/capture';
+import { SECOND } from '@family/rules/time/durations';
 import { isInForeground } from '../../device/appState';
 import { watchFixes } from '../../device/location';
 import { logFailure } from '../../utils/logFailure';

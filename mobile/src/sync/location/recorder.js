@@ -1,5 +1,5 @@
-import { filterFixes } from '@family/rules/capture';
-import { correctFixTime } from '@family/rules/clockErrors';
+import { filterFixes } from '@family/rules/location/capture';
+import { correctFixTime } from '@family/rules/location/clockErrors';
 import { readBatteryPct } from '../../device/battery';
 import { takeFix } from '../../device/location';
 import { logFailure } from '../../utils/logFailure';

@@ -1,5 +1,5 @@
-import { MINUTE } from '@family/rules/durations';
-import { offsetBy } from '@family/rules/geo';
+import { MINUTE } from '@family/rules/time/durations';
+import { offsetBy } from '@family/rules/location/geo';
 import { setUpHousehold } from '../../../testing/household';
 import { carryTo, runTask, taskOf } from '../../../testing/system';
 import { until } from '../../../testing/until';

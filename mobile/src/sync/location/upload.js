@@ -1,8 +1,8 @@
-import { DAY } from '@family/rules/durations';
+import { DAY } from '@family/rules/time/durations';
 import { http, pingServer } from '../../api/client';
 import { refreshMe } from '../../api/me';
 import { logFailure } from '../../utils/logFailure';
-import { deliverUnacknowledged } from '../alerts/delivery';
+import { deliverUnacknowledged } from '../../alerts/delivery';
 import { isClockTrusted, serverNow } from '../clock';
 import { defineOperation } from '../queue';
 import { armCapture } from './arming';

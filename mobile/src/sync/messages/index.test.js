@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { HOUR, MINUTE } from '@family/rules/durations';
+import { HOUR, MINUTE } from '@family/rules/time/durations';
 import { setUpHousehold } from '../../../testing/household';
 import { until } from '../../../testing/until';
 

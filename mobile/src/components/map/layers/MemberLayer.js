@@ -1,4 +1,4 @@
-import { isStale, USABLE_ACCURACY_M } from '@family/rules/position';
+import { isStale, USABLE_ACCURACY_M } from '@family/rules/location/position';
 import { useTheme } from 'styled-components/native';
 import { withAlpha } from '../../../theme';
 import { MapCircle } from '../engine';

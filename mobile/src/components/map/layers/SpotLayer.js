@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from 'styled-components/native';
 import { withAlpha } from '../../../theme';
-import { Icon } from '../../Icon';
+import { Icon } from '../../content/Icon';
 import { MapCircle, MapMarker } from '../engine';
 import { layOutSpotNames } from '../layout';
 import { LAYER, useMapView } from '../mapView';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useSpots } from '../../../api/spots';
-import { Banner } from '../../Banner';
-import { ListRow } from '../../ListRow';
-import { RowGroup } from '../../RowGroup';
+import { Banner } from '../../feedback/Banner';
+import { ListRow } from '../../layout/ListRow';
+import { RowGroup } from '../../layout/RowGroup';
 import { useFamilyArea } from '../useFamilyArea';
 import { useWhereAmI } from '../useWhereAmI';
 import { PlaceRows } from './PlaceRows';

@@ -1,9 +1,9 @@
-import { metresBetween } from '@family/rules/geo';
+import { metresBetween } from '@family/rules/location/geo';
 import { useTextScale } from '../../../theme';
 import { formatDistance } from '../../../utils/distance';
 import { joinFacts } from '../../../utils/joinFacts';
-import { ListRow } from '../../ListRow';
-import { RowGroup } from '../../RowGroup';
+import { ListRow } from '../../layout/ListRow';
+import { RowGroup } from '../../layout/RowGroup';
 
 const ICONS = {
   spot: 'flag',

@@ -1,12 +1,12 @@
-import { formatCoordinates } from '@family/rules/coordinates';
+import { formatCoordinates } from '@family/rules/location/coordinates';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNearestTown } from '../../../api/places';
 import { useSpots } from '../../../api/spots';
 import { space } from '../../../theme';
-import { Button } from '../../Button';
-import { LabelledInput } from '../../LabelledInput';
-import { Screen } from '../../Screen';
+import { Button } from '../../controls/Button';
+import { LabelledInput } from '../../forms/LabelledInput';
+import { Screen } from '../../layout/Screen';
 import { FaintSpots } from '../layers/SpotLayer';
 import { MapCanvas } from '../MapCanvas';
 import { PlacePin } from '../pins/PlacePin';

@@ -1,12 +1,12 @@
-import { formatCoordinates, parseCoordinates } from '@family/rules/coordinates';
+import { formatCoordinates, parseCoordinates } from '@family/rules/location/coordinates';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePlaceSearch } from '../../../api/places';
-import { Banner } from '../../Banner';
-import { EmptyState } from '../../EmptyState';
-import { Spinner } from '../../QueryState';
-import { ListRow } from '../../ListRow';
-import { RowGroup } from '../../RowGroup';
+import { Banner } from '../../feedback/Banner';
+import { EmptyState } from '../../feedback/EmptyState';
+import { Spinner } from '../../feedback/QueryState';
+import { ListRow } from '../../layout/ListRow';
+import { RowGroup } from '../../layout/RowGroup';
 import { useFamilyArea } from '../useFamilyArea';
 import { PlaceChoices } from './PlaceChoices';
 import { PlaceRows } from './PlaceRows';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { corner } from '../../../theme';
-import { Icon } from '../../Icon';
+import { Icon } from '../../content/Icon';
 import { MapMarker } from '../engine';
 import { LAYER } from '../mapView';
 import { shadowIn, Tip, Upright } from './parts';

@@ -1,7 +1,7 @@
 import { styled } from 'styled-components/native';
 import { corner, space } from '../../../theme';
 import { mapColorsIn } from '../../../theme/mapColors';
-import { Txt } from '../../Txt';
+import { Txt } from '../../content/Txt';
 import { TAG_WIDTH } from '../layout';
 
 export const shadowIn = (theme) => `0 2px 5px ${mapColorsIn(theme).shadow}`;

@@ -1,10 +1,10 @@
-import { addDays } from '@family/rules/days';
+import { addDays } from '@family/rules/time/days';
 import { LIMITS } from '@family/rules/limits';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
-import { Column } from '../../../components/Layout';
-import { Txt } from '../../../components/Txt';
+import { Button } from '../../../components/controls/Button';
+import { Column } from '../../../components/layout/Layout';
+import { Txt } from '../../../components/content/Txt';
 import { space } from '../../../theme';
 import { formatDay } from '../../../utils/time';
 import { DayList } from './DayList';

@@ -1,10 +1,10 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { Fab } from '../../../components/Fab';
-import { IconButton } from '../../../components/IconButton';
-import { QueryState } from '../../../components/QueryState';
-import { Screen } from '../../../components/Screen';
+import { Fab } from '../../../components/controls/Fab';
+import { IconButton } from '../../../components/controls/IconButton';
+import { QueryState } from '../../../components/feedback/QueryState';
+import { Screen } from '../../../components/layout/Screen';
 import { useEntriesQuery } from '../../../hooks/useEntries';
 import { useNow } from '../../../hooks/useNow';
 import { dayOf } from '../../../utils/time';

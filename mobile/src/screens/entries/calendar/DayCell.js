@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 import { assigneesOf } from '../../../components/entries/assignees';
 import { ColorBar } from '../../../components/entries/ColorBar';
-import { Tappable } from '../../../components/Tappable';
-import { Txt } from '../../../components/Txt';
+import { Tappable } from '../../../components/controls/Tappable';
+import { Txt } from '../../../components/content/Txt';
 import { corner } from '../../../theme';
 import { localTime } from '../../../utils/time';
 

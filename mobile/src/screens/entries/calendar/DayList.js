@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../../components/EmptyState';
-import { SectionLabel } from '../../../components/SectionLabel';
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import { SectionLabel } from '../../../components/layout/SectionLabel';
 import { space } from '../../../theme';
 import { formatDay } from '../../../utils/time';
 import { EntryList } from '../EntryList';

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useMembers } from '../../../api/status';
-import { Txt } from '../../../components/Txt';
+import { Txt } from '../../../components/content/Txt';
 import { localTime } from '../../../utils/time';
 import { DayCell } from './DayCell';
 import { layOutWeek } from './days';

@@ -1,11 +1,11 @@
-import { addDays } from '@family/rules/days';
+import { addDays } from '@family/rules/time/days';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon } from '../../../components/Icon';
-import { IconButton } from '../../../components/IconButton';
-import { Inline } from '../../../components/Layout';
-import { Tappable } from '../../../components/Tappable';
-import { Txt } from '../../../components/Txt';
+import { Icon } from '../../../components/content/Icon';
+import { IconButton } from '../../../components/controls/IconButton';
+import { Inline } from '../../../components/layout/Layout';
+import { Tappable } from '../../../components/controls/Tappable';
+import { Txt } from '../../../components/content/Txt';
 import { space, TARGET } from '../../../theme';
 import { localTime } from '../../../utils/time';
 

@@ -1,4 +1,4 @@
-import { addDays } from '@family/rules/days';
+import { addDays } from '@family/rules/time/days';
 import chunk from 'lodash/chunk';
 import dropRightWhile from 'lodash/dropRightWhile';
 import times from 'lodash/times';

@@ -1,10 +1,10 @@
-import { attendanceOf, isAttendanceShown } from '@family/rules/attendance';
+import { attendanceOf, isAttendanceShown } from '@family/rules/entries/attendance';
 import { useTranslation } from 'react-i18next';
 import { useSpots } from '../../../api/spots';
-import { Icon } from '../../../components/Icon';
-import { MemberAvatar } from '../../../components/MemberAvatar';
-import { ListRow } from '../../../components/ListRow';
-import { RowGroup } from '../../../components/RowGroup';
+import { Icon } from '../../../components/content/Icon';
+import { MemberAvatar } from '../../../components/members/MemberAvatar';
+import { ListRow } from '../../../components/layout/ListRow';
+import { RowGroup } from '../../../components/layout/RowGroup';
 import { formatDistance } from '../../../utils/distance';
 
 const SIGNS = {

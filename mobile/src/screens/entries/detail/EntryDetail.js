@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useMembers } from '../../../api/status';
-import { Button } from '../../../components/Button';
+import { Button } from '../../../components/controls/Button';
 import { assigneesOf } from '../../../components/entries/assignees';
 import { toggleTodo } from '../../../components/entries/toggleTodo';
-import { IconButton } from '../../../components/IconButton';
-import { Screen } from '../../../components/Screen';
+import { IconButton } from '../../../components/controls/IconButton';
+import { Screen } from '../../../components/layout/Screen';
 import { useOccurrence } from '../../../hooks/useEntries';
 import { useNow } from '../../../hooks/useNow';
 import { MissingEntry } from '../MissingEntry';

@@ -6,13 +6,13 @@ import { Modal, StyleSheet, View } from 'react-native';
 import Gallery from 'react-native-awesome-gallery';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ThemeProvider } from 'styled-components/native';
-import { EmptyState } from '../../../components/EmptyState';
+import { EmptyState } from '../../../components/feedback/EmptyState';
 import { EntryPicture } from '../../../components/entries/Thumbnail';
 import { usePicture } from '../../../components/entries/usePicture';
-import { IconButton } from '../../../components/IconButton';
-import { Inline } from '../../../components/Layout';
-import { Pill } from '../../../components/Pill';
-import { Spinner } from '../../../components/QueryState';
+import { IconButton } from '../../../components/controls/IconButton';
+import { Inline } from '../../../components/layout/Layout';
+import { Pill } from '../../../components/controls/Pill';
+import { Spinner } from '../../../components/feedback/QueryState';
 import { space, themes } from '../../../theme';
 
 function FullPhoto({ image, label, onSize }) {

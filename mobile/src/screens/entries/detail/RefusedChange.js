@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
-import { askToConfirm } from '../../../components/confirm';
-import { Column } from '../../../components/Layout';
-import { showFailure } from '../../../components/notice';
+import { Banner } from '../../../components/feedback/Banner';
+import { Button } from '../../../components/controls/Button';
+import { askToConfirm } from '../../../components/feedback/confirm';
+import { Column } from '../../../components/layout/Layout';
+import { showFailure } from '../../../components/feedback/toast';
 import { discardEntryChanges, retryEntry } from '../../../sync/entries/actions';
 
 /** Why the server refused a change, with the choice to send it again or give it up. */

@@ -1,15 +1,15 @@
-import { hasAttendance } from '@family/rules/attendance';
-import { deadlineOf } from '@family/rules/occurrenceStatus';
-import { ON_TIME_BONUS } from '@family/rules/scoring';
+import { hasAttendance } from '@family/rules/entries/attendance';
+import { deadlineOf } from '@family/rules/entries/occurrenceStatus';
+import { ON_TIME_BONUS } from '@family/rules/entries/scoring';
 import { useTranslation } from 'react-i18next';
 import { useMembers } from '../../../api/status';
-import { Pane } from '../../../components/Pane';
+import { Pane } from '../../../components/layout/Pane';
 import { ColorBar } from '../../../components/entries/ColorBar';
 import { StateTags } from '../../../components/entries/StateTags';
 import { describeAlert, describeTick, describeWhen } from '../../../components/entries/wording';
-import { IconLine } from '../../../components/IconLine';
-import { Column, Inline } from '../../../components/Layout';
-import { Txt } from '../../../components/Txt';
+import { IconLine } from '../../../components/content/IconLine';
+import { Column, Inline } from '../../../components/layout/Layout';
+import { Txt } from '../../../components/content/Txt';
 import { space } from '../../../theme';
 import { joinFacts } from '../../../utils/joinFacts';
 

@@ -1,8 +1,8 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DateTimeField } from '../../../components/DateTimeField';
-import { RowGroup } from '../../../components/RowGroup';
-import { SwitchRow } from '../../../components/SwitchRow';
+import { DateTimeField } from '../../../components/forms/DateTimeField';
+import { RowGroup } from '../../../components/layout/RowGroup';
+import { SwitchRow } from '../../../components/controls/SwitchRow';
 import { serverNow } from '../../../sync/clock';
 import { dayOf, localTime } from '../../../utils/time';
 import { toTime, usualTimes, withAllDay, withStart } from './draft';

@@ -1,4 +1,4 @@
-import { changedFields, withWholeTimeGroup } from '@family/rules/entryMerge';
+import { changedFields, withWholeTimeGroup } from '@family/rules/entries/entryMerge';
 import isEmpty from 'lodash/isEmpty';
 import { addImage, createEntry, removeImage, reviseEntry } from '../../../sync/entries/actions';
 import { fieldsOf } from './draft';

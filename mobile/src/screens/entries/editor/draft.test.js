@@ -1,4 +1,4 @@
-import { entryFormSchema } from '@family/rules/entrySchemas';
+import { entryFormSchema } from '@family/rules/entries/entrySchemas';
 import { localTime } from '../../../utils/time';
 import { blankDraft, withAllDay, withStart, withType } from './draft';
 

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { Icon } from '../../../components/Icon';
-import { IconLine } from '../../../components/IconLine';
-import { Column } from '../../../components/Layout';
-import { Tappable } from '../../../components/Tappable';
-import { Txt } from '../../../components/Txt';
+import { Icon } from '../../../components/content/Icon';
+import { IconLine } from '../../../components/content/IconLine';
+import { Column } from '../../../components/layout/Layout';
+import { Tappable } from '../../../components/controls/Tappable';
+import { Txt } from '../../../components/content/Txt';
 import { space, TARGET } from '../../../theme';
 
 const BAR = { flexDirection: 'row', alignItems: 'center', minHeight: TARGET, marginBottom: -space.tight };

@@ -1,12 +1,12 @@
 import xor from 'lodash/xor';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../../components/EmptyState';
+import { EmptyState } from '../../../components/feedback/EmptyState';
 import { assignedTo } from '../../../components/entries/assignees';
 import { useTodoProgress } from '../../../components/entries/useToday';
-import { Fab } from '../../../components/Fab';
-import { QueryState } from '../../../components/QueryState';
-import { Screen } from '../../../components/Screen';
+import { Fab } from '../../../components/controls/Fab';
+import { QueryState } from '../../../components/feedback/QueryState';
+import { Screen } from '../../../components/layout/Screen';
 import { useEntriesQuery, useTodos } from '../../../hooks/useEntries';
 import { useNow } from '../../../hooks/useNow';
 import { EntryList } from '../EntryList';

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { Pill } from '../../../components/Pill';
+import { Pill } from '../../../components/controls/Pill';
 import { space } from '../../../theme';
 import { formatDay, localTime } from '../../../utils/time';
 

@@ -1,4 +1,4 @@
-import { isStay } from '@family/rules/route';
+import { isStay } from '@family/rules/location/route';
 import identity from 'lodash/identity';
 import { useTheme } from 'styled-components/native';
 import { isWithin } from '../../../components/map/camera';

@@ -1,4 +1,4 @@
-import { isStay } from '@family/rules/route';
+import { isStay } from '@family/rules/location/route';
 import maxBy from 'lodash/maxBy';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +7,7 @@ import { styled, useTheme } from 'styled-components/native';
 import { MapMarker } from '../../../components/map/engine';
 import { LAYER } from '../../../components/map/mapView';
 import { Tag, TagText, Tip, Upright } from '../../../components/map/pins/parts';
-import { MemberAvatar } from '../../../components/MemberAvatar';
+import { MemberAvatar } from '../../../components/members/MemberAvatar';
 import { formatClock } from '../../../utils/time';
 
 const MOST_FACES = 4;

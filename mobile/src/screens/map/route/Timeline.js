@@ -1,4 +1,4 @@
-import { isStay } from '@family/rules/route';
+import { isStay } from '@family/rules/location/route';
 import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';

@@ -1,5 +1,5 @@
-import { MINUTE } from '@family/rules/durations';
-import { isStay, stepsDuring } from '@family/rules/route';
+import { MINUTE } from '@family/rules/time/durations';
+import { isStay, stepsDuring } from '@family/rules/location/route';
 import maxBy from 'lodash/maxBy';
 import memoize from 'lodash/memoize';
 import minBy from 'lodash/minBy';

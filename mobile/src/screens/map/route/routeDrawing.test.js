@@ -1,5 +1,5 @@
-import { HOUR, MINUTE } from '@family/rules/durations';
-import { offsetBy } from '@family/rules/geo';
+import { HOUR, MINUTE } from '@family/rules/time/durations';
+import { offsetBy } from '@family/rules/location/geo';
 import { endsDuring, linesDuring, prepareRoute, stampsDuring } from './routeDrawing';
 
 const step = (minute, until = minute) => ({

@@ -1,8 +1,8 @@
-import { TIERS } from '@family/rules/plans';
+import { TIERS } from '@family/rules/billing/tiers';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSpots } from '../../../api/spots';
-import { Banner } from '../../../components/Banner';
+import { Banner } from '../../../components/feedback/Banner';
 
 /** The words for a limit. `reason` is "full", "over" (after a downgrade) or "readOnly" (one such spot). */
 export function useLimitWords(reason) {

@@ -1,13 +1,13 @@
-import { SPOT_RADIUS_M } from '@family/rules/spotSchemas';
+import { SPOT_RADIUS_M } from '@family/rules/location/spotSchemas';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useMembers } from '../../../api/status';
-import { FieldFrame } from '../../../components/FieldFrame';
-import { FormField } from '../../../components/FormField';
-import { MemberFilter } from '../../../components/MemberFilter';
-import { RowGroup } from '../../../components/RowGroup';
-import { Slider } from '../../../components/Slider';
-import { SwitchRow } from '../../../components/SwitchRow';
+import { FieldFrame } from '../../../components/forms/FieldFrame';
+import { FormField } from '../../../components/forms/FormField';
+import { MemberFilter } from '../../../components/members/MemberFilter';
+import { RowGroup } from '../../../components/layout/RowGroup';
+import { Slider } from '../../../components/controls/Slider';
+import { SwitchRow } from '../../../components/controls/SwitchRow';
 import { formatDistance } from '../../../utils/distance';
 
 const RADIUS_STEP_M = 10;

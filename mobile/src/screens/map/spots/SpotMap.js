@@ -1,18 +1,18 @@
-import { formatCoordinates } from '@family/rules/coordinates';
+import { formatCoordinates } from '@family/rules/location/coordinates';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSpots } from '../../../api/spots';
-import { Button } from '../../../components/Button';
-import { IconButton } from '../../../components/IconButton';
-import { Inline } from '../../../components/Layout';
+import { Button } from '../../../components/controls/Button';
+import { IconButton } from '../../../components/controls/IconButton';
+import { Inline } from '../../../components/layout/Layout';
 import { FaintSpots, SpotCircle } from '../../../components/map/layers/SpotLayer';
 import { MapCanvas } from '../../../components/map/MapCanvas';
 import { PlacePicker } from '../../../components/map/PlacePicker';
 import { PlacePin } from '../../../components/map/pins/PlacePin';
 import { useFamilyArea } from '../../../components/map/useFamilyArea';
 import { useWhereAmI } from '../../../components/map/useWhereAmI';
-import { Txt } from '../../../components/Txt';
+import { Txt } from '../../../components/content/Txt';
 import { space, useTextScale } from '../../../theme';
 
 const LARGEST_LABEL_SCALE = 1.3;

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useSpots } from '../../../api/spots';
-import { EmptyState } from '../../../components/EmptyState';
-import { Fab } from '../../../components/Fab';
-import { Pill } from '../../../components/Pill';
-import { QueryState } from '../../../components/QueryState';
-import { Screen } from '../../../components/Screen';
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import { Fab } from '../../../components/controls/Fab';
+import { Pill } from '../../../components/controls/Pill';
+import { QueryState } from '../../../components/feedback/QueryState';
+import { Screen } from '../../../components/layout/Screen';
 import { LimitBanner } from './LimitBanner';
 import { SpotCard } from './SpotCard';
 

@@ -1,5 +1,5 @@
-import { isOnGlobe } from '@family/rules/geo';
-import { spotSchema } from '@family/rules/spotSchemas';
+import { isOnGlobe } from '@family/rules/location/geo';
+import { spotSchema } from '@family/rules/location/spotSchemas';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation } from '@react-navigation/native';
 import isEqual from 'lodash/isEqual';
@@ -9,8 +9,8 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDeleteSpot, useSaveSpot } from '../../../api/spots';
-import { askToConfirm } from '../../../components/confirm';
-import { showFailure, showNotice } from '../../../components/notice';
+import { askToConfirm } from '../../../components/feedback/confirm';
+import { showFailure, showNotice } from '../../../components/feedback/toast';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { submitting } from '../../../utils/formErrors';
 import { useLimitWords } from './LimitBanner';

@@ -6,8 +6,8 @@ import MapView, { PROVIDER_GOOGLE } from 'react-native-maps';
 import { useTheme } from 'styled-components/native';
 import { space } from '../../../../theme';
 import { mapColorsIn } from '../../../../theme/mapColors';
-import { Icon } from '../../../Icon';
-import { Txt } from '../../../Txt';
+import { Icon } from '../../../content/Icon';
+import { Txt } from '../../../content/Txt';
 import { panDown, worldSize, ZOOM } from '../../camera';
 
 const MOVE_MS = 450;

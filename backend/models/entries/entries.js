@@ -1,0 +1,88 @@
+import { lifeOf } from '@family/rules/entries/repeats';
+import chunk from 'lodash/chunk.js';
+import { bulkQuery } from '../../database/prepared.js';
+import { inVersions } from './calendars.js';
+
+// A record is `{id, familyId, version, lateCheckAt, entry, history}`. A deleted entry's has no `entry` or `history`.
+
+const IDS_PER_STATEMENT = 500;
+
+const toEntry = ({ id, familyId, createdBy, fields }) => fields && { id, familyId, createdBy, ...JSON.parse(fields) };
+
+function toRecord(row) {
+  const { id, familyId, version, lateCheckAt, history } = row;
+  return { id, familyId, version, lateCheckAt, entry: toEntry(row), history: JSON.parse(history) };
+}
+
+function toRow({ id, familyId, version, lateCheckAt = null, entry, history }) {
+  const { id: _id, familyId: _familyId, createdBy = null, ...fields } = entry ?? {};
+  const { firstDay = null, lastDay = null } = entry ? lifeOf(entry) : {};
+  const json = (value) => (entry ? JSON.stringify(value) : null);
+  return {
+    id,
+    familyId,
+    version,
+    createdBy,
+    firstDay,
+    lastDay,
+    lateCheckAt,
+    fields: json(fields),
+    history: json(history),
+  };
+}
+
+const records = (db) => db.selectFrom('entries').selectAll();
+const fetchRecords = async (query) => (await query.execute()).map(toRecord);
+
+export const findRecord = async (db, id) => (await fetchRecords(records(db).where('id', '=', id)))[0];
+
+export const listRecordsInVersions = (db, familyId, versions) =>
+  fetchRecords(inVersions(records(db), familyId, versions));
+
+export const listRecordsMentioning = (db, familyId, id) =>
+  fetchRecords(records(db).where('familyId', '=', familyId).where('fields', 'like', `%"${id}"%`));
+
+export const listRecordsCreatedBy = (db, familyId, userId) =>
+  fetchRecords(records(db).where('createdBy', '=', userId).where('familyId', '=', familyId));
+
+export async function listFamilyIdsWithEntriesBy(db, userId) {
+  const rows = await db.selectFrom('entries').select('familyId').distinct().where('createdBy', '=', userId).execute();
+  return rows.map(({ familyId }) => familyId);
+}
+
+/** The entries that may have an occurrence between two days. */
+export const entriesAround = (db, familyId, { from, to }) =>
+  db
+    .selectFrom('entries')
+    .where('entries.familyId', '=', familyId)
+    .where('lastDay', '>=', from)
+    .where('firstDay', '<=', to);
+
+export const listEntriesAround = async (db, familyId, days) =>
+  (await entriesAround(db, familyId, days).select(['id', 'familyId', 'createdBy', 'fields']).execute()).map(toEntry);
+
+const CHANGING_COLUMNS = ['version', 'createdBy', 'firstDay', 'lastDay', 'lateCheckAt', 'fields', 'history'];
+
+const upsert = bulkQuery((db, rows) =>
+  db
+    .insertInto('entries')
+    .values(rows)
+    .onConflict((conflict) =>
+      conflict
+        .column('id')
+        .doUpdateSet(({ ref }) => Object.fromEntries(CHANGING_COLUMNS.map((name) => [name, ref(`excluded.${name}`)])))
+        // The family's lock does not keep another family from taking the same id at the same moment.
+        .whereRef('entries.familyId', '=', 'excluded.familyId'),
+    ),
+);
+
+/** Returns how many were saved. */
+export const saveRecords = async (tx, changed) => (await upsert(tx, changed.map(toRow))).count;
+
+/** For entries that are deleted, whose rows stay. */
+export async function deleteRowsUnder(tx, entryIds) {
+  for (const ids of chunk(entryIds, IDS_PER_STATEMENT)) {
+    for (const table of ['ticks', 'marks', 'lateNotices'])
+      await tx.deleteFrom(table).where('entryId', 'in', ids).execute();
+  }
+}

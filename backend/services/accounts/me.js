@@ -1,0 +1,32 @@
+import { findFamily } from '../../models/families/families.js';
+import { findSession } from '../../models/accounts/sessions.js';
+import { isLive } from './sessions.js';
+import { viewPlan } from '../location/views.js';
+
+/** The sign-in that reports a member's location, unless sharing is off or that sign-in has ended. */
+export async function findReporter(db, { shareLocation, sharingSessionId }, now) {
+  const session = shareLocation ? await findSession(db, sharingSessionId) : undefined;
+  return session && isLive(session, now) ? session : undefined;
+}
+
+const viewFamily = (family, now) => ({
+  id: family.id,
+  name: family.name,
+  timeZone: family.timeZone,
+  organiserId: family.organiserId,
+  inviteCode: family.inviteExpiresAt > now ? family.inviteCode : null,
+  plan: viewPlan(family, now),
+});
+
+export async function describeMe(db, user, now) {
+  const { id, email, nickname, color, character, familyId, shareLocation, notify } = user;
+  const family = familyId && (await findFamily(db, familyId));
+  const reporter = await findReporter(db, user, now);
+  const reporting = reporter ? (reporter.id === user.session.id ? 'here' : 'elsewhere') : 'nowhere';
+  return {
+    user: { id, email, nickname, color, character, familyId, shareLocation, reporting, notify },
+    family: family ? viewFamily(family, now) : null,
+  };
+}
+
+export const readMe = ({ db }, user) => describeMe(db.read, user, Date.now());

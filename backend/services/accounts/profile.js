@@ -1,0 +1,42 @@
+import { restartTrack } from '@family/rules/location/track';
+import { updateSessions } from '../../models/accounts/sessions.js';
+import { findTrack, saveTracks } from '../../models/location/tracks.js';
+import { listMembers, updateUser } from '../../models/accounts/users.js';
+import { changeAsMember } from '../transactions.js';
+import { assignColor } from '../families/colors.js';
+import { describeMe } from './me.js';
+
+/** Returns the user's fields to change. Turning sharing on makes this sign-in the one that reports. */
+async function switchSharing({ tx, now, member }, sessionId, shareLocation, changedAt = now) {
+  const isOwnSwitch = member.sharingSessionId === sessionId;
+  if (shareLocation === member.shareLocation && isOwnSwitch) return {};
+  // An "on" that waited on an offline phone must not undo a later choice made elsewhere. "Off" always counts.
+  if (shareLocation && member.sharingSessionId && !isOwnSwitch && changedAt < member.sharingChangedAt) return {};
+
+  const track = await findTrack(tx, member.id);
+  await saveTracks(tx, [{ ...track, state: restartTrack(track.state) }]);
+  const sharingChangedAt = Math.max(Math.min(changedAt, now), member.sharingChangedAt);
+  return { shareLocation, sharingChangedAt, sharingSessionId: sessionId };
+}
+
+export const changeProfile = (context, user, { nickname, color, character, notify, shareLocation, changedAt }) =>
+  changeAsMember(context, user, async (change) => {
+    const { tx, member } = change;
+    const fields = { nickname, character, notify: { ...member.notify, ...notify } };
+    if (color !== undefined && color.toUpperCase() !== member.color) {
+      const others = (await listMembers(tx, member.familyId)).filter(({ id }) => id !== member.id);
+      fields.color = assignColor(color, others);
+    }
+    if (shareLocation !== undefined) {
+      Object.assign(fields, await switchSharing(change, user.session.id, shareLocation, changedAt));
+    }
+    const changed = await updateUser(tx, member.id, fields);
+    change.announce('me', 'members', ...(shareLocation === undefined ? [] : ['events']));
+    return describeMe(tx, { ...changed, session: user.session }, change.now);
+  });
+
+export const reportDeviceIssue = (context, user, deviceIssue) =>
+  changeAsMember(context, user, async ({ tx, member, announce }) => {
+    await updateSessions(tx, [user.session.id], { deviceIssue });
+    if (member.shareLocation && member.sharingSessionId === user.session.id) announce('members');
+  });

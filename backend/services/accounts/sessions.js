@@ -1,0 +1,46 @@
+import { DAY, HOUR } from '@family/rules/time/durations';
+import { findNewestNotificationId } from '../../models/alerts/notifications.js';
+import { deleteSession, findSignIn, insertSession, updateSessions } from '../../models/accounts/sessions.js';
+import { transact } from '../transactions.js';
+import { hashToken, newToken } from './tokens.js';
+
+export const SESSION_LIFE_MS = 90 * DAY;
+
+export const isLive = ({ lastUsedAt }, now) => now - lastUsedAt < SESSION_LIFE_MS;
+
+// Recording every use would turn each read into a write.
+export const isDueForTouch = ({ lastUsedAt }, now) => now - lastUsedAt > HOUR;
+
+/** Returns the new sign-in's token. It is told of nothing that happened before it. */
+export async function startSession({ tx, now }, userId) {
+  const token = newToken();
+  const acknowledgedId = await findNewestNotificationId(tx, userId);
+  await insertSession(tx, { id: hashToken(token), userId, lastUsedAt: now, acknowledgedId });
+  return token;
+}
+
+/** The user behind a session id, with `session` on it, or undefined. */
+export async function authenticate({ db, log }, sessionId) {
+  const now = Date.now();
+  const user = await findSignIn(db.read, sessionId);
+  if (!user || !isLive(user.session, now)) return undefined;
+  if (isDueForTouch(user.session, now)) {
+    // Reading must go on working while the disk is full.
+    await db
+      .write((tx) => updateSessions(tx, [sessionId], { lastUsedAt: now }))
+      .catch((error) => log.warn({ err: error }, 'could not record the use of a session'));
+  }
+  return user;
+}
+
+/** Closes the sockets of sessions that a change has deleted. */
+export const disconnectSessions = ({ context, afterCommit }, sessionIds) =>
+  afterCommit(() => context.realtime.endSessions(sessionIds));
+
+export const signOut = (context, user) =>
+  transact(context, async (change) => {
+    disconnectSessions(change, await deleteSession(change.tx, user.session.id));
+    if (user.familyId) {
+      change.afterCommit(() => context.realtime.toFamily(user.familyId, 'changed', { topics: ['me', 'members'] }));
+    }
+  });

@@ -1,0 +1,45 @@
+import { noFamily } from '../errors.js';
+import { lockFamily } from '../models/families/families.js';
+import { findUser } from '../models/accounts/users.js';
+
+/**
+ * Runs `work(change)` in one transaction. Whatever it hands to `change.afterCommit` runs once the transaction is on
+ * disk, so nobody hears of a change that did not happen.
+ */
+export async function transact(context, work) {
+  const effects = [];
+  const afterCommit = (effect) => effects.push(effect);
+  const result = await context.db.write((tx) => work({ context, tx, now: Date.now(), afterCommit }));
+  // The change has happened, whatever becomes of these.
+  const report = (error) => context.log.error({ err: error }, 'could not follow up a change');
+  await Promise.all(effects.map(async (effect) => effect()).map((done) => done.catch(report)));
+  await context.realtime.settled();
+  return result;
+}
+
+/** Adds the locked `family` to a change, and `announce(...topics)` to have its members' phones refetch. */
+export async function withFamily(change, familyId) {
+  const family = await lockFamily(change.tx, familyId);
+  const announce = (...topics) =>
+    change.afterCommit(() => change.context.realtime.toFamily(familyId, 'changed', { topics }));
+  return { ...change, family, announce };
+}
+
+/** Does nothing if the family is gone. */
+export const changeFamily = (context, familyId, work) =>
+  transact(context, async (change) => {
+    const locked = await withFamily(change, familyId);
+    return locked.family && work(locked);
+  });
+
+/** A change that a member makes. `change.member` is read under the lock, so someone just removed changes nothing. */
+export const changeAsMember = (context, user, work) =>
+  transact(context, async (change) => {
+    const locked = await withFamily(change, user.familyId);
+    const member = await findUser(change.tx, user.id);
+    if (!locked.family || member?.familyId !== locked.family.id) throw noFamily();
+    return work({ ...locked, member });
+  });
+
+export const announceTo = ({ context, afterCommit }, userIds, ...topics) =>
+  afterCommit(() => context.realtime.toUsers(userIds, 'changed', { topics }));

@@ -1,0 +1,86 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { DAY } from '@family/rules/time/durations';
+import { planAt, retentionMsAt } from '@family/rules/billing/tiers';
+import { forgetUntil } from '@family/rules/location/track';
+import { EXPIRING_TABLES, LOG_TABLES, deleteExpired, deleteLoggedBefore } from '../../models/upkeep/expiry.js';
+import { listFamiliesAfter } from '../../models/families/families.js';
+import { deletePointsUntil } from '../../models/location/points.js';
+import { deleteSessionsUnusedSince } from '../../models/accounts/sessions.js';
+import { listTracks, saveTracks } from '../../models/location/tracks.js';
+import { checkForRenewal } from '../billing/billing.js';
+import { changeFamily, transact } from '../transactions.js';
+import { alignHistory } from '../billing/tiers.js';
+import { SESSION_LIFE_MS, disconnectSessions } from '../accounts/sessions.js';
+
+// Small enough that an upload waiting behind one batch does not notice.
+const ROWS_PER_BATCH = 1000;
+const FAMILIES_PER_PAGE = 200;
+
+/** Rests for as long as each batch took, so that a busy server gives the cleanup at most half its time. */
+async function inBatches({ stopping }, deleteSome) {
+  let count = ROWS_PER_BATCH;
+  while (count === ROWS_PER_BATCH && !stopping.aborted) {
+    const startedAt = performance.now();
+    count = await deleteSome(ROWS_PER_BATCH);
+    await sleep(performance.now() - startedAt);
+  }
+}
+
+const hasLapsed = (family, now) => planAt(family, now).retentionDays < family.historyDays;
+
+async function shortenHistory(context, family) {
+  try {
+    await checkForRenewal(context, family);
+  } catch (error) {
+    // The family may have paid, and deleted history cannot come back.
+    context.log.warn({ err: error, familyId: family.id }, 'kept a history whose renewal could not be checked');
+    return;
+  }
+  // The family is read again under its lock each time, since it may just have renewed.
+  const whileLapsed = (work) =>
+    changeFamily(context, family.id, (change) => hasLapsed(change.family, change.now) && work(change));
+  const cutoff = Date.now() - retentionMsAt(family, Date.now());
+  for (const table of LOG_TABLES) {
+    await inBatches(context, (limit) =>
+      whileLapsed(({ tx }) => deleteLoggedBefore(tx, table, family.id, cutoff, limit)),
+    );
+  }
+  if (!context.stopping.aborted) await whileLapsed((change) => alignHistory(change, change.family, cutoff));
+}
+
+/** Returns how many points went. The family is read again under its lock, since it may just have upgraded. */
+const deleteOldPoints = (context, familyId, limit) =>
+  changeFamily(context, familyId, async ({ tx, now, family }) => {
+    const cutoff = now - family.historyDays * DAY;
+    let count = 0;
+    for (const track of await listTracks(tx, familyId)) {
+      count += await deletePointsUntil(tx, track.id, cutoff, limit - count);
+      const state = forgetUntil(track.state, cutoff);
+      if (state !== track.state) await saveTracks(tx, [{ ...track, state }]);
+    }
+    return count;
+  });
+
+const deleteOldSessions = (context, limit) =>
+  transact(context, async (change) => {
+    const ids = await deleteSessionsUnusedSince(change.tx, change.now - SESSION_LIFE_MS, limit);
+    disconnectSessions(change, ids);
+    return ids.length;
+  });
+
+/** Shortens the history of families whose plan has lapsed, and deletes all that has expired. */
+export async function cleanUp(context) {
+  const { db, stopping } = context;
+  let families = await listFamiliesAfter(db.read, '', FAMILIES_PER_PAGE);
+  while (families.length > 0 && !stopping.aborted) {
+    for (const family of families) {
+      if (hasLapsed(family, Date.now())) await shortenHistory(context, family);
+      await inBatches(context, (limit) => deleteOldPoints(context, family.id, limit));
+    }
+    families = await listFamiliesAfter(db.read, families.at(-1).id, FAMILIES_PER_PAGE);
+  }
+  for (const table of EXPIRING_TABLES) {
+    await inBatches(context, (limit) => db.write((tx) => deleteExpired(tx, table, Date.now(), limit)));
+  }
+  await inBatches(context, (limit) => deleteOldSessions(context, limit));
+}

@@ -1,0 +1,14 @@
+import { openAppSettings } from '../device/locationAccess';
+import { askForNotifications, readNotificationPermission } from '../device/notifications';
+import { useSharingState } from '../stores/sharing';
+
+export async function checkNotifications() {
+  useSharingState.setState({ notifications: await readNotificationPermission() });
+}
+
+/** Shows the system's prompt if it still can, and otherwise the app's page in the settings. */
+export async function allowNotifications() {
+  if ((await readNotificationPermission()) === 'askable') await askForNotifications();
+  else await openAppSettings?.();
+  await checkNotifications();
+}

@@ -1,5 +1,0 @@
-import { Txt } from './Txt';
-
-export function SectionLabel(props) {
-  return <Txt variant="label" tone="soft" role="heading" aria-level={2} {...props} />;
-}

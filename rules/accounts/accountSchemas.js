@@ -1,0 +1,35 @@
+import { object } from 'yup';
+import { flag, instant, text, verbatim } from '../fields.js';
+import { profileFields } from './familySchemas.js';
+
+export const DEVICE_ISSUES = ['permission', 'foregroundOnly', 'approximate', 'servicesOff'];
+export const ALERT_TOGGLES = ['arrivals', 'departures', 'todos', 'messages', 'family'];
+
+const NOT_AN_ADDRESS = 'That does not look like an e-mail address';
+
+export const email = text('E-mail', 254)
+  .transform((value) => (typeof value === 'string' ? value.normalize('NFKC').toLowerCase() : value))
+  .required('Enter your e-mail address')
+  .email(NOT_AN_ADDRESS)
+  // No sign-in link would ever reach "ann@gmail".
+  .matches(/@.+\./, { message: NOT_AN_ADDRESS, excludeEmptyString: true });
+
+export const password = verbatim('Password')
+  .required('Enter a password')
+  .max(200, 'A password can have at most 200 characters');
+
+export const newPassword = password.min(8, 'Use at least 8 characters');
+
+export const signInSchema = object({ email, password });
+export const signUpSchema = object({ email, password: newPassword });
+
+export const meChangeSchema = object({
+  ...profileFields,
+  shareLocation: flag('Sharing'),
+  changedAt: instant('changedAt'),
+  notify: object(Object.fromEntries(ALERT_TOGGLES.map((toggle) => [toggle, flag(toggle)]))).default(undefined),
+});
+
+export const deviceSchema = object({ issue: verbatim('Issue').oneOf(DEVICE_ISSUES).nullable().defined() });
+
+export const pushTokenSchema = object({ token: text('Token', 500).required('Token is required') });

@@ -1,0 +1,17 @@
+import { object } from 'yup';
+import { email, newPassword, password } from './accountSchemas.js';
+import { MINUTE } from '../time/durations.js';
+import { flag, text } from '../fields.js';
+
+export const LINK_MINUTES = 15;
+export const LINK_LIFE_MS = LINK_MINUTES * MINUTE;
+
+const token = text('Link', 200).required('The link is incomplete');
+
+/** A password field that was left empty counts as not given. */
+const optional = (field) => field.transform((value) => (value === '' ? undefined : value)).optional();
+
+export const linkRequestSchema = object({ email });
+export const linkSchema = object({ token });
+export const linkPasswordsSchema = object({ password: optional(password), newPassword: optional(newPassword) });
+export const redeemSchema = linkPasswordsSchema.shape({ token, endPassword: flag('endPassword') });

@@ -1,0 +1,34 @@
+import { DAY } from '../time/durations.js';
+import { deadlineOf } from './occurrenceStatus.js';
+
+export const ON_TIME_BONUS = 5;
+const REVERSIBLE_FOR_MS = DAY;
+
+export const BADGES = [50, 200, 500, 1000, 2000].map((points) => ({ badgeCode: `points${points}`, points }));
+
+export const badgesReachedAt = (totalPoints) => BADGES.filter(({ points }) => totalPoints >= points);
+
+/**
+ * Replays an occurrence's ticks and un-ticks `{status, at}` by their own times, so the outcome does not depend on which
+ * phone came online first. Gives the tick by which it is `done` and the one that is `paid`; either may be null.
+ */
+export function replayTicks(ticks) {
+  let done = null;
+  let paid = null;
+  for (const tick of [...ticks].sort((a, b) => a.at - b.at)) {
+    if (tick.status === 'done') {
+      done ??= tick;
+      paid ??= tick;
+    } else if (done) {
+      if (paid === done && tick.at - done.at <= REVERSIBLE_FOR_MS) paid = null;
+      done = null;
+    }
+  }
+  return { done, paid };
+}
+
+export function awardsFor(entry, occurrence, doneAt) {
+  const deadline = deadlineOf(entry, occurrence);
+  const isOnTime = deadline !== null && doneAt <= deadline;
+  return [{ reason: 'done', points: entry.points }, ...(isOnTime ? [{ reason: 'onTime', points: ON_TIME_BONUS }] : [])];
+}
