@@ -154,7 +154,7 @@ test('a weekly plan must end before it repeats, and one for another day says whe
   await choose(page, 'Repeat', 'Every week');
   await see(page, 'Choose when the first one ends');
   await fill(page, 'Ends: date', '2031-03-13');
-  // The notice is brief, so the page itself watches for it, from before it comes.
+  // The toast is brief, so the page itself watches for it, from before it comes.
   const noticed = page.waitForFunction(() => document.body.textContent.includes('Added for Tomorrow'));
   await Promise.all([noticed, tap(page, 'Save')]);
 });

@@ -99,9 +99,9 @@ test('an alert shows as it happens, once, opens its member and stays in the inbo
   const page = await open(t, reader, { path: '/inbox' });
   await see(page, /Kid joined/);
 
-  // The notice soon goes, so the tap is already waiting when it comes.
-  const notice = page.getByRole('alert').filter({ hasText: 'Kid arrived at School' });
-  await Promise.all([notice.click(), arriveAtSchool(kid)]);
+  // The toast soon goes, so the tap is already waiting when it comes.
+  const toast = page.getByRole('alert').filter({ hasText: 'Kid arrived at School' });
+  await Promise.all([toast.click(), arriveAtSchool(kid)]);
   await page.waitForURL(new RegExp(kid.id));
   const unacknowledged = async () => (await reader.ok('GET', '/notifications/unacknowledged')).notifications;
   await until(async () => (await unacknowledged()).length === 0, 'the acknowledgement');

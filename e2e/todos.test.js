@@ -75,7 +75,7 @@ test('to-dos fall under today, upcoming and done, and the legend filters them', 
   await seeNo(page, 'Bins');
 });
 
-test('a tick can be taken back from its notice, and one made offline is pending until it is sent', async (t) => {
+test('a tick can be taken back from its toast, and one made offline is pending until it is sent', async (t) => {
   const [kid] = await server.family('Kid');
   await addEntry(kid, { title: 'Piano', due: march(12, '20:00'), repeat: 'daily' });
   const page = await openTab(await open(t, kid), 'To-dos');

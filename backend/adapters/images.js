@@ -2,7 +2,7 @@ import { execFile } from 'node:child_process';
 import { open } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import { Refusal, invalid, tooLarge } from '../errors.js';
+import { HttpError, invalid, tooLarge } from '../errors.js';
 
 const SIGNATURES = { jpeg: /^ffd8ff/, png: /^89504e470d0a1a0a/, webp: /^52494646.{8}57454250/ };
 const HEIF_SIGNATURE = /^.{8}66747970(68656963|68656978|6d696631|61766966)/;
@@ -33,5 +33,5 @@ export async function cleanImage({ path, thumbnailPath, format }) {
   const { bytes, failure } = JSON.parse(stdout);
   if (!failure) return bytes;
   const { status, code, message, fields } = failure;
-  throw status ? new Refusal(status, code, message, fields) : Object.assign(new Error(message), failure);
+  throw status ? new HttpError(status, code, message, fields) : Object.assign(new Error(message), failure);
 }

@@ -3,7 +3,7 @@
 export const primary = (column) => column.primaryKey().notNull();
 export const required = (column) => column.notNull();
 export const ownedBy = (key) => (column) => column.notNull().references(key).onDelete('cascade');
-export const outlives = (key) => (column) => column.references(key).onDelete('set null');
+export const nullOnDelete = (key) => (column) => column.references(key).onDelete('set null');
 
 export const addIndex = (db, table, ...columns) =>
   db.schema

@@ -1,4 +1,4 @@
-import { addIndex, outlives, ownedBy, primary, required } from '../database/columns.js';
+import { addIndex, nullOnDelete, ownedBy, primary, required } from '../database/columns.js';
 import { clustered, withCountedId } from '../database/dialect.js';
 
 export async function up(db) {
@@ -31,7 +31,7 @@ export async function up(db) {
     .addColumn('watchedUserIds', 'text', required)
     .addColumn('notifyArrive', 'boolean', required)
     .addColumn('notifyDepart', 'boolean', required)
-    .addColumn('createdBy', 'text', outlives('users.id'))
+    .addColumn('createdBy', 'text', nullOnDelete('users.id'))
     .execute();
   await addIndex(db, 'spots', 'familyId', 'position');
   await addIndex(db, 'spots', 'createdBy');

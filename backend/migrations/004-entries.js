@@ -1,4 +1,4 @@
-import { addIndex, outlives, ownedBy, primary, required } from '../database/columns.js';
+import { addIndex, nullOnDelete, ownedBy, primary, required } from '../database/columns.js';
 import { clustered, withCountedId } from '../database/dialect.js';
 
 async function createEntries(db) {
@@ -17,7 +17,7 @@ async function createEntries(db) {
     .addColumn('id', 'text', primary)
     .addColumn('familyId', 'text', ownedBy('families.id'))
     .addColumn('version', 'bigint', required)
-    .addColumn('createdBy', 'text', outlives('users.id'))
+    .addColumn('createdBy', 'text', nullOnDelete('users.id'))
     // These three are derived from the fields, for queries.
     .addColumn('firstDay', 'text')
     .addColumn('lastDay', 'text')
@@ -44,7 +44,7 @@ async function createOccurrences(db) {
   await withCountedId(db, db.schema.createTable('ticks'))
     .addColumn('entryId', 'text', ownedBy('entries.id'))
     .addColumn('slot', 'text', required)
-    .addColumn('userId', 'text', outlives('users.id'))
+    .addColumn('userId', 'text', nullOnDelete('users.id'))
     .addColumn('status', 'text', required)
     .addColumn('at', 'bigint', required)
     .addColumn('changeId', 'text')
@@ -60,7 +60,7 @@ async function createOccurrences(db) {
     .addColumn('version', 'bigint', required)
     .addColumn('date', 'text', required)
     .addColumn('status', 'text', required)
-    .addColumn('doneBy', 'text', outlives('users.id'))
+    .addColumn('doneBy', 'text', nullOnDelete('users.id'))
     .addColumn('doneAt', 'bigint')
     .addColumn('changedAt', 'bigint', required)
     .addPrimaryKeyConstraint('marks_pkey', ['entryId', 'slot'])

@@ -1,4 +1,4 @@
-import { addIndex, outlives, ownedBy, primary, required } from '../database/columns.js';
+import { addIndex, nullOnDelete, ownedBy, primary, required } from '../database/columns.js';
 
 export async function up(db) {
   await db.schema
@@ -8,7 +8,7 @@ export async function up(db) {
     .addColumn('store', 'text', required)
     .addColumn('reference', 'text', required)
     .addColumn('familyId', 'text', ownedBy('families.id'))
-    .addColumn('subscriberId', 'text', outlives('users.id'))
+    .addColumn('subscriberId', 'text', nullOnDelete('users.id'))
     .addColumn('expiresAt', 'bigint', required)
     // When to ask the store again.
     .addColumn('checkAt', 'bigint', required)

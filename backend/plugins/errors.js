@@ -1,29 +1,29 @@
 import { isOutage } from '../database/outage.js';
-import { Refusal, invalid, notFound, tooLarge, unavailable } from '../errors.js';
+import { HttpError, invalid, notFound, tooLarge, unavailable } from '../errors.js';
 
-function toRefusal(error) {
-  if (error instanceof Refusal) return error;
+function toHttpError(error) {
+  if (error instanceof HttpError) return error;
   if (error.statusCode === 413) return tooLarge('The request is too large');
   if (error.statusCode === 404) return notFound();
   if (error.statusCode >= 400 && error.statusCode < 500) return invalid(error.message);
   if (isOutage(error)) return unavailable('The server cannot reach its storage. Try again soon');
-  return new Refusal(500, 'internal', 'Something went wrong on the server');
+  return new HttpError(500, 'internal', 'Something went wrong on the server');
 }
 
-export function sendRefusal(reply, { status, code, message, fields }) {
+export function sendHttpError(reply, { status, code, message, fields }) {
   if (status === 503) reply.header('retry-after', 5);
   return reply.code(status).send({ error: { code, message, fields } });
 }
 
 /** For requests that fail before they reach a route, such as one with a broken URL. */
-export const answerFrameworkError = (error, _request, reply) => sendRefusal(reply, toRefusal(error));
+export const answerFrameworkError = (error, _request, reply) => sendHttpError(reply, toHttpError(error));
 
 export function answerErrors(app, { log }) {
   app.setErrorHandler((error, request, reply) => {
-    const refusal = toRefusal(error);
+    const refusal = toHttpError(error);
     if (refusal !== error && refusal.status >= 500) {
       log.error({ err: error, route: request.routeOptions.url }, 'a request failed');
     }
-    return sendRefusal(reply, refusal);
+    return sendHttpError(reply, refusal);
   });
 }

@@ -1,5 +1,5 @@
 import { ValidationError } from 'yup';
-import { Refusal, invalid, notFound } from '../errors.js';
+import { HttpError, invalid, notFound } from '../errors.js';
 
 // yup looks each key up among its fields, where these would find members of Object.prototype.
 const withoutInheritedKeys = (key, value) => (key in Object.prototype ? undefined : value);
@@ -14,7 +14,7 @@ function check(schema, value) {
     if (!ValidationError.isError(error)) throw error;
     const faults = error.inner.length > 0 ? error.inner : [error];
     const fields = Object.fromEntries(faults.toReversed().map(({ path, message }) => [path || 'body', message]));
-    return { error: new Refusal(400, 'invalid', faults[0].message, fields) };
+    return { error: new HttpError(400, 'invalid', faults[0].message, fields) };
   }
 }
 

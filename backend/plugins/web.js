@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import { notFound } from '../errors.js';
-import { sendRefusal } from './errors.js';
+import { sendHttpError } from './errors.js';
 
 // The build names these files after their content.
 const NEVER_CHANGES = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
@@ -23,8 +23,8 @@ export async function serveWebApp(app, { config: { webDir } }) {
 
   app.setNotFoundHandler(({ method, url, headers }, reply) => {
     const isPage = method === 'GET' && !url.startsWith('/api/') && headers.accept?.includes('text/html');
-    if (!isPage) return sendRefusal(reply, notFound());
-    if (!isBuilt) return sendRefusal(reply, notFound('The browser version is not built. Run `npm run build`'));
+    if (!isPage) return sendHttpError(reply, notFound());
+    if (!isBuilt) return sendHttpError(reply, notFound('The browser version is not built. Run `npm run build`'));
     return reply.removeHeader('cache-control').sendFile('index.html');
   });
 }

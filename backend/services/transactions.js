@@ -3,10 +3,10 @@ import { lockFamily } from '../models/families/families.js';
 import { findUser } from '../models/accounts/users.js';
 
 /**
- * Runs `work(change)` in one transaction. Whatever it hands to `change.afterCommit` runs once the transaction is on
+ * Runs `work(transaction)` in one transaction. Whatever it hands to `transaction.afterCommit` runs once the transaction is on
  * disk, so nobody hears of a change that did not happen.
  */
-export async function transact(context, work) {
+export async function inTransaction(context, work) {
   const effects = [];
   const afterCommit = (effect) => effects.push(effect);
   const result = await context.db.write((tx) => work({ context, tx, now: Date.now(), afterCommit }));
@@ -18,25 +18,25 @@ export async function transact(context, work) {
 }
 
 /** Adds the locked `family` to a change, and `announce(...topics)` to have its members' phones refetch. */
-export async function withFamily(change, familyId) {
-  const family = await lockFamily(change.tx, familyId);
+export async function withFamily(transaction, familyId) {
+  const family = await lockFamily(transaction.tx, familyId);
   const announce = (...topics) =>
-    change.afterCommit(() => change.context.realtime.toFamily(familyId, 'changed', { topics }));
-  return { ...change, family, announce };
+    transaction.afterCommit(() => transaction.context.realtime.toFamily(familyId, 'changed', { topics }));
+  return { ...transaction, family, announce };
 }
 
 /** Does nothing if the family is gone. */
-export const changeFamily = (context, familyId, work) =>
-  transact(context, async (change) => {
-    const locked = await withFamily(change, familyId);
+export const inFamilyTransaction = (context, familyId, work) =>
+  inTransaction(context, async (transaction) => {
+    const locked = await withFamily(transaction, familyId);
     return locked.family && work(locked);
   });
 
-/** A change that a member makes. `change.member` is read under the lock, so someone just removed changes nothing. */
-export const changeAsMember = (context, user, work) =>
-  transact(context, async (change) => {
-    const locked = await withFamily(change, user.familyId);
-    const member = await findUser(change.tx, user.id);
+/** A change that a member makes. `transaction.member` is read under the lock, so someone just removed changes nothing. */
+export const inMemberTransaction = (context, user, work) =>
+  inTransaction(context, async (transaction) => {
+    const locked = await withFamily(transaction, user.familyId);
+    const member = await findUser(transaction.tx, user.id);
     if (!locked.family || member?.familyId !== locked.family.id) throw noFamily();
     return work({ ...locked, member });
   });

@@ -75,7 +75,7 @@ export async function startBrowser(url) {
   };
 }
 
-/** A notice of each join would slide over the header as the page opens, and could take a tap meant for it. */
+/** A toast of each join would slide over the header as the page opens, and could take a tap meant for it. */
 async function settledFamily(server, nicknames) {
   const members = await createFamily(server, nicknames);
   for (const member of members) {

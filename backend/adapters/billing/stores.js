@@ -1,10 +1,10 @@
-import { invalid, needsPlan, Refusal } from '../../errors.js';
+import { invalid, needsPlan, HttpError } from '../../errors.js';
 import { createAppStore } from './appStore.js';
 import { createPlayStore } from './playStore.js';
 import { PurchaseRefused } from './storeCall.js';
 
 const noStore = () =>
-  new Refusal(403, 'no_store', 'This server is not set up to sell the regular plan here. Ask its operator');
+  new HttpError(403, 'no_store', 'This server is not set up to sell the regular plan here. Ask its operator');
 
 /** The `Billing` that believes only the stores. With no store's keys, it sells nothing. */
 export function createStoreBilling(settings) {

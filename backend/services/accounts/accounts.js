@@ -1,28 +1,28 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR, MINUTE } from '@family/rules/time/durations';
-import { Refusal, conflict } from '../../errors.js';
+import { HttpError, conflict } from '../../errors.js';
 import { findUserByEmail, insertUser, lockUser } from '../../models/accounts/users.js';
 import { limitGuesses } from './attempts.js';
-import { transact } from '../transactions.js';
+import { inTransaction } from '../transactions.js';
 import { describeMe } from './me.js';
 import { hashPassword, isPassword } from './passwords.js';
 import { startSession } from './sessions.js';
 import { hashToken } from './tokens.js';
 
-const wrongCredentials = () => new Refusal(401, 'wrong_credentials', 'Wrong e-mail or password');
+const wrongCredentials = () => new HttpError(401, 'wrong_credentials', 'Wrong e-mail or password');
 
 /** Starts a session, and gives the reply that every way of signing in shares. */
-export async function admit(change, user) {
-  const token = await startSession(change, user.id);
-  return { token, ...(await describeMe(change.tx, { ...user, session: { id: hashToken(token) } }, change.now)) };
+export async function admit(transaction, user) {
+  const token = await startSession(transaction, user.id);
+  return { token, ...(await describeMe(transaction.tx, { ...user, session: { id: hashToken(token) } }, transaction.now)) };
 }
 
 export async function signUp(context, { email, password }) {
   const passwordHash = await hashPassword(password);
-  return transact(context, async (change) => {
-    const user = await insertUser(change.tx, { id: randomUUID(), email, passwordHash, createdAt: change.now });
+  return inTransaction(context, async (transaction) => {
+    const user = await insertUser(transaction.tx, { id: randomUUID(), email, passwordHash, createdAt: transaction.now });
     if (!user) throw conflict('email_taken', 'This address already has an account. Sign in instead', 'email');
-    return admit(change, user);
+    return admit(transaction, user);
   });
 }
 
@@ -41,10 +41,10 @@ export function checkPassword(context, { email, password }, address) {
 export async function signIn(context, credentials, address) {
   const checked = await checkPassword(context, credentials, address);
   if (!checked) throw wrongCredentials();
-  return transact(context, async (change) => {
+  return inTransaction(context, async (transaction) => {
     // The password may have been ended while it was being checked.
-    const user = await lockUser(change.tx, checked.id);
+    const user = await lockUser(transaction.tx, checked.id);
     if (user?.passwordHash !== checked.passwordHash) throw wrongCredentials();
-    return admit(change, user);
+    return admit(transaction, user);
   });
 }

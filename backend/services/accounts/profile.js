@@ -2,7 +2,7 @@ import { restartTrack } from '@family/rules/location/track';
 import { updateSessions } from '../../models/accounts/sessions.js';
 import { findTrack, saveTracks } from '../../models/location/tracks.js';
 import { listMembers, updateUser } from '../../models/accounts/users.js';
-import { changeAsMember } from '../transactions.js';
+import { inMemberTransaction } from '../transactions.js';
 import { assignColor } from '../families/colors.js';
 import { describeMe } from './me.js';
 
@@ -20,23 +20,23 @@ async function switchSharing({ tx, now, member }, sessionId, shareLocation, chan
 }
 
 export const changeProfile = (context, user, { nickname, color, character, notify, shareLocation, changedAt }) =>
-  changeAsMember(context, user, async (change) => {
-    const { tx, member } = change;
+  inMemberTransaction(context, user, async (transaction) => {
+    const { tx, member } = transaction;
     const fields = { nickname, character, notify: { ...member.notify, ...notify } };
     if (color !== undefined && color.toUpperCase() !== member.color) {
       const others = (await listMembers(tx, member.familyId)).filter(({ id }) => id !== member.id);
       fields.color = assignColor(color, others);
     }
     if (shareLocation !== undefined) {
-      Object.assign(fields, await switchSharing(change, user.session.id, shareLocation, changedAt));
+      Object.assign(fields, await switchSharing(transaction, user.session.id, shareLocation, changedAt));
     }
     const changed = await updateUser(tx, member.id, fields);
-    change.announce('me', 'members', ...(shareLocation === undefined ? [] : ['events']));
-    return describeMe(tx, { ...changed, session: user.session }, change.now);
+    transaction.announce('me', 'members', ...(shareLocation === undefined ? [] : ['events']));
+    return describeMe(tx, { ...changed, session: user.session }, transaction.now);
   });
 
 export const reportDeviceIssue = (context, user, deviceIssue) =>
-  changeAsMember(context, user, async ({ tx, member, announce }) => {
+  inMemberTransaction(context, user, async ({ tx, member, announce }) => {
     await updateSessions(tx, [user.session.id], { deviceIssue });
     if (member.shareLocation && member.sharingSessionId === user.session.id) announce('members');
   });

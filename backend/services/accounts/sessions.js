@@ -1,7 +1,7 @@
 import { DAY, HOUR } from '@family/rules/time/durations';
 import { findNewestNotificationId } from '../../models/alerts/notifications.js';
 import { deleteSession, findSignIn, insertSession, updateSessions } from '../../models/accounts/sessions.js';
-import { transact } from '../transactions.js';
+import { inTransaction } from '../transactions.js';
 import { hashToken, newToken } from './tokens.js';
 
 export const SESSION_LIFE_MS = 90 * DAY;
@@ -38,9 +38,9 @@ export const disconnectSessions = ({ context, afterCommit }, sessionIds) =>
   afterCommit(() => context.realtime.endSessions(sessionIds));
 
 export const signOut = (context, user) =>
-  transact(context, async (change) => {
-    disconnectSessions(change, await deleteSession(change.tx, user.session.id));
+  inTransaction(context, async (transaction) => {
+    disconnectSessions(transaction, await deleteSession(transaction.tx, user.session.id));
     if (user.familyId) {
-      change.afterCommit(() => context.realtime.toFamily(user.familyId, 'changed', { topics: ['me', 'members'] }));
+      transaction.afterCommit(() => context.realtime.toFamily(user.familyId, 'changed', { topics: ['me', 'members'] }));
     }
   });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR } from '@family/rules/time/durations';
 import { LINK_LIFE_MS, LINK_MINUTES } from '@family/rules/accounts/signInLinkSchemas';
-import { conflict, Refusal } from '../../errors.js';
+import { conflict, HttpError } from '../../errors.js';
 import { deletePushTokensOf } from '../../models/accounts/pushTokens.js';
 import { deleteSessionsOf } from '../../models/accounts/sessions.js';
 import {
@@ -15,16 +15,16 @@ import {
 import { findUserByEmail, insertUser, lockUser, updateUser } from '../../models/accounts/users.js';
 import { admit, checkPassword } from './accounts.js';
 import { spendAttempt } from './attempts.js';
-import { transact } from '../transactions.js';
+import { inTransaction } from '../transactions.js';
 import { hashPassword } from './passwords.js';
 import { disconnectSessions } from './sessions.js';
 import { hashToken, newToken } from './tokens.js';
 
-const linkExpired = () => new Refusal(401, 'link_expired', 'This link has expired or was already used');
+const linkExpired = () => new HttpError(401, 'link_expired', 'This link has expired or was already used');
 
 function wrongPassword() {
   const message = 'That is not the password of this account';
-  return new Refusal(401, 'wrong_credentials', message, { password: message });
+  return new HttpError(401, 'wrong_credentials', message, { password: message });
 }
 
 /** Anyone can sign up with any address, so until a link proves it, the password may be a stranger's. */
@@ -55,7 +55,7 @@ export async function requestLink(context, { email }, address) {
   } catch ({ code, responseCode }) {
     // A mail server's own words often quote the address.
     log.error({ code, responseCode }, 'could not send a sign-in link');
-    throw new Refusal(503, 'mail_failed', 'The mail could not be sent. Check the address, or try again later');
+    throw new HttpError(503, 'mail_failed', 'The mail could not be sent. Check the address, or try again later');
   }
   return { delivery: mailer.delivery };
 }
@@ -72,9 +72,9 @@ async function lockOrCreateUser({ tx, now }, email) {
   return created ?? lockUser(tx, (await findUserByEmail(tx, email)).id);
 }
 
-async function endSignIns(change, user) {
-  const { context, tx, afterCommit } = change;
-  disconnectSessions(change, await deleteSessionsOf(tx, user.id));
+async function endSignIns(transaction, user) {
+  const { context, tx, afterCommit } = transaction;
+  disconnectSessions(transaction, await deleteSessionsOf(tx, user.id));
   await deletePushTokensOf(tx, user.id);
   if (user.familyId) afterCommit(() => context.realtime.toFamily(user.familyId, 'changed', { topics: ['members'] }));
 }
@@ -93,19 +93,19 @@ export async function redeemLink(context, { token, password, endPassword, newPas
   if (asksPassword && password && !checked) throw wrongPassword();
   const newHash = newPassword && (await hashPassword(newPassword));
 
-  return transact(context, async (change) => {
-    const user = await lockOrCreateUser(change, email);
-    if (!(await takeLink(change.tx, hashToken(token), change.now))) throw linkExpired();
+  return inTransaction(context, async (transaction) => {
+    const user = await lockOrCreateUser(transaction, email);
+    if (!(await takeLink(transaction.tx, hashToken(token), transaction.now))) throw linkExpired();
     const distrustsPassword = hasUnprovenPassword(user) && user.passwordHash !== checked?.passwordHash;
     if (distrustsPassword && !endPassword) {
       throw conflict('password_needed', "Enter this account's password, or go on without it", 'password');
     }
     // Whoever knew a password that ends, or holds a lost phone, must not stay signed in.
-    if (distrustsPassword || newHash) await endSignIns(change, user);
-    await forgetLinksTo(change, email);
+    if (distrustsPassword || newHash) await endSignIns(transaction, user);
+    await forgetLinksTo(transaction, email);
     const passwordHash = newHash ?? (distrustsPassword ? null : user.passwordHash);
-    const emailProvenAt = user.emailProvenAt ?? change.now;
-    return admit(change, await updateUser(change.tx, user.id, { passwordHash, emailProvenAt }));
+    const emailProvenAt = user.emailProvenAt ?? transaction.now;
+    return admit(transaction, await updateUser(transaction.tx, user.id, { passwordHash, emailProvenAt }));
   });
 }
 

@@ -1,10 +1,10 @@
 import { DAY } from '@family/rules/time/durations';
 import { StoreUnavailable } from '../../adapters/billing/storeCall.js';
-import { noFamily, notFound, Refusal } from '../../errors.js';
+import { noFamily, notFound, HttpError } from '../../errors.js';
 import { findFamily } from '../../models/families/families.js';
 import { deletePurchase, findPurchase, listPurchases, listPurchasesDue, updatePurchase } from '../../models/billing/purchases.js';
 import { findUserByEmail } from '../../models/accounts/users.js';
-import { changeAsMember, changeFamily } from '../transactions.js';
+import { inMemberTransaction, inFamilyTransaction } from '../transactions.js';
 import { creditPurchase, derivePlan, nextCheckAt, purchaseId, purchaseTaken, SOONEST_RECHECK_MS } from './purchases.js';
 import { viewPlan } from '../location/views.js';
 
@@ -30,7 +30,7 @@ async function verify({ billing, log }, user, action, proof) {
   } catch (error) {
     if (!(error instanceof StoreUnavailable)) throw error;
     log.warn({ err: error }, 'could not verify a purchase');
-    throw new Refusal(503, 'store_unavailable', 'The store did not answer. Try again: you will not pay twice');
+    throw new HttpError(503, 'store_unavailable', 'The store did not answer. Try again: you will not pay twice');
   }
 }
 
@@ -38,9 +38,9 @@ async function verify({ billing, log }, user, action, proof) {
 async function releaseFromOtherFamily(context, user, held) {
   if (!held || held.familyId === user.familyId) return;
   if (held.subscriberId !== null && held.subscriberId !== user.id) throw purchaseTaken();
-  await changeFamily(context, held.familyId, async (change) => {
-    await deletePurchase(change.tx, held);
-    await derivePlan(change);
+  await inFamilyTransaction(context, held.familyId, async (transaction) => {
+    await deletePurchase(transaction.tx, held);
+    await derivePlan(transaction);
   });
 }
 
@@ -52,7 +52,7 @@ export async function settlePurchase(context, user, action, proof) {
   await releaseFromOtherFamily(context, user, held);
   // Members who share a store account all see its purchase, and it stays with whoever brought it.
   const subscriberId = (held?.expiresAt > Date.now() && held.subscriberId) || user.id;
-  const family = await changeAsMember(context, user, (change) => creditPurchase(change, purchase, subscriberId));
+  const family = await inMemberTransaction(context, user, (transaction) => creditPurchase(transaction, purchase, subscriberId));
   if (purchase.replaces) await checkSoon(context, purchaseId({ store: purchase.store, reference: purchase.replaces }));
   return viewStatus(context, family);
 }
@@ -65,13 +65,13 @@ async function checkSoon({ db }, id) {
 /** A purchase that the store no longer knows keeps the time that was paid for, since a wrong setting looks the same. */
 async function recheck(context, purchase) {
   const { expiresAt } = (await context.billing.status(purchase)) ?? purchase;
-  await changeFamily(context, purchase.familyId, async (change) => {
-    const { tx, now } = change;
+  await inFamilyTransaction(context, purchase.familyId, async (transaction) => {
+    const { tx, now } = transaction;
     // The subscriber may have bought again while the store was answering.
     if ((await findPurchase(tx, purchase.id))?.expiresAt !== purchase.expiresAt) return;
     if (now - expiresAt > GIVE_UP_AFTER_MS) await deletePurchase(tx, purchase);
     else await updatePurchase(tx, purchase, { expiresAt, checkAt: nextCheckAt(expiresAt, now) });
-    if (expiresAt !== purchase.expiresAt) await derivePlan(change);
+    if (expiresAt !== purchase.expiresAt) await derivePlan(transaction);
   });
 }
 
@@ -96,8 +96,8 @@ export async function checkPurchases(context) {
 export async function grantPlan(context, email, days) {
   const { familyId } = (await findUserByEmail(context.db.read, email)) ?? {};
   if (!familyId) throw notFound(`No member of a family has the address ${email}`);
-  return changeFamily(context, familyId, (change) =>
-    creditPurchase(change, { store: 'operator', reference: familyId, expiresAt: change.now + days * DAY }, null),
+  return inFamilyTransaction(context, familyId, (transaction) =>
+    creditPurchase(transaction, { store: 'operator', reference: familyId, expiresAt: transaction.now + days * DAY }, null),
   );
 }
 

@@ -18,24 +18,24 @@ export function nextCheckAt(expiresAt, now) {
 }
 
 /** A family's plan lasts as long as its longest purchase. Returns the family. */
-export async function derivePlan(change) {
-  const { family } = change;
-  const [{ subscriberId = null, expiresAt = null } = {}] = await listPurchases(change.tx, family.id);
+export async function derivePlan(transaction) {
+  const { family } = transaction;
+  const [{ subscriberId = null, expiresAt = null } = {}] = await listPurchases(transaction.tx, family.id);
   const isSame = family.planExpiresAt === expiresAt && family.planSubscriberId === subscriberId;
-  return isSame ? family : setPlan(change, { subscriberId, expiresAt });
+  return isSame ? family : setPlan(transaction, { subscriberId, expiresAt });
 }
 
 /** Counts a purchase for the change's family, and returns the family. */
-export async function creditPurchase(change, { store, reference, expiresAt }, subscriberId) {
-  const claimed = await claimPurchase(change.tx, {
+export async function creditPurchase(transaction, { store, reference, expiresAt }, subscriberId) {
+  const claimed = await claimPurchase(transaction.tx, {
     id: purchaseId({ store, reference }),
     store,
     reference,
-    familyId: change.family.id,
+    familyId: transaction.family.id,
     subscriberId,
     expiresAt,
-    checkAt: nextCheckAt(expiresAt, change.now),
+    checkAt: nextCheckAt(expiresAt, transaction.now),
   });
   if (!claimed) throw purchaseTaken();
-  return derivePlan(change);
+  return derivePlan(transaction);
 }

@@ -21,10 +21,10 @@ function shortLivedSince({ historyDays, planExpiresAt }, now) {
 }
 
 /** Sets a family's plan and returns the family. An upgrade extends its history now; a downgrade waits for cleanup. */
-export async function setPlan(change, { subscriberId, expiresAt }) {
-  const { tx, now, family } = change;
+export async function setPlan(transaction, { subscriberId, expiresAt }) {
+  const { tx, now, family } = transaction;
   const changed = await updateFamily(tx, family.id, { planSubscriberId: subscriberId, planExpiresAt: expiresAt });
-  change.announce('me', 'plan', 'spots');
+  transaction.announce('me', 'plan', 'spots');
   const isUpgrade = planAt(changed, now).retentionDays > planAt(family, now).retentionDays;
-  return isUpgrade ? alignHistory(change, changed, shortLivedSince(family, now)) : changed;
+  return isUpgrade ? alignHistory(transaction, changed, shortLivedSince(family, now)) : changed;
 }

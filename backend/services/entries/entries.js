@@ -6,7 +6,7 @@ import isEqual from 'lodash/isEqual.js';
 import { conflict, invalid } from '../../errors.js';
 import { findCalendar } from '../../models/entries/calendars.js';
 import { findRecord } from '../../models/entries/entries.js';
-import { changeAsMember } from '../transactions.js';
+import { inMemberTransaction } from '../transactions.js';
 import { requireMembers } from '../families/members.js';
 import { iso } from '../location/views.js';
 import { withImageKeys } from './images.js';
@@ -33,13 +33,13 @@ function withAllDay(changes) {
   return time ? { allDay: isDay(time), ...changes } : changes;
 }
 
-async function merge(change, record, changes, changedAt) {
+async function merge(transaction, record, changes, changedAt) {
   const { history } = record;
   const { entry, stamps } = mergeChanges({ entry: record.entry, stamps: history.stamps }, changes, changedAt);
   const fault = findTimeFault(entry);
   if (fault) throw invalid(fault.message, fault.path);
   const merged = { ...record, entry: { ...entry, imageKeys: record.entry.imageKeys }, history: { ...history, stamps } };
-  return withImageKeys(change, merged, entry.imageKeys);
+  return withImageKeys(transaction, merged, entry.imageKeys);
 }
 
 /**
@@ -47,26 +47,26 @@ async function merge(change, record, changes, changedAt) {
  * a repeat harmless even then.
  */
 export const putEntry = (context, user, id, { changedAt, changeId, ...changes }) =>
-  changeAsMember(context, user, async (change) => {
-    const { tx, now, family } = change;
+  inMemberTransaction(context, user, async (transaction) => {
+    const { tx, now, family } = transaction;
     const stored = await findRecord(tx, id);
     if (stored && !isLiveIn(family.id, stored)) throw entryNotFound();
     if (stored?.history.changeIds.includes(changeId)) return stored.entry;
     if (changes.assigneeIds) await requireMembers(tx, family.id, changes.assigneeIds, 'assigneeIds');
 
     const at = timeOfChange(changedAt, now);
-    const record = await merge(change, stored ?? (await newRecord(change, id, changes, at)), withAllDay(changes), at);
+    const record = await merge(transaction, stored ?? (await newRecord(transaction, id, changes, at)), withAllDay(changes), at);
     if (isEqual(record, stored)) return stored.entry;
     const changeIds = [...record.history.changeIds, changeId].filter(Boolean).slice(-REMEMBERED_CHANGE_IDS);
-    await publish(change, [{ ...record, history: { ...record.history, changeIds } }], { addedEntries: stored ? 0 : 1 });
+    await publish(transaction, [{ ...record, history: { ...record.history, changeIds } }], { addedEntries: stored ? 0 : 1 });
     return record.entry;
   });
 
 export const readEntry = async ({ db }, user, id) => (await requireRecord(db.read, user.familyId, id)).entry;
 
 export const removeEntry = (context, user, id) =>
-  changeAsMember(context, user, async (change) => {
-    const record = await requireRecord(change.tx, change.family.id, id);
-    await bury(change, [record]);
+  inMemberTransaction(context, user, async (transaction) => {
+    const record = await requireRecord(transaction.tx, transaction.family.id, id);
+    await bury(transaction, [record]);
     return record.entry;
   });

@@ -5,7 +5,7 @@ import isEqual from 'lodash/isEqual.js';
 import union from 'lodash/union.js';
 import without from 'lodash/without.js';
 import { conflict } from '../../errors.js';
-import { changeAsMember } from '../transactions.js';
+import { inMemberTransaction } from '../transactions.js';
 import { attachMedia, detachImage } from '../media/attachments.js';
 import { publish, requireRecord } from './records.js';
 
@@ -17,38 +17,38 @@ function withRemovals(record, keys) {
 }
 
 /** Attaches and detaches until an entry has these images. One that was removed stays so, however late it is resent. */
-export async function withImageKeys(change, record, wantedKeys) {
+export async function withImageKeys(transaction, record, wantedKeys) {
   const { entry, history } = record;
   const imageKeys = difference(wantedKeys, history.removedImageKeys);
   if (imageKeys.length > LIMITS.imagesPerEntry) throw conflict('too_many_images', TOO_MANY_IMAGES, 'imageKeys');
 
   const removedKeys = difference(entry.imageKeys, imageKeys);
-  for (const key of removedKeys) await detachImage(change, entry.id, key);
+  for (const key of removedKeys) await detachImage(transaction, entry.id, key);
   for (const key of difference(imageKeys, entry.imageKeys)) {
-    await attachMedia(change, { key, kind: 'image', holderId: entry.id, field: 'imageKeys' });
+    await attachMedia(transaction, { key, kind: 'image', holderId: entry.id, field: 'imageKeys' });
   }
   return withRemovals({ ...record, entry: { ...entry, imageKeys } }, removedKeys);
 }
 
 const changeImages = (context, user, entryId, work) =>
-  changeAsMember(context, user, async (change) => {
-    const before = await requireRecord(change.tx, change.family.id, entryId);
-    const { history, ...after } = await work(change, before);
+  inMemberTransaction(context, user, async (transaction) => {
+    const before = await requireRecord(transaction.tx, transaction.family.id, entryId);
+    const { history, ...after } = await work(transaction, before);
     if (isEqual({ ...after, history }, before)) return before.entry;
     // A whole list that was written before this must not undo it.
-    await publish(change, [
-      { ...after, history: { ...history, stamps: { ...history.stamps, imageKeys: change.now } } },
+    await publish(transaction, [
+      { ...after, history: { ...history, stamps: { ...history.stamps, imageKeys: transaction.now } } },
     ]);
     return after.entry;
   });
 
 export const addImage = (context, user, entryId, key) =>
-  changeImages(context, user, entryId, (change, record) =>
-    withImageKeys(change, record, union(record.entry.imageKeys, [key])),
+  changeImages(context, user, entryId, (transaction, record) =>
+    withImageKeys(transaction, record, union(record.entry.imageKeys, [key])),
   );
 
 /** The removal is remembered even if the image is not there, since its addition may still be on the way. */
 export const removeImage = (context, user, entryId, key) =>
-  changeImages(context, user, entryId, (change, record) =>
-    withImageKeys(change, withRemovals(record, [key]), without(record.entry.imageKeys, key)),
+  changeImages(context, user, entryId, (transaction, record) =>
+    withImageKeys(transaction, withRemovals(record, [key]), without(record.entry.imageKeys, key)),
   );

@@ -6,7 +6,7 @@ import { listPoints } from '../../models/location/points.js';
 import { listSpots } from '../../models/location/spots.js';
 import { findTrack } from '../../models/location/tracks.js';
 import { listMembers } from '../../models/accounts/users.js';
-import { changeFamily } from '../transactions.js';
+import { inFamilyTransaction } from '../transactions.js';
 import { notify } from '../alerts/inbox.js';
 
 // One a second, for the hour around a start.
@@ -23,15 +23,15 @@ async function isLate({ tx, now }, { id, shareLocation }, plan) {
   return isKnownLate({ member: { shareLocation, location: track.state.marker }, points, ...plan }, now);
 }
 
-async function reportLateAssignees(change, entry, { date, start }) {
-  const { tx, family } = change;
+async function reportLateAssignees(transaction, entry, { date, start }) {
+  const { tx, family } = transaction;
   const members = await listMembers(tx, family.id);
   const plan = { place: entry.place, start, spots: await listSpots(tx, family.id) };
   for (const member of members.filter(({ id }) => entry.assigneeIds.includes(id))) {
-    if (!(await isLate(change, member, plan))) continue;
+    if (!(await isLate(transaction, member, plan))) continue;
     if (!(await claimLateNotice(tx, { entryId: entry.id, userId: member.id, start }))) continue;
     const others = members.filter(({ id }) => id !== member.id);
-    await notify(change, others, {
+    await notify(transaction, others, {
       toggle: 'arrivals',
       aboutUserId: member.id,
       title: entry.title,
@@ -42,17 +42,17 @@ async function reportLateAssignees(change, entry, { date, start }) {
 }
 
 /** The entry is read again under the family's lock, since another process may have just checked or changed it. */
-async function checkEntry(change, id) {
-  const { entry, lateCheckAt } = await findRecord(change.tx, id);
-  const window = entry && nextLateWindow(entry, change.now);
-  if (window && window.from <= change.now) await reportLateAssignees(change, entry, window);
-  if ((window?.from ?? null) !== lateCheckAt) await setLateCheck(change.tx, id, window?.from ?? null);
+async function checkEntry(transaction, id) {
+  const { entry, lateCheckAt } = await findRecord(transaction.tx, id);
+  const window = entry && nextLateWindow(entry, transaction.now);
+  if (window && window.from <= transaction.now) await reportLateAssignees(transaction, entry, window);
+  if ((window?.from ?? null) !== lateCheckAt) await setLateCheck(transaction.tx, id, window?.from ?? null);
 }
 
 /** Tells each family, once, of an assignee who is known not to have reached a plan that asks for it. */
 export async function checkLateArrivals(context) {
   for (const { id, familyId } of await listDueLateChecks(context.db.read, Date.now())) {
     if (context.stopping.aborted) return;
-    await changeFamily(context, familyId, (change) => checkEntry(change, id));
+    await inFamilyTransaction(context, familyId, (transaction) => checkEntry(transaction, id));
   }
 }

@@ -16,45 +16,45 @@ import { bury, publish } from './records.js';
 const edited = (record, fields) => ({ ...record, entry: { ...record.entry, ...fields } });
 
 /** Takes the member off the family's entries. Their points and badges go with them. */
-export async function memberLeft(change, member, { isLast }) {
-  if (isLast) return abandonFolder(change);
-  const records = await listRecordsMentioning(change.tx, change.family.id, member.id);
+export async function memberLeft(transaction, member, { isLast }) {
+  if (isLast) return abandonFolder(transaction);
+  const records = await listRecordsMentioning(transaction.tx, transaction.family.id, member.id);
   await publish(
-    change,
+    transaction,
     records.map((record) => edited(record, { assigneeIds: without(record.entry.assigneeIds, member.id) })),
   );
 }
 
-async function eraseAuthor(change, user) {
-  const records = await listRecordsCreatedBy(change.tx, change.family.id, user.id);
+async function eraseAuthor(transaction, user) {
+  const records = await listRecordsCreatedBy(transaction.tx, transaction.family.id, user.id);
   const [theirsAlone, shared] = partition(records, ({ entry }) => entry.assigneeIds.every((id) => id === user.id));
-  await bury(change, theirsAlone);
+  await bury(transaction, theirsAlone);
   await publish(
-    change,
+    transaction,
     shared.map((record) => edited(record, { createdBy: null })),
   );
 }
 
-async function eraseImages(change, attachments) {
+async function eraseImages(transaction, attachments) {
   const keys = attachments.map(({ mediaKey }) => mediaKey);
   const records = [];
   for (const id of new Set(attachments.map(({ holderId }) => holderId))) {
-    const record = await findRecord(change.tx, id);
+    const record = await findRecord(transaction.tx, id);
     if (record.entry) records.push(edited(record, { imageKeys: difference(record.entry.imageKeys, keys) }));
   }
-  await publish(change, records);
+  await publish(transaction, records);
 }
 
 /** Covers the families that the user has left, too. Points, badges and praise go with the user's row. */
-export async function accountDeleted(change, user) {
-  const { tx } = change;
+export async function accountDeleted(transaction, user) {
+  const { tx } = transaction;
   const attachments = await listImageAttachmentsOf(tx, user.id);
   const familyIds = union(
     await listFamilyIdsWithEntriesBy(tx, user.id),
     attachments.map(({ familyId }) => familyId),
   );
   for (const id of familyIds.sort()) {
-    const locked = await withFamily(change, id);
+    const locked = await withFamily(transaction, id);
     if (!locked.family) continue;
     await eraseAuthor(locked, user);
     await eraseImages(
@@ -62,5 +62,5 @@ export async function accountDeleted(change, user) {
       attachments.filter(({ familyId }) => familyId === id),
     );
   }
-  removeFilesAfterCommit(change, await deleteMediaOf(tx, user.id));
+  removeFilesAfterCommit(transaction, await deleteMediaOf(tx, user.id));
 }

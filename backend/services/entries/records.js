@@ -31,10 +31,10 @@ export async function publish({ tx, now, family, announce }, records, { addedEnt
 }
 
 /** Leaves only the fact that each was deleted. The points that they paid stay. */
-export async function bury(change, records) {
+export async function bury(transaction, records) {
   const ids = records.map(({ id }) => id);
-  await deleteRowsUnder(change.tx, ids);
-  await detachAllImages(change, ids);
+  await deleteRowsUnder(transaction.tx, ids);
+  await detachAllImages(transaction, ids);
   const graves = records.map(({ id, familyId }) => ({ id, familyId, entry: null }));
-  await publish(change, graves, { addedEntries: -ids.length });
+  await publish(transaction, graves, { addedEntries: -ids.length });
 }

@@ -6,7 +6,7 @@ import { invalid } from '../../errors.js';
 import { takeVersions } from '../../models/entries/calendars.js';
 import { insertTick, listMarksInSlots, listTicks, saveMark } from '../../models/entries/marks.js';
 import { listMembers } from '../../models/accounts/users.js';
-import { changeAsMember } from '../transactions.js';
+import { inMemberTransaction } from '../transactions.js';
 import { notify } from '../alerts/inbox.js';
 import { payPoints, reversePoints } from '../scores/points.js';
 import { viewOccurrence } from './occurrences.js';
@@ -25,10 +25,10 @@ const isResent = (tick, earlier) =>
     ? earlier.changeId === tick.changeId
     : earlier.userId === tick.userId && earlier.status === tick.status && earlier.at === tick.at;
 
-async function tellFamily(change, entry, occurrence) {
-  const { context, tx, family, member } = change;
+async function tellFamily(transaction, entry, occurrence) {
+  const { context, tx, family, member } = transaction;
   const others = (await listMembers(tx, family.id)).filter(({ id }) => id !== member.id);
-  await notify(change, others, {
+  await notify(transaction, others, {
     toggle: 'todos',
     aboutUserId: member.id,
     title: 'To-do done',
@@ -36,16 +36,16 @@ async function tellFamily(change, entry, occurrence) {
     data: { kind: 'todo', entryId: entry.id, date: occurrence.date },
   });
   const event = { ...occurrence, userId: member.id, title: entry.title };
-  change.afterCommit(() => context.realtime.toFamily(family.id, 'todo:done', event));
+  transaction.afterCommit(() => context.realtime.toFamily(family.id, 'todo:done', event));
 }
 
 /** Adds a tick to the earlier ones, moves the points to whoever has now earned them, and gives the new mark. */
-async function applyTick(change, { entry, occurrence, ticks }, tick) {
-  const { tx, now, family } = change;
+async function applyTick(transaction, { entry, occurrence, ticks }, tick) {
+  const { tx, now, family } = transaction;
   const paidBefore = replayTicks(ticks).paid;
   const { done, paid } = replayTicks([...ticks, tick]);
-  if (paidBefore && paid !== paidBefore) await reversePoints(change, entry.id, tick.slot);
-  if (paid?.userId && paid !== paidBefore) await payPoints(change, entry, occurrence, paid);
+  if (paidBefore && paid !== paidBefore) await reversePoints(transaction, entry.id, tick.slot);
+  if (paid?.userId && paid !== paidBefore) await payPoints(transaction, entry, occurrence, paid);
 
   const mark = {
     ...{ entryId: entry.id, slot: tick.slot, familyId: family.id, date: occurrence.date },
@@ -55,13 +55,13 @@ async function applyTick(change, { entry, occurrence, ticks }, tick) {
   };
   await insertTick(tx, tick);
   await saveMark(tx, mark);
-  change.announce('entries');
+  transaction.announce('entries');
   return mark;
 }
 
 export const setStatus = (context, user, entryId, { status, date, changedAt, changeId }) =>
-  changeAsMember(context, user, async (change) => {
-    const { tx, now, family, member } = change;
+  inMemberTransaction(context, user, async (transaction) => {
+    const { tx, now, family, member } = transaction;
     const { entry } = await requireRecord(tx, family.id, entryId);
     const occurrence = requireOccurrence(entry, date);
     const marks = keyBy(await listMarksInSlots(tx, entryId, [ONLY_SLOT, occurrence.date]), 'slot');
@@ -72,8 +72,8 @@ export const setStatus = (context, user, entryId, { status, date, changedAt, cha
     const tick = { entryId, slot, userId: member.id, status, at: timeOfChange(changedAt, now), changeId };
     if (ticks.some((earlier) => isResent(tick, earlier))) return viewOccurrence(entry, occurrence, before, now);
 
-    const mark = await applyTick(change, { entry, occurrence, ticks }, tick);
+    const mark = await applyTick(transaction, { entry, occurrence, ticks }, tick);
     const view = viewOccurrence(entry, occurrence, mark, now);
-    if (mark.status === 'done' && before?.status !== 'done') await tellFamily(change, entry, view);
+    if (mark.status === 'done' && before?.status !== 'done') await tellFamily(transaction, entry, view);
     return view;
   });

@@ -6,15 +6,15 @@ import { conflict, forbidden, signedOut } from '../../errors.js';
 import { insertFamily, updateFamily } from '../../models/families/families.js';
 import { insertTrack } from '../../models/location/tracks.js';
 import { listMembers, lockUser, updateUser } from '../../models/accounts/users.js';
-import { announceTo, changeAsMember, transact, withFamily } from '../transactions.js';
+import { announceTo, inMemberTransaction, inTransaction, withFamily } from '../transactions.js';
 import { assignColor } from './colors.js';
 import { notify } from '../alerts/inbox.js';
 import { codeNotFound, findInvitingFamily, newInvite } from './invites.js';
 import { describeMe } from '../accounts/me.js';
 import { requireMembers } from './members.js';
 
-async function addMember(change, user, { nickname, color, character }) {
-  const { context, tx, now, family } = change;
+async function addMember(transaction, user, { nickname, color, character }) {
+  const { context, tx, now, family } = transaction;
   const current = await lockUser(tx, user.id);
   if (!current) throw signedOut();
   if (current.familyId) throw conflict('in_family', 'Leave your family before you create or join another');
@@ -31,44 +31,44 @@ async function addMember(change, user, { nickname, color, character }) {
     sharingChangedAt: now,
   });
   await insertTrack(tx, user.id, EMPTY_TRACK);
-  await notify(change, others, {
+  await notify(transaction, others, {
     toggle: 'family',
     aboutUserId: user.id,
     title: family.name,
     body: `${nickname} joined the family`,
     data: { kind: 'family' },
   });
-  change.afterCommit(() => context.realtime.join(user.id, family.id));
-  announceTo(change, [user.id], 'me');
-  change.announce('members', 'badges', 'messages');
+  transaction.afterCommit(() => context.realtime.join(user.id, family.id));
+  announceTo(transaction, [user.id], 'me');
+  transaction.announce('members', 'badges', 'messages');
   return describeMe(tx, { ...member, session: user.session }, now);
 }
 
 export const createFamily = (context, user, { name, timeZone, ...profile }) =>
-  transact(context, async (change) => {
-    const { id } = await insertFamily(change.tx, {
+  inTransaction(context, async (transaction) => {
+    const { id } = await insertFamily(transaction.tx, {
       id: randomUUID(),
       name,
       timeZone,
       organiserId: user.id,
       historyDays: TIERS.free.retentionDays,
-      createdAt: change.now,
-      ...(await newInvite(change)),
+      createdAt: transaction.now,
+      ...(await newInvite(transaction)),
     });
-    return addMember(await withFamily(change, id), user, profile);
+    return addMember(await withFamily(transaction, id), user, profile);
   });
 
 export async function joinFamily(context, user, { inviteCode, ...profile }, address) {
   const { id } = await findInvitingFamily(context, user, inviteCode, address);
-  return transact(context, async (change) => {
-    const locked = await withFamily(change, id);
+  return inTransaction(context, async (transaction) => {
+    const locked = await withFamily(transaction, id);
     if (locked.family?.inviteCode !== inviteCode) throw codeNotFound();
     return addMember(locked, user, profile);
   });
 }
 
 export const editFamily = (context, user, fields) =>
-  changeAsMember(context, user, async ({ tx, now, family, member, announce }) => {
+  inMemberTransaction(context, user, async ({ tx, now, family, member, announce }) => {
     const { organiserId = family.organiserId } = fields;
     if (organiserId !== family.organiserId && family.organiserId !== member.id) {
       throw forbidden('Only the organiser can hand over the role');

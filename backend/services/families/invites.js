@@ -4,7 +4,7 @@ import { notFound } from '../../errors.js';
 import { findFamily, findFamilyByInvite, updateFamily } from '../../models/families/families.js';
 import { listMembers } from '../../models/accounts/users.js';
 import { limitGuesses } from '../accounts/attempts.js';
-import { changeAsMember } from '../transactions.js';
+import { inMemberTransaction } from '../transactions.js';
 import { iso } from '../location/views.js';
 
 // Without 0, O, 1, I and L, which are mistaken for each other.
@@ -21,9 +21,9 @@ export async function newInvite({ tx, now }) {
   }
 }
 
-export async function replaceInvite(change) {
-  change.announce('me');
-  return updateFamily(change.tx, change.family.id, await newInvite(change));
+export async function replaceInvite(transaction) {
+  transaction.announce('me');
+  return updateFamily(transaction.tx, transaction.family.id, await newInvite(transaction));
 }
 
 const viewInvite = ({ config }, { inviteCode, inviteExpiresAt }) => ({
@@ -35,13 +35,13 @@ const viewInvite = ({ config }, { inviteCode, inviteExpiresAt }) => ({
 export async function readInvite(context, user) {
   const family = await findFamily(context.db.read, user.familyId);
   if (family?.inviteExpiresAt > Date.now()) return viewInvite(context, family);
-  return changeAsMember(context, user, async (change) =>
-    viewInvite(context, change.family.inviteExpiresAt > change.now ? change.family : await replaceInvite(change)),
+  return inMemberTransaction(context, user, async (transaction) =>
+    viewInvite(context, transaction.family.inviteExpiresAt > transaction.now ? transaction.family : await replaceInvite(transaction)),
   );
 }
 
 export const renewInvite = (context, user) =>
-  changeAsMember(context, user, async (change) => viewInvite(context, await replaceInvite(change)));
+  inMemberTransaction(context, user, async (transaction) => viewInvite(context, await replaceInvite(transaction)));
 
 export async function findInvitingFamily(context, user, inviteCode, address) {
   const limits = [

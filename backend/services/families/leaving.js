@@ -5,7 +5,7 @@ import { deleteSessionsOf } from '../../models/accounts/sessions.js';
 import { deleteSpotEventsOf } from '../../models/location/spotEvents.js';
 import { deleteTrack } from '../../models/location/tracks.js';
 import { deleteUser, listMembers, lockUser, updateUser } from '../../models/accounts/users.js';
-import { announceTo, changeAsMember, transact } from '../transactions.js';
+import { announceTo, inMemberTransaction, inTransaction } from '../transactions.js';
 import * as entries from '../entries/leaving.js';
 import { notify } from '../alerts/inbox.js';
 import { replaceInvite } from './invites.js';
@@ -18,8 +18,8 @@ import { stopWatching } from '../location/spots.js';
 const NO_FAMILY = { familyId: null, joinedAt: null, shareLocation: false, sharingSessionId: null };
 
 /** `news` is what those who stay are told, as `{ aboutUserId, body }`. */
-async function takeOutOfFamily(change, member, news) {
-  const { context, tx, family } = change;
+async function takeOutOfFamily(transaction, member, news) {
+  const { context, tx, family } = transaction;
   const others = (await listMembers(tx, family.id)).filter(({ id }) => id !== member.id);
   const isLast = others.length === 0;
   if (family.organiserId === member.id && !isLast) {
@@ -29,55 +29,55 @@ async function takeOutOfFamily(change, member, news) {
   await deleteTrack(tx, member.id);
   await deleteSpotEventsOf(tx, member.id);
   await deleteNotificationsInvolving(tx, member.id);
-  await stopWatching(change, member.id);
-  await messages.memberLeft(change, member);
-  await entries.memberLeft(change, member, { isLast });
+  await stopWatching(transaction, member.id);
+  await messages.memberLeft(transaction, member);
+  await entries.memberLeft(transaction, member, { isLast });
   await updateUser(tx, member.id, NO_FAMILY);
 
-  change.afterCommit(() => context.realtime.leave(member.id, family.id));
-  announceTo(change, [member.id], 'me');
+  transaction.afterCommit(() => context.realtime.leave(member.id, family.id));
+  announceTo(transaction, [member.id], 'me');
   if (isLast) {
     await deleteFamily(tx, family.id);
   } else {
-    await replaceInvite(change);
-    const readers = others.filter(({ id }) => id !== change.member.id);
+    await replaceInvite(transaction);
+    const readers = others.filter(({ id }) => id !== transaction.member.id);
     // There is no member left for a tap on it to open.
     const data = { kind: 'family', userId: null };
-    await notify(change, readers, { toggle: 'family', title: family.name, data, ...news });
-    change.announce('members', 'spots', 'inbox', 'entries', 'messages', 'badges');
+    await notify(transaction, readers, { toggle: 'family', title: family.name, data, ...news });
+    transaction.announce('members', 'spots', 'inbox', 'entries', 'messages', 'badges');
   }
 }
 
 export const removeMember = (context, user, memberId) =>
-  changeAsMember(context, user, async (change) => {
-    const member = await requireMember(change.tx, change.family.id, memberId);
-    if (member.id !== user.id && change.family.organiserId !== user.id) {
+  inMemberTransaction(context, user, async (transaction) => {
+    const member = await requireMember(transaction.tx, transaction.family.id, memberId);
+    if (member.id !== user.id && transaction.family.organiserId !== user.id) {
       throw forbidden('Only the organiser can remove a member');
     }
     const body = `${member.nickname} ${member.id === user.id ? 'left' : 'was removed from'} the family`;
-    await takeOutOfFamily(change, member, { aboutUserId: member.id, body });
+    await takeOutOfFamily(transaction, member, { aboutUserId: member.id, body });
   });
 
 export function deleteAccount(context, user) {
-  async function erase(change) {
-    const current = await lockUser(change.tx, user.id);
+  async function erase(transaction) {
+    const current = await lockUser(transaction.tx, user.id);
     if (!current) throw notFound();
     if (current.familyId !== user.familyId) throw conflict('in_family', 'Your family has just changed. Try again');
     // First, while the member is still on their entries and it shows which are theirs alone.
-    await messages.accountDeleted(change, current);
-    await entries.accountDeleted(change, current);
+    await messages.accountDeleted(transaction, current);
+    await entries.accountDeleted(transaction, current);
     if (current.familyId) {
       // Nothing that stays may name them.
       const news = {
-        aboutUserId: change.family.organiserId,
+        aboutUserId: transaction.family.organiserId,
         body: 'A member deleted their account and left the family',
       };
-      await takeOutOfFamily(change, current, news);
+      await takeOutOfFamily(transaction, current, news);
     }
-    await forgetSubscriber(change.tx, user.id);
-    await forgetLinksTo(change, current.email);
-    disconnectSessions(change, await deleteSessionsOf(change.tx, user.id));
-    await deleteUser(change.tx, user.id);
+    await forgetSubscriber(transaction.tx, user.id);
+    await forgetLinksTo(transaction, current.email);
+    disconnectSessions(transaction, await deleteSessionsOf(transaction.tx, user.id));
+    await deleteUser(transaction.tx, user.id);
   }
-  return user.familyId ? changeAsMember(context, user, erase) : transact(context, erase);
+  return user.familyId ? inMemberTransaction(context, user, erase) : inTransaction(context, erase);
 }

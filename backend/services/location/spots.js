@@ -5,7 +5,7 @@ import { needsPlan, noFamily, notFound } from '../../errors.js';
 import { findFamily } from '../../models/families/families.js';
 import { deleteSpot, listSpots, saveSpot } from '../../models/location/spots.js';
 import { listTracks, saveTracks } from '../../models/location/tracks.js';
-import { changeAsMember } from '../transactions.js';
+import { inMemberTransaction } from '../transactions.js';
 import { requireMembers } from '../families/members.js';
 
 const viewSpot = ({ position, ...spot }, readOnly) => ({ ...spot, readOnly });
@@ -40,27 +40,27 @@ export async function readSpots({ db }, user) {
 }
 
 export const addSpot = (context, user, fields) =>
-  changeAsMember(context, user, async (change) => {
-    const { tx, now, family } = change;
+  inMemberTransaction(context, user, async (transaction) => {
+    const { tx, now, family } = transaction;
     const spots = await listSpots(tx, family.id);
     const { spotLimit } = planAt(family, now);
     if (spots.length >= spotLimit) throw needsPlan('spot_limit', `Your plan has room for ${spotLimit} spots`);
     const position = (spots.at(-1)?.position ?? 0) + 1;
-    return store(change, { id: randomUUID(), familyId: family.id, position, createdBy: user.id, ...fields });
+    return store(transaction, { id: randomUUID(), familyId: family.id, position, createdBy: user.id, ...fields });
   });
 
 export const editSpot = (context, user, id, fields) =>
-  changeAsMember(context, user, async (change) => {
-    const spots = await listSpots(change.tx, change.family.id);
+  inMemberTransaction(context, user, async (transaction) => {
+    const spots = await listSpots(transaction.tx, transaction.family.id);
     const before = requireSpot(spots, id);
-    if (spots.indexOf(before) >= planAt(change.family, change.now).spotLimit) {
+    if (spots.indexOf(before) >= planAt(transaction.family, transaction.now).spotLimit) {
       throw needsPlan('spot_read_only', 'Upgrade, or delete older spots, to edit this one');
     }
-    return store(change, { ...before, ...fields }, before);
+    return store(transaction, { ...before, ...fields }, before);
   });
 
 export const removeSpot = (context, user, id) =>
-  changeAsMember(context, user, async ({ tx, family, announce }) => {
+  inMemberTransaction(context, user, async ({ tx, family, announce }) => {
     await deleteSpot(tx, requireSpot(await listSpots(tx, family.id), id));
     announce('spots', 'members');
   });

@@ -22,14 +22,14 @@ export async function attachMedia({ tx, now, member }, { key, kind, holderId, fi
   return media;
 }
 
-async function detach(change, attachments) {
-  removeFilesAfterCommit(change, await deleteAttachments(change.tx, attachments));
+async function detach(transaction, attachments) {
+  removeFilesAfterCommit(transaction, await deleteAttachments(transaction.tx, attachments));
 }
 
 // Each of these also deletes whatever nothing else refers to.
 
-export const detachClips = (change, messageIds) => detach(change, { kind: 'voice', holderIds: messageIds });
+export const detachClips = (transaction, messageIds) => detach(transaction, { kind: 'voice', holderIds: messageIds });
 
-export const detachAllImages = (change, entryIds) => detach(change, { kind: 'image', holderIds: entryIds });
+export const detachAllImages = (transaction, entryIds) => detach(transaction, { kind: 'image', holderIds: entryIds });
 
-export const detachImage = (change, entryId, key) => detach(change, { kind: 'image', holderIds: [entryId], key });
+export const detachImage = (transaction, entryId, key) => detach(transaction, { kind: 'image', holderIds: [entryId], key });

@@ -1,7 +1,7 @@
 import { HOUR } from '@family/rules/time/durations';
 import { findFamily } from '../../models/families/families.js';
 import { deleteExpiredMedia, listAbandonedFolders, listMediaFiles } from '../../models/media/media.js';
-import { transact } from '../transactions.js';
+import { inTransaction } from '../transactions.js';
 import { removeAbandonedFolder, removeFilesAfterCommit } from './files.js';
 
 const ROWS_PER_BATCH = 200;
@@ -9,9 +9,9 @@ const ROWS_PER_BATCH = 200;
 const UPLOAD_GRACE_MS = HOUR;
 
 const deleteSomeExpired = (context) =>
-  transact(context, async (change) => {
-    const rows = await deleteExpiredMedia(change.tx, change.now, ROWS_PER_BATCH);
-    removeFilesAfterCommit(change, rows);
+  inTransaction(context, async (transaction) => {
+    const rows = await deleteExpiredMedia(transaction.tx, transaction.now, ROWS_PER_BATCH);
+    removeFilesAfterCommit(transaction, rows);
     return rows.length;
   });
 

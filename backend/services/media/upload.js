@@ -9,7 +9,7 @@ import { thumbnailOf } from '../../adapters/media.js';
 import { limitBacklog } from '../../backlog.js';
 import { conflict, invalid, tooLarge } from '../../errors.js';
 import { findMedia, insertMedia, setMediaExpiry, sumMediaBytes } from '../../models/media/media.js';
-import { changeAsMember } from '../transactions.js';
+import { inMemberTransaction } from '../transactions.js';
 import { inspectClip } from '../messages/clips.js';
 import { isAttached } from './attachments.js';
 import { removeFilesAfterCommit } from './files.js';
@@ -54,8 +54,8 @@ async function prepare(store, familyId, file) {
   return { kind: 'voice', contentType: clip.contentType, durationS: clip.durationS, bytes: (await stat(path)).size };
 }
 
-async function record(change, media) {
-  const { tx, now, family, member } = change;
+async function record(transaction, media) {
+  const { tx, now, family, member } = transaction;
   const expiresAt = now + UNATTACHED_LIFE_MS;
   if (await insertMedia(tx, { ...media, familyId: family.id, uploaderId: member.id, expiresAt })) {
     if ((await sumMediaBytes(tx, family.id)) <= LIMITS.mediaBytesPerFamily) return;
@@ -66,7 +66,7 @@ async function record(change, media) {
   const first = await findMedia(tx, media.key);
   if (first?.uploaderId !== member.id || first.familyId !== family.id) throw conflict('key_taken', 'Use another key');
   if (!isAttached(first)) await setMediaExpiry(tx, media.key, expiresAt);
-  removeFilesAfterCommit(change, [{ familyId: family.id, file: media.file }]);
+  removeFilesAfterCommit(transaction, [{ familyId: family.id, file: media.file }]);
 }
 
 /** Streams an upload to disk, so that none is ever held in memory, and gives its key once file and row are safe. */
@@ -77,7 +77,7 @@ export async function storeUpload(context, user, stream, key = randomUUID()) {
   try {
     await receive(stream, store.pathOf(user.familyId, file));
     prepared = await prepare(store, user.familyId, file);
-    await changeAsMember(context, user, (change) => record(change, { key, file, ...prepared }));
+    await inMemberTransaction(context, user, (transaction) => record(transaction, { key, file, ...prepared }));
     return key;
   } catch (error) {
     // A commit whose answer was lost may have gone through, so that file is left to the sweep.

@@ -13,8 +13,8 @@ function previewOf({ kind, text }) {
 }
 
 /** Puts a stored message at the end of its thread, and tells those who may see it by `event` and a push. */
-export async function deliverMessage(change, { id, thread }, event) {
-  const { context, tx, now, family, afterCommit } = change;
+export async function deliverMessage(transaction, { id, thread }, event) {
+  const { context, tx, now, family, afterCommit } = transaction;
   const last = await findLastSent(tx, family.id, thread);
   const message = await updateMessage(tx, id, { status: 'sent', position: Math.max(now, (last?.position ?? 0) + 1) });
 
@@ -23,7 +23,7 @@ export async function deliverMessage(change, { id, thread }, event) {
   const audienceIds = audience.map((member) => member.id);
   afterCommit(() => context.realtime.toUsers(audienceIds, event, viewMessage(message)));
   await notify(
-    change,
+    transaction,
     audience.filter((member) => member !== sender),
     {
       toggle: 'messages',

@@ -1,14 +1,14 @@
 import { listDue, listFamiliesWithDue } from '../../models/messages/messages.js';
-import { changeFamily } from '../transactions.js';
+import { inFamilyTransaction } from '../transactions.js';
 import { deliverMessage } from './delivery.js';
 
 const MESSAGES_PER_BATCH = 50;
 
 /** What is due is read under the family's lock, so a cancel or another process either came first or finds it sent. */
 const releaseBatch = (context, familyId) =>
-  changeFamily(context, familyId, async (change) => {
-    for (const message of await listDue(change.tx, familyId, change.now, MESSAGES_PER_BATCH)) {
-      await deliverMessage(change, message, 'message:released');
+  inFamilyTransaction(context, familyId, async (transaction) => {
+    for (const message of await listDue(transaction.tx, familyId, transaction.now, MESSAGES_PER_BATCH)) {
+      await deliverMessage(transaction, message, 'message:released');
     }
   });
 

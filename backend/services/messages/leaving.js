@@ -6,15 +6,15 @@ import { withdraw } from './sending.js';
 import { threadKey } from './threads.js';
 
 /** What they sent stays with the family. What is still scheduled by them, or for them alone, is cancelled. */
-export async function memberLeft(change, member) {
-  const { tx, family } = change;
-  for (const message of await listScheduledInvolving(tx, member)) await withdraw(change, message);
+export async function memberLeft(transaction, member) {
+  const { tx, family } = transaction;
+  for (const message of await listScheduledInvolving(tx, member)) await withdraw(transaction, message);
   await deleteMarksOf(tx, member.id);
   for (const other of await listMembers(tx, family.id)) await deleteMark(tx, other.id, threadKey(other.id, member.id));
 }
 
 /** Both sides of their direct threads go, in every family that they have been in. Their own clips go with their media. */
-export async function accountDeleted(change, user) {
-  await detachClips(change, await listVoiceMessageIdsTo(change.tx, user.id));
-  await deleteMessagesInvolving(change.tx, user.id);
+export async function accountDeleted(transaction, user) {
+  await detachClips(transaction, await listVoiceMessageIdsTo(transaction.tx, user.id));
+  await deleteMessagesInvolving(transaction.tx, user.id);
 }

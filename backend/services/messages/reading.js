@@ -4,7 +4,7 @@ import { notFound } from '../../errors.js';
 import { findLastSent, findMessage, listScheduledBy, listSendersAfter, listSentBefore } from '../../models/messages/messages.js';
 import { listMarksIn, listMarksOf, raiseMark } from '../../models/messages/readMarks.js';
 import { listMembers } from '../../models/accounts/users.js';
-import { announceTo, changeAsMember } from '../transactions.js';
+import { announceTo, inMemberTransaction } from '../transactions.js';
 import { requireMember } from '../families/members.js';
 import { releaseInFamily } from './jobs.js';
 import { maySee, threadKey, viewMessage } from './threads.js';
@@ -61,13 +61,13 @@ export async function readThreads(context, user) {
 
 /** Marks a message as read, and all before it in its thread. */
 export const markReadThrough = (context, user, id) =>
-  changeAsMember(context, user, async (change) => {
-    const message = await findMessage(change.tx, id);
-    if (message?.status !== 'sent' || !maySee(message, change.member)) throw notFound('Message not found');
-    const hasMoved = await raiseMark(change.tx, {
+  inMemberTransaction(context, user, async (transaction) => {
+    const message = await findMessage(transaction.tx, id);
+    if (message?.status !== 'sent' || !maySee(message, transaction.member)) throw notFound('Message not found');
+    const hasMoved = await raiseMark(transaction.tx, {
       userId: user.id,
       thread: message.thread,
       position: message.position,
     });
-    if (hasMoved) announceTo(change, [user.id], 'unread');
+    if (hasMoved) announceTo(transaction, [user.id], 'unread');
   });

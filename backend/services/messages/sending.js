@@ -2,7 +2,7 @@ import { TOO_SOON, hasEnoughLead } from '@family/rules/messages/messageSchemas';
 import { conflict, invalid, notFound } from '../../errors.js';
 import { findMessage, insertMessage, updateMessage } from '../../models/messages/messages.js';
 import { listMarksIn } from '../../models/messages/readMarks.js';
-import { announceTo, changeAsMember } from '../transactions.js';
+import { announceTo, inMemberTransaction } from '../transactions.js';
 import { attachMedia, detachClips } from '../media/attachments.js';
 import { requireMembers } from '../families/members.js';
 import { deliverMessage } from './delivery.js';
@@ -28,47 +28,47 @@ function chooseSendAt({ sendAt, writtenAt }, now) {
   return sendAt;
 }
 
-async function storeContent(change, id, { kind, text, audioKey }) {
+async function storeContent(transaction, id, { kind, text, audioKey }) {
   if (kind === 'text') return { kind, text };
-  const clip = await attachMedia(change, { key: audioKey, kind: 'voice', holderId: id, field: 'audioKey' });
+  const clip = await attachMedia(transaction, { key: audioKey, kind: 'voice', holderId: id, field: 'audioKey' });
   return { kind, audioKey, durationS: clip.durationS };
 }
 
 /** The phone makes the id, so a repeat changes nothing and gets the message as it now stands. */
 export const acceptMessage = (context, user, id, fields) =>
-  changeAsMember(context, user, async (change) => {
-    const { tx, now, family, member } = change;
+  inMemberTransaction(context, user, async (transaction) => {
+    const { tx, now, family, member } = transaction;
     const existing = await findMessage(tx, id);
     if (existing) return viewMessage(requireOwn(existing, member), await listMarksIn(tx, family.id, existing.thread));
 
     const { recipientId } = fields;
-    await checkRecipient(change, recipientId);
+    await checkRecipient(transaction, recipientId);
     const inserted = await insertMessage(tx, {
       ...{ id, familyId: family.id, senderId: member.id, recipientId, status: 'scheduled' },
       thread: threadKey(member.id, recipientId),
       sendAt: chooseSendAt(fields, now),
-      ...(await storeContent(change, id, fields)),
+      ...(await storeContent(transaction, id, fields)),
     });
     // Another family, under another lock, may have just taken the id.
     const message = requireOwn(inserted, member);
-    if (message.sendAt === now) return viewMessage(await deliverMessage(change, message, 'message:new'));
-    announceTo(change, [member.id], 'messages');
+    if (message.sendAt === now) return viewMessage(await deliverMessage(transaction, message, 'message:new'));
+    announceTo(transaction, [member.id], 'messages');
     return viewMessage(message);
   });
 
 /** The emptied row stays, so that a late repeat of the request that made it cannot bring it back. */
-export async function withdraw(change, { id, senderId }) {
-  await updateMessage(change.tx, id, { status: 'cancelled', text: null, audioKey: null, durationS: null });
-  await detachClips(change, [id]);
-  announceTo(change, [senderId], 'messages');
+export async function withdraw(transaction, { id, senderId }) {
+  await updateMessage(transaction.tx, id, { status: 'cancelled', text: null, audioKey: null, durationS: null });
+  await detachClips(transaction, [id]);
+  announceTo(transaction, [senderId], 'messages');
 }
 
 export const cancelMessage = (context, user, id) =>
-  changeAsMember(context, user, async (change) => {
-    const message = requireOwn(await findMessage(change.tx, id), change.member);
+  inMemberTransaction(context, user, async (transaction) => {
+    const message = requireOwn(await findMessage(transaction.tx, id), transaction.member);
     if (message.status === 'cancelled') return;
-    if (message.status === 'sent' || message.sendAt <= change.now) {
+    if (message.status === 'sent' || message.sendAt <= transaction.now) {
       throw conflict('already_sent', 'That message has already been sent');
     }
-    await withdraw(change, message);
+    await withdraw(transaction, message);
   });

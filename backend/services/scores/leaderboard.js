@@ -5,7 +5,7 @@ import { forbidden, noFamily, notFound } from '../../errors.js';
 import { insertPraise, listBadges } from '../../models/scores/badges.js';
 import { findFamily } from '../../models/families/families.js';
 import { listScores } from '../../models/scores/scores.js';
-import { changeAsMember } from '../transactions.js';
+import { inMemberTransaction } from '../transactions.js';
 import { notify } from '../alerts/inbox.js';
 import { requireMember } from '../families/members.js';
 import { iso } from '../location/views.js';
@@ -34,8 +34,8 @@ export async function readLeaderboard({ db }, user) {
 }
 
 export const praiseBadge = (context, user, memberId, badgeCode) =>
-  changeAsMember(context, user, async (change) => {
-    const { tx, family, member } = change;
+  inMemberTransaction(context, user, async (transaction) => {
+    const { tx, family, member } = transaction;
     const owner = await requireMember(tx, family.id, memberId);
     const badge = (await listBadges(tx, family.id)).find((it) => it.userId === owner.id && it.badgeCode === badgeCode);
     if (!badge) throw notFound('Badge not found');
@@ -44,13 +44,13 @@ export const praiseBadge = (context, user, memberId, badgeCode) =>
 
     await insertPraise(tx, badge.id, member.id);
     const { points } = BADGES.find((level) => level.badgeCode === badgeCode);
-    await notify(change, [owner], {
+    await notify(transaction, [owner], {
       toggle: 'family',
       aboutUserId: member.id,
       title: 'Praise',
       body: `${member.nickname} praised your ${points}-point badge`,
       data: { kind: 'badge', badgeCode },
     });
-    change.announce('badges');
+    transaction.announce('badges');
     return viewBadge({ ...badge, praisedBy: [...badge.praisedBy, member.id] });
   });

@@ -13,8 +13,8 @@ export async function reversePoints({ tx, announce }, entryId, slot) {
 }
 
 /** The family hears of a new badge, so that they can praise it. */
-async function awardBadges(change, userId, total) {
-  const { tx, now, family } = change;
+async function awardBadges(transaction, userId, total) {
+  const { tx, now, family } = transaction;
   const reached = badgesReachedAt(total);
   if (reached.length === 0) return;
   const awarded = await insertBadges(
@@ -28,18 +28,18 @@ async function awardBadges(change, userId, total) {
   // An un-tick can pass the points to the tick of someone who has since left.
   if (!earner) return;
   const notice = { toggle: 'family', aboutUserId: userId, title: 'New badge', data: { kind: 'badge', badgeCode } };
-  await notify(change, [earner], { ...notice, body: `You earned the ${points}-point badge` });
-  await notify(change, others, { ...notice, body: `${earner.nickname} earned the ${points}-point badge` });
+  await notify(transaction, [earner], { ...notice, body: `You earned the ${points}-point badge` });
+  await notify(transaction, others, { ...notice, body: `${earner.nickname} earned the ${points}-point badge` });
 }
 
 /** Pays for an occurrence as of the `tick`, and awards each badge that its member's total has reached. */
-export async function payPoints(change, entry, occurrence, { userId, slot, at }) {
-  const { tx, announce } = change;
+export async function payPoints(transaction, entry, occurrence, { userId, slot, at }) {
+  const { tx, announce } = transaction;
   const awards = awardsFor(entry, occurrence, at);
   await insertPointEvents(
     tx,
     awards.map((award) => ({ ...award, userId, entryId: entry.id, slot, at })),
   );
-  await awardBadges(change, userId, await addToTotal(tx, userId, sumBy(awards, 'points')));
+  await awardBadges(transaction, userId, await addToTotal(tx, userId, sumBy(awards, 'points')));
   announce('badges');
 }

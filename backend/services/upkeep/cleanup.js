@@ -8,7 +8,7 @@ import { deletePointsUntil } from '../../models/location/points.js';
 import { deleteSessionsUnusedSince } from '../../models/accounts/sessions.js';
 import { listTracks, saveTracks } from '../../models/location/tracks.js';
 import { checkForRenewal } from '../billing/billing.js';
-import { changeFamily, transact } from '../transactions.js';
+import { inFamilyTransaction, inTransaction } from '../transactions.js';
 import { alignHistory } from '../billing/tiers.js';
 import { SESSION_LIFE_MS, disconnectSessions } from '../accounts/sessions.js';
 
@@ -38,19 +38,19 @@ async function shortenHistory(context, family) {
   }
   // The family is read again under its lock each time, since it may just have renewed.
   const whileLapsed = (work) =>
-    changeFamily(context, family.id, (change) => hasLapsed(change.family, change.now) && work(change));
+    inFamilyTransaction(context, family.id, (transaction) => hasLapsed(transaction.family, transaction.now) && work(transaction));
   const cutoff = Date.now() - retentionMsAt(family, Date.now());
   for (const table of LOG_TABLES) {
     await inBatches(context, (limit) =>
       whileLapsed(({ tx }) => deleteLoggedBefore(tx, table, family.id, cutoff, limit)),
     );
   }
-  if (!context.stopping.aborted) await whileLapsed((change) => alignHistory(change, change.family, cutoff));
+  if (!context.stopping.aborted) await whileLapsed((transaction) => alignHistory(transaction, transaction.family, cutoff));
 }
 
 /** Returns how many points went. The family is read again under its lock, since it may just have upgraded. */
 const deleteOldPoints = (context, familyId, limit) =>
-  changeFamily(context, familyId, async ({ tx, now, family }) => {
+  inFamilyTransaction(context, familyId, async ({ tx, now, family }) => {
     const cutoff = now - family.historyDays * DAY;
     let count = 0;
     for (const track of await listTracks(tx, familyId)) {
@@ -62,9 +62,9 @@ const deleteOldPoints = (context, familyId, limit) =>
   });
 
 const deleteOldSessions = (context, limit) =>
-  transact(context, async (change) => {
-    const ids = await deleteSessionsUnusedSince(change.tx, change.now - SESSION_LIFE_MS, limit);
-    disconnectSessions(change, ids);
+  inTransaction(context, async (transaction) => {
+    const ids = await deleteSessionsUnusedSince(transaction.tx, transaction.now - SESSION_LIFE_MS, limit);
+    disconnectSessions(transaction, ids);
     return ids.length;
   });
 

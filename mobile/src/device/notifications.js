@@ -4,7 +4,7 @@ import sortBy from 'lodash/sortBy';
 import { Platform } from 'react-native';
 import { t } from '../i18n';
 import { createListeners } from '../utils/listeners';
-import { takeTurns } from '../utils/withLock';
+import { withLock } from '../utils/withLock';
 import { isInForeground } from './appState';
 
 // iOS keeps 64 pending notifications and silently drops the rest.
@@ -74,7 +74,7 @@ export async function showNotification(notification) {
  * left alone if it is still pending, as Android may be late with it.
  */
 export const replaceScheduledNotifications = (wanted) =>
-  takeTurns('scheduled notifications', async () => {
+  withLock('scheduled notifications', async () => {
     const [due, later] = partition(sortBy(wanted, 'at'), ({ at }) => at <= Date.now());
     const coming = later.slice(0, MOST_SCHEDULED);
     const kept = new Set([...due, ...coming].map(({ id }) => id));

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { deleteAccount, signOut } from '../api/account';
 import { useMe } from '../api/me';
 import { confirmThen } from '../components/feedback/confirmThen';
-import { showNotice } from '../components/feedback/toast';
+import { showToast } from '../components/feedback/toast';
 import { getOperations } from '../sync/queue';
 
 const countUnsent = () => getOperations().filter(({ kind }) => !kind.startsWith('sharing.')).length;
@@ -35,7 +35,7 @@ export function useAccountExits() {
       { title: t('settings.deletion.question'), confirmLabel: t('settings.deletion.confirm'), sentences },
       async () => {
         await deleteAccount();
-        showNotice({ tone: 'good', title: t('settings.deletion.done') });
+        showToast({ tone: 'good', title: t('settings.deletion.done') });
       },
     );
   }

@@ -8,5 +8,5 @@ export const TabBarCover = createContext(null);
 /** The bottom padding that keeps content clear of the tab bar or the home bar. */
 export function useBottomClearance() {
   const insets = useSafeAreaInsets();
-  return (useContext(TabBarCover) ?? insets.bottom) + space.base;
+  return (useContext(TabBarCover) ?? insets.bottom) + space.large;
 }

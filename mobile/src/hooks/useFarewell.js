@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { showNotice } from '../components/feedback/toast';
+import { showToast } from '../components/feedback/toast';
 import { t } from '../i18n';
 import { useSession } from '../stores/session';
 
@@ -9,7 +9,7 @@ export function useFarewell() {
     () =>
       useSession.subscribe(({ userId, familyId }, before) => {
         if (userId !== before.userId || !before.familyId || familyId !== null) return;
-        showNotice({ icon: 'exit', title: t('onboarding.farewell.title'), message: t('onboarding.farewell.message') });
+        showToast({ icon: 'exit', title: t('onboarding.farewell.title'), message: t('onboarding.farewell.message') });
       }),
     [],
   );

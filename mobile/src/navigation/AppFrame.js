@@ -5,7 +5,7 @@ import { Appearance, useColorScheme, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { styled, ThemeProvider } from 'styled-components/native';
 import { ConfirmHost } from '../components/feedback/confirm';
-import { NoticeHost } from '../components/feedback/toast';
+import { ToastHost } from '../components/feedback/toast';
 import { useAppearance } from '../stores/appearance';
 import { CLIPPED, COLUMN_WIDTH, themes } from '../theme';
 import { logFailure } from '../utils/logFailure';
@@ -49,7 +49,7 @@ export function AppFrame({ children }) {
         {isWide && <WindowBackdrop />}
         <CentredColumn $isFramed={isWide} style={CLIPPED}>
           {children}
-          <NoticeHost />
+          <ToastHost />
         </CentredColumn>
         <ConfirmHost />
       </GestureHandlerRootView>

@@ -14,8 +14,8 @@ export const TAB_BAR_HEIGHT = 64;
 
 const Float = styled.View`
   position: absolute;
-  left: ${space.base}px;
-  right: ${space.base}px;
+  left: ${space.large}px;
+  right: ${space.large}px;
   border-radius: ${corner.sheet}px;
 `;
 
@@ -27,7 +27,7 @@ const Frost = styled(BlurView)`
 const TabRow = styled.View`
   flex-direction: row;
   height: ${TAB_BAR_HEIGHT}px;
-  padding: 5px ${space.hair}px;
+  padding: 5px ${space.xsmall}px;
   border-radius: ${corner.sheet}px;
   border-width: 1px;
   border-color: ${({ theme }) => theme.tones.accent.edge};

@@ -11,7 +11,7 @@ const Tabs = createBottomTabNavigator();
 export function MemberTabs() {
   const insets = useSafeAreaInsets();
   const isKeyboardOpen = useKeyboardOpen();
-  const bottom = Math.max(insets.bottom, space.base);
+  const bottom = Math.max(insets.bottom, space.large);
 
   return (
     <TabBarCover value={isKeyboardOpen ? 0 : bottom + TAB_BAR_HEIGHT}>

@@ -15,7 +15,7 @@ const Strip = styled.View`
   align-items: center;
   justify-content: center;
   gap: 6px;
-  padding: ${({ $top }) => $top + 6}px ${space.snug}px 6px;
+  padding: ${({ $top }) => $top + 6}px ${space.medium}px 6px;
   background-color: ${({ theme }) => theme.tones.caution.wash};
 `;
 

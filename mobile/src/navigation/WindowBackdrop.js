@@ -17,7 +17,7 @@ export function WindowBackdrop() {
       colors={[withAlpha(purple, 0.28), withAlpha(purple, 0.05), withAlpha(blue, 0.22)]}
       start={{ x: 0, y: 0 }}
       end={{ x: 1, y: 1 }}
-      style={[StyleSheet.absoluteFill, { padding: space.wide }]}
+      style={[StyleSheet.absoluteFill, { padding: space.xlarge }]}
     >
       {margin >= ROOM_FOR_NAME && <AppName />}
     </LinearGradient>

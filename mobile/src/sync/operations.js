@@ -5,7 +5,7 @@ import { onOtherTabWrite } from '../device/tabs';
 import { QUEUE_FOLDER } from '../stores/familyStorage';
 import { familyKey, familyScope, isInFamily, useSession } from '../stores/session';
 import { logFailure } from '../utils/logFailure';
-import { takeTurns } from '../utils/withLock';
+import { withLock } from '../utils/withLock';
 
 /** A mirror of the queue on disk, oldest first. Each operation has a key of its own, so no writer overwrites another. */
 export const useOperationStore = create(() => ({ operations: [] }));
@@ -24,7 +24,7 @@ function setMirror(operations) {
 
 /** Brings the mirror in line with the disk, reading only what it does not hold and the key said to have changed. */
 export const loadOperations = (changedKey) =>
-  takeTurns('operations', async () => {
+  withLock('operations', async () => {
     const keys = new Set(isInFamily() ? await storedKeys(folder()) : []);
     const isKept = ({ key }) => keys.has(key) && key !== changedKey;
     const held = new Set(
@@ -50,12 +50,12 @@ async function write(operation) {
 
 export function addOperation(fields) {
   const key = `${folder()}${fields.id}`;
-  return takeTurns('operations', () => write({ ...fields, key, order: nextOrder() }));
+  return withLock('operations', () => write({ ...fields, key, order: nextOrder() }));
 }
 
 /** Does nothing to an operation that has gone meanwhile. */
 export const changeOperation = (id, changes) =>
-  takeTurns('operations', async () => {
+  withLock('operations', async () => {
     const operation = allOperations().find((it) => it.id === id);
     if (operation) await write({ ...operation, ...changes });
   });
@@ -67,7 +67,7 @@ export const markOperation = (id, marks) =>
 export async function removeOperations(operations) {
   if (operations.length === 0) return;
   const keys = operations.map(({ key }) => key);
-  return takeTurns('operations', async () => {
+  return withLock('operations', async () => {
     await removeStored(keys);
     setMirror(others(keys));
   });

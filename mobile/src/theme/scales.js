@@ -1,4 +1,4 @@
-export const space = { hair: 4, tight: 8, snug: 12, base: 16, wide: 24, vast: 32 };
+export const space = { xsmall: 4, small: 8, medium: 12, large: 16, xlarge: 24, xxlarge: 32 };
 
 export const corner = { small: 10, control: 14, pane: 18, large: 24, sheet: 28, round: 999 };
 

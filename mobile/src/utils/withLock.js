@@ -1,8 +1,8 @@
-const lastTurns = new Map();
+const lastHolders = new Map();
 
 /** Runs `work` once all earlier work under the same name has ended. */
-export function takeTurns(name, work) {
-  const turn = Promise.allSettled([lastTurns.get(name)]).then(work);
-  lastTurns.set(name, turn);
-  return turn;
+export function withLock(name, work) {
+  const holder = Promise.allSettled([lastHolders.get(name)]).then(work);
+  lastHolders.set(name, holder);
+  return holder;
 }

@@ -26,10 +26,10 @@ export function Button({ label, kind = 'main', icon, compact, busy, onPress, sty
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: space.tight,
+    gap: space.small,
     minHeight: compact || kind === 'link' ? TARGET : 52,
-    paddingHorizontal: compact ? space.snug : space.base,
-    paddingVertical: space.hair,
+    paddingHorizontal: compact ? space.medium : space.large,
+    paddingVertical: space.xsmall,
     borderRadius: corner.control,
   };
   return (

@@ -8,7 +8,7 @@ import { Tappable } from './Tappable';
 const SIZE = 58;
 
 /** The room to leave at the end of a list, on top of the bottom clearance, so that its last row clears the button. */
-export const FAB_CLEARANCE = SIZE + space.base;
+export const FAB_CLEARANCE = SIZE + space.large;
 
 const Disc = styled(AccentFill)`
   width: ${SIZE}px;
@@ -22,7 +22,7 @@ const Disc = styled(AccentFill)`
 export function Fab({ icon = 'add', label, ...props }) {
   const { lift } = useTheme();
   const bottom = useBottomClearance();
-  const place = { position: 'absolute', right: space.base, bottom, borderRadius: corner.round, boxShadow: lift.strong };
+  const place = { position: 'absolute', right: space.large, bottom, borderRadius: corner.round, boxShadow: lift.strong };
   return (
     <Tappable aria-label={label} style={place} {...props}>
       <Disc>

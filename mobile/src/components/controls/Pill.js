@@ -10,7 +10,7 @@ const Face = styled.View`
   justify-content: center;
   gap: 6px;
   min-height: ${({ $small }) => ($small ? 24 : 36)}px;
-  padding: 2px ${({ $small }) => ($small ? space.tight : space.snug)}px;
+  padding: 2px ${({ $small }) => ($small ? space.small : space.medium)}px;
   border-radius: ${corner.round}px;
   border-width: 1px;
   flex-shrink: 1;

@@ -48,7 +48,7 @@ function AttendanceTags({ assignees, place, now }) {
     const members = whereabouts.filter((it) => it.state === state).map(({ member }) => member);
     if (members.length === 0) return null;
     return (
-      <Inline key={state} $wrap $gap={space.hair} style={{ maxWidth: '100%', marginRight: space.tight }}>
+      <Inline key={state} $wrap $gap={space.xsmall} style={{ maxWidth: '100%', marginRight: space.small }}>
         <Txt variant="tiny" tone="soft">
           {briefly(state)}
         </Txt>

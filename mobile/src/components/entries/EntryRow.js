@@ -22,7 +22,7 @@ import { toggleTodo } from './toggleTodo';
 import { UploadState } from './UploadState';
 import { describeTick, describeTimeOn, describeWhen } from './wording';
 
-const BODY = { gap: 6, padding: space.snug };
+const BODY = { gap: 6, padding: space.medium };
 
 function factsOf(occurrence, { day, now, members }) {
   const { entry, status } = occurrence;
@@ -86,7 +86,7 @@ export const EntryRow = memo(function EntryRow({ occurrence, day, now, style }) 
           onPress={() => navigation.navigate('EntryDetail', { entryId, date })}
           style={[BODY, isTodo && { paddingLeft: 0 }]}
         >
-          <Inline $gap={space.snug} style={{ alignItems: 'flex-start' }}>
+          <Inline $gap={space.medium} style={{ alignItems: 'flex-start' }}>
             <Column $grow $gap={2}>
               <Txt
                 variant="strong"
@@ -103,14 +103,14 @@ export const EntryRow = memo(function EntryRow({ occurrence, day, now, style }) 
             </Column>
             {entry.images.length > 0 && <Cover images={entry.images} />}
           </Inline>
-          <Inline $wrap $gap={space.hair}>
+          <Inline $wrap $gap={space.xsmall}>
             <AssigneeTags occurrence={occurrence} assignees={assignees} now={now} />
             <StateTags occurrence={occurrence} now={now} />
           </Inline>
         </Tappable>
         <RetryChip
           entry={entry}
-          style={{ marginTop: -space.tight, marginBottom: space.hair, marginLeft: isTodo ? 0 : space.snug }}
+          style={{ marginTop: -space.small, marginBottom: space.xsmall, marginLeft: isTodo ? 0 : space.medium }}
         />
       </View>
     </Pane>

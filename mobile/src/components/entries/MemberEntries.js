@@ -33,7 +33,7 @@ export function MemberEntries({ member }) {
   const occurrences = uniqBy(inOrder, ({ status, key, entryId }) => (status === 'done' ? key : entryId));
 
   return (
-    <Column $gap={space.tight}>
+    <Column $gap={space.small}>
       <Txt variant="heading" role="heading" aria-level={2}>
         {t('entries.member.title')}
       </Txt>

@@ -4,7 +4,7 @@ import { t } from '../../i18n';
 import { serverNow } from '../../sync/clock';
 import { setOccurrenceStatus } from '../../sync/entries/actions';
 import { joinFacts } from '../../utils/joinFacts';
-import { showFailure, showNotice } from '../feedback/toast';
+import { showFailure, showToast } from '../feedback/toast';
 
 /** Says nothing of a second tick, as only the server knows whether that pays. */
 function describeEarnings(occurrence) {
@@ -21,7 +21,7 @@ export async function toggleTodo(occurrence, { offersUndo } = {}) {
     return showFailure(error);
   }
   if (!isTicking) return;
-  showNotice({
+  showToast({
     tone: 'good',
     title: t('entries.tick.done', { title: occurrence.entry.title }),
     message: joinFacts(describeEarnings(occurrence), offersUndo && t('entries.tick.undo')),

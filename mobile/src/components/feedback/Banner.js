@@ -10,8 +10,8 @@ const ROLES = { good: 'status', danger: 'alert' };
 
 const Strip = styled.View`
   flex-direction: row;
-  gap: ${space.snug}px;
-  padding: ${space.snug}px;
+  gap: ${space.medium}px;
+  padding: ${space.medium}px;
   border-radius: ${corner.control}px;
   border-width: 1px;
   border-color: ${({ $shades }) => $shades.edge};

@@ -4,7 +4,7 @@ import { Txt } from '../content/Txt';
 
 const Bubble = styled.View`
   min-width: 18px;
-  padding: 2px ${space.hair}px;
+  padding: 2px ${space.xsmall}px;
   align-items: center;
   border-radius: ${corner.round}px;
   background-color: ${({ theme }) => theme.color.alertDot};

@@ -6,8 +6,8 @@ import { Txt } from '../content/Txt';
 
 const Centre = styled.View`
   align-items: center;
-  gap: ${space.tight}px;
-  padding: ${space.vast}px ${space.base}px;
+  gap: ${space.small}px;
+  padding: ${space.xxlarge}px ${space.large}px;
 `;
 
 /** Says why there is nothing here, and with `actionLabel` and `onAction`, what to do about it. */
@@ -15,7 +15,7 @@ export function EmptyState({ icon, tone, title, message, actionLabel, onAction, 
   return (
     <Centre style={style}>
       {icon && <IconTile icon={icon} tone={tone} size={56} />}
-      <Txt variant="heading" align="center" style={{ marginTop: space.hair }}>
+      <Txt variant="heading" align="center" style={{ marginTop: space.xsmall }}>
         {title}
       </Txt>
       {message ? (
@@ -24,7 +24,7 @@ export function EmptyState({ icon, tone, title, message, actionLabel, onAction, 
         </Txt>
       ) : null}
       {actionLabel ? (
-        <Button kind="quiet" label={actionLabel} onPress={onAction} style={{ marginTop: space.tight }} />
+        <Button kind="quiet" label={actionLabel} onPress={onAction} style={{ marginTop: space.small }} />
       ) : null}
     </Centre>
   );

@@ -12,7 +12,7 @@ export function Spinner() {
       aria-label={t('common.loading')}
       size="large"
       color={tones.accent.ink}
-      style={{ padding: space.vast }}
+      style={{ padding: space.xxlarge }}
     />
   );
 }

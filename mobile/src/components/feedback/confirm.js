@@ -18,7 +18,7 @@ const Scrim = styled.View`
   flex: 1;
   align-items: center;
   justify-content: center;
-  padding: ${space.wide}px;
+  padding: ${space.xlarge}px;
   background-color: ${({ theme }) => theme.color.scrim};
 `;
 
@@ -46,7 +46,7 @@ export function ConfirmHost() {
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={answer(false)}>
       <Scrim>
-        <Panel contentContainerStyle={{ padding: space.wide, gap: space.snug }}>
+        <Panel contentContainerStyle={{ padding: space.xlarge, gap: space.medium }}>
           <Txt variant="subtitle" role="heading">
             {title}
           </Txt>
@@ -55,7 +55,7 @@ export function ConfirmHost() {
             kind={danger ? 'danger' : 'main'}
             label={confirmLabel ?? t('common.continue')}
             onPress={answer(true)}
-            style={{ marginTop: space.tight }}
+            style={{ marginTop: space.small }}
           />
           <Button kind="quiet" label={cancelLabel ?? t('common.cancel')} onPress={answer(false)} />
         </Panel>

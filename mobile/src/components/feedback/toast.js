@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import NoticeLayer from 'react-native-toast-message';
+import ToastLayer from 'react-native-toast-message';
 import { styled, useTheme } from 'styled-components/native';
 import { corner, space } from '../../theme';
 import { IconButton } from '../controls/IconButton';
@@ -14,19 +14,19 @@ import { Txt } from '../content/Txt';
 const ICONS = { accent: 'notifications', good: 'checkmark-circle', caution: 'warning', danger: 'alert-circle' };
 
 /** Shows `{title, message, tone, icon, member, onPress}` at the top for a few seconds. With `member`, in their colour. */
-export function showNotice(notice) {
-  const isBrief = notice.tone === 'good' && !notice.onPress;
-  NoticeLayer.show({ type: 'notice', props: notice, visibilityTime: isBrief ? 2500 : 6000 });
-  AccessibilityInfo.announceForAccessibility([notice.title, notice.message].filter(Boolean).join('. '));
+export function showToast(toast) {
+  const isBrief = toast.tone === 'good' && !toast.onPress;
+  ToastLayer.show({ type: 'toast', props: toast, visibilityTime: isBrief ? 2500 : 6000 });
+  AccessibilityInfo.announceForAccessibility([toast.title, toast.message].filter(Boolean).join('. '));
 }
 
-export const showFailure = (error) => showNotice({ tone: 'danger', title: error.message });
+export const showFailure = (error) => showToast({ tone: 'danger', title: error.message });
 
 const Slip = styled.View`
   flex-direction: row;
   align-items: center;
   width: 92%;
-  padding-right: ${space.hair}px;
+  padding-right: ${space.xsmall}px;
   border-radius: ${corner.pane}px;
   border-width: 1px;
   border-color: ${({ $shades }) => $shades.edge};
@@ -37,15 +37,15 @@ const Words = styled(Tappable)`
   flex: 1;
   flex-direction: row;
   align-items: center;
-  gap: ${space.snug}px;
-  padding: ${space.snug}px 0 ${space.snug}px ${space.snug}px;
+  gap: ${space.medium}px;
+  padding: ${space.medium}px 0 ${space.medium}px ${space.medium}px;
 `;
 
-function Notice({ title, message, tone = 'accent', icon, member, onPress }) {
+function Toast({ title, message, tone = 'accent', icon, member, onPress }) {
   const { t } = useTranslation();
   const theme = useTheme();
   const open = () => {
-    NoticeLayer.hide();
+    ToastLayer.hide();
     onPress?.();
   };
   return (
@@ -64,16 +64,16 @@ function Notice({ title, message, tone = 'accent', icon, member, onPress }) {
           ) : null}
         </Column>
       </Words>
-      <IconButton plain icon="close" tone="soft" label={t('common.dismiss')} onPress={() => NoticeLayer.hide()} />
+      <IconButton plain icon="close" tone="soft" label={t('common.dismiss')} onPress={() => ToastLayer.hide()} />
     </Slip>
   );
 }
 
-// The library keeps a hidden notice mounted off screen, where a screen reader would still find it.
-const LAYOUTS = { notice: ({ isVisible, props }) => (isVisible ? <Notice {...props} /> : null) };
+// The library keeps a hidden toast mounted off screen, where a screen reader would still find it.
+const LAYOUTS = { toast: ({ isVisible, props }) => (isVisible ? <Toast {...props} /> : null) };
 
 /** Mounted once, at the app's root. */
-export function NoticeHost() {
+export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <NoticeLayer type="notice" config={LAYOUTS} topOffset={insets.top + space.tight} />;
+  return <ToastLayer type="toast" config={LAYOUTS} topOffset={insets.top + space.small} />;
 }

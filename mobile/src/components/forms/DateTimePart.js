@@ -41,7 +41,7 @@ export function DateTimePart({ mode, label, value, min, invalid, onPick, style }
       onPress={() => DateTimePickerAndroid.open({ ...picker, onError: showFailure })}
       style={style}
     >
-      <ControlWell $invalid={invalid} style={{ paddingHorizontal: space.snug }}>
+      <ControlWell $invalid={invalid} style={{ paddingHorizontal: space.medium }}>
         <Txt>{text}</Txt>
       </ControlWell>
     </Tappable>

@@ -12,7 +12,7 @@ const INPUT = {
   boxSizing: 'border-box',
   width: '100%',
   minHeight: 50,
-  padding: `0 ${space.hair}px 0 ${space.snug}px`,
+  padding: `0 ${space.xsmall}px 0 ${space.medium}px`,
   border: 0,
   borderRadius: corner.control,
   outlineOffset: -2,

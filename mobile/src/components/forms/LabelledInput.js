@@ -22,8 +22,8 @@ const INPUT = {
   flex: 1,
   minWidth: 0,
   minHeight: 50,
-  paddingHorizontal: space.snug,
-  paddingVertical: space.snug,
+  paddingHorizontal: space.medium,
+  paddingVertical: space.medium,
   fontFamily: font.regular,
   // Safari zooms the page to any smaller input.
   fontSize: 16,
@@ -57,7 +57,7 @@ export function LabelledInput({
   return (
     <FieldFrame label={label} error={error} hint={hint} style={style}>
       <Well $tone={error ? 'danger' : isFocused && 'accent'}>
-        {icon && <Icon name={icon} size={18} tone="soft" style={{ marginLeft: space.snug }} />}
+        {icon && <Icon name={icon} size={18} tone="soft" style={{ marginLeft: space.medium }} />}
         <Input
           aria-label={label}
           aria-invalid={Boolean(error)}

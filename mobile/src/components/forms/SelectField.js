@@ -10,7 +10,7 @@ import { Inline } from '../layout/Layout';
 import { Tappable } from '../controls/Tappable';
 import { Txt } from '../content/Txt';
 
-const FACE = { minHeight: 50, paddingHorizontal: space.snug };
+const FACE = { minHeight: 50, paddingHorizontal: space.medium };
 
 function Choices({ label, options, chosen, onChange }) {
   const { isDark, color } = useTheme();
@@ -19,7 +19,7 @@ function Choices({ label, options, chosen, onChange }) {
     android: { color: color.ink },
     web: {
       ...FACE,
-      paddingRight: space.vast + space.hair,
+      paddingRight: space.xxlarge + space.xsmall,
       textOverflow: 'ellipsis',
       appearance: 'none',
       borderWidth: 0,
@@ -80,7 +80,7 @@ export function SelectField({ label, options, value, onChange, error, hint, styl
             name="chevron-down"
             size={18}
             tone="soft"
-            style={{ position: 'absolute', right: space.snug, pointerEvents: 'none' }}
+            style={{ position: 'absolute', right: space.medium, pointerEvents: 'none' }}
           />
         )}
       </ControlWell>

@@ -12,9 +12,9 @@ const LARGE_TEXT = 1.5;
 const SHAPE = {
   flexDirection: 'row',
   alignItems: 'center',
-  gap: space.snug,
+  gap: space.medium,
   minHeight: 56,
-  paddingHorizontal: space.base,
+  paddingHorizontal: space.large,
   paddingVertical: 10,
 };
 

@@ -27,7 +27,7 @@ export function Pane({ color, padded = true, style, children, ...props }) {
     borderWidth: 1,
     borderRadius: corner.pane,
     boxShadow: theme.lift.soft,
-    ...(padded ? { padding: space.base, gap: space.snug } : { overflow: 'hidden' }),
+    ...(padded ? { padding: space.large, gap: space.medium } : { overflow: 'hidden' }),
   };
   return (
     <Frame style={[look, style]} {...props}>

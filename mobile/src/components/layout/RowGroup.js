@@ -14,7 +14,7 @@ export const Hairline = styled.View`
 /** Rows in one card, with an optional `title` above and `note` below. */
 export function RowGroup({ title, note, style, children }) {
   return (
-    <Column $gap={space.tight} style={style}>
+    <Column $gap={space.small} style={style}>
       {title ? <SectionLabel>{title}</SectionLabel> : null}
       <Pane padded={false}>
         {Children.toArray(children).map((row, index) => (

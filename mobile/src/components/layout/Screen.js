@@ -26,9 +26,9 @@ function ScrollingBody({ bottom, onRefresh, scrollRef, children }) {
       }
       contentContainerStyle={{
         flexGrow: 1,
-        gap: space.base,
-        padding: space.base,
-        paddingTop: space.tight,
+        gap: space.large,
+        padding: space.large,
+        paddingTop: space.small,
         paddingBottom: bottom,
       }}
     >
@@ -49,7 +49,7 @@ export function Screen({ scroll = true, onRefresh, scrollRef, footer, fab, child
   const insets = useSafeAreaInsets();
   const clearance = useBottomClearance();
   const hasHeader = header.title !== undefined;
-  const bottom = footer ? space.base : clearance + (fab ? FAB_CLEARANCE : 0);
+  const bottom = footer ? space.large : clearance + (fab ? FAB_CLEARANCE : 0);
 
   return (
     <LinearGradient
@@ -66,7 +66,7 @@ export function Screen({ scroll = true, onRefresh, scrollRef, footer, fab, child
       )}
       {footer && (
         <View
-          style={{ gap: space.tight, paddingTop: space.tight, paddingHorizontal: space.base, paddingBottom: clearance }}
+          style={{ gap: space.small, paddingTop: space.small, paddingHorizontal: space.large, paddingBottom: clearance }}
         >
           {footer}
         </View>

@@ -14,7 +14,7 @@ export function ScreenHeader({ title, subtitle, leading, actions, onBack }) {
   const back = onBack ?? (!isTab && navigation.canGoBack() ? () => navigation.goBack() : null);
 
   return (
-    <Inline $gap={space.snug} style={{ minHeight: 64, paddingHorizontal: space.base, paddingVertical: space.tight }}>
+    <Inline $gap={space.medium} style={{ minHeight: 64, paddingHorizontal: space.large, paddingVertical: space.small }}>
       {back && <IconButton icon="chevron-back" label={t('common.back')} onPress={back} />}
       {leading}
       <Column $grow $gap={0}>

@@ -80,7 +80,7 @@ export function SheetPanel({ title, tall, undimmed, isLeaving, onClose, onGone, 
         animationConfigs={SLIDE}
         enableDynamicSizing={!tall}
         snapPoints={tall ? FULL_HEIGHT : undefined}
-        topInset={insets.top + space.vast}
+        topInset={insets.top + space.xxlarge}
         keyboardBlurBehavior="restore"
         // By default the library makes the whole sheet one "adjustable" element, which hides its content from VoiceOver.
         accessible={false}
@@ -93,9 +93,9 @@ export function SheetPanel({ title, tall, undimmed, isLeaving, onClose, onGone, 
         <BottomSheetScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{
-            gap: space.base,
-            paddingHorizontal: space.base,
-            paddingBottom: insets.bottom + space.wide,
+            gap: space.large,
+            paddingHorizontal: space.large,
+            paddingBottom: insets.bottom + space.xlarge,
           }}
         >
           {title ? (

@@ -10,13 +10,13 @@ import { formatMomentInSentence } from '../../utils/time';
 import { Button } from '../controls/Button';
 import { Pane } from '../layout/Pane';
 import { Column, Inline } from '../layout/Layout';
-import { showNotice } from '../feedback/toast';
+import { showToast } from '../feedback/toast';
 import { QueryState } from '../feedback/QueryState';
 import { Txt } from '../content/Txt';
 
 // Scanners want dark on light, with a margin, in either theme.
 const QrMat = styled.View`
-  padding: ${space.snug}px;
+  padding: ${space.medium}px;
   border-radius: ${corner.control}px;
   background-color: #ffffff;
 `;
@@ -27,7 +27,7 @@ function Invite({ code, link, expiresAt }) {
 
   async function copy(text, title) {
     const isCopied = await setStringAsync(text);
-    showNotice(isCopied ? { tone: 'good', title } : { tone: 'danger', title: t('status.invite.copyFailed') });
+    showToast(isCopied ? { tone: 'good', title } : { tone: 'danger', title: t('status.invite.copyFailed') });
   }
 
   // Many browsers have no share sheet. One that the user closed rejects too, and needs nothing more.
@@ -93,7 +93,7 @@ export function InviteCard({ children }) {
   const { t } = useTranslation();
   return (
     <Pane>
-      <Txt variant="heading" align="center" role="heading" aria-level={2} style={{ marginBottom: -space.tight }}>
+      <Txt variant="heading" align="center" role="heading" aria-level={2} style={{ marginBottom: -space.small }}>
         {t('status.invite.title')}
       </Txt>
       <InviteDetails />

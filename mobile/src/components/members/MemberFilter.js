@@ -25,7 +25,7 @@ export function MemberFilter({ members, value, onChange, label, everyone = true,
           key={member.id}
           label={member.nickname}
           color={member.color}
-          leading={<MemberAvatar member={member} size={26} style={{ marginLeft: -space.tight }} />}
+          leading={<MemberAvatar member={member} size={26} style={{ marginLeft: -space.small }} />}
           selected={value.includes(member.id)}
           onPress={() => onChange(xor(value, [member.id]))}
         />

@@ -18,7 +18,7 @@ export function MemberSummary({ member, aside }) {
   const isCramped = useWindowDimensions().width / useTextScale() < NARROW_WINDOW;
 
   const name = (
-    <Inline $wrap style={{ justifyContent: 'space-between', rowGap: space.hair }}>
+    <Inline $wrap style={{ justifyContent: 'space-between', rowGap: space.xsmall }}>
       <Inline $wrap style={{ flexShrink: 1, rowGap: 0 }}>
         <Txt variant="heading" color={shades.ink} style={{ flexShrink: 1 }}>
           {member.nickname}
@@ -31,8 +31,8 @@ export function MemberSummary({ member, aside }) {
   const facts = <Whereabouts member={member} />;
 
   return (
-    <Column $gap={space.tight}>
-      <Inline $gap={space.snug} style={{ alignItems: isCramped ? 'center' : 'flex-start' }}>
+    <Column $gap={space.small}>
+      <Inline $gap={space.medium} style={{ alignItems: isCramped ? 'center' : 'flex-start' }}>
         <PresenceAvatar member={member} size={isCramped ? 48 : 66} />
         <Column $grow $gap={2}>
           {name}

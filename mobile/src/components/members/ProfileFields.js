@@ -15,8 +15,8 @@ export function ProfileFields({ control, taken }) {
   const look = { color: color.field.value, character: character.field.value };
 
   return (
-    <Column $gap={space.base}>
-      <Inline $gap={space.snug} style={{ alignItems: 'flex-start' }}>
+    <Column $gap={space.large}>
+      <Inline $gap={space.medium} style={{ alignItems: 'flex-start' }}>
         <MemberAvatar member={look} size={74} />
         <FormField
           control={control}

@@ -38,7 +38,7 @@ function PositionFacts({ location, isLive, now, centred }) {
   const { t } = useTranslation();
   const { recordedAt, accuracyM, batteryPct } = location;
   return (
-    <Inline $wrap $gap={space.snug} style={{ rowGap: 2, justifyContent: centred ? 'center' : 'flex-start' }}>
+    <Inline $wrap $gap={space.medium} style={{ rowGap: 2, justifyContent: centred ? 'center' : 'flex-start' }}>
       <IconLine icon={isLive ? 'radio-outline' : 'time-outline'} tone={isLive ? 'good' : 'caution'}>
         {formatAge(recordedAt, now)}
       </IconLine>
@@ -63,7 +63,7 @@ export function Whereabouts({ member, centred }) {
   const event = plan || !placeTellsLastEvent(member, now) ? member.lastSpotEvent : null;
 
   return (
-    <Column $gap={space.hair} style={centred && { alignItems: 'center' }}>
+    <Column $gap={space.xsmall} style={centred && { alignItems: 'center' }}>
       <Txt
         variant={centred ? 'heading' : 'strong'}
         align={centred ? 'center' : undefined}

@@ -18,8 +18,8 @@ export function InboxRow({ alert: { title, body, data, createdAt }, member, onPr
   const note = data.kind === 'spot' ? data.late && t('alerts.inbox.late', { time }) : `${title} · ${time}`;
 
   return (
-    <Pane color={member?.color} onPress={onPress} style={{ padding: space.snug, marginBottom: space.tight }}>
-      <Inline $gap={space.snug}>
+    <Pane color={member?.color} onPress={onPress} style={{ padding: space.medium, marginBottom: space.small }}>
+      <Inline $gap={space.medium}>
         <MemberAvatar member={member} />
         <Column $grow $gap={2}>
           <Txt weight="medium" numberOfLines={data.kind === 'message' ? 4 : undefined}>

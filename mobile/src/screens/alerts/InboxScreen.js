@@ -33,7 +33,7 @@ export function InboxScreen({ navigation }) {
 
   const renderItem = ({ item }) =>
     item.day ? (
-      <SectionLabel style={{ paddingVertical: space.tight }}>{formatDay(item.day, now)}</SectionLabel>
+      <SectionLabel style={{ paddingVertical: space.small }}>{formatDay(item.day, now)}</SectionLabel>
     ) : (
       <InboxRow
         alert={item}
@@ -78,7 +78,7 @@ export function InboxScreen({ navigation }) {
             renderItem={renderItem}
             ListEmptyComponent={empty}
             ListFooterComponent={more}
-            contentContainerStyle={{ paddingHorizontal: space.base, paddingBottom }}
+            contentContainerStyle={{ paddingHorizontal: space.large, paddingBottom }}
           />
         )}
       </QueryState>

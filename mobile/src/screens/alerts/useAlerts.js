@@ -3,7 +3,7 @@ import debounce from 'lodash/debounce';
 import { useContext, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMembers } from '../../api/status';
-import { showNotice } from '../../components/feedback/toast';
+import { showToast } from '../../components/feedback/toast';
 import { isInForeground, onForeground } from '../../device/appState';
 import { startPeriodicCheck } from '../../device/background';
 import { onInAppNotification, onNotificationTapped } from '../../device/notifications';
@@ -48,11 +48,11 @@ export function useAlerts() {
   const members = useMembers();
   useDelivery();
 
-  // One notice replaces another, so alerts that come together share one, which leads to the inbox.
+  // One toast replaces another, so alerts that come together share one, which leads to the inbox.
   const announce = useEffectEvent((alerts) => {
     const { title, body, data } = alerts.at(-1);
     const isAlone = alerts.length === 1;
-    showNotice({
+    showToast({
       title: isAlone ? title : t('alerts.several', { count: alerts.length }),
       message: body,
       icon: iconOf(data),

@@ -35,7 +35,7 @@ export function AwardRow({ award: { member, badgeCode, awardedAt, praisedBy } })
   const hasPraised = praisedBy.includes(myId);
 
   return (
-    <Inline $wrap $gap={space.snug} style={{ paddingHorizontal: space.base, paddingVertical: space.snug }}>
+    <Inline $wrap $gap={space.medium} style={{ paddingHorizontal: space.large, paddingVertical: space.medium }}>
       <Medal badgeCode={badgeCode} color={member.color} size={44} />
       <Column $gap={1} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 95 * textScale }}>
         <Txt weight="medium">{t('badges.award', words)}</Txt>

@@ -40,7 +40,7 @@ export function BadgeShelf({ member: { color, badges, totalPoints } }) {
           <Place key={badge.badgeCode} badge={badge} color={isHeld(badge) ? color : undefined} />
         ))}
       </Inline>
-      <Column $gap={space.tight}>
+      <Column $gap={space.small}>
         {next && <ScoreBar share={totalPoints / next.points} color={color} thickness={6} />}
         <Txt variant="caption" tone="soft">
           {next

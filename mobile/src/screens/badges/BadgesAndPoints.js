@@ -30,7 +30,7 @@ export function BadgesAndPoints() {
       <QueryState query={query}>
         <Standings members={members} />
         {me && (
-          <Column $gap={space.tight}>
+          <Column $gap={space.small}>
             <SectionLabel>{t('badges.gallery')}</SectionLabel>
             <Pane>
               <BadgeShelf member={me} />

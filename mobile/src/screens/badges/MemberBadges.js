@@ -21,7 +21,7 @@ export function MemberBadges({ memberId }) {
             {t('badges.heading')}
           </Txt>
           <RowGroup>
-            <Column style={{ padding: space.base }}>
+            <Column style={{ padding: space.large }}>
               <Txt variant="strong">
                 {t('badges.totals', {
                   month: t('badges.points', { count: member.monthPoints }),

@@ -22,8 +22,8 @@ function Standing({ member, rank, points, best }) {
       accessible
       role="group"
       aria-label={t('badges.standing', words)}
-      $gap={space.snug}
-      style={{ paddingHorizontal: space.base, paddingVertical: space.snug }}
+      $gap={space.medium}
+      style={{ paddingHorizontal: space.large, paddingVertical: space.medium }}
     >
       <Txt variant="strong" tone="soft" align="center" style={{ minWidth: 18 }}>
         {rank}
@@ -48,7 +48,7 @@ export function Standings({ members }) {
   const [period, setPeriod] = useState(PERIODS[0]);
   const ranked = orderBy(members, period, 'desc');
   return (
-    <Column $gap={space.tight}>
+    <Column $gap={space.small}>
       <Inline $wrap role="radiogroup" aria-label={t('badges.period.label')}>
         {PERIODS.map((choice) => (
           <Pill

@@ -26,7 +26,7 @@ export function EntryList({ rows, now, renderHeading, ...props }) {
       maintainVisibleContentPosition={FREE_SCROLLING}
       contentContainerStyle={{ paddingBottom }}
       renderItem={({ item }) => (
-        <View style={{ paddingHorizontal: space.base, paddingBottom: space.tight }}>
+        <View style={{ paddingHorizontal: space.large, paddingBottom: space.small }}>
           {item.occurrence ? <EntryRow occurrence={item.occurrence} day={item.day} now={now} /> : renderHeading(item)}
         </View>
       )}

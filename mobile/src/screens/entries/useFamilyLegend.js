@@ -17,7 +17,7 @@ export function useFamilyLegend() {
       members={members}
       value={chosen}
       onChange={setChosen}
-      contentContainerStyle={{ paddingHorizontal: space.base }}
+      contentContainerStyle={{ paddingHorizontal: space.large }}
     />
   );
   return { memberIds: chosen, legend, newEntryParams: chosen.length === 1 ? { memberId: chosen[0] } : {} };

@@ -29,8 +29,8 @@ const canBeParted = (members) =>
 
 function LoadedMap({ members, memberId, navigation }) {
   const { t } = useTranslation();
-  const top = useSafeAreaInsets().top + space.tight;
-  const bottom = useBottomClearance() - space.hair;
+  const top = useSafeAreaInsets().top + space.small;
+  const bottom = useBottomClearance() - space.xsmall;
   const { spots } = useSpots();
   const [layers, setLayers] = useState({ spots: true, entries: true });
   const [stripHeight, setStripHeight] = useState(56);

@@ -24,12 +24,12 @@ export function MapControls({ layers, hasEntries, onLayers }) {
   );
 
   return (
-    <Inline $gap={6} style={{ paddingRight: space.base, pointerEvents: 'box-none' }}>
+    <Inline $gap={6} style={{ paddingRight: space.large, pointerEvents: 'box-none' }}>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
         style={{ flexGrow: 0 }}
-        contentContainerStyle={{ gap: 6, paddingLeft: space.base }}
+        contentContainerStyle={{ gap: 6, paddingLeft: space.large }}
       >
         {layerPill('spots', 'flag')}
         {hasEntries && layerPill('entries', 'calendar')}

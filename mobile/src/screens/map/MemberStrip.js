@@ -16,7 +16,7 @@ const Chip = styled(Tappable)(({ theme, $shades }) => ({
   flexDirection: 'row',
   alignItems: 'center',
   justifyContent: 'center',
-  gap: space.tight,
+  gap: space.small,
   minWidth: 56,
   maxWidth: 210,
   minHeight: 56,
@@ -30,7 +30,7 @@ function MemberChip({ member, now, isChosen, onPress }) {
   const shades = useTheme().memberShades(member.color);
   const place = presenceOf(member, now) === 'live' && member.spot ? member.spot.name : describePlace(member, now);
   return (
-    <Chip $shades={isChosen ? shades : null} style={{ paddingLeft: 7, paddingRight: space.base }} onPress={onPress}>
+    <Chip $shades={isChosen ? shades : null} style={{ paddingLeft: 7, paddingRight: space.large }} onPress={onPress}>
       <MemberAvatar member={member} mood={moodOf(member, now)} />
       <Column $gap={0} style={{ flexShrink: 1 }}>
         <Txt variant="caption" weight="semibold" color={shades.ink} numberOfLines={1} maxFontSizeMultiplier={1.3}>
@@ -59,13 +59,13 @@ export function MemberStrip({ members, isMapEmpty, chosenId, onChoose, onFit }) 
           message={t('map.nobody.message')}
           actionLabel={t('map.nobody.action')}
           onAction={() => navigation.navigate('Preferences')}
-          style={{ marginHorizontal: space.base }}
+          style={{ marginHorizontal: space.large }}
         />
       )}
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={{ gap: space.tight, paddingHorizontal: space.base }}
+        contentContainerStyle={{ gap: space.small, paddingHorizontal: space.large }}
       >
         <Chip aria-label={t('map.fit')} onPress={onFit}>
           <Icon name="scan" size={22} tone="accent" />

@@ -17,11 +17,11 @@ const Well = styled.View`
 `;
 
 const LETTERING = {
-  paddingLeft: space.base,
+  paddingLeft: space.large,
   // Android gives a field padding of its own on any side left unsaid, and it would then wrap unlike its copy.
   paddingRight: 0,
-  paddingTop: space.snug,
-  paddingBottom: space.snug,
+  paddingTop: space.medium,
+  paddingBottom: space.medium,
   fontFamily: font.regular,
   // Safari zooms the page to any smaller input.
   fontSize: 16,

@@ -42,7 +42,7 @@ export function MessageList({ ref, query, messages, namesSenders, empty }) {
   const drawMessage = ({ item, index }) => (
     <View>
       {!isSameDay(messages[index + 1], item) && (
-        <Txt variant="label" tone="soft" align="center" style={{ marginTop: space.base }}>
+        <Txt variant="label" tone="soft" align="center" style={{ marginTop: space.large }}>
           {formatDay(item.sendAt, now)}
         </Txt>
       )}
@@ -69,7 +69,7 @@ export function MessageList({ ref, query, messages, namesSenders, empty }) {
       // On by default on Android, where it keeps a row's text from being selected.
       removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingHorizontal: space.base, paddingVertical: space.hair }}
+      contentContainerStyle={{ paddingHorizontal: space.large, paddingVertical: space.xsmall }}
       onEndReached={loadEarlier}
       ListFooterComponent={
         <QueryState query={query}>

@@ -38,7 +38,7 @@ function OwnMessage({ message, closesRun }) {
   const { color } = useTheme();
   const { operation } = message;
   return (
-    <Column $gap={space.hair} style={{ alignItems: 'flex-end' }}>
+    <Column $gap={space.xsmall} style={{ alignItems: 'flex-end' }}>
       <AccentFill colors={OWN_GRADIENT} style={[BUBBLE, { borderBottomRightRadius: TAIL_CORNER }]}>
         <Content message={message} ink={color.onAccent} tone="onAccent" />
       </AccentFill>
@@ -56,7 +56,7 @@ function OthersMessage({ message, sender, showsName, closesRun }) {
   const shades = useTheme().memberShades(sender?.color);
   const look = { backgroundColor: shades.wash, borderColor: shades.edge, borderWidth: 1 };
   return (
-    <Column $gap={space.hair}>
+    <Column $gap={space.xsmall}>
       <Inline style={{ alignItems: 'flex-end' }}>
         <View style={{ width: AVATAR_SIZE }}>{closesRun && <MemberAvatar member={sender} size={AVATAR_SIZE} />}</View>
         <View style={[BUBBLE, look, { flexShrink: 1, borderBottomLeftRadius: TAIL_CORNER }]}>
@@ -68,14 +68,14 @@ function OthersMessage({ message, sender, showsName, closesRun }) {
           <Content message={message} ink={shades.ink} />
         </View>
       </Inline>
-      {closesRun && <SentTime message={message} style={{ marginLeft: AVATAR_SIZE + space.snug }} />}
+      {closesRun && <SentTime message={message} style={{ marginLeft: AVATAR_SIZE + space.medium }} />}
     </Column>
   );
 }
 
 export const MessageRow = memo(function MessageRow({ message, sender, isMine, namesSender, opensRun, closesRun }) {
   return (
-    <View role="group" aria-label={nameOf(sender)} style={{ marginTop: opensRun ? space.snug : 3 }}>
+    <View role="group" aria-label={nameOf(sender)} style={{ marginTop: opensRun ? space.medium : 3 }}>
       {isMine ? (
         <OwnMessage message={message} closesRun={closesRun} />
       ) : (

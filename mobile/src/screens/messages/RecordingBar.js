@@ -16,9 +16,9 @@ const RedWell = styled.View`
   flex: 1;
   flex-direction: row;
   align-items: center;
-  gap: ${space.tight}px;
+  gap: ${space.small}px;
   min-height: 48px;
-  padding-left: ${space.snug}px;
+  padding-left: ${space.medium}px;
   padding-right: 2px;
   border-radius: ${corner.large}px;
   border-width: 1px;

@@ -5,7 +5,7 @@ import { useTheme } from 'styled-components/native';
 import { Button } from '../../components/controls/Button';
 import { askToConfirm } from '../../components/feedback/confirm';
 import { Column, Inline } from '../../components/layout/Layout';
-import { showNotice } from '../../components/feedback/toast';
+import { showToast } from '../../components/feedback/toast';
 import { Pill } from '../../components/controls/Pill';
 import { RowGroup } from '../../components/layout/RowGroup';
 import { Sheet } from '../../components/layout/Sheet';
@@ -35,14 +35,14 @@ function ScheduledRow({ message, now }) {
     if (!isSure) return;
     setCancelling(true);
     await cancelScheduled(message).catch((error) =>
-      showNotice({ tone: 'danger', title: t('messages.schedule.notCancelled'), message: error.message }),
+      showToast({ tone: 'danger', title: t('messages.schedule.notCancelled'), message: error.message }),
     );
     setCancelling(false);
   }
 
   return (
-    <Inline $wrap $gap={space.snug} style={{ padding: space.base }}>
-      <Column $gap={space.hair} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 150 * textScale }}>
+    <Inline $wrap $gap={space.medium} style={{ padding: space.large }}>
+      <Column $gap={space.xsmall} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 150 * textScale }}>
         <Txt variant="caption" weight="semibold" tone="accent">
           {moment}
         </Txt>

@@ -12,7 +12,7 @@ import { dayOf, formatClock, formatDay } from '../../utils/time';
 import { ThreadAvatar } from './ThreadAvatar';
 import { gistOf, nameOf } from './wording';
 
-const SHAPE = { flexDirection: 'row', alignItems: 'center', gap: space.snug, padding: space.base };
+const SHAPE = { flexDirection: 'row', alignItems: 'center', gap: space.medium, padding: space.large };
 
 const OneLine = styled(Txt).attrs({ numberOfLines: 1 })`
   flex: 1;

@@ -11,7 +11,7 @@ import { clipLength } from './wording';
 const SHAPE = {
   flexDirection: 'row',
   alignItems: 'center',
-  gap: space.tight,
+  gap: space.small,
   width: 190,
   maxWidth: '100%',
   minHeight: TARGET,

@@ -1,7 +1,7 @@
 import { EVERYONE, messageText } from '@family/rules/messages/messageSchemas';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showNotice } from '../../components/feedback/toast';
+import { showToast } from '../../components/feedback/toast';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useUnloadWarning } from '../../hooks/useUnloadWarning';
 import { queueText, queueVoice } from '../../sync/messages';
@@ -32,7 +32,7 @@ export function useComposer(recipientId, onQueued) {
       await queueing;
     } catch (error) {
       logFailure('queue a message')(error);
-      showNotice({ tone: 'danger', title: t('messages.notSaved') });
+      showToast({ tone: 'danger', title: t('messages.notSaved') });
       return false;
     }
     setTiming(null);

@@ -1,7 +1,7 @@
 import { useEffect, useId, useRef, useState } from 'react';
 import { create } from 'zustand';
 import { pingServer } from '../../api/client';
-import { showNotice } from '../../components/feedback/toast';
+import { showToast } from '../../components/feedback/toast';
 import { loadClip } from '../../device/speaker';
 import { useMediaSource } from '../../hooks/useMediaSource';
 import { t } from '../../i18n';
@@ -18,7 +18,7 @@ export function barPlayback() {
 }
 
 function report(cause) {
-  showNotice({
+  showToast({
     tone: 'danger',
     title: t(`messages.voice.${cause}.title`),
     message: t(`messages.voice.${cause}.message`),

@@ -1,7 +1,7 @@
 import { SECOND } from '@family/rules/time/durations';
 import { LIMITS } from '@family/rules/limits';
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
-import { showNotice } from '../../components/feedback/toast';
+import { showToast } from '../../components/feedback/toast';
 import { askForMicrophone, onMicrophoneLost, useMicrophone } from '../../device/microphone';
 import { t } from '../../i18n';
 import { logFailure } from '../../utils/logFailure';
@@ -15,7 +15,7 @@ const IDLE = { phase: 'idle', ms: 0 };
 
 function reportFailure(error) {
   logFailure('record')(error);
-  showNotice({ tone: 'danger', title: t('messages.voice.failed') });
+  showToast({ tone: 'danger', title: t('messages.voice.failed') });
 }
 
 async function readClip(microphone) {
@@ -65,7 +65,7 @@ export function useRecording() {
     mine.isEnding = true;
     if (!mine.isOpen) return;
     const clip = await closeOnce(microphone, mine);
-    if (keep && clip && clip.ms < SHORTEST_MS) showNotice({ icon: 'mic', title: t('messages.voice.tooShort') });
+    if (keep && clip && clip.ms < SHORTEST_MS) showToast({ icon: 'mic', title: t('messages.voice.tooShort') });
     else if (keep && clip && !(await keep({ uri: clip.uri, durationS: Math.round(clip.ms / SECOND) }))) {
       mine.isEnding = false;
       setState({ phase: 'stopped', ms: clip.ms });

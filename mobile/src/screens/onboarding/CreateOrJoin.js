@@ -23,8 +23,8 @@ const CAST = [
 
 function Option({ icon, title, detail, onPress }) {
   return (
-    <Pane onPress={onPress} style={{ paddingVertical: space.wide }}>
-      <Inline $gap={space.base}>
+    <Pane onPress={onPress} style={{ paddingVertical: space.xlarge }}>
+      <Inline $gap={space.large}>
         <IconTile icon={icon} size={52} />
         <Column $grow $gap={2}>
           <Txt variant="heading">{title}</Txt>
@@ -52,7 +52,7 @@ export function CreateOrJoin({ navigation }) {
 
   return (
     <Screen>
-      <Column style={{ flexGrow: 1, justifyContent: 'center', paddingVertical: space.base }}>
+      <Column style={{ flexGrow: 1, justifyContent: 'center', paddingVertical: space.large }}>
         <Inline $gap={0} style={{ alignItems: 'flex-end', justifyContent: 'center' }}>
           {CAST.map((figure) => (
             <Character key={figure.character} {...figure} />
@@ -77,7 +77,7 @@ export function CreateOrJoin({ navigation }) {
         detail={t('onboarding.choose.joinDetail')}
         onPress={() => navigation.navigate('JoinByCode')}
       />
-      <Column $gap={0} style={{ marginTop: space.wide }}>
+      <Column $gap={0} style={{ marginTop: space.xlarge }}>
         <Txt variant="caption" tone="soft" align="center">
           {user && t('onboarding.signedInAs', { email: user.email })}
         </Txt>

@@ -51,7 +51,7 @@ export function JoinProfile({ code, preview, onOtherCode }) {
       }
     >
       <Pane>
-        <Inline $gap={space.snug}>
+        <Inline $gap={space.medium}>
           <IconTile icon="home" size={44} />
           <Column $grow $gap={0}>
             <Txt variant="label" tone="soft">

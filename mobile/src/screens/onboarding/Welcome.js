@@ -22,7 +22,7 @@ const TALL_WINDOW = 720;
 function Features() {
   const { t } = useTranslation();
   return (
-    <Inline $wrap style={{ justifyContent: 'space-between', paddingVertical: space.hair }}>
+    <Inline $wrap style={{ justifyContent: 'space-between', paddingVertical: space.xsmall }}>
       {Object.entries(SELLING_POINTS).map(([name, icon]) => (
         <Column key={name} $gap={6} style={{ alignItems: 'center' }}>
           <IconTile icon={icon} size={44} />
@@ -41,7 +41,7 @@ export function Welcome({ navigation }) {
   return (
     <Screen>
       <WelcomeHero />
-      <Column $gap={space.base} style={{ paddingHorizontal: space.tight }}>
+      <Column $gap={space.large} style={{ paddingHorizontal: space.small }}>
         <Column $gap={6}>
           <AppName />
           <Txt variant={isTall ? 'display' : 'title'} role="heading">
@@ -50,7 +50,7 @@ export function Welcome({ navigation }) {
           <Txt tone="soft">{t('onboarding.welcome.pitch')}</Txt>
         </Column>
         {isTall && <Features />}
-        <Column $gap={space.tight}>
+        <Column $gap={space.small}>
           <Button label={t('onboarding.signUp')} onPress={() => navigation.navigate('SignUp')} />
           <Button kind="quiet" label={t('onboarding.signIn')} onPress={() => navigation.navigate('SignIn')} />
           <ServerChooser />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { requestLink } from '../../api/account';
 import { confirmThen } from '../../components/feedback/confirmThen';
 import { ListRow } from '../../components/layout/ListRow';
-import { showNotice } from '../../components/feedback/toast';
+import { showToast } from '../../components/feedback/toast';
 
 /** A password changes only by a sign-in link, so an unlocked phone is not enough to take an account. */
 export function PasswordRow({ email }) {
@@ -17,7 +17,7 @@ export function PasswordRow({ email }) {
 
   async function sendLink() {
     const delivery = await requestLink({ email });
-    showNotice({
+    showToast({
       icon: 'mail',
       title: t(`settings.link.${delivery}.title`),
       message: t(`settings.link.${delivery}.detail`, { email, minutes: LINK_MINUTES }),

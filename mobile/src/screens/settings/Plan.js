@@ -26,7 +26,7 @@ function CurrentPlan({ plan }) {
 
   return (
     <Pane color={subscriber?.color}>
-      <Inline $gap={space.snug}>
+      <Inline $gap={space.medium}>
         {subscriber ? (
           <MemberAvatar member={subscriber} size={56} />
         ) : (

@@ -24,7 +24,7 @@ function ProfileCard({ user, onPress }) {
   const { t } = useTranslation();
   return (
     <Pane color={user.color} onPress={onPress}>
-      <Inline $gap={space.snug}>
+      <Inline $gap={space.medium}>
         <MemberAvatar member={user} size={60} />
         <Column $grow $gap={0}>
           <Txt variant="heading">{user.nickname}</Txt>
@@ -45,7 +45,7 @@ function AppearanceChoice() {
   const { t } = useTranslation();
   const { appearance } = useAppearance();
   return (
-    <Column $gap={space.hair}>
+    <Column $gap={space.xsmall}>
       <SectionLabel>{t('settings.theme.title')}</SectionLabel>
       <Inline $wrap role="radiogroup" aria-label={t('settings.theme.title')}>
         {APPEARANCES.map((choice) => (

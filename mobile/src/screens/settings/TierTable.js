@@ -14,7 +14,7 @@ const Line = styled.View`
 const Cell = styled.View`
   width: ${({ $isStacked }) => ($isStacked ? 50 : 27)}%;
   justify-content: center;
-  padding: ${space.snug}px ${space.hair}px;
+  padding: ${space.medium}px ${space.xsmall}px;
   background-color: ${({ theme, $tier }) => ($tier === 'regular' ? theme.tones.accent.wash : 'transparent')};
 `;
 
@@ -36,7 +36,7 @@ function Feature({ name }) {
   const values = Object.fromEntries(Object.entries(TIERS).map(([tier, limits]) => [tier, COMPARED[name](limits, t)]));
   return (
     <Line $isStacked={isStacked} accessible role="group" aria-label={t('plan.comparison', { label, ...values })}>
-      <Txt style={{ width: isStacked ? '100%' : '46%', paddingLeft: space.base, paddingVertical: space.snug }}>
+      <Txt style={{ width: isStacked ? '100%' : '46%', paddingLeft: space.large, paddingVertical: space.medium }}>
         {label}
       </Txt>
       {Object.entries(values).map(([tier, value]) => (

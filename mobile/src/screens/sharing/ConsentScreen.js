@@ -52,14 +52,14 @@ export function ConsentScreen() {
   );
   return (
     <Screen footer={footer}>
-      <Column $gap={space.tight} style={{ flexGrow: 1, alignItems: 'center', justifyContent: 'center' }}>
+      <Column $gap={space.small} style={{ flexGrow: 1, alignItems: 'center', justifyContent: 'center' }}>
         <Ripples member={user} />
         <Txt
           variant="title"
           role="heading"
           align="center"
           maxFontSizeMultiplier={1.3}
-          style={{ marginTop: space.tight }}
+          style={{ marginTop: space.small }}
         >
           {t('sharing.consent.title')}
         </Txt>

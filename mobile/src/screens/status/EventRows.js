@@ -32,7 +32,7 @@ export function UnconfirmedRows({ events }) {
   const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
   return (
-    <Column $gap={0} style={{ paddingHorizontal: space.base }}>
+    <Column $gap={0} style={{ paddingHorizontal: space.large }}>
       <Tappable aria-expanded={isOpen} onPress={() => setOpen(!isOpen)}>
         <Inline style={{ minHeight: TARGET, justifyContent: 'space-between' }}>
           <IconLine icon="help-circle-outline">{t('status.log.unconfirmed', { count: events.length })}</IconLine>
@@ -40,7 +40,7 @@ export function UnconfirmedRows({ events }) {
         </Inline>
       </Tappable>
       {isOpen && (
-        <Column $gap={space.tight} style={{ paddingBottom: space.snug }}>
+        <Column $gap={space.small} style={{ paddingBottom: space.medium }}>
           {events.map((event) => (
             <Inline key={event.id} style={{ justifyContent: 'space-between' }}>
               <IconLine icon={EVENT_ICONS[event.type]}>{describeEvent(event)}</IconLine>

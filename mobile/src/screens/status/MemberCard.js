@@ -18,7 +18,7 @@ export const MemberCard = memo(function MemberCard({ member, isMe }) {
   return (
     <Pane color={member.color} padded={false} role="group" aria-label={member.nickname}>
       <Tappable
-        style={{ paddingVertical: space.base, paddingHorizontal: space.snug }}
+        style={{ paddingVertical: space.large, paddingHorizontal: space.medium }}
         onPress={() => navigation.navigate('MemberDetail', { memberId: member.id })}
       >
         <MemberSummary member={member} aside={<Tallies member={member} isMe={isMe} />} />

@@ -42,7 +42,7 @@ export function MemberDetail({ route }) {
       subtitle={member.id === family?.organiserId && t('status.organiser')}
       onRefresh={() => refetchMember(member.id)}
     >
-      <Column style={{ alignItems: 'center', paddingTop: space.snug }}>
+      <Column style={{ alignItems: 'center', paddingTop: space.medium }}>
         <PresenceAvatar member={member} size={96} />
         <Whereabouts centred member={member} />
       </Column>

@@ -11,7 +11,7 @@ import { useSpotMaker } from './useSpotMaker';
 
 function Shortcut({ icon, label, onPress }) {
   return (
-    <Pane aria-label={label} onPress={onPress} style={{ flex: 1, alignItems: 'center', gap: space.hair, padding: 10 }}>
+    <Pane aria-label={label} onPress={onPress} style={{ flex: 1, alignItems: 'center', gap: space.xsmall, padding: 10 }}>
       <Icon name={icon} size={22} tone="accent" />
       <Txt variant="caption" weight="semibold" numberOfLines={1} maxFontSizeMultiplier={1.2}>
         {label}
@@ -33,7 +33,7 @@ export function Shortcuts({ member, isMe }) {
   const write = () => navigation.navigate('Thread', { with: member.id });
 
   return (
-    <Column $gap={space.tight}>
+    <Column $gap={space.small}>
       <Inline>
         {member.location && <Shortcut icon="map" label={t('status.showOnMap')} onPress={showOnMap} />}
         {(isMe || member.shareLocation) && <Shortcut icon="footsteps" label={t('status.route')} onPress={showRoute} />}

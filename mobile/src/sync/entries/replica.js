@@ -6,7 +6,7 @@ import { onFamilyForgotten } from '../../stores/familyStorage';
 import { familyScope, isInFamily, useSession } from '../../stores/session';
 import { createListeners } from '../../utils/listeners';
 import { logFailure } from '../../utils/logFailure';
-import { takeTurns } from '../../utils/withLock';
+import { withLock } from '../../utils/withLock';
 import { clearJournal, journalOf, readPages, removeOtherJournals, savePage } from './journal';
 
 const EMPTY = { entries: new Map(), marks: new Map(), cursor: 0, isLoaded: false, isComplete: false, error: null };
@@ -43,7 +43,7 @@ const asOnePage = ({ entries, marks, cursor }) => ({
 let era = 0;
 
 const inTurn = (work) =>
-  takeTurns('entries', async () => {
+  withLock('entries', async () => {
     const began = era;
     if (isInFamily()) await work(journalOf(useSession.getState()), () => era === began);
   });
@@ -84,7 +84,7 @@ let nextPull;
 
 /** Resolves once the replica holds all that the server had when this was called. Waiting callers share one pull. */
 export function pullChanges() {
-  nextPull ??= takeTurns('entries/pull', () => {
+  nextPull ??= withLock('entries/pull', () => {
     nextPull = undefined;
     return inTurn(async (journal, isCurrent) => {
       useReplica.setState({ error: null });

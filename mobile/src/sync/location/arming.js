@@ -5,7 +5,7 @@ import { isInForeground } from '../../device/appState';
 import { setFences, startTracking, stopTracking } from '../../device/background';
 import { readLocationAccess } from '../../device/locationAccess';
 import { useSharingState } from '../../stores/sharing';
-import { takeTurns } from '../../utils/withLock';
+import { withLock } from '../../utils/withLock';
 import { serverNow } from '../clock';
 import { defineOperation, enqueue } from '../queue';
 import { isSharingHere, LOCATION_LANE } from './choice';
@@ -48,7 +48,7 @@ async function arm({ afresh }) {
 }
 
 /** Makes the system's tracking match the switch, the permissions and the member's pace. Safe to call at any time. */
-export const armCapture = () => takeTurns('arming', () => arm({ afresh: false }));
+export const armCapture = () => withLock('arming', () => arm({ afresh: false }));
 
 /** The same, trusting nothing that was set up before. On opening, this also brings back Android's foreground service. */
-export const rearmCapture = () => takeTurns('arming', () => arm({ afresh: true }));
+export const rearmCapture = () => withLock('arming', () => arm({ afresh: true }));

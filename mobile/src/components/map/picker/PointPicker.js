@@ -37,7 +37,7 @@ export function PointPicker({ start, onPick, onBack }) {
         onChangeText={setName}
         onSubmitEditing={pick}
       />
-      <Button label={t('map.picker.usePlace')} disabled={!point} style={{ marginTop: space.tight }} onPress={pick} />
+      <Button label={t('map.picker.usePlace')} disabled={!point} style={{ marginTop: space.small }} onPress={pick} />
     </>
   );
   const subtitle = t(point ? 'map.tapToMove' : 'map.tapToPlace');

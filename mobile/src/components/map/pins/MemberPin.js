@@ -73,7 +73,7 @@ function Bubble({ name, ink, edge, location, caption, now }) {
   };
   return (
     <Tag $edge={edge} style={shape}>
-      <Inline $gap={space.hair} style={{ maxWidth: TAG_WIDTH.short - 2 * space.tight }}>
+      <Inline $gap={space.xsmall} style={{ maxWidth: TAG_WIDTH.short - 2 * space.small }}>
         <TagText color={ink}>{name}</TagText>
         <Age location={location} now={now} />
       </Inline>

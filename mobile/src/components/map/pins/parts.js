@@ -7,16 +7,16 @@ import { TAG_WIDTH } from '../layout';
 export const shadowIn = (theme) => `0 2px 5px ${mapColorsIn(theme).shadow}`;
 
 /** A pin's parts one above another, with room for their shadows. */
-export const Upright = styled.View({ alignItems: 'center', paddingTop: space.hair });
+export const Upright = styled.View({ alignItems: 'center', paddingTop: space.xsmall });
 
 /** A small label on the map, outlined in `$edge`. */
 export const Tag = styled.View(({ theme, $edge, $ground }) => ({
   flexDirection: 'row',
   alignItems: 'center',
-  gap: space.hair,
+  gap: space.xsmall,
   maxWidth: TAG_WIDTH.long,
   paddingVertical: 3,
-  paddingHorizontal: space.tight,
+  paddingHorizontal: space.small,
   borderRadius: corner.round,
   borderWidth: 1,
   borderColor: $edge ?? theme.color.hairline,

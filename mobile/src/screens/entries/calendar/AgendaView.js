@@ -24,7 +24,7 @@ export function AgendaView({ day, now, memberIds }) {
     [byDay],
   );
   const footer = (
-    <Column $gap={0} style={{ alignItems: 'center', padding: space.tight }}>
+    <Column $gap={0} style={{ alignItems: 'center', padding: space.small }}>
       <Txt variant="caption" tone="soft">
         {t('entries.calendar.shownUntil', { day: formatDay(lastDay, now) })}
       </Txt>

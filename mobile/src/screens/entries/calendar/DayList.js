@@ -13,7 +13,7 @@ export function DayList({ rows, now, isFiltered, header, footer }) {
     <EntryList
       rows={rows}
       now={now}
-      renderHeading={({ day }) => <SectionLabel style={{ paddingTop: space.snug }}>{formatDay(day, now)}</SectionLabel>}
+      renderHeading={({ day }) => <SectionLabel style={{ paddingTop: space.medium }}>{formatDay(day, now)}</SectionLabel>}
       ListHeaderComponent={header}
       ListFooterComponent={
         <>
@@ -22,7 +22,7 @@ export function DayList({ rows, now, isFiltered, header, footer }) {
               icon={header ? undefined : 'calendar-outline'}
               title={t('entries.calendar.emptyTitle')}
               message={t(isFiltered ? 'entries.calendar.emptyFiltered' : 'entries.calendar.emptyMessage')}
-              style={header && { paddingVertical: space.base }}
+              style={header && { paddingVertical: space.large }}
             />
           )}
           {footer}

@@ -14,7 +14,7 @@ const TITLE = {
   flexDirection: 'row',
   alignItems: 'center',
   justifyContent: 'center',
-  gap: space.hair,
+  gap: space.xsmall,
   minHeight: TARGET,
 };
 

@@ -97,12 +97,12 @@ export function PhotoGallery({ images, initialIndex, onClose }) {
           icon="close"
           label={t('common.close')}
           onPress={onClose}
-          style={{ position: 'absolute', top: insets.top + space.base, right: space.base }}
+          style={{ position: 'absolute', top: insets.top + space.large, right: space.large }}
         />
         {images.length > 1 && (
           <Inline
-            $gap={space.base}
-            style={{ position: 'absolute', bottom: insets.bottom + space.wide, alignSelf: 'center' }}
+            $gap={space.large}
+            style={{ position: 'absolute', bottom: insets.bottom + space.xlarge, alignSelf: 'center' }}
           >
             {arrow(-1, 'chevron-back', t('entries.photos.previous'))}
             <Pill aria-live="polite" label={labelOf(index)} />

@@ -14,7 +14,7 @@ export function Photos({ entry }) {
   const [openIndex, setOpenIndex] = useState(null);
   const { images } = entry;
   return (
-    <Column $gap={space.tight}>
+    <Column $gap={space.small}>
       <SectionLabel>{t('entries.photos.title')}</SectionLabel>
       <Inline $wrap>
         {images.map((image, index) => (

@@ -33,7 +33,7 @@ export function Summary({ occurrence, assignees, now }) {
   return (
     <Pane padded={false} color={assignees.length === 1 ? assignees[0].color : undefined}>
       <ColorBar members={assignees} style={{ height: 6, flexDirection: 'row' }} />
-      <Column $gap={space.tight} style={{ padding: space.base }}>
+      <Column $gap={space.small} style={{ padding: space.large }}>
         <Txt variant="subtitle" role="heading" aria-level={2} selectable>
           {entry.title}
         </Txt>
@@ -49,7 +49,7 @@ export function Summary({ occurrence, assignees, now }) {
           </IconLine>
         )}
         {entry.note ? <Txt selectable>{entry.note}</Txt> : null}
-        <Column $gap={space.hair}>
+        <Column $gap={space.xsmall}>
           {facts.map(([icon, text]) => (
             <IconLine key={icon} icon={icon}>
               {text}

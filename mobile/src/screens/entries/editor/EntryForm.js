@@ -11,7 +11,7 @@ import { askToConfirm } from '../../../components/feedback/confirm';
 import { assigneesOf } from '../../../components/entries/assignees';
 import { FormFailure } from '../../../components/forms/FormFailure';
 import { FormField } from '../../../components/forms/FormField';
-import { showFailure, showNotice } from '../../../components/feedback/toast';
+import { showFailure, showToast } from '../../../components/feedback/toast';
 import { Screen } from '../../../components/layout/Screen';
 import { Txt } from '../../../components/content/Txt';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
@@ -34,7 +34,7 @@ function tellIfElsewhere(saved, opened) {
   const day = dayOfDraft(saved);
   if (!day || day === dayOfDraft(opened)) return;
   const title = t('entries.editor.addedFor', { day: formatDay(day, serverNow()) });
-  showNotice({ tone: 'good', title });
+  showToast({ tone: 'good', title });
 }
 
 /** Edits the `opened` draft of an `entry`, or with no entry, makes one. */

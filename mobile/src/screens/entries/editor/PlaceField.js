@@ -29,7 +29,7 @@ export function PlaceField() {
       <RowGroup>
         {place && <PlacePreview place={place} color={color} height={120} style={{ borderRadius: 0, borderWidth: 0 }} />}
         {place ? (
-          <Inline $gap={0} style={{ paddingRight: space.tight }}>
+          <Inline $gap={0} style={{ paddingRight: space.small }}>
             <ListRow
               icon="location"
               color={color}

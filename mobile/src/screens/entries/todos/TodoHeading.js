@@ -6,14 +6,14 @@ import { Tappable } from '../../../components/controls/Tappable';
 import { Txt } from '../../../components/content/Txt';
 import { space, TARGET } from '../../../theme';
 
-const BAR = { flexDirection: 'row', alignItems: 'center', minHeight: TARGET, marginBottom: -space.tight };
+const BAR = { flexDirection: 'row', alignItems: 'center', minHeight: TARGET, marginBottom: -space.small };
 
 /** A section folds away, so that the next is within reach however long this one is. */
 export function TodoHeading({ section: { name, count, isOpen }, onPress }) {
   const { t } = useTranslation();
   const label = t('entries.todos.section', { name: t(`entries.todos.sections.${name}`), count });
   return (
-    <Column $gap={space.tight}>
+    <Column $gap={space.small}>
       <Tappable aria-label={label} aria-expanded={isOpen} onPress={onPress} style={BAR}>
         <Txt variant="label" tone="soft" style={{ flex: 1 }}>
           {label}

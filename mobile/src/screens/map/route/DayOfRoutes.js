@@ -80,13 +80,13 @@ export function DayOfRoutes({ members, date, fitKey, children }) {
           <Banner
             tone="accent"
             {...notice}
-            style={{ position: 'absolute', bottom: 36, left: space.base, right: space.base }}
+            style={{ position: 'absolute', bottom: 36, left: space.large, right: space.large }}
           />
         )}
       </View>
-      <Column $gap={0} style={{ paddingTop: space.tight, paddingBottom: useBottomClearance() }}>
+      <Column $gap={0} style={{ paddingTop: space.small, paddingBottom: useBottomClearance() }}>
         {children}
-        <Inline style={{ justifyContent: 'space-between', paddingHorizontal: space.base, paddingVertical: space.hair }}>
+        <Inline style={{ justifyContent: 'space-between', paddingHorizontal: space.large, paddingVertical: space.xsmall }}>
           <Txt variant="label" tone="soft" maxFontSizeMultiplier={SPAN_TEXT_SCALE}>
             {t('route.time')}
           </Txt>
@@ -94,7 +94,7 @@ export function DayOfRoutes({ members, date, fitKey, children }) {
             {t('route.span', { from: clockAt(range[0]), to: clockAt(range[1]) })}
           </Txt>
         </Inline>
-        <View style={{ paddingHorizontal: space.tight }}>
+        <View style={{ paddingHorizontal: space.small }}>
           <RangeSlider
             value={range}
             max={steps}

@@ -22,7 +22,7 @@ export const DayStrip = memo(function DayStrip({ today, retentionDays, value, on
       keyExtractor={(day) => day}
       showsHorizontalScrollIndicator={false}
       style={{ flexGrow: 0 }}
-      contentContainerStyle={{ gap: space.tight, paddingHorizontal: space.base }}
+      contentContainerStyle={{ gap: space.small, paddingHorizontal: space.large }}
       renderItem={({ item: day }) => (
         <Pill role="radio" label={formatDay(day, today)} selected={day === value} onPress={() => onChange(day)} />
       )}

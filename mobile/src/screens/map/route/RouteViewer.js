@@ -41,7 +41,7 @@ function Routes({ members, userId, retentionDays, memberId }) {
           members={members}
           value={chosenIds}
           onChange={setChosenIds}
-          contentContainerStyle={{ paddingHorizontal: space.base }}
+          contentContainerStyle={{ paddingHorizontal: space.large }}
         />
         <DayStrip today={today} retentionDays={retentionDays} value={date} onChange={setDate} />
       </DayOfRoutes>

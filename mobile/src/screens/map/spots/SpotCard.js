@@ -27,7 +27,7 @@ export function SpotCard({ spot, onPress }) {
 
   return (
     <Pane onPress={onPress}>
-      <Inline $gap={space.snug}>
+      <Inline $gap={space.medium}>
         <IconTile icon={spot.readOnly ? 'lock-closed' : 'flag'} tone={spot.readOnly ? 'neutral' : 'accent'} size={44} />
         <Column $grow $gap={2}>
           <Txt variant="heading">{spot.name}</Txt>

@@ -58,7 +58,7 @@ export function SpotMap({ spot, error, readOnly, onPlace }) {
         {isPlaced && <PlacePin place={spot} label={formatCoordinates(spot)} />}
       </MapCanvas>
       {!readOnly && (
-        <View style={{ gap: 6, paddingHorizontal: space.base, paddingVertical: space.tight }}>
+        <View style={{ gap: 6, paddingHorizontal: space.large, paddingVertical: space.small }}>
           <Inline>
             <PlaceAction icon="search" label={t('spots.search')} onPress={() => setSearching(true)} />
             <PlaceAction icon="navigate" label={t('map.whereAmI')} busy={whereAmI.isFinding} onPress={whereAmI.find} />

@@ -10,7 +10,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDeleteSpot, useSaveSpot } from '../../../api/spots';
 import { askToConfirm } from '../../../components/feedback/confirm';
-import { showFailure, showNotice } from '../../../components/feedback/toast';
+import { showFailure, showToast } from '../../../components/feedback/toast';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { submitting } from '../../../utils/formErrors';
 import { useLimitWords } from './LimitBanner';
@@ -38,7 +38,7 @@ export function useSpotForm(spot, params) {
 
   async function offerUpgrade() {
     const { title, message, upgrade, canUpgrade } = limit;
-    if (!canUpgrade) return showNotice({ tone: 'caution', title, message });
+    if (!canUpgrade) return showToast({ tone: 'caution', title, message });
     const isWanted = await askToConfirm({
       title,
       message,

@@ -90,9 +90,9 @@ function GoogleMap({ label, camera, frame, still, onPress, onGesture, onRest, ch
 
 function NoKey({ still, frame }) {
   const { t } = useTranslation();
-  const room = { paddingTop: frame.inset.top, paddingBottom: frame.inset.bottom, paddingHorizontal: space.wide };
+  const room = { paddingTop: frame.inset.top, paddingBottom: frame.inset.bottom, paddingHorizontal: space.xlarge };
   return (
-    <View style={[StyleSheet.absoluteFill, { alignItems: 'center', justifyContent: 'center', gap: space.hair }, room]}>
+    <View style={[StyleSheet.absoluteFill, { alignItems: 'center', justifyContent: 'center', gap: space.xsmall }, room]}>
       <Icon name="map-outline" size={28} tone="soft" />
       <Txt variant="strong" align="center">
         {t('map.noKey.title')}
