@@ -1,13 +1,13 @@
 import { email } from '@family/rules/accounts/accountSchemas';
 import { wholeBetween } from '@family/rules/fields';
 import { planAt } from '@family/rules/billing/tiers';
+import { iso } from '@family/rules/time/iso';
 import { readConfig } from '../config.js';
 import { openDatabase } from '../database/index.js';
 import { migrate } from '../database/migrate.js';
 import { createLog } from '../log.js';
 import { createMemoryRealtime } from '../realtime/memory.js';
 import { grantPlan } from '../services/billing/billing.js';
-import { iso } from '../services/location/views.js';
 import { runCommand } from './runCommand.js';
 
 const usage = `Gives a member's family the regular plan for some days from now. 0 days ends an earlier grant.

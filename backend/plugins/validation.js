@@ -25,6 +25,8 @@ export function validateWithYup(app) {
       (value) =>
         check(schema, value),
   );
+  // Fastify's own serialiser would turn a null that a reply's schema forbids into 0 or "". Tests check the replies.
+  app.setSerializerCompiler(() => JSON.stringify);
   app.addHook('onRoute', (route) => {
     if (!route.url.includes(':')) return;
     // No id holds NUL, and PostgreSQL would refuse even to look for one.

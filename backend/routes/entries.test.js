@@ -3,7 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { DAY, HOUR, MINUTE } from '@family/rules/time/durations';
 import { LIMITS } from '@family/rules/limits';
-import { addEntry, putFields, iso, readEntry, uploadImage } from '../testing/entries.js';
+import { iso } from '@family/rules/time/iso';
+import { addEntry, putFields, readEntry, uploadImage } from '../testing/entries.js';
 import { startTestApp } from '../testing/testApp.js';
 
 const server = await startTestApp();

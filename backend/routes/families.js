@@ -1,4 +1,10 @@
-import { createFamilySchema, familyChangeSchema, inviteSchema, joinFamilySchema } from '@family/rules/accounts/familySchemas';
+import {
+  createFamilySchema,
+  familyChangeSchema,
+  inviteSchema,
+  joinFamilySchema,
+} from '@family/rules/accounts/familySchemas';
+import { FamilyPreview, Invite, Me } from '../replies/accounts.js';
 import { createFamily, editFamily, joinFamily } from '../services/families/families.js';
 import { previewFamily, readInvite, renewInvite } from '../services/families/invites.js';
 
@@ -7,33 +13,37 @@ const config = { access: 'user' };
 export default async function familyRoutes(api, { context }) {
   api.post(
     '/families',
-    { config, schema: { summary: 'Create a family', body: createFamilySchema } },
+    { config, schema: { summary: 'Create a family', body: createFamilySchema, response: { 201: Me } } },
     async ({ user, body }, reply) => reply.code(201).send(await createFamily(context, user, body)),
   );
 
   api.post(
     '/families/preview',
-    { config, schema: { summary: 'See whose invite a code is', body: inviteSchema } },
+    { config, schema: { summary: 'See whose invite a code is', body: inviteSchema, response: { 200: FamilyPreview } } },
     ({ user, body, ip }) => previewFamily(context, user, body.inviteCode, ip),
   );
 
   api.post(
     '/families/join',
-    { config, schema: { summary: 'Join a family', body: joinFamilySchema } },
+    { config, schema: { summary: 'Join a family', body: joinFamilySchema, response: { 200: Me } } },
     ({ user, body, ip }) => joinFamily(context, user, body, ip),
   );
 
   api.patch(
     '/family',
-    { schema: { summary: 'Change the name, time zone or organiser', body: familyChangeSchema } },
+    { schema: { summary: 'Change the name, time zone or organiser', body: familyChangeSchema, response: { 200: Me } } },
     ({ user, body }) => editFamily(context, user, body),
   );
 
-  api.get('/family/invite', { schema: { summary: 'Read the invite, renewed if it has expired' } }, ({ user }) =>
-    readInvite(context, user),
+  api.get(
+    '/family/invite',
+    { schema: { summary: 'Read the invite, renewed if it has expired', response: { 200: Invite } } },
+    ({ user }) => readInvite(context, user),
   );
 
-  api.post('/family/invite', { schema: { summary: 'Replace the invite code' } }, ({ user }) =>
-    renewInvite(context, user),
+  api.post(
+    '/family/invite',
+    { schema: { summary: 'Replace the invite code', response: { 200: Invite } } },
+    ({ user }) => renewInvite(context, user),
   );
 }

@@ -3,7 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { addMonths, dayIn, startOfDay } from '@family/rules/time/days';
 import { DAY, HOUR, MINUTE } from '@family/rules/time/durations';
-import { addEntry, putFields, iso, scoreOf, tick, untick } from '../testing/entries.js';
+import { iso } from '@family/rules/time/iso';
+import { addEntry, putFields, scoreOf, tick, untick } from '../testing/entries.js';
 import { startTestApp } from '../testing/testApp.js';
 
 const server = await startTestApp();

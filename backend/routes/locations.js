@@ -1,8 +1,11 @@
+import { UploadReceipt } from '../replies/location.js';
 import { receiveUpload } from '../services/uploads/index.js';
 
 export default async function locationRoutes(api, { context }) {
   // No body schema: a bad point is dropped by itself, and must not fail the upload.
-  api.post('/locations', { config: { access: 'token' }, schema: { summary: 'Upload points' } }, ({ sessionId, body }) =>
-    receiveUpload(context, sessionId, body?.points),
+  api.post(
+    '/locations',
+    { config: { access: 'token' }, schema: { summary: 'Upload points', response: { 200: UploadReceipt } } },
+    ({ sessionId, body }) => receiveUpload(context, sessionId, body?.points),
   );
 }

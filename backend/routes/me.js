@@ -1,4 +1,6 @@
 import { deviceSchema, meChangeSchema, pushTokenSchema } from '@family/rules/accounts/accountSchemas';
+import { Me } from '../replies/accounts.js';
+import { NoContent } from '../replies/common.js';
 import { deleteAccount } from '../services/families/leaving.js';
 import { readMe } from '../services/accounts/me.js';
 import { changeProfile, reportDeviceIssue } from '../services/accounts/profile.js';
@@ -6,24 +8,36 @@ import { changeProfile, reportDeviceIssue } from '../services/accounts/profile.j
 const config = { access: 'user' };
 
 export default async function meRoutes(api, { context }) {
-  api.get('/me', { config, schema: { summary: 'Read the signed-in user and their family' } }, ({ user }) =>
-    readMe(context, user),
+  api.get(
+    '/me',
+    { config, schema: { summary: 'Read the signed-in user and their family', response: { 200: Me } } },
+    ({ user }) => readMe(context, user),
   );
 
   api.patch(
     '/me',
-    { schema: { summary: 'Change the profile, the alert toggles or sharing', body: meChangeSchema } },
+    {
+      schema: {
+        summary: 'Change the profile, the alert toggles or sharing',
+        body: meChangeSchema,
+        response: { 200: Me },
+      },
+    },
     ({ user, body }) => changeProfile(context, user, body),
   );
 
-  api.delete('/me', { config, schema: { summary: 'Delete the account' } }, async ({ user }, reply) => {
-    await deleteAccount(context, user);
-    return reply.code(204).send();
-  });
+  api.delete(
+    '/me',
+    { config, schema: { summary: 'Delete the account', response: { 204: NoContent } } },
+    async ({ user }, reply) => {
+      await deleteAccount(context, user);
+      return reply.code(204).send();
+    },
+  );
 
   api.put(
     '/me/device',
-    { schema: { summary: 'Say why this phone cannot report well', body: deviceSchema } },
+    { schema: { summary: 'Say why this phone cannot report well', body: deviceSchema, response: { 204: NoContent } } },
     async ({ user, body }, reply) => {
       await reportDeviceIssue(context, user, body.issue);
       return reply.code(204).send();
@@ -34,7 +48,7 @@ export default async function meRoutes(api, { context }) {
     '/me/push-token',
     {
       config: { ...config, perMinute: 5 },
-      schema: { summary: 'Register a device with the PushSender', body: pushTokenSchema },
+      schema: { summary: 'Register a device with the PushSender', body: pushTokenSchema, response: { 204: NoContent } },
     },
     async ({ user, body }, reply) => {
       await context.pushSender.registerToken(user.id, body.token);

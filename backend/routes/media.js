@@ -4,6 +4,8 @@ import multipart from '@fastify/multipart';
 import fastifyStatic from '@fastify/static';
 import { object } from 'yup';
 import { invalid } from '../errors.js';
+import { Binary } from '../replies/common.js';
+import { StoredMedia } from '../replies/messages.js';
 import { locateMedia } from '../services/media/download.js';
 import { fileTooLarge, storeUpload } from '../services/media/upload.js';
 
@@ -29,6 +31,7 @@ export default async function mediaRoutes(api, { context }) {
       schema: {
         summary: 'Upload an image or a voice clip, as the multipart field `file`',
         querystring: object({ key: uuid('key') }),
+        response: { 201: StoredMedia },
       },
       // The rest of a refused upload is read and dropped, or its sender would never get to read the refusal.
       onError: async ({ raw }) => void raw.unpipe().resume(),
@@ -46,11 +49,18 @@ export default async function mediaRoutes(api, { context }) {
       return reply.type(contentType).header('x-content-type-options', 'nosniff').sendFile(file, folder);
     };
 
-  api.get('/media/:key', { schema: { summary: 'Download an image or a voice clip' } }, send({ thumbnail: false }));
+  api.get(
+    '/media/:key',
+    { schema: { summary: 'Download an image or a voice clip', response: { 200: Binary('image/*', 'audio/*') } } },
+    send({ thumbnail: false }),
+  );
 
   api.get(
     '/media/:key/thumbnail',
-    { config: { perMinute: 2400 }, schema: { summary: "Download an image's thumbnail" } },
+    {
+      config: { perMinute: 2400 },
+      schema: { summary: "Download an image's thumbnail", response: { 200: Binary('image/*') } },
+    },
     send({ thumbnail: true }),
   );
 }

@@ -1,5 +1,7 @@
 import { cursor } from '@family/rules/fields';
 import { object } from 'yup';
+import { AlertList, InboxPage } from '../replies/alerts.js';
+import { NoContent } from '../replies/common.js';
 import { readInbox, readUnacknowledged } from '../services/alerts/inbox.js';
 import { receiveAcknowledgement } from '../services/uploads/index.js';
 
@@ -10,13 +12,13 @@ const acknowledgement = object({ throughId: cursor('throughId').required() });
 export default async function notificationRoutes(api, { context }) {
   api.get(
     '/notifications',
-    { config, schema: { summary: 'Read the inbox, newest first', querystring: page } },
+    { config, schema: { summary: 'Read the inbox, newest first', querystring: page, response: { 200: InboxPage } } },
     ({ user, query }) => readInbox(context, user, query.cursor),
   );
 
   api.get(
     '/notifications/unacknowledged',
-    { config, schema: { summary: 'Read the oldest 20 that this sign-in has not shown' } },
+    { config, schema: { summary: 'Read the oldest 20 that this sign-in has not shown', response: { 200: AlertList } } },
     async ({ user }) => ({
       notifications: await readUnacknowledged(context, user),
     }),
@@ -26,7 +28,11 @@ export default async function notificationRoutes(api, { context }) {
     '/notifications/acknowledge',
     {
       config: { access: 'token' },
-      schema: { summary: 'Mark all up to an id as shown by this sign-in', body: acknowledgement },
+      schema: {
+        summary: 'Mark all up to an id as shown by this sign-in',
+        body: acknowledgement,
+        response: { 204: NoContent },
+      },
     },
     async ({ sessionId, body }, reply) => {
       await receiveAcknowledgement(context, sessionId, body.throughId);

@@ -3,6 +3,7 @@ import { day } from '@family/rules/entries/entrySchemas';
 import { identifier, instant, verbatim } from '@family/rules/fields';
 import { LIMITS } from '@family/rules/limits';
 import { object } from 'yup';
+import { OccurrenceList, OneOccurrence } from '../replies/entries.js';
 import { listOccurrences } from '../services/entries/occurrences.js';
 import { setStatus } from '../services/entries/ticks.js';
 
@@ -30,13 +31,20 @@ const tick = object({
 export default async function occurrenceRoutes(api, { context }) {
   api.get(
     '/occurrences',
-    { config: { perMinute: 120 }, schema: { summary: 'List the occurrences between two dates', querystring: days } },
+    {
+      config: { perMinute: 120 },
+      schema: {
+        summary: 'List the occurrences between two dates',
+        querystring: days,
+        response: { 200: OccurrenceList },
+      },
+    },
     async ({ user, query }) => ({ occurrences: await listOccurrences(context, user, query) }),
   );
 
   api.put(
     '/occurrences/:entryId',
-    { schema: { summary: 'Tick or un-tick a to-do', body: tick } },
+    { schema: { summary: 'Tick or un-tick a to-do', body: tick, response: { 200: OneOccurrence } } },
     async ({ user, params, body }) => ({ occurrence: await setStatus(context, user, params.entryId, body) }),
   );
 }

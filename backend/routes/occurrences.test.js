@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { addDays, dayIn, startOfDay } from '@family/rules/time/days';
 import { MINUTE } from '@family/rules/time/durations';
-import { addEntry, putFields, iso, listOccurrences, tick } from '../testing/entries.js';
+import { iso } from '@family/rules/time/iso';
+import { addEntry, putFields, listOccurrences, tick } from '../testing/entries.js';
 import { startTestApp } from '../testing/testApp.js';
 
 const server = await startTestApp();

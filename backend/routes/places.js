@@ -1,5 +1,6 @@
 import { latitude, longitude, text } from '@family/rules/fields';
 import { object } from 'yup';
+import { MapLabels, NearestPlace, PlaceList, TileSource } from '../replies/places.js';
 import { readMapLabels, searchPlaces } from '../services/places/places.js';
 
 // "lat=&lng=" means that the caller does not know where it is.
@@ -29,13 +30,19 @@ export default async function placeRoutes(api, { context }) {
 
   api.get(
     '/places',
-    { schema: { summary: "Search the family's spots and the gazetteer", querystring: search } },
+    {
+      schema: {
+        summary: "Search the family's spots and the gazetteer",
+        querystring: search,
+        response: { 200: PlaceList },
+      },
+    },
     async ({ user, query }) => ({ places: await searchPlaces(context, user, query) }),
   );
 
   api.get(
     '/places/nearest',
-    { schema: { summary: 'Name the nearest town', querystring: point } },
+    { schema: { summary: 'Name the nearest town', querystring: point, response: { 200: NearestPlace } } },
     async ({ query }) => ({
       name: gazetteer.nearestTown(query),
     }),
@@ -43,11 +50,21 @@ export default async function placeRoutes(api, { context }) {
 
   api.get(
     '/map/labels',
-    { schema: { summary: 'List place names for part of the browser map', querystring: bounds } },
+    {
+      schema: {
+        summary: 'List place names for part of the browser map',
+        querystring: bounds,
+        response: { 200: MapLabels },
+      },
+    },
     async ({ query }) => readMapLabels(context, query),
   );
 
-  api.get('/map/tiles', { schema: { summary: "Read the browser map's tile address, if any" } }, async () => ({
-    tiles: config.mapTileUrl ? { url: config.mapTileUrl, credit: config.mapTileCredit ?? null } : null,
-  }));
+  api.get(
+    '/map/tiles',
+    { schema: { summary: "Read the browser map's tile address, if any", response: { 200: TileSource } } },
+    async () => ({
+      tiles: config.mapTileUrl ? { url: config.mapTileUrl, credit: config.mapTileCredit ?? null } : null,
+    }),
+  );
 }

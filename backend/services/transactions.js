@@ -17,7 +17,7 @@ export async function inTransaction(context, work) {
   return result;
 }
 
-/** Adds the locked `family` to a change, and `announce(...topics)` to have its members' phones refetch. */
+/** Adds the locked `family` to a transaction, and `announce(...topics)` to have its members' phones refetch. */
 export async function withFamily(transaction, familyId) {
   const family = await lockFamily(transaction.tx, familyId);
   const announce = (...topics) =>
@@ -32,7 +32,7 @@ export const inFamilyTransaction = (context, familyId, work) =>
     return locked.family && work(locked);
   });
 
-/** A change that a member makes. `transaction.member` is read under the lock, so someone just removed changes nothing. */
+/** For what a member does. `transaction.member` is read under the lock, so someone just removed changes nothing. */
 export const inMemberTransaction = (context, user, work) =>
   inTransaction(context, async (transaction) => {
     const locked = await withFamily(transaction, user.familyId);

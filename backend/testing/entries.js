@@ -3,8 +3,6 @@ import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import sharp from 'sharp';
 
-export const iso = (time) => new Date(time).toISOString();
-
 export const putFields = async (member, { id }, fields) => (await member.ok('PUT', `/entries/${id}`, fields)).entry;
 
 export const addEntry = (member, fields) => putFields(member, { id: randomUUID() }, { title: 'Bins', ...fields });

@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { REPLIES } from '../replies/index.js';
 import { createHousehold } from '../testing/household.js';
 import { assertAsDocumented } from '../testing/replies.js';
 import { ROUTES, exampleOf, nameOf, toCall } from '../testing/routeTable.js';
@@ -22,7 +21,7 @@ const familyOnly = ({ organiser, child, spot, entry, imageKey, announcement, inv
 
 async function callAs(who, name, household, secrets = []) {
   const reply = await household[who].call(...toCall(name, await exampleOf(name, household)));
-  assertAsDocumented(name, reply);
+  assertAsDocumented(server.app, name, reply);
   const { status, body } = reply;
   const text = Buffer.isBuffer(body) ? body.toString('latin1') : JSON.stringify(body);
   assert.deepEqual(
@@ -33,10 +32,8 @@ async function callAs(who, name, household, secrets = []) {
   return status < 300 ? 'ok' : status;
 }
 
-test('testing/routeTable.js and replies/index.js each have every route, and no other', () => {
-  for (const table of [ROUTES, REPLIES]) {
-    assert.deepEqual(Object.keys(table).sort(), server.app.apiRoutes.map(nameOf).sort());
-  }
+test('testing/routes/ has every route, and no other', () => {
+  assert.deepEqual(Object.keys(ROUTES).sort(), server.app.apiRoutes.map(nameOf).sort());
 });
 
 for (const [name, [expected, , insider = 'child']] of Object.entries(ROUTES)) {

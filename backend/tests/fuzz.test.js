@@ -73,7 +73,7 @@ function requestsLike(example, { schema }, odd) {
 async function expectNoFault(member, [method, path, body]) {
   const reply = await member.call(method, path, method === 'GET' ? undefined : body);
   assert.ok(reply.status < 500, `${reply.status} for ${method} ${path} ${JSON.stringify(body)}\n${errors.splice(0)}`);
-  assertAsDocumented(routeTaken, reply);
+  assertAsDocumented(server.app, routeTaken, reply);
 }
 
 for (const route of server.app.apiRoutes) {

@@ -2,10 +2,9 @@ import { readFileSync } from 'node:fs';
 import { STATUS_CODES } from 'node:http';
 import { join } from 'node:path';
 import { LIMITS } from '@family/rules/limits';
+import { Type } from '@sinclair/typebox';
 import lodash from 'lodash';
-import { REPLIES } from '../../backend/replies/index.js';
-import { POSITION, SHAPES } from '../../backend/replies/shapes.js';
-import { INSTANT, NUMBER, TEXT, listOf, named, objectOf } from '../../backend/replies/types.js';
+import { ErrorReply, Instant, coordinates } from '../../backend/replies/common.js';
 import { nameOf } from '../../backend/testing/routeTable.js';
 import { startTestApp } from '../../backend/testing/testApp.js';
 import { isRequired, toJsonSchema } from './jsonSchema.js';
@@ -15,12 +14,19 @@ export const OPENAPI_FILE = join(ROOT, 'docs', 'openapi.json');
 
 const asJson = (schema) => ({ 'application/json': { schema } });
 
-const POINT = objectOf({ ...POSITION, recordedAt: INSTANT }, { accuracyM: NUMBER, batteryPct: NUMBER });
+const measure = Type.Optional(Type.Number());
+const Point = Type.Object({
+  ...coordinates,
+  recordedAt: Instant,
+  accuracyM: measure,
+  batteryPct: measure,
+  speedMps: measure,
+});
 
 // These two routes read their bodies themselves, and so have no schema to go by.
 const BODIES = {
-  '/api/locations': asJson(objectOf({ points: { ...listOf(POINT), maxItems: LIMITS.pointsPerUpload } })),
-  '/api/media': { 'multipart/form-data': { schema: objectOf({ file: { ...TEXT, format: 'binary' } }) } },
+  '/api/locations': asJson(Type.Object({ points: Type.Array(Point, { maxItems: LIMITS.pointsPerUpload }) })),
+  '/api/media': { 'multipart/form-data': { schema: Type.Object({ file: Type.String({ format: 'binary' }) }) } },
 };
 
 const AUDIENCES = {
@@ -34,7 +40,7 @@ function parametersOf({ url, schema }) {
   const pathFields = schema.params?.fields ?? {};
   const inPath = [...url.matchAll(/:(\w+)/g)].map(([, name]) => ({
     ...{ name, in: 'path', required: true },
-    schema: pathFields[name] ? toJsonSchema(pathFields[name]) : TEXT,
+    schema: pathFields[name] ? toJsonSchema(pathFields[name]) : Type.String(),
   }));
   const inQuery = Object.entries(schema.querystring?.fields ?? {}).map(([name, field]) => ({
     ...{ name, in: 'query', required: isRequired(field) },
@@ -44,11 +50,20 @@ function parametersOf({ url, schema }) {
 }
 
 function successOf(route) {
-  if (!REPLIES[nameOf(route)]) throw new Error(`Add ${nameOf(route)} to backend/replies/index.js`);
-  const { status, schema, mediaTypes } = REPLIES[nameOf(route)];
-  const content = schema ? asJson(schema) : mediaTypes && Object.fromEntries(mediaTypes.map((type) => [type, {}]));
-  return { [status]: { description: STATUS_CODES[status], ...(content && { content }) } };
+  if (!route.schema.response) throw new Error(`Give ${nameOf(route)} a schema.response`);
+  return lodash.mapValues(route.schema.response, (schema, status) => ({
+    description: STATUS_CODES[status],
+    ...(status !== '204' && { content: schema.content ?? asJson(schema) }),
+  }));
 }
+
+/** Plain JSON, in which each schema with a title has moved into `schemas` and left a reference. */
+const withReferences = (value, schemas) =>
+  JSON.parse(JSON.stringify(value), (_, part) => {
+    if (typeof part?.title !== 'string') return part;
+    schemas[part.title] = part;
+    return { $ref: `#/components/schemas/${part.title}` };
+  });
 
 function describeOperation(route) {
   const { url, schema, config: { access = 'member', perMinute } = {} } = route;
@@ -74,6 +89,7 @@ export async function describeApi() {
     const path = route.url.replace(/^\/api/, '').replace(/:(\w+)/g, '{$1}');
     lodash.set(paths, [path, route.method.toLowerCase()], describeOperation(route));
   }
+  const schemas = {};
   const { version } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'));
   return {
     openapi: '3.1.0',
@@ -84,11 +100,11 @@ export async function describeApi() {
     },
     servers: [{ url: '/api' }],
     security: [{ session: [] }],
-    paths,
+    paths: withReferences(paths, schemas),
     components: {
       securitySchemes: { session: { type: 'http', scheme: 'bearer' } },
-      responses: { Error: { description: 'Refused, or failed', content: asJson(named('Error')) } },
-      schemas: SHAPES,
+      responses: { Error: { description: 'Refused, or failed', content: asJson(withReferences(ErrorReply, schemas)) } },
+      schemas,
     },
   };
 }

@@ -3,7 +3,7 @@ import { posix } from 'node:path';
 import { runNode, StepFailed } from './run.js';
 
 // Most tests keep a server busy as well as themselves, and some a browser too.
-export const WORKERS = Math.max(1, Math.floor(availableParallelism() / 2));
+export const WORKERS = Number(process.env.TEST_WORKERS) || Math.max(1, Math.floor(availableParallelism() / 2));
 const HUNG_AFTER_MS = 15 * 60_000;
 
 export const runNodeTests = (files, env) =>

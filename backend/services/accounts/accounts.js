@@ -14,13 +14,21 @@ const wrongCredentials = () => new HttpError(401, 'wrong_credentials', 'Wrong e-
 /** Starts a session, and gives the reply that every way of signing in shares. */
 export async function admit(transaction, user) {
   const token = await startSession(transaction, user.id);
-  return { token, ...(await describeMe(transaction.tx, { ...user, session: { id: hashToken(token) } }, transaction.now)) };
+  return {
+    token,
+    ...(await describeMe(transaction.tx, { ...user, session: { id: hashToken(token) } }, transaction.now)),
+  };
 }
 
 export async function signUp(context, { email, password }) {
   const passwordHash = await hashPassword(password);
   return inTransaction(context, async (transaction) => {
-    const user = await insertUser(transaction.tx, { id: randomUUID(), email, passwordHash, createdAt: transaction.now });
+    const user = await insertUser(transaction.tx, {
+      id: randomUUID(),
+      email,
+      passwordHash,
+      createdAt: transaction.now,
+    });
     if (!user) throw conflict('email_taken', 'This address already has an account. Sign in instead', 'email');
     return admit(transaction, user);
   });

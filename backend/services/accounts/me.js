@@ -1,7 +1,7 @@
 import { findFamily } from '../../models/families/families.js';
 import { findSession } from '../../models/accounts/sessions.js';
+import { viewPlan } from '../billing/views.js';
 import { isLive } from './sessions.js';
-import { viewPlan } from '../location/views.js';
 
 /** The sign-in that reports a member's location, unless sharing is off or that sign-in has ended. */
 export async function findReporter(db, { shareLocation, sharingSessionId }, now) {

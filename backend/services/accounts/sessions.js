@@ -33,7 +33,7 @@ export async function authenticate({ db, log }, sessionId) {
   return user;
 }
 
-/** Closes the sockets of sessions that a change has deleted. */
+/** Closes the sockets of sessions that a transaction has deleted. */
 export const disconnectSessions = ({ context, afterCommit }, sessionIds) =>
   afterCommit(() => context.realtime.endSessions(sessionIds));
 

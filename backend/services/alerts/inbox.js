@@ -1,7 +1,11 @@
 import { retentionMsAt } from '@family/rules/billing/tiers';
-import { insertNotifications, listNotificationsAfter, listNotificationsBefore } from '../../models/alerts/notifications.js';
+import {
+  insertNotifications,
+  listNotificationsAfter,
+  listNotificationsBefore,
+} from '../../models/alerts/notifications.js';
 import { deliver } from './push.js';
-import { viewNotification } from '../location/views.js';
+import { viewNotification } from './views.js';
 
 const PAGE_SIZE = 100;
 const UNACKNOWLEDGED_PER_REPLY = 20;

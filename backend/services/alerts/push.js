@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { viewNotification } from '../location/views.js';
+import { viewNotification } from './views.js';
 
 const RETRY_DELAYS_MS = [200, 1000, 5000];
 

@@ -2,11 +2,17 @@ import { DAY } from '@family/rules/time/durations';
 import { StoreUnavailable } from '../../adapters/billing/storeCall.js';
 import { noFamily, notFound, HttpError } from '../../errors.js';
 import { findFamily } from '../../models/families/families.js';
-import { deletePurchase, findPurchase, listPurchases, listPurchasesDue, updatePurchase } from '../../models/billing/purchases.js';
+import {
+  deletePurchase,
+  findPurchase,
+  listPurchases,
+  listPurchasesDue,
+  updatePurchase,
+} from '../../models/billing/purchases.js';
 import { findUserByEmail } from '../../models/accounts/users.js';
 import { inMemberTransaction, inFamilyTransaction } from '../transactions.js';
 import { creditPurchase, derivePlan, nextCheckAt, purchaseId, purchaseTaken, SOONEST_RECHECK_MS } from './purchases.js';
-import { viewPlan } from '../location/views.js';
+import { viewPlan } from './views.js';
 
 // Both stores stop trying to collect a payment by then.
 const GIVE_UP_AFTER_MS = 60 * DAY;
@@ -52,7 +58,9 @@ export async function settlePurchase(context, user, action, proof) {
   await releaseFromOtherFamily(context, user, held);
   // Members who share a store account all see its purchase, and it stays with whoever brought it.
   const subscriberId = (held?.expiresAt > Date.now() && held.subscriberId) || user.id;
-  const family = await inMemberTransaction(context, user, (transaction) => creditPurchase(transaction, purchase, subscriberId));
+  const family = await inMemberTransaction(context, user, (transaction) =>
+    creditPurchase(transaction, purchase, subscriberId),
+  );
   if (purchase.replaces) await checkSoon(context, purchaseId({ store: purchase.store, reference: purchase.replaces }));
   return viewStatus(context, family);
 }
@@ -97,7 +105,11 @@ export async function grantPlan(context, email, days) {
   const { familyId } = (await findUserByEmail(context.db.read, email)) ?? {};
   if (!familyId) throw notFound(`No member of a family has the address ${email}`);
   return inFamilyTransaction(context, familyId, (transaction) =>
-    creditPurchase(transaction, { store: 'operator', reference: familyId, expiresAt: transaction.now + days * DAY }, null),
+    creditPurchase(
+      transaction,
+      { store: 'operator', reference: familyId, expiresAt: transaction.now + days * DAY },
+      null,
+    ),
   );
 }
 

@@ -25,7 +25,7 @@ export async function derivePlan(transaction) {
   return isSame ? family : setPlan(transaction, { subscriberId, expiresAt });
 }
 
-/** Counts a purchase for the change's family, and returns the family. */
+/** Counts a purchase for the transaction's family, and returns the family. */
 export async function creditPurchase(transaction, { store, reference, expiresAt }, subscriberId) {
   const claimed = await claimPurchase(transaction.tx, {
     id: purchaseId({ store, reference }),

@@ -2,13 +2,13 @@ import { isDay } from '@family/rules/time/days';
 import { mergeChanges } from '@family/rules/entries/entryMerge';
 import { ENTRY_DEFAULTS, findTimeFault } from '@family/rules/entries/entrySchemas';
 import { LIMITS } from '@family/rules/limits';
+import { iso } from '@family/rules/time/iso';
 import isEqual from 'lodash/isEqual.js';
 import { conflict, invalid } from '../../errors.js';
 import { findCalendar } from '../../models/entries/calendars.js';
 import { findRecord } from '../../models/entries/entries.js';
 import { inMemberTransaction } from '../transactions.js';
 import { requireMembers } from '../families/members.js';
-import { iso } from '../location/views.js';
 import { withImageKeys } from './images.js';
 import { bury, entryNotFound, isLiveIn, publish, requireRecord, timeOfChange } from './records.js';
 
@@ -55,10 +55,17 @@ export const putEntry = (context, user, id, { changedAt, changeId, ...changes })
     if (changes.assigneeIds) await requireMembers(tx, family.id, changes.assigneeIds, 'assigneeIds');
 
     const at = timeOfChange(changedAt, now);
-    const record = await merge(transaction, stored ?? (await newRecord(transaction, id, changes, at)), withAllDay(changes), at);
+    const record = await merge(
+      transaction,
+      stored ?? (await newRecord(transaction, id, changes, at)),
+      withAllDay(changes),
+      at,
+    );
     if (isEqual(record, stored)) return stored.entry;
     const changeIds = [...record.history.changeIds, changeId].filter(Boolean).slice(-REMEMBERED_CHANGE_IDS);
-    await publish(transaction, [{ ...record, history: { ...record.history, changeIds } }], { addedEntries: stored ? 0 : 1 });
+    await publish(transaction, [{ ...record, history: { ...record.history, changeIds } }], {
+      addedEntries: stored ? 0 : 1,
+    });
     return record.entry;
   });
 

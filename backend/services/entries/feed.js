@@ -1,8 +1,8 @@
+import { iso } from '@family/rules/time/iso';
 import sortBy from 'lodash/sortBy.js';
 import { findCalendar } from '../../models/entries/calendars.js';
 import { listRecordsInVersions } from '../../models/entries/entries.js';
 import { listMarksInVersions } from '../../models/entries/marks.js';
-import { iso } from '../location/views.js';
 
 const PAGE_SIZE = 500;
 

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { DAY, HOUR, MINUTE } from '@family/rules/time/durations';
 import { offsetBy } from '@family/rules/location/geo';
-import { addEntry, iso } from '../../testing/entries.js';
+import { iso } from '@family/rules/time/iso';
+import { addEntry } from '../../testing/entries.js';
 import { startTestApp } from '../../testing/testApp.js';
 import { checkLateArrivals } from './lateCheck.js';
 

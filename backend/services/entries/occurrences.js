@@ -2,12 +2,12 @@ import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { findMark, statusOf } from '@family/rules/entries/occurrenceStatus';
 import { anchorOf, occurrencesBetween } from '@family/rules/entries/repeats';
 import { startOfDay } from '@family/rules/time/days';
+import { iso } from '@family/rules/time/iso';
 import keyBy from 'lodash/keyBy.js';
 import groupBy from 'lodash/groupBy.js';
 import { invalid } from '../../errors.js';
 import { listEntriesAround } from '../../models/entries/entries.js';
 import { listMarksAround } from '../../models/entries/marks.js';
-import { iso } from '../location/views.js';
 
 // A few hundred daily repeats over the longest span. Any more would not fit the server's memory.
 const MAX_OCCURRENCES = 100_000;

@@ -1,11 +1,11 @@
 import { randomInt } from 'node:crypto';
 import { DAY, HOUR } from '@family/rules/time/durations';
+import { iso } from '@family/rules/time/iso';
 import { notFound } from '../../errors.js';
 import { findFamily, findFamilyByInvite, updateFamily } from '../../models/families/families.js';
 import { listMembers } from '../../models/accounts/users.js';
 import { limitGuesses } from '../accounts/attempts.js';
 import { inMemberTransaction } from '../transactions.js';
-import { iso } from '../location/views.js';
 
 // Without 0, O, 1, I and L, which are mistaken for each other.
 const ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
@@ -36,7 +36,10 @@ export async function readInvite(context, user) {
   const family = await findFamily(context.db.read, user.familyId);
   if (family?.inviteExpiresAt > Date.now()) return viewInvite(context, family);
   return inMemberTransaction(context, user, async (transaction) =>
-    viewInvite(context, transaction.family.inviteExpiresAt > transaction.now ? transaction.family : await replaceInvite(transaction)),
+    viewInvite(
+      context,
+      transaction.family.inviteExpiresAt > transaction.now ? transaction.family : await replaceInvite(transaction),
+    ),
   );
 }
 

@@ -1,11 +1,12 @@
 import { planAt } from '@family/rules/billing/tiers';
+import { iso } from '@family/rules/time/iso';
 import { needsPlan, tooLarge } from '../../errors.js';
 import { findFamily } from '../../models/families/families.js';
 import { listPoints } from '../../models/location/points.js';
 import { findLastConfirmedEvent, listSpotEvents } from '../../models/location/spotEvents.js';
 import { findTrack } from '../../models/location/tracks.js';
 import { requireMember } from '../families/members.js';
-import { iso, viewSpotEvent } from './views.js';
+import { viewSpotEvent } from './views.js';
 
 // More than a family's spots, so a page always gets past the events of one instant.
 const PAGE_SIZE = 100;

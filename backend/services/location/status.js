@@ -1,5 +1,6 @@
 import { DAY } from '@family/rules/time/durations';
 import { currentSpot, forgetUntil } from '@family/rules/location/track';
+import { iso } from '@family/rules/time/iso';
 import { noFamily } from '../../errors.js';
 import { findFamily } from '../../models/families/families.js';
 import { findLastConfirmedEvent } from '../../models/location/spotEvents.js';
@@ -7,7 +8,7 @@ import { listSpots } from '../../models/location/spots.js';
 import { listTracks } from '../../models/location/tracks.js';
 import { listMembers } from '../../models/accounts/users.js';
 import { findReporter } from '../accounts/me.js';
-import { iso, viewSpotEvent, viewWhereabouts } from './views.js';
+import { viewSpotEvent, viewWhereabouts } from './views.js';
 
 async function findIssue(db, member, now) {
   if (!member.shareLocation) return null;

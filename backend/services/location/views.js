@@ -1,14 +1,4 @@
-import { planAt } from '@family/rules/billing/tiers';
-
-// How stored things appear in replies. Each names its fields, so a new column never leaks by itself.
-
-export const iso = (time) => (time == null ? null : new Date(time).toISOString());
-
-export const viewPlan = (family, now) => ({
-  ...planAt(family, now),
-  subscriberId: family.planSubscriberId,
-  expiresAt: iso(family.planExpiresAt),
-});
+import { iso } from '@family/rules/time/iso';
 
 export const viewSpotEvent = ({ id, spotId, spotName, userId, type, at, confirmedAt }) => ({
   id: String(id),
@@ -18,14 +8,6 @@ export const viewSpotEvent = ({ id, spotId, spotName, userId, type, at, confirme
   type,
   at: iso(at),
   confirmedAt: iso(confirmedAt),
-});
-
-export const viewNotification = ({ id, title, body, data, createdAt }) => ({
-  id: String(id),
-  title,
-  body,
-  data,
-  createdAt: iso(createdAt),
 });
 
 /** Where a member is, from their track's marker and the spot that they are in. */

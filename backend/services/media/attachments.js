@@ -32,4 +32,5 @@ export const detachClips = (transaction, messageIds) => detach(transaction, { ki
 
 export const detachAllImages = (transaction, entryIds) => detach(transaction, { kind: 'image', holderIds: entryIds });
 
-export const detachImage = (transaction, entryId, key) => detach(transaction, { kind: 'image', holderIds: [entryId], key });
+export const detachImage = (transaction, entryId, key) =>
+  detach(transaction, { kind: 'image', holderIds: [entryId], key });

@@ -1,4 +1,8 @@
-import { deleteMessagesInvolving, listScheduledInvolving, listVoiceMessageIdsTo } from '../../models/messages/messages.js';
+import {
+  deleteMessagesInvolving,
+  listScheduledInvolving,
+  listVoiceMessageIdsTo,
+} from '../../models/messages/messages.js';
 import { deleteMark, deleteMarksOf } from '../../models/messages/readMarks.js';
 import { listMembers } from '../../models/accounts/users.js';
 import { detachClips } from '../media/attachments.js';

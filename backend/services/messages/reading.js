@@ -1,7 +1,13 @@
 import { EVERYONE } from '@family/rules/messages/messageSchemas';
 import countBy from 'lodash/countBy.js';
 import { notFound } from '../../errors.js';
-import { findLastSent, findMessage, listScheduledBy, listSendersAfter, listSentBefore } from '../../models/messages/messages.js';
+import {
+  findLastSent,
+  findMessage,
+  listScheduledBy,
+  listSendersAfter,
+  listSentBefore,
+} from '../../models/messages/messages.js';
 import { listMarksIn, listMarksOf, raiseMark } from '../../models/messages/readMarks.js';
 import { listMembers } from '../../models/accounts/users.js';
 import { announceTo, inMemberTransaction } from '../transactions.js';

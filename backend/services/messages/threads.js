@@ -1,5 +1,5 @@
 import { EVERYONE } from '@family/rules/messages/messageSchemas';
-import { iso } from '../location/views.js';
+import { iso } from '@family/rules/time/iso';
 
 /** The stored name of the thread between two members, or of the shared one. */
 export const threadKey = (memberId, otherId) =>

@@ -1,5 +1,6 @@
 import { dayIn, startOfDay } from '@family/rules/time/days';
 import { BADGES } from '@family/rules/entries/scoring';
+import { iso } from '@family/rules/time/iso';
 import orderBy from 'lodash/orderBy.js';
 import { forbidden, noFamily, notFound } from '../../errors.js';
 import { insertPraise, listBadges } from '../../models/scores/badges.js';
@@ -8,7 +9,6 @@ import { listScores } from '../../models/scores/scores.js';
 import { inMemberTransaction } from '../transactions.js';
 import { notify } from '../alerts/inbox.js';
 import { requireMember } from '../families/members.js';
-import { iso } from '../location/views.js';
 
 const viewBadge = ({ userId, badgeCode, awardedAt, praisedBy }) => ({
   userId,

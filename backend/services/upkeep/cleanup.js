@@ -38,14 +38,19 @@ async function shortenHistory(context, family) {
   }
   // The family is read again under its lock each time, since it may just have renewed.
   const whileLapsed = (work) =>
-    inFamilyTransaction(context, family.id, (transaction) => hasLapsed(transaction.family, transaction.now) && work(transaction));
+    inFamilyTransaction(
+      context,
+      family.id,
+      (transaction) => hasLapsed(transaction.family, transaction.now) && work(transaction),
+    );
   const cutoff = Date.now() - retentionMsAt(family, Date.now());
   for (const table of LOG_TABLES) {
     await inBatches(context, (limit) =>
       whileLapsed(({ tx }) => deleteLoggedBefore(tx, table, family.id, cutoff, limit)),
     );
   }
-  if (!context.stopping.aborted) await whileLapsed((transaction) => alignHistory(transaction, transaction.family, cutoff));
+  if (!context.stopping.aborted)
+    await whileLapsed((transaction) => alignHistory(transaction, transaction.family, cutoff));
 }
 
 /** Returns how many points went. The family is read again under its lock, since it may just have upgraded. */

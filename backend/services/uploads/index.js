@@ -1,8 +1,9 @@
 import { LIMITS } from '@family/rules/limits';
 import { readPoints } from '@family/rules/location/points';
+import { iso } from '@family/rules/time/iso';
 import { conflict, invalid, signedOut, tooLarge } from '../../errors.js';
 import { deliver } from '../alerts/push.js';
-import { iso, viewSpotEvent, viewWhereabouts } from '../location/views.js';
+import { viewSpotEvent, viewWhereabouts } from '../location/views.js';
 
 const REFUSALS = {
   signed_out: signedOut,

@@ -1,11 +1,11 @@
 import { chooseAlerts, wordAlert } from '@family/rules/alerts/spotAlerts';
 import { retentionMsAt } from '@family/rules/billing/tiers';
+import { iso } from '@family/rules/time/iso';
 import { findFamily } from '../../models/families/families.js';
 import { insertNotifications } from '../../models/alerts/notifications.js';
 import { confirmSpotEvent, insertSpotEvents } from '../../models/location/spotEvents.js';
 import { listMembers } from '../../models/accounts/users.js';
 import { inboxRow } from '../alerts/inbox.js';
-import { iso } from '../location/views.js';
 
 async function writeAlerts(tx, { userId, familyId }, confirmations, now) {
   const family = await findFamily(tx, familyId);

@@ -1,5 +1,6 @@
 import { MINUTE, SECOND } from '@family/rules/time/durations';
 import { traceRoute } from '@family/rules/location/route';
+import { iso } from '@family/rules/time/iso';
 import { useQueries } from '@tanstack/react-query';
 import throttle from 'lodash/throttle';
 import { useEffect } from 'react';
@@ -13,7 +14,7 @@ const LIVE_REFETCH_MS = 30 * SECOND;
 const routeQuery = (memberId, { from, to }) => ({
   queryKey: ['route', from, to, memberId],
   queryFn: async ({ signal }) => {
-    const params = { from: new Date(from).toISOString(), to: new Date(to).toISOString() };
+    const params = { from: iso(from), to: iso(to) };
     const { data } = await http.get(`/members/${memberId}/route`, { params, signal });
     return { memberId, legs: traceRoute(data.points) };
   },

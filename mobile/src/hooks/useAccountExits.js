@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { deleteAccount, signOut } from '../api/account';
 import { useMe } from '../api/me';
-import { confirmThen } from '../components/feedback/confirmThen';
+import { confirmThen } from '../components/feedback/confirm';
 import { showToast } from '../components/feedback/toast';
 import { getOperations } from '../sync/queue';
 

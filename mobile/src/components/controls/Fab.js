@@ -22,7 +22,13 @@ const Disc = styled(AccentFill)`
 export function Fab({ icon = 'add', label, ...props }) {
   const { lift } = useTheme();
   const bottom = useBottomClearance();
-  const place = { position: 'absolute', right: space.large, bottom, borderRadius: corner.round, boxShadow: lift.strong };
+  const place = {
+    position: 'absolute',
+    right: space.large,
+    bottom,
+    borderRadius: corner.round,
+    boxShadow: lift.strong,
+  };
   return (
     <Tappable aria-label={label} style={place} {...props}>
       <Disc>

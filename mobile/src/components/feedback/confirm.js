@@ -5,6 +5,7 @@ import { create } from 'zustand';
 import { corner, space } from '../../theme';
 import { Button } from '../controls/Button';
 import { Txt } from '../content/Txt';
+import { showFailure } from './toast';
 
 const useQuestion = create(() => ({ question: null }));
 
@@ -12,6 +13,12 @@ const useQuestion = create(() => ({ question: null }));
 export function askToConfirm(question) {
   useQuestion.getState().question?.resolve(false);
   return new Promise((resolve) => useQuestion.setState({ question: { ...question, resolve } }));
+}
+
+/** Asks a question made of the true `sentences`, and on a yes does the `step`, showing any failure. */
+export async function confirmThen({ sentences, ...question }, step) {
+  const message = sentences.filter(Boolean).join('\n\n');
+  if (await askToConfirm({ danger: true, ...question, message })) await step().catch(showFailure);
 }
 
 const Scrim = styled.View`

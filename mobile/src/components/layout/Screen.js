@@ -66,7 +66,12 @@ export function Screen({ scroll = true, onRefresh, scrollRef, footer, fab, child
       )}
       {footer && (
         <View
-          style={{ gap: space.small, paddingTop: space.small, paddingHorizontal: space.large, paddingBottom: clearance }}
+          style={{
+            gap: space.small,
+            paddingTop: space.small,
+            paddingHorizontal: space.large,
+            paddingBottom: clearance,
+          }}
         >
           {footer}
         </View>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { confirmThen } from '../../components/feedback/confirmThen';
+import { confirmThen } from '../../components/feedback/confirm';
 import { IconLine } from '../../components/content/IconLine';
 import { Inline } from '../../components/layout/Layout';
 import { showFailure } from '../../components/feedback/toast';

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useRemoveMember } from '../../api/family';
 import { useMe } from '../../api/me';
 import { useMembers } from '../../api/status';
-import { askToConfirm } from '../../components/feedback/confirm';
-import { confirmThen } from '../../components/feedback/confirmThen';
+import { askToConfirm, confirmThen } from '../../components/feedback/confirm';
 import { ListRow } from '../../components/layout/ListRow';
 import { useAccountExits } from '../../hooks/useAccountExits';
 

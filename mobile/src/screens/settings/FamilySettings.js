@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useReplaceInvite } from '../../api/family';
 import { useMe } from '../../api/me';
 import { Button } from '../../components/controls/Button';
-import { confirmThen } from '../../components/feedback/confirmThen';
+import { confirmThen } from '../../components/feedback/confirm';
 import { InviteCard } from '../../components/members/InviteCard';
 import { QueryState } from '../../components/feedback/QueryState';
 import { ListRow } from '../../components/layout/ListRow';

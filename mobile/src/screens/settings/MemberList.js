@@ -2,7 +2,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useRemoveMember, useUpdateFamily } from '../../api/family';
 import { useStatus } from '../../api/status';
-import { confirmThen } from '../../components/feedback/confirmThen';
+import { confirmThen } from '../../components/feedback/confirm';
 import { IconButton } from '../../components/controls/IconButton';
 import { MemberAvatar } from '../../components/members/MemberAvatar';
 import { QueryState } from '../../components/feedback/QueryState';

@@ -11,7 +11,11 @@ import { useSpotMaker } from './useSpotMaker';
 
 function Shortcut({ icon, label, onPress }) {
   return (
-    <Pane aria-label={label} onPress={onPress} style={{ flex: 1, alignItems: 'center', gap: space.xsmall, padding: 10 }}>
+    <Pane
+      aria-label={label}
+      onPress={onPress}
+      style={{ flex: 1, alignItems: 'center', gap: space.xsmall, padding: 10 }}
+    >
       <Icon name={icon} size={22} tone="accent" />
       <Txt variant="caption" weight="semibold" numberOfLines={1} maxFontSizeMultiplier={1.2}>
         {label}

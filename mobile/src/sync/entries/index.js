@@ -1,3 +1,4 @@
+import { iso } from '@family/rules/time/iso';
 import { ApiError, http } from '../../api/client';
 import { releaseUpload, sendUpload } from '../../api/media';
 import { logFailure } from '../../utils/logFailure';
@@ -5,8 +6,6 @@ import { amendOperation, defineOperation, discardOperation, flushQueue, getOpera
 import { onCatchUp, onRealtime } from '../socket';
 import { ADD_IMAGE, ALL_KINDS, CHANGES, DELETE, REMOVE_IMAGE, SAVE, TICK, isFailed, operationsOn } from './kinds';
 import { onEntriesDeleted, pullChanges } from './replica';
-
-const iso = (time) => new Date(time).toISOString();
 
 /** What follows a refused creation fails with it, rather than make half an entry or be taken for a late edit. */
 function requireCreated(entryId) {

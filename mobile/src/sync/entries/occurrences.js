@@ -10,6 +10,7 @@ import {
   occurrencesBetween,
   repeats,
 } from '@family/rules/entries/repeats';
+import { iso } from '@family/rules/time/iso';
 import orderBy from 'lodash/orderBy';
 import { deviceTimeZone } from '../../utils/time';
 
@@ -88,7 +89,7 @@ function repeatsToList(entry, describe, today) {
 export function todosIn(view, now) {
   const describe = describer(view, now);
   const today = dayIn(deviceTimeZone(), now);
-  const since = new Date(now - DONE_SHOWN_FOR_MS).toISOString();
+  const since = iso(now - DONE_SHOWN_FOR_MS);
   const isLongDone = (mark) => mark?.status === 'done' && mark.doneAt < since;
 
   function toList(entry) {

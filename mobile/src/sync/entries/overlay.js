@@ -1,9 +1,9 @@
 import { ENTRY_DEFAULTS } from '@family/rules/entries/entrySchemas';
 import { findMark, slotOf } from '@family/rules/entries/occurrenceStatus';
+import { iso } from '@family/rules/time/iso';
 import groupBy from 'lodash/groupBy';
 import { ADD_IMAGE, DELETE, REMOVE_IMAGE, SAVE, TICK, isFailed } from './kinds';
 
-const iso = (time) => new Date(time).toISOString();
 const savedImage = (key) => ({ key, status: 'saved' });
 
 // An entry that has not changed stays the same object, so its rows need not render again.

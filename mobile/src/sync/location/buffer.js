@@ -1,5 +1,6 @@
 import { CLOCK_SLACK_MS, countExpired, mendTimes, runsBackwards } from '@family/rules/location/clockErrors';
 import { LIMITS } from '@family/rules/limits';
+import { iso } from '@family/rules/time/iso';
 import chunk from 'lodash/chunk';
 import groupBy from 'lodash/groupBy';
 import round from 'lodash/round';
@@ -27,7 +28,7 @@ export const toPoint = ([time, lat, lng, accuracyM, batteryPct]) => ({
   lat,
   lng,
   accuracyM,
-  recordedAt: new Date(time).toISOString(),
+  recordedAt: iso(time),
   batteryPct: batteryPct ?? undefined,
 });
 

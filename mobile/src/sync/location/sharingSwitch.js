@@ -1,3 +1,4 @@
+import { iso } from '@family/rules/time/iso';
 import { onMe, updateMe } from '../../api/me';
 import { askForLocation, readLocationAccess } from '../../device/locationAccess';
 import { saveSharing } from '../../stores/sharing';
@@ -16,7 +17,7 @@ export async function setSharing(shareLocation) {
   await changeTrack(async () => {
     const since = serverNow();
     const overtaken = getOperations(SWITCH, ISSUE).filter(({ status }) => !shareLocation || status === 'failed');
-    await saveOperation(SWITCH, { shareLocation, changedAt: new Date(since).toISOString() });
+    await saveOperation(SWITCH, { shareLocation, changedAt: iso(since) });
     // Points from before the flip would not count, and nothing may stand between "off" and the server.
     await Promise.all([discardBuffer(), ...overtaken.map(({ id }) => discardOperation(id))]);
     return { since };

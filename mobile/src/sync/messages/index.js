@@ -1,3 +1,4 @@
+import { iso } from '@family/rules/time/iso';
 import { sendUpload, keepUpload, releaseUpload } from '../../api/media';
 import { cancelOnServer, postReadMark, putMessage } from '../../api/messages';
 import { newId } from '../../device/ids';
@@ -10,7 +11,6 @@ export const READ = 'message.read';
 const CANCEL = 'message.cancel';
 const lane = 'messages';
 
-const isoOf = (time) => new Date(time).toISOString();
 const releaseClip = async ({ audioKey }) => audioKey && releaseUpload(audioKey);
 
 function unlessMissing(error) {
@@ -42,8 +42,8 @@ const queueMessage = (recipientId, content, timing) =>
     senderId: useSession.getState().userId,
     recipientId,
     ...content,
-    sendAt: timing ? isoOf(timing.sendAt) : null,
-    writtenAt: isoOf(timing?.chosenAt ?? serverNow()),
+    sendAt: timing ? iso(timing.sendAt) : null,
+    writtenAt: iso(timing?.chosenAt ?? serverNow()),
   });
 
 export const queueText = (recipientId, text, timing) => queueMessage(recipientId, { kind: 'text', text }, timing);

@@ -13,7 +13,9 @@ export function DayList({ rows, now, isFiltered, header, footer }) {
     <EntryList
       rows={rows}
       now={now}
-      renderHeading={({ day }) => <SectionLabel style={{ paddingTop: space.medium }}>{formatDay(day, now)}</SectionLabel>}
+      renderHeading={({ day }) => (
+        <SectionLabel style={{ paddingTop: space.medium }}>{formatDay(day, now)}</SectionLabel>
+      )}
       ListHeaderComponent={header}
       ListFooterComponent={
         <>

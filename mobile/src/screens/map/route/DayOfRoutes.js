@@ -86,7 +86,9 @@ export function DayOfRoutes({ members, date, fitKey, children }) {
       </View>
       <Column $gap={0} style={{ paddingTop: space.small, paddingBottom: useBottomClearance() }}>
         {children}
-        <Inline style={{ justifyContent: 'space-between', paddingHorizontal: space.large, paddingVertical: space.xsmall }}>
+        <Inline
+          style={{ justifyContent: 'space-between', paddingHorizontal: space.large, paddingVertical: space.xsmall }}
+        >
           <Txt variant="label" tone="soft" maxFontSizeMultiplier={SPAN_TEXT_SCALE}>
             {t('route.time')}
           </Txt>

@@ -47,7 +47,11 @@ function SpotForm({ spot, isGone, params }) {
       <ScrollView
         keyboardShouldPersistTaps="handled"
         style={{ flex: 1 }}
-        contentContainerStyle={{ gap: space.large, padding: space.large, paddingTop: readOnly ? space.large : space.xsmall }}
+        contentContainerStyle={{
+          gap: space.large,
+          padding: space.large,
+          paddingTop: readOnly ? space.large : space.xsmall,
+        }}
       >
         {isGone && !isDeleting && <Banner title={t('spots.gone.title')} message={t('spots.gone.message')} />}
         {!spot && !isSaving && spots.length >= limit && <LimitBanner reason="full" />}

@@ -92,7 +92,9 @@ function NoKey({ still, frame }) {
   const { t } = useTranslation();
   const room = { paddingTop: frame.inset.top, paddingBottom: frame.inset.bottom, paddingHorizontal: space.xlarge };
   return (
-    <View style={[StyleSheet.absoluteFill, { alignItems: 'center', justifyContent: 'center', gap: space.xsmall }, room]}>
+    <View
+      style={[StyleSheet.absoluteFill, { alignItems: 'center', justifyContent: 'center', gap: space.xsmall }, room]}
+    >
       <Icon name="map-outline" size={28} tone="soft" />
       <Txt variant="strong" align="center">
         {t('map.noKey.title')}

@@ -1,0 +1,69 @@
+import { DEVICE_ISSUES } from '@family/rules/accounts/accountSchemas';
+import { Type } from '@sinclair/typebox';
+import { Color } from './accounts.js';
+import { Alert } from './alerts.js';
+import { Cursor, Enum, Id, Instant, Nullable, coordinates } from './common.js';
+
+const Point = Type.Object(
+  { ...coordinates, accuracyM: Nullable(Type.Number()), recordedAt: Instant },
+  { title: 'Point' },
+);
+
+const SpotEvent = Type.Object(
+  {
+    id: Id,
+    spotId: Id,
+    spotName: Type.String(),
+    userId: Id,
+    type: Enum(['arrive', 'depart']),
+    at: Instant,
+    confirmedAt: Nullable(Instant),
+  },
+  { title: 'SpotEvent' },
+);
+
+const Member = Type.Object(
+  {
+    id: Id,
+    nickname: Type.String(),
+    color: Color,
+    character: Type.Integer(),
+    shareLocation: Type.Boolean(),
+    location: Nullable(Type.Object({ ...Point.properties, batteryPct: Nullable(Type.Integer()) })),
+    placeName: Nullable(Type.String()),
+    spot: Nullable(Type.Object({ id: Id, name: Type.String(), since: Nullable(Instant) })),
+    lastSpotEvent: Nullable(SpotEvent),
+    issue: Nullable(Enum([...DEVICE_ISSUES, 'signedOut'])),
+  },
+  { title: 'Member' },
+);
+
+const Spot = Type.Object(
+  {
+    id: Id,
+    familyId: Id,
+    name: Type.String(),
+    ...coordinates,
+    radiusM: Type.Integer(),
+    watchedUserIds: Nullable(Type.Array(Id)),
+    notifyArrive: Type.Boolean(),
+    notifyDepart: Type.Boolean(),
+    readOnly: Type.Boolean(),
+    createdBy: Nullable(Id),
+  },
+  { title: 'Spot' },
+);
+
+export const UploadReceipt = Type.Object({
+  accepted: Type.Integer(),
+  pending: Type.Boolean(),
+  sharing: Type.Boolean(),
+  serverTime: Instant,
+  notifications: Type.Array(Alert),
+});
+
+export const Status = Type.Object({ serverTime: Instant, members: Type.Array(Member) });
+export const SpotEventPage = Type.Object({ events: Type.Array(SpotEvent), nextCursor: Cursor });
+export const Route = Type.Object({ points: Type.Array(Point) });
+export const SpotList = Type.Object({ spots: Type.Array(Spot), limit: Type.Integer() });
+export const OneSpot = Type.Object({ spot: Spot });

@@ -1,0 +1,9 @@
+import { OWN_FAMILY } from '../answers.js';
+import { HOME } from '../walking.js';
+
+export const routes = {
+  'GET /places': [OWN_FAMILY, () => ({ query: { q: 'quillf', lat: 35, lng: 139 } })],
+  'GET /places/nearest': [OWN_FAMILY, () => ({ query: HOME })],
+  'GET /map/labels': [OWN_FAMILY, () => ({ query: { south: 48, west: 2, north: 49, east: 3 } })],
+  'GET /map/tiles': [OWN_FAMILY],
+};
