@@ -10,10 +10,14 @@ import { cancelSending, definitions, isBackingOff, sendLane } from './sender';
  * Says how to send one kind of write. `send(payload, {id, signal, onProgress})` may run more than once, so repeating it
  * must change nothing. If it rejects with a temporary `ApiError` it is tried again for as long as it takes; any other
  * error marks the operation as failed, and the next goes ahead. Operations in one `lane` are sent in order, and lanes
- * never wait for each other. `onDiscard(payload)` frees whatever an operation that is given up still holds.
+ * never wait for each other.
+ * - One that keeps failing while the server is well shows as failed too, lets the next go ahead, and is tried again now
+ *   and then. With `stepsAside: false` it keeps its place instead.
+ * - `longestWaitMs` shortens the backoff, for what cannot wait.
+ * - `onDiscard(payload)` frees whatever an operation that is given up still holds.
  */
-export function defineOperation(kind, { send, lane = 'changes', onDiscard }) {
-  definitions.set(kind, { send, lane, onDiscard });
+export function defineOperation(kind, definition) {
+  definitions.set(kind, { lane: 'changes', stepsAside: true, ...definition });
 }
 
 /** Puts an operation in line without waking its sender. Rejects if it could not be saved. */
@@ -48,7 +52,7 @@ const findOperation = (id) => allOperations().find((operation) => operation.id =
 export async function retryOperation(id) {
   const operation = findOperation(id);
   if (operation?.status !== 'failed') return;
-  await changeOperation(id, { status: 'pending', error: undefined });
+  await changeOperation(id, { status: 'pending', error: undefined, setAsideAt: undefined });
   sendLane(definitions.get(operation.kind).lane);
 }
 

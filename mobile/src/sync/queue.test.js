@@ -147,3 +147,50 @@ test('signing out clears unsent work, even when a 401 got there first', async ()
   expect(forgotten.mock.calls).toEqual([[{ keepsQueue: true }], [{ keepsQueue: false }]]);
   expect([...phone.parts.disk.items.keys()].sort()).toEqual(['clock', 'session']);
 });
+
+describe('a write that keeps getting a 500', () => {
+  async function phoneWithFault(answer) {
+    const phone = await home.phoneOf(home.kid);
+    const fault = { isOn: true };
+    phone.app.defineOperation('faulty', {
+      send: async (name) => {
+        if (fault.isOn) throw new phone.app.ApiError(answer);
+        await phone.app.http.post('/spots', { name, lat: 35, lng: 135 });
+      },
+    });
+    return { phone, app: phone.app, fault };
+  }
+
+  async function tryThrice(app) {
+    for (let count = 0; count < 3; count += 1) await app.flushQueue();
+  }
+
+  test.each([
+    ['by the member', (app, { id }) => app.retryOperation(id)],
+    ['by itself, later', () => home.time.pass(5 * 60_000)],
+  ])('steps aside while the server is well, and is tried again %s', async (_, retry) => {
+    const { app, fault } = await phoneWithFault({ status: 500, code: 'internal' });
+    const stuck = await app.enqueue('faulty', 'Stuck');
+    await app.enqueue('spot', 'Behind');
+    await tryThrice(app);
+    expect(await spotsOf(home.kid)).toEqual(['Behind']);
+    expect(app.getOperations()).toMatchObject([{ status: 'failed', error: { code: 'stuck' } }]);
+
+    fault.isOn = false;
+    await retry(app, stuck);
+    await app.flushQueue();
+    expect([await spotsOf(home.kid), app.getOperations()]).toEqual([['Behind', 'Stuck'], []]);
+  });
+
+  test.each([
+    ['the server is down', { status: 502, code: 'unexpected' }, false],
+    ['the server is busy', { status: 503, code: 'unavailable' }, true],
+  ])('keeps its place while %s', async (_, answer, hasSignal) => {
+    const { phone, app } = await phoneWithFault(answer);
+    phone.setSignal(hasSignal);
+    await app.enqueue('faulty', 'First');
+    await app.enqueue('spot', 'Second');
+    await tryThrice(app);
+    expect(app.getOperations().map(({ status }) => status)).toEqual(['pending', 'pending']);
+  });
+});

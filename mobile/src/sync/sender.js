@@ -1,14 +1,9 @@
 import { exclusively } from '../device/tabs';
+import { useConnection } from '../stores/connection';
 import { backoffMs } from '../utils/backoff';
 import { logFailure } from '../utils/logFailure';
-import {
-  allOperations,
-  changeOperation,
-  isCurrent,
-  loadOperations,
-  markOperation,
-  removeOperations,
-} from './operations';
+import { allOperations, isCurrent, loadOperations, markOperation, removeOperations } from './operations';
+import { ASIDE_FOR_MS, isDueAgain, recordFailure } from './queueFailures';
 
 export const definitions = new Map();
 
@@ -17,32 +12,33 @@ const cancellers = new Map();
 
 export const cancelSending = (id) => cancellers.get(id)?.abort();
 
-const nextIn = (name) =>
-  allOperations().find((it) => it.status !== 'failed' && definitions.get(it.kind)?.lane === name);
+const operationsIn = (name) => allOperations().filter(({ kind }) => definitions.get(kind)?.lane === name);
+
+function nextIn(name) {
+  const operations = operationsIn(name);
+  return operations.find(({ status }) => status !== 'failed') ?? operations.find(isDueAgain);
+}
 
 /** Resolves with false if the operation must wait and be sent again. */
 async function attempt(operation) {
   const { id, kind, payload } = operation;
+  const { send, stepsAside } = definitions.get(kind);
+  const wasOnline = !useConnection.getState().offline;
   const canceller = new AbortController();
   const onProgress = (progress) => markOperation(id, { progress });
   cancellers.set(id, canceller);
   markOperation(id, { status: 'sending' });
   try {
-    await definitions.get(kind).send(payload, { id, signal: canceller.signal, onProgress });
+    await send(payload, { id, signal: canceller.signal, onProgress });
     await removeOperations([operation]);
+    return true;
   } catch (error) {
     // An expired sign-in has already put the queue away for the account's return.
     if (canceller.signal.aborted || !isCurrent(operation)) return true;
-    if (error.isTemporary) {
-      markOperation(id, { status: 'pending', progress: undefined });
-      return false;
-    }
-    const { status, code, message, fields } = error;
-    await changeOperation(id, { status: 'failed', progress: undefined, error: { status, code, message, fields } });
+    return await recordFailure(operation, error, { stepsAside, wasOnline });
   } finally {
     cancellers.delete(id);
   }
-  return true;
 }
 
 async function drain(name) {
@@ -54,12 +50,19 @@ async function drain(name) {
   }
 }
 
+function waitAfter(failures, name) {
+  const { longestWaitMs = Infinity } = definitions.get(nextIn(name)?.kind) ?? {};
+  return { from: Date.now(), ms: Math.min(backoffMs(failures - 1), longestWaitMs) };
+}
+
 async function run(name, lane) {
   clearTimeout(lane.retry);
   const isDrained = await drain(name).catch(logFailure('work through the queue'));
   lane.failures = isDrained ? 0 : lane.failures + 1;
-  lane.wait = isDrained ? undefined : { from: Date.now(), ms: backoffMs(lane.failures - 1) };
-  if (lane.wait) lane.retry = setTimeout(() => sendLane(name), lane.wait.ms);
+  lane.wait = isDrained ? undefined : waitAfter(lane.failures, name);
+  if (lane.wait || operationsIn(name).some(({ setAsideAt }) => setAsideAt)) {
+    lane.retry = setTimeout(() => sendLane(name), lane.wait?.ms ?? ASIDE_FOR_MS);
+  }
 }
 
 /** Goes by the clock, as timers stand still in the background. */

@@ -18,7 +18,13 @@ export const messages = {
   field: 'Message',
   send: 'Send',
   notSaved: 'The message could not be saved on this device',
-  state: { sending: 'Sending', waiting: 'Waiting to send', notSent: 'Not sent', failed: 'Not sent. {{reason}}' },
+  state: {
+    stuck: 'This one keeps failing, and will be tried again later.',
+    sending: 'Sending',
+    waiting: 'Waiting to send',
+    notSent: 'Not sent',
+    failed: 'Not sent. {{reason}}',
+  },
   remove: { title: 'Delete this message?', message: 'It was never sent, and cannot be brought back.' },
   voice: {
     name: 'Voice message',

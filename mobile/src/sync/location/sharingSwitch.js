@@ -10,7 +10,7 @@ import { discardBuffer } from './buffer';
 import { isSharingHere, LOCATION_LANE, SWITCH } from './choice';
 import { changeTrack } from './track';
 
-defineOperation(SWITCH, { lane: LOCATION_LANE, send: (change) => updateMe(change) });
+defineOperation(SWITCH, { lane: LOCATION_LANE, stepsAside: false, send: (change) => updateMe(change) });
 
 /** Takes effect on this device at once, online or not. Turning it on makes this the member's one reporting device. */
 export async function setSharing(shareLocation) {
