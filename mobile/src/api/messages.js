@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 import { isInFamily, useSession } from '../stores/session';
 import { onRealtime } from '../sync/socket';
 import { http } from './client';
+import { keepFirstPage } from './pages';
 import { queryClient } from './queryClient';
 
 const THREADS_KEY = ['threads'];
@@ -45,12 +46,9 @@ const loadedMessages = ({ pages }) =>
     'id',
   );
 
-const keepFirstPage = (data) => data && { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
-
 /** A thread, a page at a time. Its `data` is the messages loaded so far, newest first, with one's scheduled ones. */
 export function useThreadQuery(threadId) {
-  // Every page that stayed would be saved to the phone, and fetched again on the next visit.
-  useEffect(() => () => void queryClient.setQueryData(threadKey(threadId), keepFirstPage), [threadId]);
+  useEffect(() => () => keepFirstPage(threadKey(threadId)), [threadId]);
 
   return useInfiniteQuery({
     ...threadQuery(threadId),
@@ -72,7 +70,7 @@ async function storeMessage(message) {
   const queryKey = threadKey(threadOf(message, useSession.getState().userId));
   const stored = queryClient.setQueryData(queryKey, (data) => data && withMessage(data, message));
   refetchThreads();
-  // An answer that is already on its way may be older than this news, and would undo it.
+  // An answer that is already on its way may be older than this message, and would undo it.
   if (stored && queryClient.isFetching({ queryKey }) === 0) return;
   await queryClient.cancelQueries({ queryKey }, { revert: false });
   queryClient.invalidateQueries({ queryKey });
