@@ -1,4 +1,5 @@
 import { Platform, Pressable } from 'react-native';
+import { acceptTap } from '../../device/taps';
 
 const PRESSED = { opacity: 0.65 };
 const DISABLED = { opacity: 0.45 };
@@ -12,12 +13,17 @@ const pressOnSpace = (event) => {
   if (!event.repeat) event.target.click();
 };
 
-/** The base of everything that can be tapped: a button that shows when it is pressed or disabled. */
-export function Tappable({ style, disabled, ...props }) {
+/**
+ * The base of everything that can be tapped: a button that shows when it is pressed or disabled. A double tap counts
+ * once, unless the control is `repeatable`, as one that turns a page or zooms is.
+ */
+export function Tappable({ style, disabled, repeatable, onPress, ...props }) {
+  const press = (event) => (repeatable || acceptTap(event) ? onPress(event) : undefined);
   return (
     <Pressable
       role="button"
       disabled={disabled}
+      onPress={onPress ? press : undefined}
       onKeyDown={TOGGLES.includes(props.role) ? pressOnSpace : undefined}
       style={({ pressed }) => [style, pressed && PRESSED, disabled && DISABLED]}
       {...props}

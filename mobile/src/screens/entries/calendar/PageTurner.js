@@ -37,7 +37,13 @@ export function PageTurner({ day, today, unit, onChoose, onFold }) {
   );
   return (
     <Inline $gap={0} style={{ paddingHorizontal: 6 }}>
-      <IconButton plain icon="chevron-back" label={t(`entries.calendar.${unit}.previous`)} onPress={turn(-1)} />
+      <IconButton
+        plain
+        repeatable
+        icon="chevron-back"
+        label={t(`entries.calendar.${unit}.previous`)}
+        onPress={turn(-1)}
+      />
       {onFold ? (
         <Tappable aria-label={t(`entries.calendar.${unit}.fold`, { month })} onPress={onFold} style={TITLE}>
           {name}
@@ -46,7 +52,13 @@ export function PageTurner({ day, today, unit, onChoose, onFold }) {
       ) : (
         <View style={TITLE}>{name}</View>
       )}
-      <IconButton plain icon="chevron-forward" label={t(`entries.calendar.${unit}.next`)} onPress={turn(1)} />
+      <IconButton
+        plain
+        repeatable
+        icon="chevron-forward"
+        label={t(`entries.calendar.${unit}.next`)}
+        onPress={turn(1)}
+      />
     </Inline>
   );
 }
