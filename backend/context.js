@@ -7,6 +7,7 @@ import { openDatabase } from './database/index.js';
 import { migrate } from './database/migrate.js';
 import { createLog } from './log.js';
 import { createSockets } from './realtime/sockets.js';
+import { openClock } from './services/upkeep/clock.js';
 import { createBatcher } from './services/uploads/batcher.js';
 import { startWriterThread } from './services/uploads/writerThread.js';
 
@@ -16,6 +17,7 @@ export async function openContext(config, parts = {}) {
   const db = openDatabase(config, log);
   await migrate(db);
   await db.startUpkeep?.();
+  const clock = await openClock({ db, log });
   const realtime = parts.realtime ?? createSockets({ db, log });
   const uploads = createBatcher(startWriterThread({ config, db, log }));
   const gazetteer = await openGazetteer({ importsFile: config.placesFile });
@@ -25,6 +27,7 @@ export async function openContext(config, parts = {}) {
     config,
     log,
     db,
+    clock,
     realtime,
     uploads,
     gazetteer,

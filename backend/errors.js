@@ -18,3 +18,5 @@ export const tooFast = (message = 'Too many requests. Try again in a minute') =>
   new HttpError(429, 'too_fast', message);
 export const unavailable = (message = 'The server is busy. Try again soon') =>
   new HttpError(503, 'unavailable', message);
+export const clockBehind = () =>
+  new HttpError(503, 'clock_behind', "The server's clock is behind. Ask whoever runs it to set it right");

@@ -1,7 +1,7 @@
 // A commit goes to SQLite's write-ahead log, and a checkpoint later copies its pages to the database file. Left to
 // SQLite, one unlucky commit does that and waits for thousands of scattered writes, with every upload behind it.
 import { open } from 'node:fs/promises';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { pause } from '../pause.js';
 import { startThread } from '../thread.js';
 
 // Often, since a commit's own sync waits behind whatever the disk is already writing.
@@ -37,7 +37,7 @@ export async function startCheckpoints({ file, takeWriteTurn, log }) {
 
   async function repeat() {
     let failure;
-    while (await sleep(EVERY_MS, true, { signal: stopping.signal }).catch(() => false)) {
+    while (await pause(EVERY_MS, stopping.signal)) {
       const isFirstFailure = !failure;
       failure = await checkpoint().catch((error) => error);
       if (failure && isFirstFailure) log.warn({ err: failure }, 'could not checkpoint the database');

@@ -103,8 +103,8 @@ test('once everyone has deleted their account, every table and the media folder 
   await liveFully(household);
   for (const who of ['third', 'child', 'removed', 'stranger', 'organiser']) await household[who].ok('DELETE', '/me');
 
-  // Attempts are counted under hashes, and expire within the hour.
-  const { attempts, ...stored } = await readEverything(server.context);
+  // Attempts are counted under hashes, and expire within the hour. The runs are about the server alone.
+  const { attempts, serverRuns, ...stored } = await readEverything(server.context);
   assert.deepEqual(
     Object.entries(stored).filter(([, text]) => text !== '[]'),
     [],

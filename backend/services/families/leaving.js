@@ -4,6 +4,7 @@ import { deleteNotificationsInvolving } from '../../models/alerts/notifications.
 import { deleteSessionsOf } from '../../models/accounts/sessions.js';
 import { deleteSpotEventsOf } from '../../models/location/spotEvents.js';
 import { deleteTrack } from '../../models/location/tracks.js';
+import { deleteTimersOf } from '../../models/timers.js';
 import { deleteUser, listMembers, lockUser, updateUser } from '../../models/accounts/users.js';
 import { announceTo, inMemberTransaction, inTransaction } from '../transactions.js';
 import * as entries from '../entries/leaving.js';
@@ -32,6 +33,7 @@ async function takeOutOfFamily(transaction, member, news) {
   await stopWatching(transaction, member.id);
   await messages.memberLeft(transaction, member);
   await entries.memberLeft(transaction, member, { isLast });
+  await deleteTimersOf(tx, member.id);
   await updateUser(tx, member.id, NO_FAMILY);
 
   transaction.afterCommit(() => context.realtime.leave(member.id, family.id));
