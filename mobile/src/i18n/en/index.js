@@ -1,6 +1,7 @@
 import { alerts } from './alerts';
 import { badges } from './badges';
 import { common } from './common';
+import { contact } from './contact';
 import { entries } from './entries';
 import { map } from './map';
 import { messages } from './messages';
@@ -16,6 +17,7 @@ export const en = {
   alerts,
   badges,
   common,
+  contact,
   entries,
   map,
   messages,

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../api/me';
 import { Button } from '../../components/controls/Button';
+import { CallButton, DirectionsButton } from '../../components/controls/ContactButtons';
 import { Pane } from '../../components/layout/Pane';
 import { Inline } from '../../components/layout/Layout';
 import { MemberSummary } from '../../components/members/MemberSummary';
@@ -46,6 +47,8 @@ export function MemberSheet({ members, onClose }) {
         <MemberSummary member={first} />
       </Pane>
       <Inline $wrap>
+        {first.id !== user.id && <CallButton member={first} />}
+        {first.id !== user.id && <DirectionsButton to={first.location} />}
         {action('person', 'map.openMember', openDetail(first))}
         {(first.shareLocation || first.id === user.id) && action('footsteps', 'map.layers.route', closing(openRoute))}
         {makeSpot && action('flag', 'status.makeSpot', closing(makeSpot))}
