@@ -4,7 +4,7 @@ import { savePushToken } from '../models/accounts/pushTokens.js';
 export const createLocalPushSender = ({ db, log, realtime }) => ({
   async send(userIds, title, body, { notificationId, createdAt, ...data }) {
     log.info({ userIds, notificationId, kind: data.kind }, 'push');
-    realtime.toUsers(userIds, 'push', { id: notificationId, title, body, data, createdAt });
+    realtime.toUsers(userIds, 'push', { id: notificationId, title, body, data, createdAt, read: false });
   },
   registerToken: (userId, token) => db.write((tx) => savePushToken(tx, userId, token)),
 });

@@ -1,34 +1,34 @@
 import { MINUTE } from '../time/durations.js';
+import { iso } from '../time/iso.js';
 
-const LATE_AFTER_MS = 15 * MINUTE;
+const DELAYED_AFTER_MS = 15 * MINUTE;
+// Two phones in one car confirm the same crossing a few fixes apart.
+export const TOGETHER_MS = 5 * MINUTE;
 
-const WORDING = { arrive: 'arrived at', depart: 'left' };
+const isAnnounced = ({ type, spot }) => (type === 'arrive' ? spot.notifyArrive : spot.notifyDepart);
 
-function isWanted({ type, spot }, notify) {
-  return type === 'arrive' ? spot.notifyArrive && notify.arrivals : spot.notifyDepart && notify.departures;
-}
+const isSameCrossing = (event, { spot, type, at }) =>
+  event.spotId === spot.id && event.type === type && Math.abs(event.at - at) <= TOGETHER_MS;
 
-/** Which of one upload's confirmed events a reader is told of. A backlog gives one late alert for each spot. */
-export function chooseAlerts(confirmations, notify, now) {
-  const wanted = confirmations
-    .filter((event) => isWanted(event, notify))
-    .map((event) => ({ ...event, late: now - event.confirmedAt > LATE_AFTER_MS }));
-  const newestLate = new Map(wanted.filter(({ late }) => late).map((alert) => [alert.spot.id, alert]));
-  return wanted.filter((alert) => !alert.late || newestLate.get(alert.spot.id) === alert);
-}
-
-const clocks = new Map();
-
-/** "17:05". A formatter is slow to make, so each zone's is kept. */
-export function clockIn(timeZone, at) {
-  const key = timeZone.toLowerCase();
-  if (!clocks.has(key)) clocks.set(key, new Intl.DateTimeFormat('en-GB', { timeZone, timeStyle: 'short' }));
-  return clocks.get(key).format(at);
-}
-
-export function wordAlert({ type, spot, at, late }, nickname, timeZone) {
-  return {
-    title: late ? `${spot.name} (delayed)` : spot.name,
-    body: `${nickname} ${WORDING[type]} ${spot.name} ${clockIn(timeZone, at)}`,
-  };
+/**
+ * The alerts for one member's confirmed events, given the family's `otherEvents` of that time. A backlog gives one
+ * delayed alert for each spot, which says how many `more` the log holds.
+ */
+export function spotAlertsOf(userId, confirmations, otherEvents, now) {
+  const delayed = confirmations.filter(({ confirmedAt }) => now - confirmedAt > DELAYED_AFTER_MS);
+  return confirmations.filter(isAnnounced).map((event) => {
+    const { spot, type, at, notBefore } = event;
+    const isDelayed = delayed.includes(event);
+    const more = isDelayed ? delayed.filter((other) => other.spot.id === spot.id).length - 1 : 0;
+    return {
+      key: [userId, spot.id, type, at].join(),
+      at,
+      batch: isDelayed && spot.id,
+      knownTo: otherEvents.filter((other) => isSameCrossing(other, event)).map((other) => other.userId),
+      data: {
+        ...{ kind: 'spot', type, userId, spotId: spot.id, spotName: spot.name },
+        ...{ at: iso(at), notBefore: iso(notBefore), late: isDelayed, more },
+      },
+    };
+  });
 }

@@ -1,15 +1,42 @@
+import chunk from 'lodash/chunk.js';
 import { bulkQuery, preparedQuery } from '../../database/prepared.js';
 
 const toNotification = (row) => ({ ...row, data: JSON.parse(row.data) });
 
-const insert = bulkQuery((db, rows) => db.insertInto('notifications').values(rows).returningAll());
+const insert = bulkQuery((db, rows) =>
+  db
+    .insertInto('notifications')
+    .values(rows)
+    .onConflict((conflict) => conflict.columns(['key', 'userId']).doNothing())
+    .returningAll(),
+);
 
+/** Returns the rows that are new: one whose reader already has its key is left out. */
 export async function insertNotifications(tx, notifications) {
-  const rows = notifications.map(({ userId, aboutUserId, title, body, data, at, createdAt, expiresAt }) => ({
-    ...{ userId, aboutUserId, title, body, at, createdAt, expiresAt },
-    data: JSON.stringify(data),
+  const rows = notifications.map((row) => ({
+    ...{ userId: row.userId, aboutUserId: row.aboutUserId, key: row.key, quotedId: row.quotedId },
+    ...{ title: row.title, body: row.body, data: JSON.stringify(row.data) },
+    ...{ at: row.at, createdAt: row.createdAt, expiresAt: row.expiresAt },
+    ...{ wantsReceipt: Number(row.wantsReceipt), receivedAt: row.receivedAt },
   }));
   return (await insert(tx, rows)).rows.map(toNotification).sort((a, b) => a.id - b.id);
+}
+
+export const listNotificationsByKey = async (db, key) =>
+  (await db.selectFrom('notifications').selectAll().where('key', '=', key).orderBy('id').execute()).map(toNotification);
+
+export const deleteNotificationsByKey = (tx, key) => tx.deleteFrom('notifications').where('key', '=', key).execute();
+
+// Well under either database's limit on a statement's parameters.
+const IDS_PER_STATEMENT = 1000;
+
+/** Returns the ids of the readers who lost one. */
+export async function deleteNotificationsQuoting(tx, ids) {
+  const deleted = [];
+  for (const some of chunk(ids, IDS_PER_STATEMENT)) {
+    deleted.push(...(await tx.deleteFrom('notifications').where('quotedId', 'in', some).returning('userId').execute()));
+  }
+  return [...new Set(deleted.map(({ userId }) => userId))];
 }
 
 const inboxOf = (db, userId, now) =>

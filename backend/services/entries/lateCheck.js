@@ -1,5 +1,5 @@
-import { clockIn } from '@family/rules/alerts/spotAlerts';
 import { SHOWN_BEFORE_MS, isKnownLate, nextLateWindow } from '@family/rules/entries/attendance';
+import { iso } from '@family/rules/time/iso';
 import { findRecord } from '../../models/entries/entries.js';
 import { claimLateNotice, listDueLateChecks, setLateCheck } from '../../models/entries/lateChecks.js';
 import { listPoints } from '../../models/location/points.js';
@@ -7,7 +7,7 @@ import { listSpots } from '../../models/location/spots.js';
 import { findTrack } from '../../models/location/tracks.js';
 import { listMembers } from '../../models/accounts/users.js';
 import { inFamilyTransaction } from '../transactions.js';
-import { notify } from '../alerts/inbox.js';
+import { raiseAlert } from '../alerts/raise.js';
 
 // One a second, for the hour around a start.
 const MAX_POINTS = 3600;
@@ -30,13 +30,12 @@ async function reportLateAssignees(transaction, entry, { date, start }) {
   for (const member of members.filter(({ id }) => entry.assigneeIds.includes(id))) {
     if (!(await isLate(transaction, member, plan))) continue;
     if (!(await claimLateNotice(tx, { entryId: entry.id, userId: member.id, start }))) continue;
-    const others = members.filter(({ id }) => id !== member.id);
-    await notify(transaction, others, {
-      toggle: 'arrivals',
-      aboutUserId: member.id,
-      title: entry.title,
-      body: `${member.nickname} has not arrived at ${entry.place.name} for ${clockIn(family.timeZone, start)}`,
-      data: { kind: 'late', entryId: entry.id, date },
+    await raiseAlert(transaction, {
+      key: [entry.id, member.id, start].join(),
+      data: {
+        ...{ kind: 'late', type: 'notArrived', userId: member.id, entryId: entry.id, date },
+        ...{ entryTitle: entry.title, placeName: entry.place.name, start: iso(start) },
+      },
     });
   }
 }

@@ -5,9 +5,8 @@ import keyBy from 'lodash/keyBy.js';
 import { invalid } from '../../errors.js';
 import { takeVersions } from '../../models/entries/calendars.js';
 import { insertTick, listMarksInSlots, listTicks, saveMark } from '../../models/entries/marks.js';
-import { listMembers } from '../../models/accounts/users.js';
 import { inMemberTransaction } from '../transactions.js';
-import { notify } from '../alerts/inbox.js';
+import { raiseAlert } from '../alerts/raise.js';
 import { payPoints, reversePoints } from '../scores/points.js';
 import { viewOccurrence } from './occurrences.js';
 import { requireRecord, timeOfChange } from './records.js';
@@ -26,14 +25,10 @@ const isResent = (tick, earlier) =>
     : earlier.userId === tick.userId && earlier.status === tick.status && earlier.at === tick.at;
 
 async function tellFamily(transaction, entry, occurrence) {
-  const { context, tx, family, member } = transaction;
-  const others = (await listMembers(tx, family.id)).filter(({ id }) => id !== member.id);
-  await notify(transaction, others, {
-    toggle: 'todos',
-    aboutUserId: member.id,
-    title: 'To-do done',
-    body: `${member.nickname} completed ${entry.title}`,
-    data: { kind: 'todo', entryId: entry.id, date: occurrence.date },
+  const { context, family, member } = transaction;
+  await raiseAlert(transaction, {
+    key: [entry.id, occurrence.date, occurrence.doneAt].join(),
+    data: { kind: 'todo', userId: member.id, entryId: entry.id, entryTitle: entry.title, date: occurrence.date },
   });
   const event = { ...occurrence, userId: member.id, title: entry.title };
   transaction.afterCommit(() => context.realtime.toFamily(family.id, 'todo:done', event));

@@ -8,7 +8,7 @@ import { insertTrack } from '../../models/location/tracks.js';
 import { listMembers, lockUser, updateUser } from '../../models/accounts/users.js';
 import { announceTo, inMemberTransaction, inTransaction, withFamily } from '../transactions.js';
 import { assignColor } from './colors.js';
-import { notify } from '../alerts/inbox.js';
+import { raiseAlert } from '../alerts/raise.js';
 import { codeNotFound, findInvitingFamily, newInvite } from './invites.js';
 import { describeMe } from '../accounts/me.js';
 import { requireMembers } from './members.js';
@@ -31,12 +31,9 @@ async function addMember(transaction, user, { nickname, color, character }) {
     sharingChangedAt: now,
   });
   await insertTrack(tx, user.id, EMPTY_TRACK);
-  await notify(transaction, others, {
-    toggle: 'family',
-    aboutUserId: user.id,
-    title: family.name,
-    body: `${nickname} joined the family`,
-    data: { kind: 'family' },
+  await raiseAlert(transaction, {
+    key: ['joined', user.id, now].join(),
+    data: { kind: 'family', type: 'joined', userId: user.id, familyName: family.name },
   });
   transaction.afterCommit(() => context.realtime.join(user.id, family.id));
   announceTo(transaction, [user.id], 'me');

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { conflict, forbidden, notFound } from '../../errors.js';
 import { deleteFamily, forgetSubscriber } from '../../models/families/families.js';
 import { deleteNotificationsInvolving } from '../../models/alerts/notifications.js';
@@ -8,7 +9,7 @@ import { deleteTimersOf } from '../../models/timers.js';
 import { deleteUser, listMembers, lockUser, updateUser } from '../../models/accounts/users.js';
 import { announceTo, inMemberTransaction, inTransaction } from '../transactions.js';
 import * as entries from '../entries/leaving.js';
-import { notify } from '../alerts/inbox.js';
+import { raiseAlert } from '../alerts/raise.js';
 import { replaceInvite } from './invites.js';
 import { requireMember } from './members.js';
 import * as messages from '../messages/leaving.js';
@@ -18,8 +19,8 @@ import { stopWatching } from '../location/spots.js';
 
 const NO_FAMILY = { familyId: null, joinedAt: null, shareLocation: false, sharingSessionId: null };
 
-/** `news` is what those who stay are told, as `{ aboutUserId, body }`. */
-async function takeOutOfFamily(transaction, member, news) {
+/** Those who stay are told the `type` of going, with the `nickname`, for as long as `aboutUserId` has an account. */
+async function takeOutOfFamily(transaction, member, { type, nickname, aboutUserId }) {
   const { context, tx, family } = transaction;
   const others = (await listMembers(tx, family.id)).filter(({ id }) => id !== member.id);
   const isLast = others.length === 0;
@@ -42,10 +43,13 @@ async function takeOutOfFamily(transaction, member, news) {
     await deleteFamily(tx, family.id);
   } else {
     await replaceInvite(transaction);
-    const readers = others.filter(({ id }) => id !== transaction.member.id);
-    // There is no member left for a tap on it to open.
-    const data = { kind: 'family', userId: null };
-    await notify(transaction, readers, { toggle: 'family', title: family.name, data, ...news });
+    await raiseAlert(transaction, {
+      key: randomUUID(),
+      to: others.map(({ id }) => id).filter((id) => id !== transaction.member.id),
+      aboutUserId,
+      // There is no member left for a tap on it to open.
+      data: { kind: 'family', type, userId: null, nickname, familyName: family.name },
+    });
     transaction.announce('members', 'spots', 'inbox', 'entries', 'messages', 'badges');
   }
 }
@@ -56,8 +60,8 @@ export const removeMember = (context, user, memberId) =>
     if (member.id !== user.id && transaction.family.organiserId !== user.id) {
       throw forbidden('Only the organiser can remove a member');
     }
-    const body = `${member.nickname} ${member.id === user.id ? 'left' : 'was removed from'} the family`;
-    await takeOutOfFamily(transaction, member, { aboutUserId: member.id, body });
+    const type = member.id === user.id ? 'left' : 'removed';
+    await takeOutOfFamily(transaction, member, { type, nickname: member.nickname, aboutUserId: member.id });
   });
 
 export function deleteAccount(context, user) {
@@ -70,11 +74,8 @@ export function deleteAccount(context, user) {
     await entries.accountDeleted(transaction, current);
     if (current.familyId) {
       // Nothing that stays may name them.
-      const news = {
-        aboutUserId: transaction.family.organiserId,
-        body: 'A member deleted their account and left the family',
-      };
-      await takeOutOfFamily(transaction, current, news);
+      const aboutUserId = transaction.family.organiserId;
+      await takeOutOfFamily(transaction, current, { type: 'deleted', nickname: null, aboutUserId });
     }
     await forgetSubscriber(transaction.tx, user.id);
     await forgetLinksTo(transaction, current.email);

@@ -1,7 +1,7 @@
 import { threadOf } from '@family/rules/messages/messageSchemas';
 import { findLastSent, updateMessage } from '../../models/messages/messages.js';
 import { listMembers } from '../../models/accounts/users.js';
-import { notify } from '../alerts/inbox.js';
+import { raiseAlert } from '../alerts/raise.js';
 import { maySee, viewMessage } from './threads.js';
 
 const PREVIEW_LENGTH = 200;
@@ -19,19 +19,15 @@ export async function deliverMessage(transaction, { id, thread }, event) {
   const message = await updateMessage(tx, id, { status: 'sent', position: Math.max(now, (last?.position ?? 0) + 1) });
 
   const audience = (await listMembers(tx, family.id)).filter((member) => maySee(message, member));
-  const sender = audience.find((member) => member.id === message.senderId);
   const audienceIds = audience.map((member) => member.id);
   afterCommit(() => context.realtime.toUsers(audienceIds, event, viewMessage(message)));
-  await notify(
-    transaction,
-    audience.filter((member) => member !== sender),
-    {
-      toggle: 'messages',
-      aboutUserId: sender.id,
-      title: sender.nickname,
-      body: previewOf(message),
-      data: { kind: 'message', messageId: id, with: threadOf(message, message.recipientId) },
+  await raiseAlert(transaction, {
+    key: id,
+    to: audienceIds,
+    data: {
+      ...{ kind: 'message', userId: message.senderId, messageId: id },
+      ...{ with: threadOf(message, message.recipientId), preview: previewOf(message) },
     },
-  );
+  });
   return message;
 }

@@ -7,7 +7,7 @@ import { insertPraise, listBadges } from '../../models/scores/badges.js';
 import { findFamily } from '../../models/families/families.js';
 import { listScores } from '../../models/scores/scores.js';
 import { inMemberTransaction } from '../transactions.js';
-import { notify } from '../alerts/inbox.js';
+import { raiseAlert } from '../alerts/raise.js';
 import { requireMember } from '../families/members.js';
 
 const viewBadge = ({ userId, badgeCode, awardedAt, praisedBy }) => ({
@@ -44,12 +44,10 @@ export const praiseBadge = (context, user, memberId, badgeCode) =>
 
     await insertPraise(tx, badge.id, member.id);
     const { points } = BADGES.find((level) => level.badgeCode === badgeCode);
-    await notify(transaction, [owner], {
-      toggle: 'family',
-      aboutUserId: member.id,
-      title: 'Praise',
-      body: `${member.nickname} praised your ${points}-point badge`,
-      data: { kind: 'badge', badgeCode },
+    await raiseAlert(transaction, {
+      key: [owner.id, badgeCode, member.id].join(),
+      to: [owner.id],
+      data: { kind: 'badge', type: 'praised', userId: member.id, badgeCode, points },
     });
     transaction.announce('badges');
     return viewBadge({ ...badge, praisedBy: [...badge.praisedBy, member.id] });

@@ -1,10 +1,9 @@
 import { awardsFor, badgesReachedAt } from '@family/rules/entries/scoring';
-import partition from 'lodash/partition.js';
 import sumBy from 'lodash/sumBy.js';
 import { insertBadges } from '../../models/scores/badges.js';
 import { addToTotal, deletePointEvents, insertPointEvents } from '../../models/scores/scores.js';
 import { listMembers } from '../../models/accounts/users.js';
-import { notify } from '../alerts/inbox.js';
+import { raiseAlert } from '../alerts/raise.js';
 
 /** Takes back what an occurrence paid. Badges stay. */
 export async function reversePoints({ tx, announce }, entryId, slot) {
@@ -24,12 +23,12 @@ async function awardBadges(transaction, userId, total) {
   if (awarded.length === 0) return;
 
   const { badgeCode, points } = reached.at(-1);
-  const [[earner], others] = partition(await listMembers(tx, family.id), { id: userId });
   // An un-tick can pass the points to the tick of someone who has since left.
-  if (!earner) return;
-  const notice = { toggle: 'family', aboutUserId: userId, title: 'New badge', data: { kind: 'badge', badgeCode } };
-  await notify(transaction, [earner], { ...notice, body: `You earned the ${points}-point badge` });
-  await notify(transaction, others, { ...notice, body: `${earner.nickname} earned the ${points}-point badge` });
+  if (!(await listMembers(tx, family.id)).some(({ id }) => id === userId)) return;
+  await raiseAlert(transaction, {
+    key: [userId, badgeCode].join(),
+    data: { kind: 'badge', type: 'earned', userId, badgeCode, points },
+  });
 }
 
 /** Pays for an occurrence as of the `tick`, and awards each badge that its member's total has reached. */

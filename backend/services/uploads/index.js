@@ -2,7 +2,7 @@ import { LIMITS } from '@family/rules/limits';
 import { readPoints } from '@family/rules/location/points';
 import { iso } from '@family/rules/time/iso';
 import { conflict, invalid, signedOut, tooLarge } from '../../errors.js';
-import { deliver } from '../alerts/push.js';
+import { deliverAlerts } from '../alerts/delivery.js';
 import { viewSpotEvent, viewWhereabouts } from '../location/views.js';
 
 const REFUSALS = {
@@ -18,7 +18,7 @@ function announce(context, { moved: { userId, familyId, marker, spot }, news }) 
   if (!news) return;
   for (const event of news.confirmed) realtime.toFamily(familyId, 'spot:event', viewSpotEvent(event));
   if (news.hasEvents) realtime.toFamily(familyId, 'changed', { topics: ['events'] });
-  for (const notification of news.notifications) deliver(context, notification);
+  deliverAlerts(context, news.notifications);
 }
 
 async function submit({ uploads }, upload) {

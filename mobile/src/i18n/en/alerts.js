@@ -26,11 +26,12 @@ export const alerts = {
     title: 'Notifications',
     heading: 'Tell me about',
     note: "These apply to all your devices. Arrivals and departures stay in each member's log either way.",
-    arrivals: { title: 'Arrivals', detail: 'Someone reaches a spot, or is late for a plan' },
+    arrivals: { title: 'Arrivals', detail: 'Someone reaches a spot' },
     departures: { title: 'Departures', detail: 'Someone leaves a spot' },
     todos: { title: 'To-dos', detail: 'Someone completes one' },
     messages: { title: 'Messages', detail: 'Text and voice' },
     family: { title: 'Family news', detail: 'Members joining and leaving, badges and praise' },
+    warnings: { title: 'Warnings', detail: 'Someone is late for a plan' },
   },
   delay: {
     title: 'Alerts need this page open',

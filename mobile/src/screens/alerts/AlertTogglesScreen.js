@@ -16,6 +16,7 @@ const ICONS = {
   todos: 'checkmark-circle',
   messages: 'chatbubble',
   family: 'people',
+  warnings: 'warning',
 };
 
 function AlertToggle({ name, isOn }) {

@@ -4,7 +4,7 @@ import { viewNotification } from './views.js';
 const RETRY_DELAYS_MS = [200, 1000, 5000];
 
 /** Pushes an inbox row, with three retries. It never throws: a dropped push is still in the inbox. */
-export async function deliver({ pushSender, log }, notification) {
+async function push({ pushSender, log }, notification) {
   const { id, title, body, data, createdAt } = viewNotification(notification);
   for (const delay of [...RETRY_DELAYS_MS, null]) {
     try {
@@ -14,4 +14,9 @@ export async function deliver({ pushSender, log }, notification) {
       if (delay) await sleep(delay, undefined, { ref: false });
     }
   }
+}
+
+/** Call it once the rows are on disk. Nobody waits for it. */
+export function deliverAlerts(context, notifications) {
+  for (const notification of notifications) push(context, notification);
 }

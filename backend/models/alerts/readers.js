@@ -1,0 +1,48 @@
+import { EVERYTHING } from '@family/rules/alerts/choices';
+import { preparedQuery } from '../../database/prepared.js';
+
+const toChoices = (stored) => ({ ...EVERYTHING, ...JSON.parse(stored ?? '{}') });
+
+const selectReaders = preparedQuery((db, { familyId }) =>
+  db
+    .selectFrom('users')
+    .innerJoin('families', 'families.id', 'users.familyId')
+    .leftJoin('alertChoices', 'alertChoices.userId', 'users.id')
+    .select(['users.id', 'nickname', 'notify', 'choices', 'timeZone', 'planExpiresAt'])
+    .select((row) =>
+      row
+        .or([
+          row('email', 'is not', null),
+          row.exists(row.selectFrom('sessions').select('sessions.id').whereRef('sessions.userId', '=', 'users.id')),
+        ])
+        .as('hasPhone'),
+    )
+    .where('users.familyId', '=', familyId)
+    .orderBy('joinedAt')
+    .orderBy('users.id'),
+);
+
+/** A family's members with all that decides and words their alerts: their choices, and the family's zone and tier. */
+export const listReaders = async (db, familyId) =>
+  (await selectReaders(db, { familyId })).map(({ notify, choices, hasPhone, ...reader }) => ({
+    ...reader,
+    ...toChoices(choices),
+    notify: JSON.parse(notify),
+    hasPhone: Boolean(hasPhone),
+  }));
+
+const selectEventsBetween = preparedQuery((db, { familyId, userId, from, to }) =>
+  db
+    .selectFrom('spotEvents')
+    .select(['userId', 'spotId', 'type', 'at'])
+    .where(
+      'userId',
+      'in',
+      db.selectFrom('users').select('id').where('familyId', '=', familyId).where('id', '!=', userId),
+    )
+    .where('at', '>=', from)
+    .where('at', '<=', to),
+);
+
+export const listCrossingsOfOthers = (db, { familyId, userId }, from, to) =>
+  selectEventsBetween(db, { familyId, userId, from, to });

@@ -1,0 +1,27 @@
+import { countUnread, listUnreadIds, markRead } from '../../models/alerts/reading.js';
+import { announceTo, inTransaction } from '../transactions.js';
+import { announceReceipt } from './receipts.js';
+
+// More than any tray holds.
+const MOST_UNREAD_IDS = 200;
+
+async function describeUnread(db, userId, now) {
+  const ids = await listUnreadIds(db, userId, now, MOST_UNREAD_IDS);
+  const count = ids.length < MOST_UNREAD_IDS ? ids.length : await countUnread(db, userId, now);
+  return { count, ids: ids.map(String) };
+}
+
+export const readUnread = ({ db }, user) => describeUnread(db.read, user.id, Date.now());
+
+/** `which` is as for `markRead`. What is read on one of a member's devices is read on all. */
+export async function markAlertsRead(transaction, member, which) {
+  const marked = await markRead(transaction.tx, member.id, which, transaction.now);
+  if (marked.length > 0) announceTo(transaction, [member.id], 'inbox');
+  if (marked.some(({ wantsReceipt }) => wantsReceipt)) announceReceipt(transaction, member.familyId);
+}
+
+export const readAlerts = (context, user, { ids, throughId }) =>
+  inTransaction(context, async (transaction) => {
+    await markAlertsRead(transaction, user, { ids, throughId });
+    return describeUnread(transaction.tx, user.id, transaction.now);
+  });
