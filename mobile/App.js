@@ -1,4 +1,3 @@
-import { useFonts } from 'expo-font';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AccountData } from './src/api/AccountData';
@@ -6,14 +5,13 @@ import './src/i18n';
 import { AppFrame } from './src/navigation/AppFrame';
 import { AppNavigation } from './src/navigation/AppNavigation';
 import { CrashGuard } from './src/navigation/CrashGuard';
-import { fontFiles } from './src/theme/fontFiles';
+import { useAppFonts } from './src/theme/useAppFonts';
 import { logFailure } from './src/utils/logFailure';
 
 preventAutoHideAsync().catch(logFailure('hold the splash screen'));
 
 export function App() {
-  const [areFontsLoaded, fontError] = useFonts(fontFiles);
-  if (!areFontsLoaded && !fontError) return null;
+  if (!useAppFonts()) return null;
 
   return (
     <SafeAreaProvider>

@@ -29,7 +29,7 @@ export async function ensureWebBuild() {
   const current = fingerprint();
   if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === current) return false;
   await step('Building the browser version', () => exportApp(['--platform', 'web', '--output-dir', WEB_BUILD]));
-  finishWebBuild(current);
+  await finishWebBuild(current);
   writeFileSync(STAMP, current);
   return true;
 }

@@ -1,13 +1,26 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { gzipSync } from 'node:zlib';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
 import { WEB_BUILD } from './paths.js';
 
 const NEEDED_OFFLINE = /^\/(index\.html|keep-offline\.js|(_expo|assets)\/.+\.\w+)$/;
 const COMPRESSIBLE = /\.(js|css|ttf)$/;
+// As large as all the rest, and never needed for the first screen.
+const COASTLINES = /countries-/;
+
+// The last quality takes twice as long for a fiftieth fewer bytes.
+const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } };
+
+// Browsers accept Brotli only over HTTPS and on localhost.
+async function compress(file) {
+  const content = readFileSync(file);
+  writeFileSync(`${file}.gz`, await promisify(gzip)(content));
+  if (!COASTLINES.test(file)) writeFileSync(`${file}.br`, await promisify(brotliCompress)(content, BROTLI));
+}
 
 /** Adds to Expo's export what the service worker needs, and the compressed files that the server prefers to send. */
-export function finishWebBuild(version) {
+export async function finishWebBuild(version) {
   const page = join(WEB_BUILD, 'index.html');
   const html = readFileSync(page, 'utf8');
   writeFileSync(page, html.replace('</body>', '<script src="/keep-offline.js" defer></script></body>'));
@@ -18,7 +31,5 @@ export function finishWebBuild(version) {
     .filter((path) => NEEDED_OFFLINE.test(path));
   writeFileSync(join(WEB_BUILD, 'offline-files.js'), `self.offlineFiles = ${JSON.stringify({ version, paths })};\n`);
 
-  for (const file of paths.filter((path) => COMPRESSIBLE.test(path)).map((path) => join(WEB_BUILD, path))) {
-    writeFileSync(`${file}.gz`, gzipSync(readFileSync(file)));
-  }
+  await Promise.all(paths.filter((path) => COMPRESSIBLE.test(path)).map((path) => compress(join(WEB_BUILD, path))));
 }

@@ -2,10 +2,10 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect } from 'react';
 import { Appearance, useColorScheme, useWindowDimensions } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { styled, ThemeProvider } from 'styled-components/native';
 import { ConfirmHost } from '../components/feedback/confirm';
 import { ToastHost } from '../components/feedback/toast';
+import { GestureRoot } from '../components/gestures';
 import { useAppearance } from '../stores/appearance';
 import { CLIPPED, COLUMN_WIDTH, themes } from '../theme';
 import { logFailure } from '../utils/logFailure';
@@ -44,7 +44,7 @@ export function AppFrame({ children }) {
   const isWide = useWindowDimensions().width > COLUMN_WIDTH;
   return (
     <ThemeProvider theme={theme}>
-      <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.color.page }}>
+      <GestureRoot style={{ flex: 1, backgroundColor: theme.color.page }}>
         <StatusBar style={theme.isDark ? 'light' : 'dark'} />
         {isWide && <WindowBackdrop />}
         <CentredColumn $isFramed={isWide} style={CLIPPED}>
@@ -52,7 +52,7 @@ export function AppFrame({ children }) {
           <ToastHost />
         </CentredColumn>
         <ConfirmHost />
-      </GestureHandlerRootView>
+      </GestureRoot>
     </ThemeProvider>
   );
 }

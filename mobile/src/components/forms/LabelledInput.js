@@ -1,12 +1,12 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, TextInput } from 'react-native';
+import { TextInput } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 import { corner, font, growingText, space } from '../../theme';
 import { FieldFrame } from './FieldFrame';
 import { Icon } from '../content/Icon';
 import { IconButton } from '../controls/IconButton';
+import { BottomSheetTextInput } from '../gestures';
 import { InsideSheet } from '../layout/SheetPanel';
 
 const Well = styled.View`
@@ -51,8 +51,8 @@ export function LabelledInput({
   const { color, isDark } = useTheme();
   const [isFocused, setFocused] = useState(false);
   const [isRevealed, setRevealed] = useState(false);
-  // The sheet's own input lifts it above a phone's keyboard, and throws in a browser.
-  const Input = useContext(InsideSheet) && Platform.OS !== 'web' ? BottomSheetTextInput : TextInput;
+  // The sheet's own input lifts it above a phone's keyboard.
+  const Input = useContext(InsideSheet) ? BottomSheetTextInput : TextInput;
 
   return (
     <FieldFrame label={label} error={error} hint={hint} style={style}>

@@ -1,18 +1,17 @@
-import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { createContext, useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 import { CLIPPED, corner, space } from '../../theme';
 import { IconButton } from '../controls/IconButton';
+import { BottomSheet, BottomSheetBackdrop, BottomSheetScrollView } from '../gestures';
 import { Inline } from './Layout';
 import { Txt } from '../content/Txt';
 
 export const InsideSheet = createContext(false);
 
-const SLIDE = { duration: 250, easing: Easing.out(Easing.cubic) };
+const SLIDE_MS = 250;
 const FULL_HEIGHT = ['100%'];
 const CLOSED = -1;
 
@@ -56,9 +55,9 @@ export function SheetPanel({ title, tall, undimmed, isLeaving, onClose, onGone, 
 
   useEffect(() => {
     if (!isLeaving) return undefined;
-    sheet.current.close();
+    sheet.current?.close();
     // The library does not report the end of a slide that the keyboard or a change of height cuts short.
-    const timer = setTimeout(() => finish(), SLIDE.duration);
+    const timer = setTimeout(() => finish(), SLIDE_MS);
     return () => clearTimeout(timer);
   }, [isLeaving]);
 
@@ -77,7 +76,7 @@ export function SheetPanel({ title, tall, undimmed, isLeaving, onClose, onGone, 
         containerStyle={CLIPPED}
         onAnimate={(_, index) => index === CLOSED && dismiss()}
         onClose={dismiss}
-        animationConfigs={SLIDE}
+        slideMs={SLIDE_MS}
         enableDynamicSizing={!tall}
         snapPoints={tall ? FULL_HEIGHT : undefined}
         topInset={insets.top + space.xxlarge}

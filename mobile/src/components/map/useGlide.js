@@ -1,6 +1,6 @@
 import { metresBetween } from '@family/rules/location/geo';
 import { useEffect, useRef, useState } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useReducedMotion } from '../gestures';
 
 const GLIDE_MS = 700;
 // Any further and a glide would suggest a journey that nobody saw.

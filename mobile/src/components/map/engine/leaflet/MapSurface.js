@@ -3,7 +3,7 @@ import './map.css';
 import L from 'leaflet';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useReducedMotion } from '../../../gestures';
 import { useTheme } from 'styled-components/native';
 import { font } from '../../../../theme';
 import { mapColorsIn } from '../../../../theme/mapColors';
