@@ -28,6 +28,7 @@ const zones = [
   ]),
   { target: 'backend/routes', from: ['backend/models', 'backend/database'], message: 'Routes hold no SQL.' },
   { target: 'rules', from: ['backend', 'mobile'] },
+  { target: ['scripts', 'bench'], from: 'e2e' },
   { target: 'backend', from: 'mobile' },
   { target: 'mobile', from: 'backend' },
 ];
@@ -62,7 +63,7 @@ export default defineConfig([
     languageOptions: { globals: globals.nodeBuiltin },
   },
   {
-    files: TESTS.map((pattern) => `mobile/${pattern}`),
+    files: [...TESTS, '*.config.js'].map((pattern) => `mobile/${pattern}`),
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },
   {

@@ -3,10 +3,10 @@ import { join } from 'node:path';
 import { MINUTE } from '@family/rules/time/durations';
 import { chromium } from 'playwright-core';
 import sharp from 'sharp';
-import { fill, see, SIZES, tap } from '../e2e/testing/page.js';
 import { openDemo } from './demo/index.js';
 import { ensureChromium, findChromium } from './lib/chromium.js';
 import { ensureWebBuild } from './lib/expo.js';
+import { fill, see, SIZES, tap } from './lib/page.js';
 import { ROOT } from './lib/paths.js';
 
 const FILE = join(ROOT, 'docs/images/screens.png');

@@ -2,18 +2,20 @@
 // A test file from outside the project runs afterwards, with DATABASE_URL naming an empty database.
 import { relative } from 'node:path';
 import { ensureGazetteer } from './lib/gazetteer.js';
+import { importsFile } from './lib/imports.js';
 import { ensureInstalled } from './lib/install.js';
 import { isTest, ROOT, sourceFiles } from './lib/paths.js';
 import { main, step, StepFailed } from './lib/run.js';
 import { chooseFiles, runNodeTests } from './lib/testRuns.js';
 
 const isOutside = (path) => relative(ROOT, path).startsWith('..');
-const isServerTest = (file) => isTest(file) || file.endsWith('.postgres.js');
+const usesDatabase = (file) =>
+  file.endsWith('.postgres.js') || (isTest(file) && importsFile(file, 'backend/testing/storage.js'));
 
 await main(async () => {
   const given = process.argv.slice(2);
   const files = chooseFiles(
-    sourceFiles('backend').filter(isServerTest),
+    sourceFiles('backend').filter(usesDatabase),
     given.filter((it) => !isOutside(it)),
   );
   await ensureInstalled();

@@ -1,19 +1,9 @@
 import assert from 'node:assert/strict';
 import { join } from 'node:path';
 import axe from 'axe-core';
+import { tap } from '../../scripts/lib/page.js';
 
-export const SIZES = {
-  phone: { width: 390, height: 844 },
-  small: { width: 320, height: 568 },
-  desktop: { width: 1280, height: 800 },
-};
-
-/** Screens lower in the stack stay in the page, hidden, so these look only at what shows. */
-export const shown = (page, text) => page.getByText(text).filter({ visible: true });
-export const see = (page, text) => shown(page, text).first().waitFor();
-export const seeNo = (page, text) => shown(page, text).first().waitFor({ state: 'detached' });
-
-export const tap = (page, name, role = 'button') => page.getByRole(role, { name }).click();
+export { SIZES, fill, see, seeNo, shown, tap } from '../../scripts/lib/page.js';
 
 /** Taps a button that closes its screen. The address follows a moment later, and would cancel a `goto` or a reload. */
 export async function tapToLeave(page, name) {
@@ -21,10 +11,6 @@ export async function tapToLeave(page, name) {
   await tap(page, name);
   await page.waitForURL(({ href }) => href !== left);
 }
-
-// A sheet that is sliding away still shows its fields.
-const usable = (page) => page.locator(':not([aria-hidden=true] *)').filter({ visible: true });
-export const fill = (page, label, value) => page.getByLabel(label, { exact: true }).and(usable(page)).fill(value);
 
 export const moveTo = (page, { lat, lng, accuracyM = 10 }) =>
   page.context().setGeolocation({ latitude: lat, longitude: lng, accuracy: accuracyM });
