@@ -1,7 +1,7 @@
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { AccountData } from './src/api/AccountData';
 import './src/i18n';
+import { AccountData } from './src/navigation/AccountData';
 import { AppFrame } from './src/navigation/AppFrame';
 import { AppNavigation } from './src/navigation/AppNavigation';
 import { CrashGuard } from './src/navigation/CrashGuard';

@@ -13,7 +13,6 @@ let logged;
 beforeAll(async () => {
   server = await startServer();
   phone = await thisPhone(server);
-  await phone.app.restorePhone();
 });
 beforeEach(() => {
   logged = jest.spyOn(console, 'error').mockImplementation(() => undefined);

@@ -5,22 +5,21 @@ function loadCore() {
   const reactNative = require('react-native');
   // React Native loads its parts on first use, which could be after another phone has launched.
   for (const part of ['AppState', 'Linking']) Object.defineProperty(reactNative, part, { value: reactNative[part] });
-  require('../src/sync/tasks');
+  require('../src/app/tasks');
   const { queryClient, ME_KEY } = require('../src/api/queryClient');
   return {
     cachedMe: () => queryClient.getQueryData(ME_KEY),
     ...require('../src/api/client'),
     ...require('../src/api/me'),
     ...require('../src/api/queryClient'),
+    ...require('../src/app/running'),
+    ...require('../src/app/start'),
     ...require('../src/stores/connection'),
     ...require('../src/stores/session'),
     ...require('../src/stores/sharing'),
     ...require('../src/sync/clock'),
-    ...require('../src/sync/live'),
     ...require('../src/sync/location/sharingSwitch'),
     ...require('../src/sync/queue'),
-    ...require('../src/sync/restore'),
-    ...require('../src/sync/socket'),
   };
 }
 
@@ -34,14 +33,14 @@ async function control(hardware, server) {
     radio,
 
     async signIn({ token, user }) {
-      await phone.app.restorePhone();
       await phone.app.setServerUrl(radio.url);
       await phone.app.startSession({ token, user });
       await phone.app.refreshMe();
     },
-    /** Opens the socket and keeps the queue moving, as the app does while it has a screen. */
+    /** Opens the socket and keeps the queue moving, as the app does while its code stays alive. Resolves once connected. */
     goLive() {
-      stopSyncing = phone.app.stayInSync();
+      stopSyncing = phone.app.stayLive('test');
+      return new Promise((resolve) => phone.app.useConnection.subscribe(({ isLive }) => isLive && resolve()));
     },
     stopLive() {
       stopSyncing?.();
@@ -66,7 +65,9 @@ async function control(hardware, server) {
 
 /** The phone that a test file's own imports run on. Use it to render screens. */
 export async function thisPhone(server) {
-  return Object.assign(await control(bench.phone, server), { app: loadCore() });
+  const phone = Object.assign(await control(bench.phone, server), { app: loadCore() });
+  await phone.app.startApp();
+  return phone;
 }
 
 /**
@@ -93,7 +94,7 @@ export async function createPhone(server, load = () => ({})) {
     },
     async launch() {
       phone.load();
-      await phone.app.restorePhone();
+      await phone.app.startApp();
     },
     kill() {
       run.isKilled = true;

@@ -4,7 +4,7 @@ import { metresBetween } from './geo.js';
 import { errorOf, isUsable } from './position.js';
 
 // Which of a phone's fixes become points. Android joins its time and distance filters with AND and iOS has no time
-// filter, so "50 m or 10 minutes" is decided here. A `track` is what the phone remembers between fixes:
+// filter, so "50 m or 10 minutes" is decided here. A `state` is what the phone remembers between fixes:
 // `{since, last, rest, pendingSince, silence, issue, issueAt}`, all optional, with times in epoch milliseconds by the
 // server's clock.
 
@@ -21,22 +21,22 @@ const JUST_ENDED_MS = MINUTE;
 
 const wantsExtraFixes = ({ pendingSince }, now) => Boolean(pendingSince) && now - pendingSince < EXTRA_FIXES_FOR_MS;
 
-export function isPointDue(track, now) {
-  const interval = wantsExtraFixes(track, now) ? EXTRA_FIX_EVERY_MS : HEARTBEAT_MS;
-  return !track.last || now - track.last.recordedAt >= interval;
+export function isPointDue(state, now) {
+  const interval = wantsExtraFixes(state, now) ? EXTRA_FIX_EVERY_MS : HEARTBEAT_MS;
+  return !state.last || now - state.last.recordedAt >= interval;
 }
 
-function isWorthRecording(track, fix) {
-  if (isPointDue(track, fix.recordedAt)) return true;
-  return metresBetween(track.last, fix) >= MOVE_M || (isUsable(fix) && !isUsable(track.last));
+function isWorthRecording(state, fix) {
+  if (isPointDue(state, fix.recordedAt)) return true;
+  return metresBetween(state.last, fix) >= MOVE_M || (isUsable(fix) && !isUsable(state.last));
 }
 
 /** Indoors a fix wanders, so only a move beyond its own error ends a rest. */
 const hasLeft = (rest, fix) => !rest || metresBetween(rest, fix) >= Math.max(MOVE_M, errorOf(fix));
 
 /** A memory from the future was made before the clock was set back, and would block every fix until then. */
-const withoutFuture = (track, now) =>
-  Math.max(track.since ?? 0, track.last?.recordedAt ?? 0) > now + CLOCK_SLACK_MS ? {} : track;
+const withoutFuture = (state, now) =>
+  Math.max(state.since ?? 0, state.last?.recordedAt ?? 0) > now + CLOCK_SLACK_MS ? {} : state;
 
 /** Time spent with a known issue, such as no permission, is no fault of the task's. */
 function silentSince({ last, since, issue, issueAt }, now) {
@@ -44,32 +44,32 @@ function silentSince({ last, since, issue, issueAt }, now) {
   return heardAt > 0 && !issue && now - heardAt > QUIET_AFTER_MS ? heardAt : null;
 }
 
-function withPoint(track, point) {
-  const from = silentSince(track, point.recordedAt);
-  return { ...track, last: point, ...(from && { silence: { from, to: point.recordedAt } }) };
+function withPoint(state, point) {
+  const from = silentSince(state, point.recordedAt);
+  return { ...state, last: point, ...(from && { silence: { from, to: point.recordedAt } }) };
 }
 
-/** Gives the `points` to record and the next `track`. With `keepAll`, any fix that is new is recorded. */
+/** Gives the `points` to record and the next `state`. With `keepAll`, any fix that is new is recorded. */
 export function filterFixes(before, fixes, now, { keepAll = false } = {}) {
-  let track = withoutFuture(before, now);
+  let state = withoutFuture(before, now);
   const points = [];
   for (const fix of [...fixes].sort((a, b) => a.recordedAt - b.recordedAt)) {
-    if (fix.recordedAt < track.since || fix.recordedAt <= track.last?.recordedAt) continue;
-    if (hasLeft(track.rest, fix)) track = { ...track, rest: fix };
-    if (keepAll || isWorthRecording(track, fix)) {
+    if (fix.recordedAt < state.since || fix.recordedAt <= state.last?.recordedAt) continue;
+    if (hasLeft(state.rest, fix)) state = { ...state, rest: fix };
+    if (keepAll || isWorthRecording(state, fix)) {
       points.push(fix);
-      track = withPoint(track, fix);
+      state = withPoint(state, fix);
     }
   }
-  return { points, track };
+  return { points, state };
 }
 
 /** A still phone can do with cheap, rare fixes. */
-export const paceOf = (track, now) =>
-  track.rest && now - track.rest.recordedAt >= STILL_AFTER_MS && !wantsExtraFixes(track, now) ? 'still' : 'moving';
+export const paceOf = (state, now) =>
+  state.rest && now - state.rest.recordedAt >= STILL_AFTER_MS && !wantsExtraFixes(state, now) ? 'still' : 'moving';
 
 /** When the background task last gave a sign of life, if that was so long ago that the system must have stopped it. */
-export function quietSince(track, now) {
+export function quietSince(state, now) {
   // Opening the app revives the task, whose first point may come before anyone has looked.
-  return silentSince(track, now) ?? (now - track.silence?.to < JUST_ENDED_MS ? track.silence.from : null);
+  return silentSince(state, now) ?? (now - state.silence?.to < JUST_ENDED_MS ? state.silence.from : null);
 }

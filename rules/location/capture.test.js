@@ -8,7 +8,7 @@ import { metresBetween, offsetBy } from './geo.js';
 const HOME = { lat: 35, lng: 135 };
 const START = Date.UTC(2030, 0, 1);
 const fix = (metres, ms, accuracyM = 10) => ({ ...offsetBy(HOME, metres), accuracyM, recordedAt: START + ms });
-const after = (fixes, track = {}) => filterFixes(track, fixes, Math.max(...fixes.map((it) => it.recordedAt)));
+const after = (fixes, state = {}) => filterFixes(state, fixes, Math.max(...fixes.map((it) => it.recordedAt)));
 
 test('a move of 50 m is recorded, and a shorter one is not', () => {
   const fixes = [fix(0, 0), fix(49, SECOND), fix(51, 2 * SECOND), fix(99, 3 * SECOND)];
@@ -22,12 +22,12 @@ test('with a fix each minute, every fix is within 50 m and 10 minutes of a point
   const property = fc.property(steps, (walk) => {
     let [metres, ms] = [0, 0];
     const fixes = [fix(0, 0), ...walk.map((step) => fix((metres += step.metres), (ms += step.seconds * SECOND)))];
-    let track = {};
+    let state = {};
     const points = fixes.flatMap((next) => {
-      assert.ok(!track.last || next.recordedAt - track.last.recordedAt <= 10 * MINUTE);
-      const result = after([next], track);
-      track = result.track;
-      assert.ok(metresBetween(track.last, next) < 50);
+      assert.ok(!state.last || next.recordedAt - state.last.recordedAt <= 10 * MINUTE);
+      const result = after([next], state);
+      state = result.state;
+      assert.ok(metresBetween(state.last, next) < 50);
       return result.points;
     });
     assert.deepEqual(after([...fixes, ...fixes].reverse()).points, points);
@@ -50,23 +50,23 @@ test('a cached fix from before sharing was turned on is skipped, and does not de
 });
 
 test('capture goes on after the clock is set back', () => {
-  const { track } = after([fix(0, HOUR)]);
-  assert.equal(after([fix(0, 0)], track).points.length, 1);
+  const { state } = after([fix(0, HOUR)]);
+  assert.equal(after([fix(0, 0)], state).points.length, 1);
 });
 
 test('a member is still after 5 minutes, and an indoor fix that wanders does not wake the receiver', () => {
-  const { track } = after([fix(0, 0), fix(80, 2 * MINUTE, 120)]);
-  assert.equal(paceOf(track, START + 4 * MINUTE), 'moving');
-  assert.equal(paceOf(track, START + 5 * MINUTE), 'still');
-  assert.equal(paceOf(after([fix(80, 6 * MINUTE)], track).track, START + 6 * MINUTE), 'moving');
+  const { state } = after([fix(0, 0), fix(80, 2 * MINUTE, 120)]);
+  assert.equal(paceOf(state, START + 4 * MINUTE), 'moving');
+  assert.equal(paceOf(state, START + 5 * MINUTE), 'still');
+  assert.equal(paceOf(after([fix(80, 6 * MINUTE)], state).state, START + 6 * MINUTE), 'moving');
 });
 
 test('while an alert is pending, extra fixes are taken for up to 15 minutes', () => {
-  const track = { ...after([fix(0, 0), fix(0, 10 * MINUTE)]).track, pendingSince: START + 10 * MINUTE };
-  assert.equal(isPointDue(track, START + 10 * MINUTE + 19 * SECOND), false);
-  assert.equal(isPointDue(track, START + 10 * MINUTE + 20 * SECOND), true);
-  assert.equal(paceOf(track, START + 24 * MINUTE), 'moving');
-  assert.equal(paceOf(track, START + 25 * MINUTE), 'still');
+  const state = { ...after([fix(0, 0), fix(0, 10 * MINUTE)]).state, pendingSince: START + 10 * MINUTE };
+  assert.equal(isPointDue(state, START + 10 * MINUTE + 19 * SECOND), false);
+  assert.equal(isPointDue(state, START + 10 * MINUTE + 20 * SECOND), true);
+  assert.equal(paceOf(state, START + 24 * MINUTE), 'moving');
+  assert.equal(paceOf(state, START + 25 * MINUTE), 'still');
 });
 
 test('a task is quiet after an hour with no point', () => {
@@ -77,14 +77,14 @@ test('a task is quiet after an hour with no point', () => {
 });
 
 test('a silence is still reported just after the point that ends it', () => {
-  const { track } = after([fix(0, 0), fix(0, 3 * HOUR)]);
-  assert.equal(quietSince(track, START + 3 * HOUR + 5 * SECOND), START);
-  assert.equal(quietSince(track, START + 3 * HOUR + 5 * MINUTE), null);
+  const { state } = after([fix(0, 0), fix(0, 3 * HOUR)]);
+  assert.equal(quietSince(state, START + 3 * HOUR + 5 * SECOND), START);
+  assert.equal(quietSince(state, START + 3 * HOUR + 5 * MINUTE), null);
 });
 
 test('a time with no permission is not blamed on the task', () => {
   const blocked = { last: fix(0, 0), issue: 'permission', issueAt: START };
   const now = START + 3 * HOUR;
   assert.equal(quietSince({ ...blocked, issue: null, issueAt: now }, now), null);
-  assert.equal(quietSince(after([fix(0, 3 * HOUR)], blocked).track, now), null);
+  assert.equal(quietSince(after([fix(0, 3 * HOUR)], blocked).state, now), null);
 });

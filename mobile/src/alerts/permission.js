@@ -1,6 +1,8 @@
+import { onForeground } from '../device/appState';
 import { openAppSettings } from '../device/locationAccess';
 import { askForNotifications, readNotificationPermission } from '../device/notifications';
 import { useSharingState } from '../stores/sharing';
+import { logFailure } from '../utils/logFailure';
 
 export async function checkNotifications() {
   useSharingState.setState({ notifications: await readNotificationPermission() });
@@ -11,4 +13,11 @@ export async function allowNotifications() {
   if ((await readNotificationPermission()) === 'askable') await askForNotifications();
   else await openAppSettings?.();
   await checkNotifications();
+}
+
+/** Keeps the permission current, until the returned function is called. */
+export function watchNotificationPermission() {
+  const check = () => void checkNotifications().catch(logFailure('read the notification permission'));
+  check();
+  return onForeground(check);
 }

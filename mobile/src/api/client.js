@@ -3,7 +3,6 @@ import { create, isCancel } from 'axios';
 import { t } from '../i18n';
 import { setOffline } from '../stores/connection';
 import { expireSession, sessionToken, useSession } from '../stores/session';
-import { noteServerTime } from '../sync/clock';
 import { createListeners } from '../utils/listeners';
 import { ApiError, toApiError } from './ApiError';
 
@@ -12,10 +11,14 @@ export { ApiError };
 const FAMILY_CHANGED_CODES = ['no_family', 'other_family'];
 // The server is well: it is the mail server or a store behind it that has failed.
 const OUTSIDE_FAILURE_CODES = ['mail_failed', 'store_unavailable'];
-const familyDoubts = createListeners('a change of family');
+const familyMismatches = createListeners('a change of family');
+const serverTimes = createListeners("the server's time");
 
 /** Called when the server says that this member is no longer in the family that the phone knows. */
-export const onFamilyDoubted = familyDoubts.add;
+export const onFamilyMismatch = familyMismatches.add;
+
+/** Called with each fresh reply's time by the server's clock, and when its request left by the phone's. */
+export const onServerTime = serverTimes.add;
 
 export const apiUrl = (path = '') => `${useSession.getState().serverUrl}/api${path}`;
 
@@ -28,10 +31,7 @@ export async function authHeaders() {
   return { ...(token && { Authorization: `Bearer ${token}` }), ...(familyId && { 'X-Family-Id': familyId }) };
 }
 
-/** Resolves with axios's response, and rejects with an `ApiError`. */
-export const http = create({ timeout: 20 * SECOND });
-
-http.interceptors.request.use(async (config) => {
+async function prepare(config) {
   config.baseURL ??= apiUrl();
   // Each platform labels an empty body differently, and the server takes only JSON.
   if (config.method === 'post') config.data ??= {};
@@ -39,13 +39,13 @@ http.interceptors.request.use(async (config) => {
   if (config.baseURL !== apiUrl()) return config;
   config.headers.set(await authHeaders());
   return Object.assign(config, { sent: { at: Date.now(), token: useSession.getState().token } });
-});
+}
 
 function noteAnswer({ config, headers, status, data }) {
   const serverTime = Number(headers['x-server-time']);
   // A reply that may have come from a cache, such as an image, tells neither the time nor whether the server is there.
   if (!config.sent || /max-age=[1-9]/.test(headers['cache-control'])) return;
-  if (serverTime) noteServerTime(serverTime, config.sent.at);
+  if (serverTime) serverTimes.notify(serverTime, config.sent.at);
   setOffline(status >= 500 && !OUTSIDE_FAILURE_CODES.includes(data?.error?.code));
 }
 
@@ -66,11 +66,19 @@ async function refuse(failure) {
   // Under /auth, a 401 is about the password or the link that was given.
   const isSessionRefused = error.status === 401 && error.code !== 'unexpected' && !config.url.startsWith('/auth/');
   if (isSessionRefused && config.sent) await expireSession(config.sent.token);
-  if (FAMILY_CHANGED_CODES.includes(error.code)) await familyDoubts.notify();
+  if (FAMILY_CHANGED_CODES.includes(error.code)) await familyMismatches.notify();
   throw error;
 }
 
-http.interceptors.response.use(accept, refuse);
+function createClient() {
+  const client = create({ timeout: 20 * SECOND });
+  client.interceptors.request.use(prepare);
+  client.interceptors.response.use(accept, refuse);
+  return client;
+}
+
+/** Resolves with axios's response, and rejects with an `ApiError`. */
+export const http = createClient();
 
 /** Any answer sets the clock and the offline state. */
 export const pingServer = () => http.get('/health', { timeout: 5 * SECOND });

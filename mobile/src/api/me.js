@@ -1,8 +1,8 @@
 import { hashKey, QueryObserver, useMutation, useQuery } from '@tanstack/react-query';
 import noop from 'lodash/noop';
-import { setFamilyId, useSession } from '../stores/session';
-import { createListeners } from '../utils/listeners';
-import { http, onFamilyDoubted } from './client';
+import { useSession } from '../stores/session';
+import { callAll } from '../utils/listeners';
+import { http } from './client';
 import { ME_KEY, queryClient } from './queryClient';
 
 const meQuery = {
@@ -11,10 +11,12 @@ const meQuery = {
   meta: { persist: true, topics: ['me', 'plan'] },
 };
 
-const arrivals = createListeners('news of the account');
-
-/** Called with each `{user, family}` that the server sends. */
-export const onMe = arrivals.add;
+/** Calls `listener` with each `{user, family}` that the server sends. */
+export const onMe = (listener) =>
+  queryClient.getQueryCache().subscribe(({ query, action }) => {
+    const isAnswer = action?.type === 'success' && query.queryHash === hashKey(ME_KEY);
+    if (isAnswer) callAll([listener], "the account's details", query.state.data);
+  });
 
 /** The query, with `user` and `family` beside its usual fields. Both are undefined until it has loaded. */
 export function useMe() {
@@ -43,10 +45,3 @@ export async function updateMe(changes) {
 }
 
 export const useUpdateMe = () => useMutation({ mutationFn: updateMe });
-
-onMe(({ family }) => setFamilyId(family?.id ?? null));
-onFamilyDoubted(refreshMe);
-
-queryClient.getQueryCache().subscribe(({ query, action }) => {
-  if (action?.type === 'success' && query.queryHash === hashKey(ME_KEY)) arrivals.notify(query.state.data);
-});

@@ -2,7 +2,6 @@ import { MINUTE } from '@family/rules/time/durations';
 import { copyFile, listFolder, removeFile, removeFolder } from '../device/files';
 import { newId } from '../device/ids';
 import { fileRequest, fileSource, forgetDownloads, releaseSource, serverSource } from '../device/media';
-import { onFamilyForgotten } from '../stores/familyStorage';
 import { useSession } from '../stores/session';
 import { folderName } from '../utils/folderName';
 import { apiUrl, authHeaders, http } from './client';
@@ -11,11 +10,7 @@ import { queryClient } from './queryClient';
 const MEDIA = 'media';
 const TRANSFER_TIMEOUT_MS = 5 * MINUTE;
 
-// Still known just after a sign-out, when that account's files are cleared.
-let lastUserId = useSession.getState().userId;
-useSession.subscribe(({ userId }) => (lastUserId = userId ?? lastUserId));
-
-const uploadsFolder = () => `uploads/${folderName(lastUserId)}`;
+const uploadsFolder = (userId = useSession.getState().userId) => `uploads/${folderName(userId)}`;
 
 async function findUpload(key) {
   const folder = uploadsFolder();
@@ -76,8 +71,10 @@ export const mediaSourceQuery = (key, { thumbnail = false } = {}) => ({
   gcTime: 5 * MINUTE,
 });
 
-queryClient.getQueryCache().subscribe(({ type, query: { queryKey, state } }) => {
-  if (type === 'removed' && queryKey[0] === MEDIA && state.data) releaseSource(state.data);
-});
+export const releaseDroppedSources = () =>
+  queryClient.getQueryCache().subscribe(({ type, query: { queryKey, state } }) => {
+    if (type === 'removed' && queryKey[0] === MEDIA && state.data) releaseSource(state.data);
+  });
 
-onFamilyForgotten(({ keepsQueue }) => Promise.all([forgetDownloads(), keepsQueue || removeFolder(uploadsFolder())]));
+export const forgetMedia = ({ userId, keepsQueue }) =>
+  Promise.all([forgetDownloads(), keepsQueue || removeFolder(uploadsFolder(userId))]);

@@ -3,7 +3,6 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import uniqBy from 'lodash/uniqBy';
 import { useEffect } from 'react';
 import { isInFamily, useSession } from '../stores/session';
-import { onRealtime } from '../sync/socket';
 import { http } from './client';
 import { keepFirstPage } from './pages';
 import { queryClient } from './queryClient';
@@ -66,7 +65,7 @@ function withMessage({ pages: [newest, ...older], pageParams }, message) {
   return { pages: [{ ...newest, messages }, ...older], pageParams };
 }
 
-async function storeMessage(message) {
+export async function storeMessage(message) {
   const queryKey = threadKey(threadOf(message, useSession.getState().userId));
   const stored = queryClient.setQueryData(queryKey, (data) => data && withMessage(data, message));
   refetchThreads();
@@ -75,9 +74,6 @@ async function storeMessage(message) {
   await queryClient.cancelQueries({ queryKey }, { revert: false });
   queryClient.invalidateQueries({ queryKey });
 }
-
-onRealtime('message:new', storeMessage);
-onRealtime('message:released', storeMessage);
 
 export async function putMessage({ id, ...fields }, signal) {
   await storeMessage((await http.put(`/messages/${id}`, fields, { signal })).data.message);

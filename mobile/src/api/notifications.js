@@ -1,7 +1,6 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { onRealtime } from '../sync/socket';
 import { http } from './client';
-import { queryClient, refetchTopics } from './queryClient';
+import { queryClient } from './queryClient';
 
 const INBOX_KEY = ['inbox'];
 
@@ -24,8 +23,6 @@ export function trimInbox() {
     (inbox) => inbox && { pages: inbox.pages.slice(0, 1), pageParams: inbox.pageParams.slice(0, 1) },
   );
 }
-
-onRealtime('push', () => refetchTopics(['inbox']));
 
 export const fetchUnacknowledged = async () => (await http.get('/notifications/unacknowledged')).data.notifications;
 

@@ -4,7 +4,7 @@ import { QueryClient } from '@tanstack/react-query';
 import { persistQueryClientRestore, persistQueryClientSubscribe } from '@tanstack/react-query-persist-client';
 import identity from 'lodash/identity';
 import { readStored, removeStored, writeStored } from '../device/storage';
-import { familyKey, familyScope, useSession } from '../stores/session';
+import { familyKey, familyScope } from '../stores/session';
 import { backoffMs } from '../utils/backoff';
 
 export const ME_KEY = ['me'];
@@ -33,12 +33,11 @@ export const queryClient = new QueryClient({
 export const refetchTopics = (topics) =>
   queryClient.invalidateQueries({ predicate: ({ meta }) => Boolean(meta?.topics?.some((it) => topics.includes(it))) });
 
-// Nothing of one account or family is ever shown to, or saved under, the next.
-useSession.subscribe((session, before) => {
-  if (!before.userId || familyScope(session) === familyScope(before)) return;
+export function dropQueries(session, before) {
+  if (!before.userId) return;
   if (session.userId !== before.userId) queryClient.clear();
   else if (before.familyId) queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== ME_KEY[0] });
-});
+}
 
 const persistence = {
   queryClient,

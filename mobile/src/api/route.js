@@ -2,10 +2,8 @@ import { MINUTE, SECOND } from '@family/rules/time/durations';
 import { traceRoute } from '@family/rules/location/route';
 import { iso } from '@family/rules/time/iso';
 import { useQueries } from '@tanstack/react-query';
+import memoize from 'lodash/memoize';
 import throttle from 'lodash/throttle';
-import { useEffect } from 'react';
-import { serverNow } from '../sync/clock';
-import { onRealtime } from '../sync/socket';
 import { http } from './client';
 import { queryClient } from './queryClient';
 
@@ -32,25 +30,20 @@ const combine = (results) => ({
   error: results.find(({ error }) => error)?.error,
 });
 
-/** Each member's `{memberId, legs}` between two instants, kept up to date while that span is not over. */
-export function useRoutes(memberIds, { from, to }) {
-  useEffect(() => {
-    if (to < serverNow()) return undefined;
-    const moved = new Set();
-    const follow = throttle(() => {
-      for (const memberId of moved) void refetchRoutes(from, to, memberId);
-      moved.clear();
-    }, LIVE_REFETCH_MS);
-    const stopListening = onRealtime('location:update', ({ userId }) => {
-      moved.add(userId);
-      follow();
-    });
-    return () => {
-      stopListening();
-      follow.cancel();
-    };
-  }, [from, to]);
+const throttledRefetch = memoize((queryHash, queryKey) =>
+  throttle(() => queryClient.invalidateQueries({ queryKey }), LIVE_REFETCH_MS),
+);
 
+/** Takes a `location:update`, and brings up to date any route of that member's which reaches its time. */
+export function followRoute({ userId, location }) {
+  for (const { queryHash, queryKey } of queryClient.getQueryCache().findAll({ queryKey: ['route'] })) {
+    const [, , to, memberId] = queryKey;
+    if (memberId === userId && to >= Date.parse(location?.recordedAt)) throttledRefetch(queryHash, queryKey)();
+  }
+}
+
+/** Each member's `{memberId, legs}` between two instants. */
+export function useRoutes(memberIds, { from, to }) {
   const result = useQueries({ queries: memberIds.map((id) => routeQuery(id, { from, to })), combine });
   return { ...result, refetch: () => refetchRoutes(from, to) };
 }

@@ -1,7 +1,6 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { isInFamily, useSession } from '../stores/session';
-import { onRealtime } from '../sync/socket';
 import { http } from './client';
 import { queryClient } from './queryClient';
 
@@ -72,7 +71,7 @@ export function useSpotEvents(memberId) {
   });
 }
 
-async function patchMember(id, changes) {
+export async function patchMember(id, changes) {
   queryClient.setQueryData(
     STATUS_KEY,
     (status) =>
@@ -83,8 +82,3 @@ async function patchMember(id, changes) {
   await queryClient.cancelQueries({ queryKey: STATUS_KEY }, { revert: false });
   await refetchStatus();
 }
-
-onRealtime('location:update', ({ userId, ...whereabouts }) => patchMember(userId, whereabouts));
-
-// An event can be confirmed after a later one, so the server says which is the last.
-onRealtime('spot:event', ({ userId }) => refetchMember(userId));

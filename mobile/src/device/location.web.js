@@ -10,8 +10,7 @@ const toFreshFix = ({ coords }) => toFix({ coords, timestamp: Date.now() });
 // The running watch's last position, for as long as the watch would have told us of a move.
 let watched = null;
 const forgetWatched = () => void (watched = null);
-
-document.addEventListener('visibilitychange', () => document.hidden && forgetWatched());
+const forgetIfHidden = () => document.hidden && forgetWatched();
 
 const requestPosition = (timeout) =>
   new Promise((resolve, reject) => navigator.geolocation.getCurrentPosition(resolve, reject, { ...FRESH, timeout }));
@@ -32,7 +31,9 @@ export async function watchFixes(listener) {
   }
   // A watch outlives a moment with no position, and a lost permission is reported by onAccessChange.
   const watch = navigator.geolocation.watchPosition(report, forgetWatched, FRESH);
+  document.addEventListener('visibilitychange', forgetIfHidden);
   return () => {
+    document.removeEventListener('visibilitychange', forgetIfHidden);
     navigator.geolocation.clearWatch(watch);
     forgetWatched();
   };

@@ -15,14 +15,16 @@ const CHANNELS = { spots: HIGH, messages: HIGH, reminders: HIGH, family: DEFAULT
 
 const inApp = createListeners('an alert');
 
-Notifications.setNotificationHandler({
-  handleNotification: async () => ({
-    shouldShowBanner: true,
-    shouldShowList: true,
-    shouldPlaySound: true,
-    shouldSetBadge: false,
-  }),
-});
+/** Without a handler, the system shows nothing while the app is in front. */
+export const prepareNotifications = () =>
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
 
 // Creating a channel again changes nothing that the member has set.
 async function createChannels() {

@@ -48,7 +48,7 @@ async function showOrKeep(notification) {
   if (!(await showNotification(notification))) missed.push(notification);
 }
 
-onForeground(() => missed.splice(0).forEach(showOrKeep));
+export const prepareNotifications = () => onForeground(() => missed.splice(0).forEach(showOrKeep));
 
 /** Timers stand in for the system, so these fire only while the page is open. */
 export async function replaceScheduledNotifications(wanted) {

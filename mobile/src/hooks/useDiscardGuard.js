@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { askToConfirm } from '../components/feedback/confirm';
+import { askToConfirm } from '../stores/question';
 import { useUnloadWarning } from './useUnloadWarning';
 
 /**

@@ -5,12 +5,12 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from 'styled-components/native';
 import { SheetHost } from '../components/layout/Sheet';
-import { useFarewell } from '../hooks/useFarewell';
 import { useStage } from '../hooks/useStage';
 import { familyScope, isInFamily, useSession } from '../stores/session';
 import './coveredScreens.css';
 import { MemberTabs } from './MemberTabs';
 import { linkingAt, runtimes, screensAt, startAt } from './routes';
+import { useRemovalToast } from './useRemovalToast';
 import { Viewport } from './Viewport';
 
 const Pages = createNativeStackNavigator();
@@ -46,7 +46,7 @@ export function AppNavigation() {
   const stage = useStage();
   const theme = useNavigationTheme();
   const linking = useMemo(() => linkingAt(stage), [stage]);
-  useFarewell();
+  useRemovalToast();
 
   return (
     <NavigationContainer

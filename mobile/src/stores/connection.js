@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
-/** `offline` is true from a call that found no server, or a failing one, until the next answer. */
-export const useConnection = create(() => ({ offline: false }));
+/** `offline` is true from a call that found no server, or a failing one, until the next answer. `isLive` is true while the socket is connected. */
+export const useConnection = create(() => ({ offline: false, isLive: false }));
 
 export function setOffline(offline) {
   if (offline !== useConnection.getState().offline) useConnection.setState({ offline });

@@ -11,13 +11,13 @@ export const accountPrefix = ({ serverUrl, userId }) => `${encodeURIComponent(se
 export const familyPrefix = (session) => `${accountPrefix(session)}${session.familyId ?? 'none'}/`;
 
 /**
- * For what an area keeps in memory, in files or in the system: called on leaving, removal and sign-out.
+ * Called on leaving, removal and sign-out with `{userId, keepsQueue}`, before the stored keys go.
  * `keepsQueue` is true when the sign-in merely expired, so that unsent work and its files wait for the account's return.
  */
 export const onFamilyForgotten = forgetting.add;
 
-export async function forgetFamily(prefix, { keepsQueue = false } = {}) {
-  await forgetting.notify({ keepsQueue });
+export async function forgetFamily(prefix, { userId, keepsQueue = false }) {
+  await forgetting.notify({ userId, keepsQueue });
   await removeKeys(prefix, (key) => keepsQueue && key.includes(`/${QUEUE_FOLDER}`));
 }
 

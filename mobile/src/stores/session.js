@@ -2,7 +2,6 @@ import pick from 'lodash/pick';
 import { create } from 'zustand';
 import { DEFAULT_SERVER_URL } from '../device/defaultServer';
 import { readStored, writeStored } from '../device/storage';
-import { onOtherTabWrite } from '../device/tabs';
 import { readToken, removeToken, writeToken } from '../device/token';
 import { logFailure } from '../utils/logFailure';
 import { serverAddressSchema } from '../utils/serverAddress';
@@ -24,8 +23,12 @@ export const familyKey = (name) => `${familyPrefix(useSession.getState())}${name
 
 export const isInFamily = (session = useSession.getState()) => Boolean(session.userId && session.familyId);
 
+/** Calls `listener(session, before)` as the account or its family changes, until the returned function is called. */
+export const onFamilyChange = (listener) =>
+  useSession.subscribe((session, before) => familyScope(session) !== familyScope(before) && listener(session, before));
+
 let restoring;
-let lastAccountPrefix;
+let lastAccount;
 
 function update(changes) {
   useSession.setState(changes);
@@ -47,7 +50,7 @@ export function restoreSession() {
   return restoring;
 }
 
-onOtherTabWrite((key) => key === KEY && readSession().catch(logFailure('follow another tab')));
+export const followSessionWrite = (key) => key === KEY && readSession().catch(logFailure('follow another tab'));
 
 /** Rejects while the keychain is locked, which means "try later" and never "signed out". */
 export async function sessionToken() {
@@ -69,9 +72,9 @@ export async function startSession({ token, user }) {
 async function close({ keepsQueue }) {
   const session = useSession.getState();
   // Signing out or deleting the account can be overtaken by a 401, and must still clear the queue which that kept.
-  if (session.userId) lastAccountPrefix = accountPrefix(session);
+  if (session.userId) lastAccount = pick(session, 'serverUrl', 'userId');
   await Promise.all([update(SIGNED_OUT), removeToken()]);
-  if (lastAccountPrefix) await forgetFamily(lastAccountPrefix, { keepsQueue });
+  if (lastAccount) await forgetFamily(accountPrefix(lastAccount), { userId: lastAccount.userId, keepsQueue });
 }
 
 /** Signs out on this phone and clears all that it holds of the family, unsent work included. */
@@ -87,7 +90,7 @@ export async function setFamilyId(familyId) {
   const before = useSession.getState();
   if (!before.userId || before.familyId === familyId) return;
   await update({ familyId, consentDue: familyId !== null && before.familyId !== undefined });
-  if (before.familyId) await forgetFamily(familyPrefix(before));
+  if (before.familyId) await forgetFamily(familyPrefix(before), { userId: before.userId });
   else await forgetOtherFamilies({ ...before, familyId });
 }
 

@@ -1,8 +1,7 @@
 import { create } from 'zustand';
 import { readStored, writeStored } from '../device/storage';
-import { onOtherTabWrite } from '../device/tabs';
 import { logFailure } from '../utils/logFailure';
-import { familyKey, familyScope, isInFamily, useSession } from './session';
+import { familyKey, familyScope, isInFamily } from './session';
 
 const KEY = 'sharing';
 
@@ -36,14 +35,13 @@ export async function saveSharing({ shareLocation, reporting }) {
   await writeStored(familyKey(KEY), { shareLocation, reporting });
 }
 
-onOtherTabWrite((key) => {
+export function followSharingWrite(key) {
   if (key !== familyKey(KEY)) return;
   loadedScope = undefined;
   restoreSharing().catch(logFailure('follow another tab'));
-});
+}
 
-useSession.subscribe((session, before) => {
-  if (familyScope(session) === familyScope(before)) return;
+export function resetSharing() {
   loadedScope = undefined;
   useSharingState.setState(NOTHING_KNOWN);
-});
+}

@@ -4,7 +4,6 @@ import { useEffect } from 'react';
 import { create } from 'zustand';
 import { releaseUpload } from '../api/media';
 import { readManyStored, removeStored, storedKeys, writeStored } from '../device/storage';
-import { onFamilyForgotten } from '../stores/familyStorage';
 import { familyKey, familyScope, isInFamily, useSession } from '../stores/session';
 import { logFailure } from '../utils/logFailure';
 import { withLock } from '../utils/withLock';
@@ -44,8 +43,6 @@ export const loadDrafts = () =>
   });
 
 export const forgetDrafts = () => useDraftStore.setState(EMPTY);
-
-onFamilyForgotten(forgetDrafts);
 
 export const getDraft = (name) => useDraftStore.getState().drafts[keyOf(name)] ?? null;
 

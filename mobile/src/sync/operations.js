@@ -1,9 +1,8 @@
 import sortBy from 'lodash/sortBy';
 import { create } from 'zustand';
 import { readManyStored, removeStored, storedKeys, writeStored } from '../device/storage';
-import { onOtherTabWrite } from '../device/tabs';
 import { QUEUE_FOLDER } from '../stores/familyStorage';
-import { familyKey, familyScope, isInFamily, useSession } from '../stores/session';
+import { familyKey, isInFamily } from '../stores/session';
 import { logFailure } from '../utils/logFailure';
 import { withLock } from '../utils/withLock';
 
@@ -75,10 +74,9 @@ export async function removeOperations(operations) {
 
 const reload = (changedKey) => loadOperations(changedKey).catch(logFailure('read the queue'));
 
-onOtherTabWrite((key) => isCurrent({ key }) && reload(key));
+export const followQueueWrite = (key) => isCurrent({ key }) && reload(key);
 
-useSession.subscribe((session, before) => {
-  if (familyScope(session) === familyScope(before)) return;
+export function resetOperations() {
   setMirror([]);
   reload();
-});
+}

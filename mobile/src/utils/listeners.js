@@ -1,6 +1,14 @@
 import { logFailure } from './logFailure';
 
-/** A set of listeners. `notify` waits for them all, and one that fails does not stop the others. */
+/** Waits for all the `handlers`. One that fails is logged, and does not stop the others. */
+export const callAll = (handlers, subject, ...details) =>
+  Promise.all(
+    handlers.map(async (handler) => handler(...details)).map((run) => run.catch(logFailure(`handle ${subject}`))),
+  );
+
+/** Joins the functions that each end a subscription into one, which ends the last first. */
+export const stopAll = (stops) => () => [...stops].reverse().forEach((stop) => stop?.());
+
 export function createListeners(subject) {
   const listeners = new Set();
   return {
@@ -8,11 +16,6 @@ export function createListeners(subject) {
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
-    notify: (...details) =>
-      Promise.all(
-        [...listeners]
-          .map(async (listener) => listener(...details))
-          .map((run) => run.catch(logFailure(`handle ${subject}`))),
-      ),
+    notify: (...details) => callAll([...listeners], subject, ...details),
   };
 }

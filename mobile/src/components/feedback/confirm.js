@@ -1,19 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView } from 'react-native';
 import { styled } from 'styled-components/native';
-import { create } from 'zustand';
+import { askToConfirm, useQuestion } from '../../stores/question';
 import { corner, space } from '../../theme';
 import { Button } from '../controls/Button';
 import { Txt } from '../content/Txt';
 import { showFailure } from './toast';
 
-const useQuestion = create(() => ({ question: null }));
-
-/** Asks `{title, message, confirmLabel, cancelLabel, danger}` in the app's own dialog, and resolves to true or false. */
-export function askToConfirm(question) {
-  useQuestion.getState().question?.resolve(false);
-  return new Promise((resolve) => useQuestion.setState({ question: { ...question, resolve } }));
-}
+export { askToConfirm };
 
 /** Asks a question made of the true `sentences`, and on a yes does the `step`, showing any failure. */
 export async function confirmThen({ sentences, ...question }, step) {

@@ -4,28 +4,12 @@ import { useContext, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMembers } from '../../api/status';
 import { showToast } from '../../components/feedback/toast';
-import { isInForeground, onForeground } from '../../device/appState';
-import { startPeriodicCheck } from '../../device/background';
+import { isInForeground } from '../../device/appState';
 import { onInAppNotification, onNotificationTapped } from '../../device/notifications';
-import { collectAlerts, deliverPush, skipAlertsOnScreen } from '../../alerts/delivery';
-import { checkNotifications } from '../../alerts/permission';
-import { onCatchUp, onRealtime } from '../../sync/socket';
-import { logFailure } from '../../utils/logFailure';
+import { skipAlertsOnScreen } from '../../alerts/delivery';
 import { iconOf, routeOf } from './alertKinds';
 
 const BURST_MS = 300;
-
-const check = () => void checkNotifications().catch(logFailure('read the notification permission'));
-
-function useDelivery() {
-  useEffect(() => {
-    check();
-    collectAlerts().catch(logFailure('collect alerts'));
-    startPeriodicCheck().catch(logFailure('start the periodic check'));
-    const stops = [onForeground(check), onRealtime('push', deliverPush), onCatchUp(collectAlerts)];
-    return () => stops.forEach((stop) => stop());
-  }, []);
-}
 
 /** A tap can launch the app, and so come before there is anything to navigate. */
 function openWhenReady(navigation, route) {
@@ -41,12 +25,11 @@ function isOpenThread(navigation, data) {
   return isInForeground() && data.kind === 'message' && route?.name === 'Thread' && route.params.with === data.with;
 }
 
-/** Brings alerts to the open app, draws those that the system will not, and opens what a tapped one is about. */
+/** Draws the alerts that the system will not, and opens what a tapped one is about. */
 export function useAlerts() {
   const { t } = useTranslation();
   const navigation = useContext(NavigationContainerRefContext);
   const members = useMembers();
-  useDelivery();
 
   // One toast replaces another, so alerts that come together share one, which leads to the inbox.
   const announce = useEffectEvent((alerts) => {

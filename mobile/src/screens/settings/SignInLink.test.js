@@ -13,7 +13,6 @@ beforeAll(async () => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   server = await startServer();
   phone = await thisPhone(server);
-  await phone.app.restorePhone();
 });
 afterAll(() => {
   phone.close();

@@ -3,10 +3,8 @@ import { AlertTogglesScreen } from '../alerts/AlertTogglesScreen';
 import { ConsentScreen } from './ConsentScreen';
 import { InboxScreen } from '../alerts/InboxScreen';
 import { useAlerts } from '../alerts/useAlerts';
-import { useCapture } from './useCapture';
 
 function Runtime() {
-  useCapture();
   useAlerts();
   // Kept current, so that it can be read offline.
   useInbox();

@@ -2,10 +2,9 @@ import { iso } from '@family/rules/time/iso';
 import { ApiError, http } from '../../api/client';
 import { releaseUpload, sendUpload } from '../../api/media';
 import { logFailure } from '../../utils/logFailure';
-import { amendOperation, defineOperation, discardOperation, flushQueue, getOperations } from '../queue';
-import { onCatchUp, onRealtime } from '../socket';
+import { amendOperation, discardOperation, flushQueue, getOperations } from '../queue';
 import { ADD_IMAGE, ALL_KINDS, CHANGES, DELETE, REMOVE_IMAGE, SAVE, TICK, isFailed, operationsOn } from './kinds';
-import { onEntriesDeleted, pullChanges } from './replica';
+import { pullChanges } from './replica';
 
 /** What follows a refused creation fails with it, rather than make half an entry or be taken for a late edit. */
 function requireCreated(entryId) {
@@ -25,24 +24,6 @@ const sending = (request) => async (payload, attempt) => {
   await pullChanges();
 };
 
-defineOperation(SAVE, {
-  send: sending(({ entryId, changes, changedAt, changeId }) =>
-    http.put(`/entries/${entryId}`, { ...changes, changedAt: iso(changedAt), changeId }),
-  ),
-});
-
-defineOperation(DELETE, { send: sending(({ entryId }) => http.delete(`/entries/${entryId}`)) });
-
-defineOperation(TICK, {
-  send: sending(({ entryId, date, status, changedAt }, { id }) =>
-    http.put(`/occurrences/${entryId}`, { date, status, changedAt: iso(changedAt), changeId: id }),
-  ),
-});
-
-defineOperation(REMOVE_IMAGE, {
-  send: sending(({ entryId, key }) => http.delete(`/entries/${entryId}/images/${key}`)),
-});
-
 /** The entry must exist, and a removal must have made room, before an image can join it. */
 async function waitForChanges(entryId) {
   const isWaiting = () => !operationsOn(entryId, ...CHANGES).every(isFailed);
@@ -58,24 +39,35 @@ const uploadAndAttach = sending(async (payload, { id, signal, onProgress }) => {
   await http.put(`/entries/${payload.entryId}/images/${payload.key}`, {}, { signal });
 });
 
-defineOperation(ADD_IMAGE, {
-  lane: 'uploads',
-  async send(payload, attempt) {
-    await waitForChanges(payload.entryId);
-    await uploadAndAttach(payload, attempt);
-    await releaseUpload(payload.key);
+export const ENTRY_OPERATIONS = {
+  [SAVE]: {
+    send: sending(({ entryId, changes, changedAt, changeId }) =>
+      http.put(`/entries/${entryId}`, { ...changes, changedAt: iso(changedAt), changeId }),
+    ),
   },
-  onDiscard: ({ key }) => releaseUpload(key),
-});
+  [DELETE]: { send: sending(({ entryId }) => http.delete(`/entries/${entryId}`)) },
+  [TICK]: {
+    send: sending(({ entryId, date, status, changedAt }, { id }) =>
+      http.put(`/occurrences/${entryId}`, { date, status, changedAt: iso(changedAt), changeId: id }),
+    ),
+  },
+  [REMOVE_IMAGE]: { send: sending(({ entryId, key }) => http.delete(`/entries/${entryId}/images/${key}`)) },
+  [ADD_IMAGE]: {
+    lane: 'uploads',
+    async send(payload, attempt) {
+      await waitForChanges(payload.entryId);
+      await uploadAndAttach(payload, attempt);
+      await releaseUpload(payload.key);
+    },
+    onDiscard: ({ key }) => releaseUpload(key),
+  },
+};
 
-onEntriesDeleted(async (ids) => {
-  const moot = getOperations(...ALL_KINDS).filter(({ payload }) => ids.includes(payload.entryId));
+export async function discardMootOperations(deletedIds) {
+  const moot = getOperations(...ALL_KINDS).filter(({ payload }) => deletedIds.includes(payload.entryId));
   for (const { id } of moot) await discardOperation(id);
-});
+}
 
 /** Having no network is no fault: the banner says so, and its return sets off a catch-up. */
 export const refreshEntries = () =>
   pullChanges().catch((error) => error.isTemporary || logFailure('fetch the entries')(error));
-
-onCatchUp(refreshEntries);
-onRealtime('changed', ({ topics }) => topics.includes('entries') && refreshEntries());

@@ -2,8 +2,7 @@ import groupBy from 'lodash/groupBy';
 import keyBy from 'lodash/keyBy';
 import { create } from 'zustand';
 import { http } from '../../api/client';
-import { onFamilyForgotten } from '../../stores/familyStorage';
-import { familyScope, isInFamily, useSession } from '../../stores/session';
+import { isInFamily, useSession } from '../../stores/session';
 import { createListeners } from '../../utils/listeners';
 import { logFailure } from '../../utils/logFailure';
 import { withLock } from '../../utils/withLock';
@@ -97,10 +96,9 @@ export function pullChanges() {
   return nextPull;
 }
 
-useSession.subscribe((session, before) => {
-  if (familyScope(session) === familyScope(before)) return;
+export function resetReplica() {
   era += 1;
   useReplica.setState(EMPTY);
-});
+}
 
-onFamilyForgotten(() => removeOtherJournals(journalOf(useSession.getState())));
+export const eraseOtherReplicas = () => removeOtherJournals(journalOf(useSession.getState()));

@@ -1,26 +1,21 @@
 import { paceOf, quietSince } from '@family/rules/location/capture';
 import isEqual from 'lodash/isEqual';
-import { http } from '../../api/client';
 import { isInForeground } from '../../device/appState';
 import { setFences, startTracking, stopTracking } from '../../device/background';
 import { readLocationAccess } from '../../device/locationAccess';
 import { useSharingState } from '../../stores/sharing';
 import { withLock } from '../../utils/withLock';
 import { serverNow } from '../clock';
-import { defineOperation, enqueue } from '../queue';
-import { isSharingHere, LOCATION_LANE } from './choice';
-import { fencesFor } from './fences';
-import { changeTrack, readTrack } from './track';
-
-export const ISSUE = 'sharing.issue';
-
-defineOperation(ISSUE, { lane: LOCATION_LANE, send: (device) => http.put('/me/device', device) });
+import { enqueue } from '../queue';
+import { isSharingHere, ISSUE } from './choice';
+import { fencesFor, refreshSpotFences } from './fences';
+import { changeCaptureState, readCaptureState } from './captureState';
 
 const reportIssue = (issue) =>
-  changeTrack(async (track) => {
-    if (track.issue === issue || !isSharingHere()) return;
+  changeCaptureState(async (state) => {
+    if (state.issue === issue || !isSharingHere()) return;
     await enqueue(ISSUE, { issue });
-    return { ...track, issue, issueAt: serverNow() };
+    return { ...state, issue, issueAt: serverNow() };
   });
 
 async function arm({ afresh }) {
@@ -28,10 +23,10 @@ async function arm({ afresh }) {
   if (!isEqual(access, useSharingState.getState().access)) useSharingState.setState({ access });
   await reportIssue(access.issue);
 
-  const track = await readTrack();
-  const pace = isSharingHere() && access.canLocateInBackground ? paceOf(track, serverNow()) : null;
+  const state = await readCaptureState();
+  const pace = isSharingHere() && access.canLocateInBackground ? paceOf(state, serverNow()) : null;
   if (afresh) {
-    const since = pace && quietSince(track, serverNow());
+    const since = pace && quietSince(state, serverNow());
     useSharingState.setState({ quietSince: since });
     // A task can be dead while the system calls it started. In the background it is only started again, as stopping
     // it would cost Android its foreground service.
@@ -44,7 +39,7 @@ async function arm({ afresh }) {
   else if (!awaitsServices) await stopTracking();
 
   // Geofences need a precise position.
-  await setFences(pace && access.issue !== 'approximate' ? await fencesFor(track, pace) : [], { afresh });
+  await setFences(pace && access.issue !== 'approximate' ? await fencesFor(state, pace) : [], { afresh });
 }
 
 /** Makes the system's tracking match the switch, the permissions and the member's pace. Safe to call at any time. */
@@ -52,3 +47,10 @@ export const armCapture = () => withLock('arming', () => arm({ afresh: false }))
 
 /** The same, trusting nothing that was set up before. On opening, this also brings back Android's foreground service. */
 export const rearmCapture = () => withLock('arming', () => arm({ afresh: true }));
+
+/** Fetches the spots afresh, if this device has geofences to set. */
+export async function refreshFences() {
+  if (!isSharingHere() || !(await readLocationAccess()).canLocateInBackground) return;
+  await refreshSpotFences();
+  await armCapture();
+}

@@ -5,6 +5,7 @@ import { getOperations, useOperations } from '../queue';
 /** The switch, the points and the device's issue keep their order, and never wait for an entry or an image. */
 export const LOCATION_LANE = 'location';
 export const SWITCH = 'sharing.switch';
+export const ISSUE = 'sharing.issue';
 
 /** A flip of the switch that is still in the queue counts at once, online or not. */
 function choiceOf({ shareLocation, reporting }, flips) {

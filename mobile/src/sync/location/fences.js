@@ -1,7 +1,7 @@
 import { metresBetween } from '@family/rules/location/geo';
 import pick from 'lodash/pick';
 import sortBy from 'lodash/sortBy';
-import { http } from '../../api/client';
+import { fetchSpots } from '../../api/sharing';
 import { readStored, writeStored } from '../../device/storage';
 import { familyKey, useSession } from '../../stores/session';
 
@@ -14,7 +14,7 @@ const REST_RADIUS_M = 150;
 export async function refreshSpotFences() {
   const { userId } = useSession.getState();
   const key = familyKey(KEY);
-  const { spots } = (await http.get('/spots')).data;
+  const spots = await fetchSpots();
   const watching = spots.filter(({ watchedUserIds }) => watchedUserIds?.includes(userId) ?? true);
   const circles = watching.map((spot) => pick(spot, 'id', 'lat', 'lng', 'radiusM'));
   if (key === familyKey(KEY)) await writeStored(key, circles);

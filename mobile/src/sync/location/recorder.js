@@ -7,7 +7,7 @@ import { readClock, serverNow } from '../clock';
 import { loadOperations } from '../operations';
 import { bufferPoints } from './buffer';
 import { isSharingHere } from './choice';
-import { changeTrack } from './track';
+import { changeCaptureState } from './captureState';
 
 /** Passes the device's fixes through the capture rule, and resolves once the points that it keeps are on disk. */
 export async function recordFixes(fixes, options) {
@@ -15,17 +15,36 @@ export async function recordFixes(fixes, options) {
     ...place,
     recordedAt: correctFixTime(stamp, Date.now(), readClock().offset),
   }));
-  await changeTrack(async (before) => {
+  await changeCaptureState(async (before) => {
     // Another tab may have just changed the switch or the buffer.
     await loadOperations();
     if (!isSharingHere()) return;
-    const { points, track } = filterFixes(before, timed, serverNow(), options);
+    const { points, state } = filterFixes(before, timed, serverNow(), options);
     if (points.length > 0) {
       const batteryPct = await readBatteryPct().catch(logFailure('read the battery'));
       await bufferPoints(points.map((point) => ({ ...point, batteryPct })));
     }
-    return track;
+    return state;
   });
+}
+
+const MOST_UNSAVED = 5000;
+
+// The system hands over each fix once, so those that could not reach the disk wait here for the next run.
+let unsaved = [];
+
+export const forgetUnsavedFixes = () => void (unsaved = []);
+
+/** Records a background task's fixes once the app has `started`, or holds them if either fails. */
+export async function recordOrHold(fixes, started) {
+  const batch = [...unsaved.splice(0), ...fixes];
+  try {
+    await started;
+    await recordFixes(batch);
+  } catch (error) {
+    unsaved = [...batch, ...unsaved].slice(-MOST_UNSAVED);
+    logFailure('save fixes')(error);
+  }
 }
 
 let taking;

@@ -1,20 +1,17 @@
 import { iso } from '@family/rules/time/iso';
-import { onMe, updateMe } from '../../api/me';
 import { askForLocation, readLocationAccess } from '../../device/locationAccess';
 import { saveSharing } from '../../stores/sharing';
 import { logFailure } from '../../utils/logFailure';
 import { serverNow } from '../clock';
-import { defineOperation, discardOperation, flushQueue, getOperations, saveOperation } from '../queue';
-import { armCapture, ISSUE } from './arming';
+import { discardOperation, flushQueue, getOperations, saveOperation } from '../queue';
+import { armCapture } from './arming';
 import { discardBuffer } from './buffer';
-import { isSharingHere, LOCATION_LANE, SWITCH } from './choice';
-import { changeTrack } from './track';
-
-defineOperation(SWITCH, { lane: LOCATION_LANE, stepsAside: false, send: (change) => updateMe(change) });
+import { ISSUE, isSharingHere, LOCATION_LANE, SWITCH } from './choice';
+import { changeCaptureState } from './captureState';
 
 /** Takes effect on this device at once, online or not. Turning it on makes this the member's one reporting device. */
 export async function setSharing(shareLocation) {
-  await changeTrack(async () => {
+  await changeCaptureState(async () => {
     const since = serverNow();
     const overtaken = getOperations(SWITCH, ISSUE).filter(({ status }) => !shareLocation || status === 'failed');
     await saveOperation(SWITCH, { shareLocation, changedAt: iso(since) });
@@ -34,9 +31,9 @@ export async function shareFromHere() {
   await armCapture();
 }
 
-// The member may have switched off, or moved sharing, on another device.
-onMe(async ({ user }) => {
+/** Takes what the server says, as the member may have switched off, or moved sharing, on another device. */
+export async function adoptSharing({ user }) {
   await saveSharing(user);
   if (!isSharingHere()) await discardBuffer();
   await armCapture();
-});
+}

@@ -4,7 +4,7 @@ import { cancelOnServer, postReadMark, putMessage } from '../../api/messages';
 import { newId } from '../../device/ids';
 import { useSession } from '../../stores/session';
 import { serverNow } from '../clock';
-import { defineOperation, discardOperation, enqueue, getOperations } from '../queue';
+import { discardOperation, enqueue, getOperations } from '../queue';
 
 export const SEND = 'message.send';
 export const READ = 'message.read';
@@ -17,23 +17,23 @@ function unlessMissing(error) {
   if (error.status !== 404) throw error;
 }
 
-defineOperation(SEND, {
-  lane,
-  async send(message, { signal }) {
-    if (message.audioKey) await sendUpload(message.audioKey, { signal });
-    await putMessage(message, signal);
-    await releaseClip(message);
+export const MESSAGE_OPERATIONS = {
+  [SEND]: {
+    lane,
+    async send(message, { signal }) {
+      if (message.audioKey) await sendUpload(message.audioKey, { signal });
+      await putMessage(message, signal);
+      await releaseClip(message);
+    },
+    onDiscard: releaseClip,
   },
-  onDiscard: releaseClip,
-});
-
-defineOperation(CANCEL, {
-  lane,
-  // If it went out after all, the thread shows it.
-  send: (message) => cancelOnServer(message).catch((error) => error.code === 'already_sent' || unlessMissing(error)),
-});
-
-defineOperation(READ, { lane, send: ({ messageId }) => postReadMark(messageId).catch(unlessMissing) });
+  [CANCEL]: {
+    lane,
+    // If it went out after all, the thread shows it.
+    send: (message) => cancelOnServer(message).catch((error) => error.code === 'already_sent' || unlessMissing(error)),
+  },
+  [READ]: { lane, send: ({ messageId }) => postReadMark(messageId).catch(unlessMissing) },
+};
 
 /** `timing` is `{sendAt, chosenAt}` for a message that is to go out later. */
 const queueMessage = (recipientId, content, timing) =>

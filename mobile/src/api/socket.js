@@ -1,27 +1,13 @@
 import { SECOND } from '@family/rules/time/durations';
-import memoize from 'lodash/memoize';
 import { io } from 'socket.io-client';
 import { expireSession, sessionToken, useSession } from '../stores/session';
-import { backoffMs } from '../utils/backoff';
-import { createListeners } from '../utils/listeners';
 import { logFailure } from '../utils/logFailure';
+import { createRetryTimer } from '../utils/retryTimer';
 
-const listenersOf = memoize((event) => createListeners(`"${event}"`));
-const catchUps = createListeners('catching up');
-
-/** Listens to one of the server's events, across reconnections, until the returned function is called. */
-export const onRealtime = (event, handler) => listenersOf(event).add(handler);
-
-/** Called whenever events may have been missed: on connecting, on reconnecting and on coming to the front. */
-export const onCatchUp = catchUps.add;
-export const catchUp = catchUps.notify;
-
-/** `onLost` is called when the connection drops or cannot be made. */
-export function openSocket({ onLost }) {
+/** `onEvent(name, payload)` hears the server. `onLost` is called when the connection drops or cannot be made. */
+export function openSocket({ onEvent, onConnect, onLost }) {
   const [, origin, basePath] = /^(\w+:\/\/[^/]+)(.*)$/.exec(useSession.getState().serverUrl);
   let token;
-  let retry;
-  let refusals = 0;
 
   const socket = io(origin, {
     path: `${basePath}/socket.io`,
@@ -31,18 +17,19 @@ export function openSocket({ onLost }) {
     // A locked keychain leaves the handshake unanswered, so the server drops it and it is tried again.
     auth: (answer) => sessionToken().then((read) => answer({ token: (token = read) }), logFailure('read the keychain')),
   });
+  const reconnection = createRetryTimer(() => socket.connect());
 
   // Socket.IO reconnects by itself only after a network failure, not after the server has ended or refused it.
   function recover() {
     onLost();
-    clearTimeout(retry);
-    if (!socket.active) retry = setTimeout(() => socket.connect(), backoffMs(refusals++));
+    if (socket.active) reconnection.cancel();
+    else reconnection.schedule();
   }
 
-  socket.onAny((event, payload) => listenersOf(event).notify(payload));
+  socket.onAny(onEvent);
   socket.on('connect', () => {
-    refusals = 0;
-    catchUp();
+    reconnection.reset();
+    onConnect();
   });
   socket.on('disconnect', recover);
   socket.on('connect_error', ({ message }) =>
@@ -55,7 +42,7 @@ export function openSocket({ onLost }) {
       if (!socket.connected) socket.disconnect().connect();
     },
     close() {
-      clearTimeout(retry);
+      reconnection.cancel();
       socket.offAny();
       socket.off();
       socket.disconnect();

@@ -4,7 +4,7 @@ import { t } from '../i18n';
 import { useSession } from '../stores/session';
 
 /** Says why the family's screens have gone, since a member who is removed did nothing to cause it. */
-export function useFarewell() {
+export function useRemovalToast() {
   useEffect(
     () =>
       useSession.subscribe(({ userId, familyId }, before) => {

@@ -2,16 +2,17 @@ import { readStored, writeStored } from '../../device/storage';
 import { exclusively } from '../../device/tabs';
 import { familyKey, isInFamily } from '../../stores/session';
 
+// The name that release 1.0 stored it under.
 const KEY = 'track';
 
 /** What the capture rule remembers between fixes, and the device's issue as last reported. */
-export const readTrack = async () => (await readStored(familyKey(KEY))) ?? {};
+export const readCaptureState = async () => (await readStored(familyKey(KEY))) ?? {};
 
-/** The screen, the background task and other tabs all record, so they take turns to change the track and the buffer. */
-export const changeTrack = (change) =>
+/** The screen, the background task and other tabs all record, so they take turns to change the state and the buffer. */
+export const changeCaptureState = (change) =>
   exclusively(KEY, async () => {
     const key = familyKey(KEY);
-    const before = await readTrack();
+    const before = await readCaptureState();
     const after = (await change(before)) ?? before;
     if (after !== before && isInFamily() && key === familyKey(KEY)) await writeStored(key, after);
   });

@@ -14,9 +14,8 @@ const METRES_A_MINUTE = 125;
 
 const loadRuntime = () => ({
   ...require('../device/background'),
-  ...require('../alerts/delivery'),
-  ...require('./location/arming'),
-  ...require('./location/fences'),
+  ...require('../sync/location/arming'),
+  ...require('../sync/location/fences'),
 });
 
 let server, time, kid, mum, kidsPhone, mumsPhone, midnight;
@@ -81,10 +80,7 @@ afterAll(async () => {
 
 test("a child's whole day reaches the parent's phone as exactly the right alerts", async () => {
   // Mum has the app open, so alerts come by socket.
-  mumsPhone.app.onRealtime('push', mumsPhone.app.deliverPush);
-  const connected = new Promise((resolve) => mumsPhone.app.onCatchUp(resolve));
-  mumsPhone.goLive();
-  await connected;
+  await mumsPhone.goLive();
 
   // At home: no alert, a point at least every 10 minutes, and the satellite receiver off.
   await flipSwitch(true);

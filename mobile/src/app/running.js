@@ -1,0 +1,65 @@
+import { watchNotificationPermission } from '../alerts/permission';
+import { watchMe } from '../api/me';
+import { persistQueries, restoreQueries } from '../api/queryClient';
+import { onForeground } from '../device/appState';
+import { startPeriodicCheck } from '../device/background';
+import { isInFamily, onFamilyChange, useSession } from '../stores/session';
+import { loadDrafts } from '../sync/drafts';
+import { captureWhileOpen } from '../sync/location/foreground';
+import { stopAll } from '../utils/listeners';
+import { logFailure } from '../utils/logFailure';
+import { stayInSync } from './live';
+import { startApp } from './start';
+
+// Each part is started in order for a member of a family, and may return a function that stops it.
+
+/** For as long as the app's code runs, screen or none. */
+const LIVE_PARTS = [watchMe, stayInSync];
+
+/** Only while there is a screen. */
+const SCREEN_PARTS = [
+  captureWhileOpen,
+  watchNotificationPermission,
+  () => void loadDrafts(),
+  () => void startPeriodicCheck().catch(logFailure('start the periodic check')),
+];
+
+/** Runs `parts` for each family that the phone is in, until the returned function is called. */
+function runForEachFamily(parts) {
+  let stopParts;
+  function restart() {
+    stopParts?.();
+    stopParts = isInFamily() ? stopAll(parts.map((start) => start())) : undefined;
+  }
+  restart();
+  return stopAll([() => stopParts?.(), onFamilyChange(restart)]);
+}
+
+const holders = new Set();
+let stopLiveParts;
+
+/** Keeps the live parts running until every `holder` has called the function that it was given. */
+export function stayLive(holder) {
+  if (holders.size === 0) stopLiveParts = runForEachFamily(LIVE_PARTS);
+  holders.add(holder);
+  return () => holders.delete(holder) && holders.size === 0 && stopLiveParts();
+}
+
+const tryToStart = () => startApp().catch(logFailure("read the phone's storage"));
+
+/** Loads what the screens show first. Never rejects. */
+export async function prepareScreens() {
+  await tryToStart();
+  await restoreQueries().catch(logFailure('read the saved cache'));
+  if (useSession.getState().status === 'starting') useSession.setState({ status: 'signedOut' });
+}
+
+/** Runs all that an open app does, until the returned function is called. */
+export const runWithScreens = () =>
+  stopAll([
+    // iOS can launch the app before the first unlock, when nothing can be read yet.
+    onForeground(tryToStart),
+    persistQueries(),
+    stayLive('screens'),
+    runForEachFamily(SCREEN_PARTS),
+  ]);
