@@ -15,6 +15,7 @@ const settings = object({
     .trim()
     .matches(/^postgres(ql)?:\/\//, '${path} must start with postgres://'),
   BILLING: string().trim().lowercase().oneOf(['stores', 'local']).default('stores'),
+  SIGN_UP: string().trim().lowercase().oneOf(['open', 'invite']).default('open'),
   RATE_LIMIT_FACTOR: amount().positive().default(1),
   TRUSTED_PROXIES: string().trim(),
   MAP_TILE_URL: webAddress(),
@@ -35,6 +36,7 @@ export function readConfig(environment = process.env) {
     dataDir: resolve(env.DATA_DIR),
     databaseUrl: env.DATABASE_URL,
     billing: env.BILLING,
+    signUp: env.SIGN_UP,
     stores: readStoresConfig(given),
     mail: readMailConfig(given),
     rateLimitFactor: env.RATE_LIMIT_FACTOR,

@@ -14,8 +14,8 @@ export const noFamily = () => new HttpError(403, 'no_family', 'Create or join a 
 export const notFound = (message = 'Not found') => new HttpError(404, 'not_found', message);
 export const conflict = (code, message, field) => new HttpError(409, code, message, field && { [field]: message });
 export const tooLarge = (message) => new HttpError(413, 'too_large', message);
-export const tooFast = (message = 'Too many requests. Try again in a minute') =>
-  new HttpError(429, 'too_fast', message);
+export const tooFast = (message = 'Too many requests. Try again in a minute', waitS) =>
+  Object.assign(new HttpError(429, 'too_fast', message), { waitS });
 export const unavailable = (message = 'The server is busy. Try again soon') =>
   new HttpError(503, 'unavailable', message);
 export const clockBehind = () =>

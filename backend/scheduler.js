@@ -4,7 +4,7 @@ import { jobs as billingJobs } from './services/billing/billing.js';
 import { cleanUp } from './services/upkeep/cleanup.js';
 import { jobs as entryJobs } from './services/entries/jobs.js';
 import { jobs as messageJobs } from './services/messages/jobs.js';
-import { jobs as linkJobs } from './services/accounts/signInLinks.js';
+import { jobs as linkJobs } from './services/accounts/linkMail.js';
 import { rewindTimers, runDueTimers } from './services/timers/runner.js';
 
 // Every process runs every job, so each job claims its work in a transaction.

@@ -178,5 +178,5 @@ test('the invite is copied where a browser has no share sheet', async (t) => {
   assert.equal(await clipboard(), a.inviteCode);
   await tap(page, 'Share invite');
   await see(page, 'Invite copied');
-  assert.ok((await clipboard()).endsWith(`${server.url}/join?code=${a.inviteCode}`));
+  assert.ok((await clipboard()).includes(`${server.url}/join?code=${a.inviteCode}&key=`));
 });

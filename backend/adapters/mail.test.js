@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import { MINUTE } from '@family/rules/time/durations';
 import { readConfig } from '../config.js';
-import { dropLapsedLinks } from '../services/accounts/signInLinks.js';
+import { dropLapsedLinks } from '../services/accounts/linkMail.js';
 import { linkIn } from '../testing/mailbox.js';
 import { startTestApp } from '../testing/testApp.js';
 import { until } from '../testing/until.js';

@@ -6,5 +6,5 @@ export const createLocalPushSender = ({ db, log, realtime }) => ({
     log.info({ userIds, notificationId, kind: data.kind }, 'push');
     realtime.toUsers(userIds, 'push', { id: notificationId, title, body, data, createdAt, read: false });
   },
-  registerToken: (userId, token) => db.write((tx) => savePushToken(tx, userId, token)),
+  registerToken: (userId, token, sessionId) => db.write((tx) => savePushToken(tx, { token, userId, sessionId })),
 });

@@ -10,7 +10,8 @@ function toHttpError(error) {
   return new HttpError(500, 'internal', 'Something went wrong on the server');
 }
 
-export function sendHttpError(reply, { status, code, message, fields }) {
+export function sendHttpError(reply, { status, code, message, fields, waitS }) {
+  if (waitS) reply.header('retry-after', waitS);
   if (status === 503) reply.header('retry-after', 5);
   return reply.code(status).send({ error: { code, message, fields } });
 }

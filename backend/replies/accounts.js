@@ -6,10 +6,23 @@ import { Enum, Id, Instant, Nullable } from './common.js';
 
 export const Color = Enum(MEMBER_COLORS, { title: 'Color' });
 
+export const profile = {
+  id: Id,
+  nickname: Type.String(),
+  color: Color,
+  character: Type.Integer(),
+  phoneNumber: Nullable(Type.String()),
+  hasPhone: Type.Boolean(),
+  hasAddress: Type.Boolean(),
+};
+
+export const OneProfile = Type.Object({ member: Type.Object(profile) }, { title: 'OneProfile' });
+
 const User = Type.Object(
   {
-    id: Id,
-    email: Type.String(),
+    ...profile,
+    email: Nullable(Type.String()),
+    pairedAt: Nullable(Instant),
     nickname: Nullable(Type.String()),
     color: Nullable(Color),
     character: Nullable(Type.Integer()),
@@ -29,6 +42,7 @@ const Family = Type.Object(
     organiserId: Id,
     inviteCode: Nullable(Type.String()),
     plan: Subscription,
+    createdAt: Instant,
   },
   { title: 'Family' },
 );
@@ -37,10 +51,33 @@ export const Me = Type.Object({ user: User, family: Nullable(Family) }, { title:
 export const SignedIn = Type.Object({ token: Type.String(), ...Me.properties }, { title: 'SignedIn' });
 
 export const LinkRequested = Type.Object({ delivery: Enum(['mail', 'operator']) });
-export const LinkPreview = Type.Object({ email: Type.String(), asksPassword: Type.Boolean() });
+export const LinkPreview = Type.Object({
+  email: Type.String(),
+  asksPassword: Type.Boolean(),
+  askedBy: Type.Optional(Type.Object({ deviceName: Nullable(Type.String()) })),
+  needsInvite: Type.Optional(Type.Boolean()),
+});
 
-export const Invite = Type.Object(
+export const SignInList = Type.Object({
+  signIns: Type.Array(
+    Type.Object({
+      id: Id,
+      deviceName: Nullable(Type.String()),
+      lastUsedAt: Instant,
+      isCurrent: Type.Boolean(),
+      isSharing: Type.Boolean(),
+    }),
+  ),
+});
+
+export const PairingPreview = Type.Object({
+  familyName: Type.String(),
+  member: Type.Pick(Type.Object(profile), ['nickname', 'color', 'character']),
+  replacesPhone: Type.Boolean(),
+});
+
+export const ShownCode = Type.Object(
   { code: Type.String(), expiresAt: Instant, link: Type.String() },
-  { title: 'Invite' },
+  { title: 'ShownCode' },
 );
 export const FamilyPreview = Type.Object({ name: Type.String(), takenColors: Type.Array(Color) });

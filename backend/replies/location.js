@@ -1,6 +1,6 @@
 import { DEVICE_ISSUES } from '@family/rules/accounts/accountSchemas';
 import { Type } from '@sinclair/typebox';
-import { Color } from './accounts.js';
+import { profile } from './accounts.js';
 import { Alert } from './alerts.js';
 import { Cursor, Enum, Id, Instant, Nullable, coordinates } from './common.js';
 
@@ -24,10 +24,7 @@ const SpotEvent = Type.Object(
 
 const Member = Type.Object(
   {
-    id: Id,
-    nickname: Type.String(),
-    color: Color,
-    character: Type.Integer(),
+    ...profile,
     shareLocation: Type.Boolean(),
     location: Nullable(Type.Object({ ...Point.properties, batteryPct: Nullable(Type.Integer()) })),
     placeName: Nullable(Type.String()),

@@ -1,8 +1,10 @@
 import { signInSchema, signUpSchema } from '@family/rules/accounts/accountSchemas';
-import { SignedIn } from '../replies/accounts.js';
+import { inviteSchema } from '@family/rules/accounts/familySchemas';
+import { FamilyPreview, SignedIn } from '../replies/accounts.js';
 import { NoContent } from '../replies/common.js';
 import { signIn, signUp } from '../services/accounts/accounts.js';
-import { signOut } from '../services/accounts/sessions.js';
+import { endSignIn } from '../services/accounts/signIns.js';
+import { previewFamily } from '../services/families/invites.js';
 
 const config = { access: 'public', perMinute: 20 };
 
@@ -10,7 +12,7 @@ export default async function authRoutes(api, { context }) {
   api.post(
     '/auth/sign-up',
     { config, schema: { summary: 'Create an account', body: signUpSchema, response: { 201: SignedIn } } },
-    async ({ body }, reply) => reply.code(201).send(await signUp(context, body)),
+    async ({ body, ip }, reply) => reply.code(201).send(await signUp(context, body, ip)),
   );
 
   api.post(
@@ -20,10 +22,23 @@ export default async function authRoutes(api, { context }) {
   );
 
   api.post(
+    '/auth/invite',
+    {
+      config,
+      schema: {
+        summary: 'Check an invite before making an account',
+        body: inviteSchema,
+        response: { 200: FamilyPreview },
+      },
+    },
+    ({ body, ip }) => previewFamily(context, body, { address: ip }),
+  );
+
+  api.post(
     '/auth/sign-out',
     { config: { access: 'user' }, schema: { summary: 'End this sign-in', response: { 204: NoContent } } },
     async ({ user }, reply) => {
-      await signOut(context, user);
+      await endSignIn(context, user, user.session.id);
       return reply.code(204).send();
     },
   );

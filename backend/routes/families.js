@@ -4,7 +4,7 @@ import {
   inviteSchema,
   joinFamilySchema,
 } from '@family/rules/accounts/familySchemas';
-import { FamilyPreview, Invite, Me } from '../replies/accounts.js';
+import { FamilyPreview, Me, ShownCode } from '../replies/accounts.js';
 import { createFamily, editFamily, joinFamily } from '../services/families/families.js';
 import { previewFamily, readInvite, renewInvite } from '../services/families/invites.js';
 
@@ -20,7 +20,7 @@ export default async function familyRoutes(api, { context }) {
   api.post(
     '/families/preview',
     { config, schema: { summary: 'See whose invite a code is', body: inviteSchema, response: { 200: FamilyPreview } } },
-    ({ user, body, ip }) => previewFamily(context, user, body.inviteCode, ip),
+    ({ user, body, ip }) => previewFamily(context, body, { userId: user.id, address: ip }),
   );
 
   api.post(
@@ -37,13 +37,13 @@ export default async function familyRoutes(api, { context }) {
 
   api.get(
     '/family/invite',
-    { schema: { summary: 'Read the invite, renewed if it has expired', response: { 200: Invite } } },
+    { schema: { summary: 'Read the invite, renewed if it has expired', response: { 200: ShownCode } } },
     ({ user }) => readInvite(context, user),
   );
 
   api.post(
     '/family/invite',
-    { schema: { summary: 'Replace the invite code', response: { 200: Invite } } },
+    { schema: { summary: 'Replace the invite code', response: { 200: ShownCode } } },
     ({ user }) => renewInvite(context, user),
   );
 }

@@ -1,6 +1,12 @@
-import { deviceSchema, meChangeSchema, pushTokenSchema } from '@family/rules/accounts/accountSchemas';
+import {
+  deviceSchema,
+  meChangeSchema,
+  newCredentialsSchema,
+  pushTokenSchema,
+} from '@family/rules/accounts/accountSchemas';
 import { Me } from '../replies/accounts.js';
 import { NoContent } from '../replies/common.js';
+import { addAddress } from '../services/accounts/accounts.js';
 import { deleteAccount } from '../services/families/leaving.js';
 import { readMe } from '../services/accounts/me.js';
 import { changeProfile, reportDeviceIssue } from '../services/accounts/profile.js';
@@ -36,6 +42,19 @@ export default async function meRoutes(api, { context }) {
   );
 
   api.put(
+    '/me/address',
+    {
+      config: { perMinute: 10 },
+      schema: {
+        summary: 'Give a paired member an address and a password',
+        body: newCredentialsSchema,
+        response: { 200: Me },
+      },
+    },
+    ({ user, body }) => addAddress(context, user, body),
+  );
+
+  api.put(
     '/me/device',
     { schema: { summary: 'Say why this phone cannot report well', body: deviceSchema, response: { 204: NoContent } } },
     async ({ user, body }, reply) => {
@@ -51,7 +70,7 @@ export default async function meRoutes(api, { context }) {
       schema: { summary: 'Register a device with the PushSender', body: pushTokenSchema, response: { 204: NoContent } },
     },
     async ({ user, body }, reply) => {
-      await context.pushSender.registerToken(user.id, body.token);
+      await context.pushSender.registerToken(user.id, body.token, user.session.id);
       return reply.code(204).send();
     },
   );

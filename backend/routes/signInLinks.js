@@ -1,8 +1,12 @@
 import { linkRequestSchema, linkSchema, redeemSchema } from '@family/rules/accounts/signInLinkSchemas';
 import { LinkPreview, LinkRequested, SignedIn } from '../replies/accounts.js';
-import { previewLink, redeemLink, requestLink } from '../services/accounts/signInLinks.js';
+import { requestLink } from '../services/accounts/linkMail.js';
+import { previewLink, redeemLink } from '../services/accounts/signInLinks.js';
+import { bearerToken } from '../services/accounts/tokens.js';
 
 const config = { access: 'public', perMinute: 20 };
+
+const callerOf = ({ ip, headers }) => ({ address: ip, heldToken: bearerToken(headers) });
 
 export default async function signInLinkRoutes(api, { context }) {
   api.post(
@@ -15,7 +19,7 @@ export default async function signInLinkRoutes(api, { context }) {
         response: { 200: LinkRequested },
       },
     },
-    ({ body, ip }) => requestLink(context, body, ip),
+    (request) => requestLink(context, request.body, callerOf(request)),
   );
 
   api.post(
@@ -28,7 +32,7 @@ export default async function signInLinkRoutes(api, { context }) {
         response: { 200: LinkPreview },
       },
     },
-    ({ body }) => previewLink(context, body),
+    ({ body, headers }) => previewLink(context, body, bearerToken(headers)),
   );
 
   api.post(
@@ -41,6 +45,6 @@ export default async function signInLinkRoutes(api, { context }) {
         response: { 200: SignedIn },
       },
     },
-    ({ body, ip }) => redeemLink(context, body, ip),
+    (request) => redeemLink(context, request.body, callerOf(request)),
   );
 }

@@ -27,7 +27,8 @@ async function addMessages({ organiser, child }) {
 
 /**
  * A family on the regular plan with one of everything. Most of it is the `child`'s, and the direct messages are between
- * the child and the `organiser`. There is also a `third` member, a `removed` one, and a `stranger` from another family.
+ * the child and the `organiser`. There is also a `third` member, a `removed` one, a `paired` one who has no address, and
+ * a `stranger` from another family.
  */
 export async function createHousehold(server) {
   const nicknames = ['Marguerite', 'Ottoline', 'Thaddeus', 'Rosalind'];
@@ -43,6 +44,7 @@ export async function createHousehold(server) {
   // So that the child's inbox holds nothing that would go with the removed member's account.
   await child.ok('PATCH', '/me', { notify: { family: false } });
   await organiser.ok('DELETE', `/members/${removed.id}`);
+  members.paired = await organiser.pair(await organiser.addMember('Peregrine'));
   const { code: inviteCode } = await organiser.ok('GET', '/family/invite');
   const readable = [
     ...['/me', '/status', '/spots', '/notifications', '/entries/changes', '/leaderboard', '/threads'],

@@ -1,18 +1,27 @@
-import { object } from 'yup';
-import { flag, instant, text, verbatim } from '../fields.js';
-import { profileFields } from './familySchemas.js';
+import { object, string } from 'yup';
+import { flag, instant, name, text, verbatim } from '../fields.js';
+import { inviteFields, profileFields } from './familySchemas.js';
 
 export const DEVICE_ISSUES = ['permission', 'foregroundOnly', 'approximate', 'servicesOff'];
 export const ALERT_TOGGLES = ['arrivals', 'departures', 'todos', 'messages', 'family', 'warnings'];
 
-const NOT_AN_ADDRESS = 'That does not look like an e-mail address';
+const MAX_ADDRESS = 254;
+export const MAX_DEVICE_NAME = 60;
 
-export const email = text('E-mail', 254)
-  .transform((value) => (typeof value === 'string' ? value.normalize('NFKC').toLowerCase() : value))
+// No sign-in link would ever reach "ann@gmail".
+const addressShape = string().email().matches(/@.+\./);
+
+// yup runs every test and transform, even after the length has failed, and these take quadratic time.
+const isShort = (value) => typeof value === 'string' && value.length <= MAX_ADDRESS;
+
+export const email = text('E-mail', MAX_ADDRESS)
+  .transform((value) => (isShort(value) ? value.normalize('NFKC').toLowerCase() : value))
   .required('Enter your e-mail address')
-  .email(NOT_AN_ADDRESS)
-  // No sign-in link would ever reach "ann@gmail".
-  .matches(/@.+\./, { message: NOT_AN_ADDRESS, excludeEmptyString: true });
+  .test(
+    'address',
+    'That does not look like an e-mail address',
+    (value) => !value || (isShort(value) && addressShape.isValidSync(value)),
+  );
 
 export const password = verbatim('Password')
   .required('Enter a password')
@@ -20,8 +29,11 @@ export const password = verbatim('Password')
 
 export const newPassword = password.min(8, 'Use at least 8 characters');
 
-export const signInSchema = object({ email, password });
-export const signUpSchema = object({ email, password: newPassword });
+export const deviceName = name('Device name', MAX_DEVICE_NAME);
+
+export const signInSchema = object({ email, password, deviceName });
+export const newCredentialsSchema = object({ email, password: newPassword });
+export const signUpSchema = newCredentialsSchema.shape({ deviceName, ...inviteFields });
 
 export const meChangeSchema = object({
   ...profileFields,

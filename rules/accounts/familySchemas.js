@@ -1,12 +1,35 @@
 import { object } from 'yup';
-import { identifier, name, timeZone, verbatim, wholeBetween } from '../fields.js';
+import { identifier, name, text, timeZone, verbatim, wholeBetween } from '../fields.js';
+import { codeKey, typedCode } from './codes.js';
 
 export const CHARACTER_COUNT = 10;
+
+const MAX_PHONE_NUMBER = 32;
+
+// A number copied from a phone's contacts comes with direction marks and unusual spaces and dashes.
+const tidyNumber = (typed) =>
+  typed
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .replace(/\p{Pd}/gu, '-')
+    .replace(/\s+/g, ' ')
+    .trim();
+
+const isDiallable = (number) => /^\+?\d{3,20}$/.test(number.replace(/[ ()./-]/g, ''));
+
+/** Kept as it was written. Left empty, it is removed. */
+const phoneNumber = text('Phone number', MAX_PHONE_NUMBER)
+  .transform((typed) =>
+    typeof typed === 'string' && typed.length <= MAX_PHONE_NUMBER ? tidyNumber(typed) || null : typed,
+  )
+  .nullable()
+  .test('number', 'Use digits, such as +44 7700 900123', (number) => typeof number !== 'string' || isDiallable(number));
 
 export const profileFields = {
   nickname: name('Nickname', 20),
   color: verbatim('Colour'),
   character: wholeBetween('Character', 0, CHARACTER_COUNT - 1),
+  phoneNumber,
 };
 
 export const profileSchema = object({
@@ -17,20 +40,21 @@ export const profileSchema = object({
 
 const familyName = name('Family name', 40);
 
-/** Any case, and any spaces or dashes that came with a pasted code. */
-const inviteCode = verbatim('Invite code')
-  .transform((value) =>
-    typeof value === 'string' ? value.normalize('NFKC').replace(/[\s-]/g, '').toUpperCase() : value,
-  )
-  .required('Enter the invite code');
+export const inviteFields = { inviteCode: typedCode('Invite code'), inviteKey: codeKey() };
+
+const invite = { ...inviteFields, inviteCode: inviteFields.inviteCode.required('Enter the invite code') };
 
 export const createFamilySchema = profileSchema.shape({
   name: familyName.required('Family name is required'),
   timeZone: timeZone().required('Time zone is required'),
 });
 
-export const inviteSchema = object({ inviteCode });
-export const joinFamilySchema = profileSchema.shape({ inviteCode });
+export const inviteSchema = object(invite);
+export const joinFamilySchema = profileSchema.shape(invite);
+
+/** With an `id` of the phone's making, a repeat adds nobody. */
+export const newMemberSchema = profileSchema.shape({ id: identifier('id').uuid('id must be a UUID') });
+export const memberChangeSchema = object(profileFields);
 
 export const familyChangeSchema = object({
   name: familyName,

@@ -1,5 +1,6 @@
 import { object } from 'yup';
-import { email, newPassword, password } from './accountSchemas.js';
+import { deviceName, email, newPassword, password } from './accountSchemas.js';
+import { inviteFields } from './familySchemas.js';
 import { MINUTE } from '../time/durations.js';
 import { flag, text } from '../fields.js';
 
@@ -11,7 +12,13 @@ const token = text('Link', 200).required('The link is incomplete');
 /** A password field that was left empty counts as not given. */
 const optional = (field) => field.transform((value) => (value === '' ? undefined : value)).optional();
 
-export const linkRequestSchema = object({ email });
+export const linkRequestSchema = object({ email, ...inviteFields });
 export const linkSchema = object({ token });
 export const linkPasswordsSchema = object({ password: optional(password), newPassword: optional(newPassword) });
-export const redeemSchema = linkPasswordsSchema.shape({ token, endPassword: flag('endPassword') });
+export const redeemSchema = linkPasswordsSchema.shape({
+  token,
+  endPassword: flag('endPassword'),
+  keepAsker: flag('keepAsker'),
+  deviceName,
+  ...inviteFields,
+});

@@ -1,15 +1,16 @@
 import { sql } from 'kysely';
 
-/** Counts one attempt, and returns how many the key's window now holds. */
+/** Counts one attempt, and returns the `count` that the key's window now holds, and when it `expiresAt`. */
 export async function countAttempt(tx, key, now, windowMs) {
-  await tx.deleteFrom('attempts').where('key', '=', key).where('expiresAt', '<=', now).execute();
-  const { count } = await tx
+  // A window that ends further off than its length was opened while the clock was ahead.
+  const isOver = (row) => row('expiresAt', '<=', now).or('expiresAt', '>', now + 2 * windowMs);
+  await tx.deleteFrom('attempts').where('key', '=', key).where(isOver).execute();
+  return tx
     .insertInto('attempts')
     .values({ key, count: 1, expiresAt: now + windowMs })
     .onConflict((conflict) => conflict.column('key').doUpdateSet({ count: sql`attempts.count + 1` }))
-    .returning('count')
+    .returning(['count', 'expiresAt'])
     .executeTakeFirst();
-  return count;
 }
 
 export const refundAttempt = (tx, key) =>

@@ -1,9 +1,7 @@
-/** A device's token belongs to whoever registered it last. */
-export const savePushToken = (tx, userId, token) =>
+/** A device's token belongs to the sign-in that registered it last, and ends with that sign-in. */
+export const savePushToken = (tx, { token, ...owner }) =>
   tx
     .insertInto('pushTokens')
-    .values({ token, userId })
-    .onConflict((conflict) => conflict.column('token').doUpdateSet({ userId }))
+    .values({ token, ...owner })
+    .onConflict((conflict) => conflict.column('token').doUpdateSet(owner))
     .execute();
-
-export const deletePushTokensOf = (tx, userId) => tx.deleteFrom('pushTokens').where('userId', '=', userId).execute();

@@ -23,6 +23,9 @@ const selectSession = preparedQuery((db, { id }) => db.selectFrom('sessions').se
 
 export const findSession = async (db, id) => (await selectSession(db, { id }))[0];
 
+export const listSessionsOf = (db, userId) =>
+  db.selectFrom('sessions').selectAll().where('userId', '=', userId).orderBy('lastUsedAt', 'desc').execute();
+
 export const updateSessions = (tx, ids, fields) =>
   tx.updateTable('sessions').set(fields).where('id', 'in', ids).execute();
 
@@ -57,6 +60,5 @@ const deleteWhere = async (tx, ...condition) =>
 
 // Each returns the ids that it deleted.
 export const deleteSession = (tx, id) => deleteWhere(tx, 'id', '=', id);
-export const deleteSessionsOf = (tx, userId) => deleteWhere(tx, 'userId', '=', userId);
 export const deleteSessionsUnusedSince = (tx, time, limit) =>
   deleteWhere(tx, 'id', 'in', tx.selectFrom('sessions').select('id').where('lastUsedAt', '<=', time).limit(limit));

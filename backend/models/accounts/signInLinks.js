@@ -22,3 +22,6 @@ export const listLapsedAddresses = (db, now) =>
 
 export const deleteExpiredLinksTo = (tx, email, now) =>
   tx.deleteFrom('signInLinks').where('email', '=', email).where('expiresAt', '<=', now).execute();
+
+export const findLiveLinkTo = (db, email, now) =>
+  db.selectFrom('signInLinks').select('id').where('email', '=', email).where('expiresAt', '>', now).executeTakeFirst();

@@ -4,8 +4,14 @@ import { preparedQuery } from '../../database/prepared.js';
 
 const ALL_ON = Object.fromEntries(ALERT_TOGGLES.map((toggle) => [toggle, true]));
 
+/** `hasPhone` is false for a member whom the organiser added, until a phone is paired for them. */
 export const toUser = (row) =>
-  row && { ...row, shareLocation: Boolean(row.shareLocation), notify: { ...ALL_ON, ...JSON.parse(row.notify) } };
+  row && {
+    ...row,
+    hasPhone: row.email !== null || row.pairedAt !== null,
+    shareLocation: Boolean(row.shareLocation),
+    notify: { ...ALL_ON, ...JSON.parse(row.notify) },
+  };
 
 const users = (db) => db.selectFrom('users').selectAll();
 
@@ -23,12 +29,12 @@ const selectMembers = preparedQuery((db, { familyId }) =>
 /** A family's members, in the order in which they joined. */
 export const listMembers = async (db, familyId) => (await selectMembers(db, { familyId })).map(toUser);
 
-/** Returns the new user, or undefined if the address is taken. */
+/** Returns the new user, or undefined if the address or the id is taken. */
 export async function insertUser(tx, fields) {
   const row = await tx
     .insertInto('users')
     .values({ notify: '{}', shareLocation: false, sharingChangedAt: 0, ...fields })
-    .onConflict((conflict) => conflict.column('email').doNothing())
+    .onConflict((conflict) => conflict.doNothing())
     .returningAll()
     .executeTakeFirst();
   return toUser(row);

@@ -9,14 +9,7 @@ const selectReaders = preparedQuery((db, { familyId }) =>
     .innerJoin('families', 'families.id', 'users.familyId')
     .leftJoin('alertChoices', 'alertChoices.userId', 'users.id')
     .select(['users.id', 'nickname', 'notify', 'choices', 'timeZone', 'planExpiresAt'])
-    .select((row) =>
-      row
-        .or([
-          row('email', 'is not', null),
-          row.exists(row.selectFrom('sessions').select('sessions.id').whereRef('sessions.userId', '=', 'users.id')),
-        ])
-        .as('hasPhone'),
-    )
+    .select((row) => row('email', 'is not', null).or('pairedAt', 'is not', null).as('hasPhone'))
     .where('users.familyId', '=', familyId)
     .orderBy('joinedAt')
     .orderBy('users.id'),

@@ -24,3 +24,5 @@ export const forgetSubscriber = (tx, userId) =>
   tx.updateTable('families').set({ planSubscriberId: null }).where('planSubscriberId', '=', userId).execute();
 
 export const deleteFamily = (tx, id) => tx.deleteFrom('families').where('id', '=', id).execute();
+
+export const hasAnyFamily = async (db) => Boolean(await families(db).limit(1).executeTakeFirst());

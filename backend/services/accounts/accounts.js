@@ -1,26 +1,21 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR, MINUTE } from '@family/rules/time/durations';
 import { HttpError, conflict } from '../../errors.js';
-import { findUserByEmail, insertUser, lockUser } from '../../models/accounts/users.js';
+import { deletePairingFor } from '../../models/accounts/pairings.js';
+import { findUserByEmail, insertUser, updateUser } from '../../models/accounts/users.js';
+import { inMemberTransaction, inTransaction } from '../transactions.js';
+import { inAccountTransaction } from './accountTransaction.js';
 import { limitGuesses } from './attempts.js';
-import { inTransaction } from '../transactions.js';
 import { describeMe } from './me.js';
 import { hashPassword, isPassword } from './passwords.js';
-import { startSession } from './sessions.js';
-import { hashToken } from './tokens.js';
+import { startSignIn } from './signIns.js';
+import { requireRightToSignUp } from './signUpGate.js';
 
 const wrongCredentials = () => new HttpError(401, 'wrong_credentials', 'Wrong e-mail or password');
+const emailTaken = (cure) => conflict('email_taken', `This address already has an account. ${cure}`, 'email');
 
-/** Starts a session, and gives the reply that every way of signing in shares. */
-export async function admit(transaction, user) {
-  const token = await startSession(transaction, user.id);
-  return {
-    token,
-    ...(await describeMe(transaction.tx, { ...user, session: { id: hashToken(token) } }, transaction.now)),
-  };
-}
-
-export async function signUp(context, { email, password }) {
+export async function signUp(context, { email, password, deviceName, ...invite }, address) {
+  await requireRightToSignUp(context, invite, address);
   const passwordHash = await hashPassword(password);
   return inTransaction(context, async (transaction) => {
     const user = await insertUser(transaction.tx, {
@@ -29,30 +24,46 @@ export async function signUp(context, { email, password }) {
       passwordHash,
       createdAt: transaction.now,
     });
-    if (!user) throw conflict('email_taken', 'This address already has an account. Sign in instead', 'email');
-    return admit(transaction, user);
+    if (!user) throw emailTaken('Sign in instead');
+    return startSignIn(transaction, user, { deviceName });
   });
 }
 
-/** Returns the user if the password is theirs. Wrong guesses are limited. */
-export function checkPassword(context, { email, password }, address) {
+/** Returns the user if the password is theirs. Wrong guesses count against the `limits`. */
+export const checkPassword = (context, { email, password }, limits, wayIn) =>
+  limitGuesses(context, limits, { cause: 'Too many wrong passwords', wayIn }, async () => {
+    const user = await findUserByEmail(context.db.read, email);
+    return (await isPassword(user?.passwordHash, password)) ? user : undefined;
+  });
+
+export async function signIn(context, { email, password, deviceName }, address) {
   const limits = [
     { key: `password:${email}:${address}`, max: 10, windowMs: 15 * MINUTE },
     { key: `password:${email}`, max: 100, windowMs: HOUR },
   ];
-  return limitGuesses(context, limits, 'Too many wrong passwords. Try again later', async () => {
-    const user = await findUserByEmail(context.db.read, email);
-    return (await isPassword(user?.passwordHash, password)) ? user : undefined;
-  });
+  const checked = await checkPassword(context, { email, password }, limits, 'sign in by a mailed link');
+  if (!checked) throw wrongCredentials();
+  return inAccountTransaction(
+    context,
+    ({ tx }) => findUserByEmail(tx, email),
+    (transaction, user) => {
+      // The password may have been ended while it was being checked.
+      if (user?.passwordHash !== checked.passwordHash) throw wrongCredentials();
+      return startSignIn(transaction, user, { deviceName });
+    },
+  );
 }
 
-export async function signIn(context, credentials, address) {
-  const checked = await checkPassword(context, credentials, address);
-  if (!checked) throw wrongCredentials();
-  return inTransaction(context, async (transaction) => {
-    // The password may have been ended while it was being checked.
-    const user = await lockUser(transaction.tx, checked.id);
-    if (user?.passwordHash !== checked.passwordHash) throw wrongCredentials();
-    return admit(transaction, user);
+/** Makes a paired member an ordinary one. A repeat changes nothing. */
+export async function addAddress(context, user, { email, password }) {
+  const passwordHash = await hashPassword(password);
+  return inMemberTransaction(context, user, async ({ tx, now, member, announce }) => {
+    const reply = (current) => describeMe(tx, { ...current, session: user.session }, now);
+    if (member.email === email && (await isPassword(member.passwordHash, password))) return reply(member);
+    if (member.email) throw conflict('has_address', 'This account already has an address');
+    if (await findUserByEmail(tx, email)) throw emailTaken('Use another');
+    await deletePairingFor(tx, member.id);
+    announce('me', 'members');
+    return reply(await updateUser(tx, member.id, { email, passwordHash }));
   });
 }

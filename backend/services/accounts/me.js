@@ -1,6 +1,8 @@
+import { iso } from '@family/rules/time/iso';
 import { findFamily } from '../../models/families/families.js';
 import { findSession } from '../../models/accounts/sessions.js';
 import { viewPlan } from '../billing/views.js';
+import { viewProfile } from '../families/profiles.js';
 import { isLive } from './sessions.js';
 
 /** The sign-in that reports a member's location, unless sharing is off or that sign-in has ended. */
@@ -16,15 +18,16 @@ const viewFamily = (family, now) => ({
   organiserId: family.organiserId,
   inviteCode: family.inviteExpiresAt > now ? family.inviteCode : null,
   plan: viewPlan(family, now),
+  createdAt: iso(family.createdAt),
 });
 
 export async function describeMe(db, user, now) {
-  const { id, email, nickname, color, character, familyId, shareLocation, notify } = user;
+  const { email, familyId, shareLocation, notify } = user;
   const family = familyId && (await findFamily(db, familyId));
   const reporter = await findReporter(db, user, now);
   const reporting = reporter ? (reporter.id === user.session.id ? 'here' : 'elsewhere') : 'nowhere';
   return {
-    user: { id, email, nickname, color, character, familyId, shareLocation, reporting, notify },
+    user: { ...viewProfile(user), email, familyId, shareLocation, reporting, notify, pairedAt: iso(user.pairedAt) },
     family: family ? viewFamily(family, now) : null,
   };
 }

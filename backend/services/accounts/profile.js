@@ -1,13 +1,13 @@
 import { restartTrack } from '@family/rules/location/track';
 import { updateSessions } from '../../models/accounts/sessions.js';
 import { findTrack, saveTracks } from '../../models/location/tracks.js';
-import { listMembers, updateUser } from '../../models/accounts/users.js';
+import { updateUser } from '../../models/accounts/users.js';
 import { inMemberTransaction } from '../transactions.js';
-import { assignColor } from '../families/colors.js';
+import { changedProfile } from '../families/profiles.js';
 import { describeMe } from './me.js';
 
 /** Returns the user's fields to change. Turning sharing on makes this sign-in the one that reports. */
-async function switchSharing({ tx, now, member }, sessionId, shareLocation, changedAt = now) {
+export async function switchSharing({ tx, now, member }, sessionId, shareLocation, changedAt = now) {
   const isOwnSwitch = member.sharingSessionId === sessionId;
   if (shareLocation === member.shareLocation && isOwnSwitch) return {};
   // An "on" that waited on an offline phone must not undo a later choice made elsewhere. "Off" always counts.
@@ -19,14 +19,10 @@ async function switchSharing({ tx, now, member }, sessionId, shareLocation, chan
   return { shareLocation, sharingChangedAt, sharingSessionId: sessionId };
 }
 
-export const changeProfile = (context, user, { nickname, color, character, notify, shareLocation, changedAt }) =>
+export const changeProfile = (context, user, { notify, shareLocation, changedAt, ...profile }) =>
   inMemberTransaction(context, user, async (transaction) => {
     const { tx, member } = transaction;
-    const fields = { nickname, character, notify: { ...member.notify, ...notify } };
-    if (color !== undefined && color.toUpperCase() !== member.color) {
-      const others = (await listMembers(tx, member.familyId)).filter(({ id }) => id !== member.id);
-      fields.color = assignColor(color, others);
-    }
+    const fields = { ...(await changedProfile(tx, member, profile)), notify: { ...member.notify, ...notify } };
     if (shareLocation !== undefined) {
       Object.assign(fields, await switchSharing(transaction, user.session.id, shareLocation, changedAt));
     }

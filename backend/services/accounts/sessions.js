@@ -1,7 +1,6 @@
 import { DAY, HOUR } from '@family/rules/time/durations';
 import { findNewestNotificationId } from '../../models/alerts/notifications.js';
-import { deleteSession, findSignIn, insertSession, updateSessions } from '../../models/accounts/sessions.js';
-import { inTransaction } from '../transactions.js';
+import { findSignIn, insertSession, updateSessions } from '../../models/accounts/sessions.js';
 import { hashToken, newToken } from './tokens.js';
 
 export const SESSION_LIFE_MS = 90 * DAY;
@@ -12,10 +11,9 @@ export const isLive = ({ lastUsedAt }, now) => now - lastUsedAt < SESSION_LIFE_M
 export const isDueForTouch = ({ lastUsedAt }, now) => now - lastUsedAt > HOUR;
 
 /** Returns the new sign-in's token. It is told of nothing that happened before it. */
-export async function startSession({ tx, now }, userId) {
-  const token = newToken();
+export async function startSession({ tx, now }, userId, { deviceName, token = newToken() }) {
   const acknowledgedId = await findNewestNotificationId(tx, userId);
-  await insertSession(tx, { id: hashToken(token), userId, lastUsedAt: now, acknowledgedId });
+  await insertSession(tx, { id: hashToken(token), userId, deviceName, lastUsedAt: now, acknowledgedId });
   return token;
 }
 
@@ -36,11 +34,3 @@ export async function authenticate({ db, log }, sessionId) {
 /** Closes the sockets of sessions that a transaction has deleted. */
 export const disconnectSessions = ({ context, afterCommit }, sessionIds) =>
   afterCommit(() => context.realtime.endSessions(sessionIds));
-
-export const signOut = (context, user) =>
-  inTransaction(context, async (transaction) => {
-    disconnectSessions(transaction, await deleteSession(transaction.tx, user.session.id));
-    if (user.familyId) {
-      transaction.afterCommit(() => context.realtime.toFamily(user.familyId, 'changed', { topics: ['me', 'members'] }));
-    }
-  });

@@ -46,9 +46,12 @@ test('a failing push is retried three times and dropped, and the log and inbox k
   assert.deepEqual([await eventTypes(parent, child), await waiting(parent)], [['arrive'], ['arrive']]);
 });
 
-test('a push token belongs to whoever registered it last', async () => {
+test('a push token belongs to whoever registered it last, and ends with that sign-in', async () => {
   const members = await server.family('A', 'B');
   for (const member of members) await member.ok('PUT', '/me/push-token', { token: 'device' });
-  const rows = await server.context.db.read.selectFrom('pushTokens').selectAll().execute();
-  assert.deepEqual(rows, [{ token: 'device', userId: members[1].id }]);
+  const stored = () => server.context.db.read.selectFrom('pushTokens').select(['token', 'userId']).execute();
+  await members[0].ok('POST', '/auth/sign-out');
+  assert.deepEqual(await stored(), [{ token: 'device', userId: members[1].id }]);
+  await members[1].ok('POST', '/auth/sign-out');
+  assert.deepEqual(await stored(), []);
 });

@@ -1,23 +1,19 @@
-import { randomInt } from 'node:crypto';
-import { DAY, HOUR } from '@family/rules/time/durations';
+import { INVITE_CODE_LENGTH } from '@family/rules/accounts/codes';
+import { DAY } from '@family/rules/time/durations';
 import { iso } from '@family/rules/time/iso';
-import { notFound } from '../../errors.js';
 import { findFamily, findFamilyByInvite, updateFamily } from '../../models/families/families.js';
 import { listMembers } from '../../models/accounts/users.js';
-import { limitGuesses } from '../accounts/attempts.js';
+import { lookUpCode, newCode, newCodeKey } from '../accounts/codes.js';
+import { hashToken } from '../accounts/tokens.js';
 import { inMemberTransaction } from '../transactions.js';
 
-// Without 0, O, 1, I and L, which are mistaken for each other.
-const ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
-const CODE_LENGTH = 6;
 const INVITE_LIFE_MS = 7 * DAY;
-
-export const codeNotFound = () => notFound('Code not found');
 
 export async function newInvite({ tx, now }) {
   for (;;) {
-    const inviteCode = Array.from({ length: CODE_LENGTH }, () => ALPHABET[randomInt(ALPHABET.length)]).join('');
-    if (!(await findFamilyByInvite(tx, inviteCode))) return { inviteCode, inviteExpiresAt: now + INVITE_LIFE_MS };
+    const inviteCode = newCode(INVITE_CODE_LENGTH);
+    if (await findFamilyByInvite(tx, inviteCode)) continue;
+    return { inviteCode, inviteKey: newCodeKey(), inviteExpiresAt: now + INVITE_LIFE_MS };
   }
 }
 
@@ -26,10 +22,14 @@ export async function replaceInvite(transaction) {
   return updateFamily(transaction.tx, transaction.family.id, await newInvite(transaction));
 }
 
-const viewInvite = ({ config }, { inviteCode, inviteExpiresAt }) => ({
-  code: inviteCode,
-  expiresAt: iso(inviteExpiresAt),
-  link: `${config.publicUrl}/join?code=${inviteCode}`,
+/** How a link carries an invite. One made by release 1.0 has no key. */
+export const inviteParameters = ({ inviteCode, inviteKey }) =>
+  `code=${inviteCode}${inviteKey ? `&key=${inviteKey}` : ''}`;
+
+const viewInvite = ({ config }, family) => ({
+  code: family.inviteCode,
+  expiresAt: iso(family.inviteExpiresAt),
+  link: `${config.publicUrl}/join?${inviteParameters(family)}`,
 });
 
 export async function readInvite(context, user) {
@@ -46,20 +46,23 @@ export async function readInvite(context, user) {
 export const renewInvite = (context, user) =>
   inMemberTransaction(context, user, async (transaction) => viewInvite(context, await replaceInvite(transaction)));
 
-export async function findInvitingFamily(context, user, inviteCode, address) {
-  const limits = [
-    { key: `invite:${user.id}`, max: 10, windowMs: HOUR },
-    { key: `invite:${address}`, max: 30, windowMs: HOUR },
-  ];
-  const family = await limitGuesses(context, limits, 'Too many wrong codes. Try again in an hour', async () => {
-    const found = await findFamilyByInvite(context.db.read, inviteCode);
-    return found?.inviteExpiresAt > Date.now() ? found : undefined;
-  });
-  if (!family) throw codeNotFound();
-  return family;
-}
+/** The `guesser` is an `address`, with a `userId` once signed in. */
+export const findInvitingFamily = (context, { inviteCode, inviteKey }, guesser) =>
+  lookUpCode(
+    context,
+    { kind: 'invite', ...guesser },
+    {
+      async find() {
+        const family = await findFamilyByInvite(context.db.read, inviteCode);
+        return family?.inviteExpiresAt > Date.now() ? family : undefined;
+      },
+      // By their hashes, so that the time taken tells nothing of the key.
+      hasKey: (family) =>
+        Boolean(inviteKey && family.inviteKey) && hashToken(inviteKey) === hashToken(family.inviteKey),
+    },
+  );
 
-export async function previewFamily(context, user, inviteCode, address) {
-  const { id, name } = await findInvitingFamily(context, user, inviteCode, address);
+export async function previewFamily(context, invite, guesser) {
+  const { id, name } = await findInvitingFamily(context, invite, guesser);
   return { name, takenColors: (await listMembers(context.db.read, id)).map(({ color }) => color) };
 }

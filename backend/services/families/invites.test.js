@@ -15,7 +15,7 @@ test('a code works as people type it, previews the family, and the family is tol
   const joiner = await server.signUp();
   const { code, link } = await organiser.ok('GET', '/family/invite');
   assert.match(code, /^[A-HJKMNP-Z2-9]{6}$/);
-  assert.equal(link, `https://family.example/join?code=${code}`);
+  assert.match(link, new RegExp(`^https://family.example/join\\?code=${code}&key=\\w{24}$`));
 
   const inviteCode = ` ${code.slice(0, 3)} ${code.slice(3).toLowerCase()}\n`;
   const preview = await joiner.ok('POST', '/families/preview', { inviteCode });
@@ -58,13 +58,13 @@ test('wrong guesses are limited to 10 an hour for an account and 30 for an addre
 
 test('colours repeat only when all are taken, and a family ends at 30 members', async () => {
   const [organiser] = await server.family('Mum');
-  const join = async () => {
+  const join = async (count) => {
     server.advance(HOUR);
-    const profile = { inviteCode: organiser.inviteCode, nickname: 'Kid', character: 0 };
+    const profile = { inviteCode: organiser.inviteCode, nickname: `Kid ${count}`, character: 0 };
     return (await server.signUp()).refusal('POST', '/families/join', profile);
   };
-  for (let count = 1; count < 30; count++) await join();
+  for (let count = 1; count < 30; count++) await join(count);
   const colors = (await organiser.ok('GET', '/status')).members.map(({ color }) => color);
   assert.deepEqual([colors.length, colors.slice(0, 12)], [30, MEMBER_COLORS]);
-  assert.deepEqual(await join(), [409, 'family_full']);
+  assert.deepEqual(await join(30), [409, 'family_full']);
 });

@@ -1,4 +1,4 @@
-import { invalid, notFound } from '../../errors.js';
+import { forbidden, invalid, notFound } from '../../errors.js';
 import { findUser, listMembers } from '../../models/accounts/users.js';
 
 /** For an id in a path: someone in another family is as absent as someone who never was. */
@@ -12,4 +12,8 @@ export async function requireMember(db, familyId, id) {
 export async function requireMembers(db, familyId, ids, field) {
   const memberIds = (await listMembers(db, familyId)).map(({ id }) => id);
   if (!ids.every((id) => memberIds.includes(id))) throw invalid('Choose members of your family', field);
+}
+
+export function requireOrganiser({ family, member }, action) {
+  if (family.organiserId !== member.id) throw forbidden(`Only the organiser can ${action}`);
 }

@@ -8,6 +8,7 @@ import { listSpots } from '../../models/location/spots.js';
 import { listTracks } from '../../models/location/tracks.js';
 import { listMembers } from '../../models/accounts/users.js';
 import { findReporter } from '../accounts/me.js';
+import { viewProfile } from '../families/profiles.js';
 import { viewSpotEvent, viewWhereabouts } from './views.js';
 
 async function findIssue(db, member, now) {
@@ -28,12 +29,13 @@ export async function readStatus({ db: { read }, gazetteer }, user) {
   if (!family) throw noFamily();
 
   async function card(member) {
-    const { id, nickname, color, character, shareLocation } = member;
+    const { id, shareLocation } = member;
     const stored = shareLocation ? tracks.find(({ userId }) => userId === id) : undefined;
     const track = stored && forgetUntil(stored.state, now - family.historyDays * DAY);
     const lastSpotEvent = await findLastConfirmedEvent(read, id, now);
     return {
-      ...{ id, nickname, color, character, shareLocation },
+      ...viewProfile(member),
+      shareLocation,
       ...viewWhereabouts(gazetteer, track?.marker, track && currentSpot(track, spots)),
       lastSpotEvent: lastSpotEvent ? viewSpotEvent(lastSpotEvent) : null,
       issue: await findIssue(read, member, now),
