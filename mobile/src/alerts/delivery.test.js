@@ -48,7 +48,7 @@ test('an alert that comes all four ways at once is shown once, on its channel', 
     phone.app.collectAlerts(),
   ]);
   expect(phone.parts.notifications.shown).toMatchObject([
-    { data: { kind: 'spot', userId: home.kid.id }, channelId: Platform.OS === 'android' ? 'spots' : undefined },
+    { data: { kind: 'spot', userId: home.kid.id }, channelId: Platform.OS === 'android' ? 'spots-2' : undefined },
   ]);
   expect(await unacknowledged(mum)).toEqual([]);
 });

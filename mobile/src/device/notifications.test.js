@@ -1,10 +1,16 @@
 import { MINUTE } from '@family/rules/time/durations';
+import { Platform } from 'react-native';
 import { bench } from '../../testing/hardware';
 import {
   askForNotifications,
   clearNotifications,
+  dismissNotification,
+  listTray,
+  prepareNotifications,
   readNotificationPermission,
   replaceScheduledNotifications,
+  setSingleNotification,
+  showNotification,
 } from './notifications';
 
 const centre = bench.phone.parts.notifications;
@@ -31,6 +37,41 @@ test('one that is due but not yet shown stays pending, unless it is no longer wa
   await replaceScheduledNotifications([{ ...inMinutes(1), at: Date.now() - MINUTE }]);
   expect([...centre.scheduled.keys()]).toEqual(['in-1']);
 });
+
+test('a single notification outlasts the replacing of reminders', async () => {
+  await setSingleNotification('resume', inMinutes(60));
+  await replaceScheduledNotifications([]);
+  expect(centre.scheduled.size).toBe(1);
+  await setSingleNotification('resume', null);
+  expect(centre.scheduled.size).toBe(0);
+});
+
+test('an alert vibrates and passes Focus, a silent one does neither, and the tray lists both', async () => {
+  prepareNotifications();
+  const isAndroid = Platform.OS === 'android';
+  await showNotification({ id: 'loud', body: 'Arrived', channel: 'spots' });
+  await showNotification({ id: 'soft', body: 'Left', channel: 'spots', silent: true });
+  expect(centre.shown).toMatchObject([
+    { sound: true, interruptionLevel: 'timeSensitive' },
+    { sound: false, interruptionLevel: 'passive' },
+  ]);
+  const vibrations = centre.shown.map(({ channelId }) => centre.channels.get(channelId)?.enableVibrate);
+  expect(vibrations).toEqual(isAndroid ? [true, false] : [undefined, undefined]);
+
+  await dismissNotification('soft');
+  expect(await listTray()).toEqual([{ id: 'loud', body: 'Arrived', data: {}, at: expect.closeTo(Date.now(), -5) }]);
+});
+
+if (Platform.OS === 'android') {
+  test("release 1.0's channels make way for ones that vibrate, and one that the member turned off stays off", async () => {
+    centre.channels.clear();
+    centre.channels.set('spots', { id: 'spots', importance: 6 }).set('family', { id: 'family', importance: 2 });
+    await askForNotifications();
+    expect(centre.channels.has('spots')).toBe(false);
+    expect(centre.channels.get('spots-2')).toMatchObject({ importance: 6, enableVibrate: true });
+    expect(centre.channels.get('family-2')).toMatchObject({ importance: 2 });
+  });
+}
 
 test('notifications that are switched off count as blocked, whatever the permission says', async () => {
   centre.isSwitchedOff = true;

@@ -11,6 +11,7 @@ const inApp = createListeners('an alert');
 const taps = createListeners('a tap on an alert');
 let timers = [];
 let missed = [];
+const tray = new Map();
 
 // Pages served over plain HTTP, and Safari on a phone, have no notifications to allow.
 export const readNotificationPermission = async () => PERMISSIONS[window.Notification?.permission] ?? 'blocked';
@@ -23,13 +24,16 @@ export async function askForNotifications() {
 export const onInAppNotification = inApp.add;
 export const onNotificationTapped = taps.add;
 
-function showBehindTab({ id, title, body, data }) {
+function showBehindTab({ id, title, body, data, silent = false }) {
   try {
-    new Notification(title, { body, tag: id }).addEventListener('click', ({ target }) => {
+    const shown = new Notification(title, { body, tag: id, silent, renotify: !silent });
+    shown.addEventListener('click', () => {
       window.focus();
-      target.close();
+      shown.close();
       taps.notify(data);
     });
+    shown.addEventListener('close', () => tray.get(id)?.shown === shown && tray.delete(id));
+    tray.set(id, { id, body, data, at: Date.now(), shown });
     return true;
   } catch (error) {
     // Chrome on Android shows notifications only from a service worker.
@@ -59,7 +63,18 @@ export async function replaceScheduledNotifications(wanted) {
     .map((notification) => setTimeout(() => showOrKeep(notification), notification.at - now));
 }
 
+/** A page that is open needs no notification to bring it back, and one that is closed can show none. */
+export async function setSingleNotification() {}
+
+export const listTray = async () => [...tray.values()].map(({ shown, ...item }) => item);
+
+export async function dismissNotification(id) {
+  tray.get(id)?.shown.close();
+  tray.delete(id);
+}
+
 export async function clearNotifications() {
+  await Promise.all([...tray.keys()].map(dismissNotification));
   missed = [];
   await replaceScheduledNotifications([]);
 }

@@ -61,11 +61,12 @@ export async function sessionToken() {
   return useSession.getState().token;
 }
 
-export async function startSession({ token, user }) {
+/** With `asksConsent`, as on a newly paired phone, the permission step comes first although there is a family. */
+export async function startSession({ token, user }, { asksConsent = false } = {}) {
   await restoreSession();
   if (useSession.getState().userId) await close({ keepsQueue: true });
   await writeToken(token);
-  await update({ ...SIGNED_OUT, status: 'signedIn', token, userId: user.id });
+  await update({ ...SIGNED_OUT, status: 'signedIn', token, userId: user.id, consentDue: asksConsent });
   if (user.familyId !== undefined) await setFamilyId(user.familyId);
 }
 
@@ -89,7 +90,7 @@ export async function expireSession(token) {
 export async function setFamilyId(familyId) {
   const before = useSession.getState();
   if (!before.userId || before.familyId === familyId) return;
-  await update({ familyId, consentDue: familyId !== null && before.familyId !== undefined });
+  await update({ familyId, consentDue: familyId !== null && (before.familyId !== undefined || before.consentDue) });
   if (before.familyId) await forgetFamily(familyPrefix(before), { userId: before.userId });
   else await forgetOtherFamilies({ ...before, familyId });
 }
