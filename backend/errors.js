@@ -1,8 +1,13 @@
+import lodash from 'lodash';
+
+// Some messages quote what was sent.
+const shorten = (message) => lodash.truncate(message?.slice(0, 1000), { length: 300 });
+
 /** A request that the server turns down on purpose. Its message is written for the user. */
 export class HttpError extends Error {
   constructor(status, code, message, fields) {
-    super(message);
-    Object.assign(this, { status, code, fields });
+    super(shorten(message));
+    Object.assign(this, { status, code, fields: fields && lodash.mapValues(fields, shorten) });
   }
 }
 

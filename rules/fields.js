@@ -1,43 +1,59 @@
 import { DateTime, IANAZone } from 'luxon';
 import { array, boolean, number, string } from 'yup';
+import { MOST_UNITS_PER_CHARACTER, countCharacters, reversesText, tidyName } from './characters.js';
 
 // PostgreSQL cannot store NUL, and half a surrogate pair is not text in any encoding.
 const UNSTORABLE = /[\0\p{Surrogate}]/u;
-const INVISIBLE = /^[\s\p{Cc}\p{Cf}]+$/u;
 export const ZONED_INSTANT = /^\d{4}-\d\d-\d\dT.+(Z|[+-]\d\d(:?\d\d)?)$/i;
 
-const lengthOf = (value) => [...value].length;
+const LONGEST_STRING = 8192;
+const LONGEST_INSTANT = 64;
+const LONGEST_LIST = 200;
+
+// yup runs all of a field's tests, even after one has failed, unless the value has the wrong type. So a value that is
+// too long is swapped for this, and no later pattern, transform or test ever sees it.
+const TOO_LONG = Object.freeze({});
+
+const wrongTypeOr = (wrongType, tooLong) => (fault) => (fault.value === TOO_LONG ? tooLong : wrongType);
+
+/** `prepare` gives the string to keep, or `TOO_LONG`. */
+const boundedString = (label, tooLong, prepare) =>
+  string()
+    .transform((_, given) => (typeof given === 'string' ? prepare(given) : given))
+    .typeError(wrongTypeOr(`${label} must be text`, tooLong))
+    .test('storable', `${label} has a character that cannot be saved`, (value) => !UNSTORABLE.test(value ?? ''));
 
 /** A string exactly as given. Numbers and objects are refused, not turned into one. */
 export const verbatim = (label) =>
-  string()
-    .transform((_, given) => given)
-    .typeError(`${label} must be text`)
-    .test('storable', `${label} has a character that cannot be saved`, (value) => !UNSTORABLE.test(value ?? ''));
+  boundedString(label, `${label} is too long`, (given) => (given.length > LONGEST_STRING ? TOO_LONG : given));
 
 /** Text as people type it: trimmed, with plain line ends, and measured in characters. */
-export const text = (label, max) =>
-  verbatim(label)
-    .transform((value) => (typeof value === 'string' ? value.replace(/\r\n?/g, '\n').trim() : value))
-    .test({
-      name: 'max',
-      params: { max },
-      message: `${label} can have at most ${max} characters`,
-      test: (value) => !value || lengthOf(value) <= max,
-    });
+export function text(label, max, tidy = (value) => value.replace(/\r\n?/g, '\n')) {
+  function prepare(given) {
+    const trimmed = given.trim();
+    if (trimmed.length > max * MOST_UNITS_PER_CHARACTER) return TOO_LONG;
+    const value = tidy(trimmed);
+    return value.length > max && countCharacters(value) > max ? TOO_LONG : value;
+  }
+  return boundedString(label, `${label} can have at most ${max} characters`, prepare).meta({ maxLength: max });
+}
 
 /** A one-line name that may be left out, but not left empty. */
 export const name = (label, max) =>
-  text(label, max)
-    .transform((value) => (typeof value === 'string' ? value.replace(INVISIBLE, '').replace(/\s+/g, ' ') : value))
-    .min(1, `${label} is required`);
+  text(label, max, tidyName)
+    .min(1, `${label} is required`)
+    .test('direction', `${label} has a hidden character that reverses text`, (value) => !reversesText(value ?? ''));
 
 export const identifier = (label) => verbatim(label).max(64, `${label} is not an id`);
 
+/** A list whose length is checked before any of its items is. */
+export const list = (label, item) =>
+  array(item)
+    .transform((items) => (Array.isArray(items) && items.length > LONGEST_LIST ? TOO_LONG : items))
+    .typeError(wrongTypeOr(`${label} must be a list`, `${label} must be a shorter list`));
+
 export const idList = (label) =>
-  array(identifier(label).required())
-    .typeError(`${label}s must be a list`)
-    .transform((ids) => (Array.isArray(ids) ? [...new Set(ids)] : ids));
+  list(`${label}s`, identifier(label).required()).transform((ids) => (Array.isArray(ids) ? [...new Set(ids)] : ids));
 
 export const flag = (label) => boolean().typeError(`${label} must be on or off`);
 
@@ -63,8 +79,9 @@ export const instant = (label) =>
   number()
     .transform((_, given) => {
       if (given === null) return null;
+      if (typeof given !== 'string' || given.length > LONGEST_INSTANT) return NaN;
       // A "+" that was not escaped in an address arrives as a space.
-      const written = typeof given === 'string' ? given.replace(/ (?=\d\d:?\d\d$)/, '+') : '';
+      const written = given.replace(/ (?=\d\d:?\d\d$)/, '+');
       return ZONED_INSTANT.test(written) ? DateTime.fromISO(written).toMillis() : NaN;
     })
     .typeError(`${label} must be a date and time with an offset, such as 2030-01-31T18:00:00Z`);

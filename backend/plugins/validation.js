@@ -1,18 +1,31 @@
 import { ValidationError } from 'yup';
 import { HttpError, invalid, notFound } from '../errors.js';
 
-// yup looks each key up among its fields, where these would find members of Object.prototype.
-const withoutInheritedKeys = (key, value) => (key in Object.prototype ? undefined : value);
+const MOST_VALUES = 1000;
+const MOST_FIELDS_NAMED = 20;
+const OPTIONS = { abortEarly: false, stripUnknown: true, disableStackTrace: true };
+
+/** Copies one field for yup. However wide or deep it is, the work stops at `MOST_VALUES`. */
+function copyField(value, field) {
+  let count = 0;
+  const text = JSON.stringify(value, (key, inner) => {
+    if (++count > MOST_VALUES) throw invalid(`${field} holds too much`, field);
+    // yup looks each key up among its fields, where these would find members of Object.prototype.
+    return key in Object.prototype ? undefined : inner;
+  });
+  return JSON.parse(text);
+}
 
 function check(schema, value) {
   if (typeof value !== 'object' || Array.isArray(value)) return { error: invalid('Send a JSON object') };
   try {
-    const plain = JSON.parse(JSON.stringify(value ?? {}, withoutInheritedKeys));
-    return { value: schema.validateSync(plain, { abortEarly: false, stripUnknown: true }) };
+    const given = Object.keys(schema.fields).filter((field) => value?.[field] !== undefined);
+    const plain = Object.fromEntries(given.map((field) => [field, copyField(value[field], field)]));
+    return { value: schema.validateSync(plain, OPTIONS) };
   } catch (error) {
-    if (error instanceof RangeError) return { error: invalid('The body is nested too deeply') };
+    if (error instanceof HttpError) return { error };
     if (!ValidationError.isError(error)) throw error;
-    const faults = error.inner.length > 0 ? error.inner : [error];
+    const faults = error.inner.length > 0 ? error.inner.slice(0, MOST_FIELDS_NAMED) : [error];
     const fields = Object.fromEntries(faults.toReversed().map(({ path, message }) => [path || 'body', message]));
     return { error: new HttpError(400, 'invalid', faults[0].message, fields) };
   }
