@@ -1,10 +1,10 @@
-import rateLimit from '@fastify/rate-limit';
-import { conflict, noFamily, signedOut, tooFast } from '../errors.js';
+import { conflict, noFamily, signedOut } from '../errors.js';
 import { authenticate } from '../services/accounts/sessions.js';
 import { hashToken } from '../services/accounts/tokens.js';
+import { createRateLimit } from './rateLimit.js';
 
 const DEFAULT_PER_MINUTE = 600;
-const QUIET = { 'x-ratelimit-limit': false, 'x-ratelimit-remaining': false, 'x-ratelimit-reset': false };
+const BAD_TOKENS_PER_MINUTE = 100;
 
 export const identifyByToken = async (context, token) =>
   typeof token === 'string' ? authenticate(context, hashToken(token)) : undefined;
@@ -35,25 +35,31 @@ export async function guardRoutes(api, context) {
     }
   }
 
-  await api.register(rateLimit, {
-    global: false,
-    cache: 20_000,
-    timeWindow: 60_000,
-    keyGenerator: (request) => request.sessionId ?? request.ip,
-    errorResponseBuilder: () => tooFast(),
-    addHeadersOnExceeding: QUIET,
-  });
-  api.decorateRequest('sessionId', null).decorateRequest('user', null);
+  // A household shares an address, so this limit never stops a good token.
+  const badTokens = createRateLimit(context.config, BAD_TOKENS_PER_MINUTE);
+  function countBadTokens(error, request) {
+    const isBadToken = error.status === 401 && !request.user;
+    throw (isBadToken && badTokens.count(request.ip)) || error;
+  }
 
+  // Spares the upload thread the bodies from an address that keeps sending bad tokens.
+  function checkSuspects(request, _reply, done) {
+    if (badTokens.isExceeded(request.ip)) requireUser(request).then(() => done(), done);
+    else done();
+  }
+
+  api.decorateRequest('sessionId', null).decorateRequest('user', null);
   api.addHook('onRoute', (route) => {
     const { access = 'member', perMinute = DEFAULT_PER_MINUTE } = route.config ?? {};
-    const limit = api.rateLimit({ max: Math.ceil(perMinute * context.config.rateLimitFactor), cache: 20_000 });
+    const requests = createRateLimit(context.config, perMinute);
+    const limit = (request, _reply, done) => done(requests.count(request.sessionId ?? request.ip));
     const guards = {
       public: [limit],
-      token: [readSessionId, limit],
+      token: [readSessionId, checkSuspects, limit],
       user: [readSessionId, requireUser, limit],
       member: [readSessionId, requireUser, limit, requireFamily],
     };
     route.onRequest = [...guards[access], route.onRequest ?? []].flat();
+    if (access !== 'public') route.errorHandler ??= countBadTokens;
   });
 }
