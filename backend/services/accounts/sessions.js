@@ -18,8 +18,8 @@ export async function startSession({ tx, now }, userId, { deviceName, token = ne
 }
 
 /** The user behind a session id, with `session` on it, or undefined. */
-export async function authenticate({ db, log }, sessionId) {
-  const now = Date.now();
+export async function authenticate({ db, log, clock }, sessionId) {
+  const now = clock.earliest();
   const user = await findSignIn(db.read, sessionId);
   if (!user || !isLive(user.session, now)) return undefined;
   if (isDueForTouch(user.session, now)) {

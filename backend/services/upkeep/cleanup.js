@@ -3,6 +3,7 @@ import { DAY } from '@family/rules/time/durations';
 import { planAt, retentionMsAt } from '@family/rules/billing/tiers';
 import { forgetUntil } from '@family/rules/location/track';
 import { EXPIRING_TABLES, LOG_TABLES, deleteExpired, deleteLoggedBefore } from '../../models/upkeep/expiry.js';
+import { forgetRunsBefore } from '../../models/upkeep/serverRuns.js';
 import { listFamiliesAfter } from '../../models/families/families.js';
 import { deletePointsUntil } from '../../models/location/points.js';
 import { deleteSessionsUnusedSince } from '../../models/accounts/sessions.js';
@@ -15,6 +16,7 @@ import { SESSION_LIFE_MS, disconnectSessions } from '../accounts/sessions.js';
 // Small enough that an upload waiting behind one batch does not notice.
 const ROWS_PER_BATCH = 1000;
 const FAMILIES_PER_PAGE = 200;
+const RUNS_KEPT_MS = 90 * DAY;
 
 /** Rests for as long as each batch took, so that a busy server gives the cleanup at most half its time. */
 async function inBatches({ stopping }, deleteSome) {
@@ -73,19 +75,25 @@ const deleteOldSessions = (context, limit) =>
     return ids.length;
   });
 
+async function cleanUpFamily(context, family) {
+  if (hasLapsed(family, Date.now())) await shortenHistory(context, family);
+  await inBatches(context, (limit) => deleteOldPoints(context, family.id, limit));
+}
+
 /** Shortens the history of families whose plan has lapsed, and deletes all that has expired. */
 export async function cleanUp(context) {
-  const { db, stopping } = context;
+  const { db, log, stopping } = context;
+  // What fails is tried again the next night, and holds up nothing else meanwhile.
+  const report = (details) => (error) => log.error({ err: error, ...details }, 'part of the cleanup failed');
   let families = await listFamiliesAfter(db.read, '', FAMILIES_PER_PAGE);
   while (families.length > 0 && !stopping.aborted) {
-    for (const family of families) {
-      if (hasLapsed(family, Date.now())) await shortenHistory(context, family);
-      await inBatches(context, (limit) => deleteOldPoints(context, family.id, limit));
-    }
+    for (const family of families) await cleanUpFamily(context, family).catch(report({ familyId: family.id }));
     families = await listFamiliesAfter(db.read, families.at(-1).id, FAMILIES_PER_PAGE);
   }
   for (const table of EXPIRING_TABLES) {
-    await inBatches(context, (limit) => db.write((tx) => deleteExpired(tx, table, Date.now(), limit)));
+    const deleteSome = (limit) => db.write((tx) => deleteExpired(tx, table, Date.now(), limit));
+    await inBatches(context, deleteSome).catch(report({ table }));
   }
   await inBatches(context, (limit) => deleteOldSessions(context, limit));
+  await db.write((tx) => forgetRunsBefore(tx, Date.now() - RUNS_KEPT_MS));
 }

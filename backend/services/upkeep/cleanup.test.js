@@ -106,3 +106,17 @@ test('a plan renewed before the cleanup keeps what came before and after its lap
   assert.deepEqual(await stored(child), [3, 2, 2]);
   assert.deepEqual(await eventTypes(parent, child), ['arrive', 'depart']);
 });
+
+test('a family that cannot be cleaned up holds up no other', async (t) => {
+  const homes = [await familyWithHome(server), await familyWithHome(server)];
+  const [damaged, sound] = lodash.sortBy(lodash.map(homes, 'child'), 'familyId');
+  await walk(sound, 900, 0);
+  await server.context.db.write((tx) =>
+    tx.updateTable('tracks').set({ state: '{' }).where('userId', '=', damaged.id).execute(),
+  );
+  const logged = t.mock.method(server.context.log, 'error', () => {});
+  server.advance(4 * DAY);
+  await cleanUp(server.context);
+  assert.deepEqual(await stored(sound), [0, 0, 0]);
+  assert.equal(logged.mock.calls[0].arguments[0].familyId, damaged.familyId);
+});
