@@ -3,6 +3,7 @@ import { openGazetteer } from './adapters/gazetteer/index.js';
 import { createMailer } from './adapters/mail.js';
 import { createMediaStore } from './adapters/media.js';
 import { createLocalPushSender } from './adapters/push.js';
+import { claimDataFolder } from './database/dataFolder.js';
 import { openDatabase } from './database/index.js';
 import { migrate } from './database/migrate.js';
 import { createLog } from './log.js';
@@ -14,6 +15,7 @@ import { startWriterThread } from './services/uploads/writerThread.js';
 /** Opens all that the services work with. A test may pass its own `parts`, such as the in-memory realtime. */
 export async function openContext(config, parts = {}) {
   const log = parts.log ?? createLog(config);
+  const releaseDataFolder = await claimDataFolder(config);
   const db = openDatabase(config, log);
   await migrate(db);
   await db.startUpkeep?.();
@@ -43,6 +45,7 @@ export async function openContext(config, parts = {}) {
       await uploads.close();
       gazetteer.close();
       await db.close();
+      releaseDataFolder();
     },
   };
 }

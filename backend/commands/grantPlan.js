@@ -3,6 +3,7 @@ import { wholeBetween } from '@family/rules/fields';
 import { planAt } from '@family/rules/billing/tiers';
 import { iso } from '@family/rules/time/iso';
 import { readConfig } from '../config.js';
+import { refuseDamagedData } from '../database/dataFolder.js';
 import { openDatabase } from '../database/index.js';
 import { migrate } from '../database/migrate.js';
 import { createLog } from '../log.js';
@@ -19,6 +20,7 @@ Give it the same DATA_DIR and DATABASE_URL as the server, which can keep running
 await runCommand({ usage, argumentCount: 2 }, async (address, days) => {
   const given = [email.validateSync(address), wholeBetween('Days', 0, 36_500).validateSync(days)];
   const config = readConfig();
+  await refuseDamagedData(config);
   const db = openDatabase(config, createLog(config));
   try {
     await migrate(db);

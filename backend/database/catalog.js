@@ -6,13 +6,14 @@ const BOOKKEEPING = /^(sqlite_|kysely_|socket_io_)/;
 
 const rowsOf = async (db, query) => (await query.execute(db)).rows;
 
-export async function listTables(db) {
+async function listAllTables(db) {
   const query = isPostgres(db)
     ? sql`select tablename as name from pg_tables where schemaname = current_schema()`
     : sql`select name from sqlite_master where type = 'table'`;
-  const names = (await rowsOf(db, query)).map(({ name }) => name);
-  return names.filter((name) => !BOOKKEEPING.test(name)).sort();
+  return (await rowsOf(db, query)).map(({ name }) => name);
 }
+
+export const listTables = async (db) => (await listAllTables(db)).filter((name) => !BOOKKEEPING.test(name)).sort();
 
 /** `{ table: rows }` for every table. */
 export async function countRows(db) {
@@ -23,9 +24,9 @@ export async function countRows(db) {
   return counts;
 }
 
-export async function findLastMigration(db) {
-  const { name } = await db.selectFrom('kysely_migration').select('name').orderBy('name', 'desc').executeTakeFirst();
-  return name;
+export async function listMigrationsRun(db) {
+  if (!(await listAllTables(db)).includes('kysely_migration')) return [];
+  return (await db.selectFrom('kysely_migration').select('name').orderBy('name').execute()).map(({ name }) => name);
 }
 
 const listSequences = (db) =>

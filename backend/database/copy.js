@@ -1,9 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
 import { sql } from 'kysely';
 import { bulkQuery } from './prepared.js';
-import { countRows, findLastMigration, readCounters, withReferencesCheckedLast, writeCounter } from './catalog.js';
+import { countRows, listMigrationsRun, readCounters, withReferencesCheckedLast, writeCounter } from './catalog.js';
 import { isPostgres } from './dialect.js';
-import { migrate } from './migrate.js';
+import { migrate, refuseNewerSchema } from './migrate.js';
 
 const ROWS_PER_PAGE = 2048;
 
@@ -42,7 +42,8 @@ function inSnapshot(db, work) {
  */
 export const copyDatabase = (source, target, onTable) =>
   inSnapshot(source, async (from) => {
-    await migrate({ schemaOwner: target }, await findLastMigration(from));
+    await refuseNewerSchema(from);
+    await migrate({ schemaOwner: target }, (await listMigrationsRun(from)).at(-1));
     const counts = await countRows(from);
     const counters = await readCounters(from);
     await target.transaction().execute(async (to) => {

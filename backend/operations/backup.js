@@ -3,6 +3,7 @@ import { rename } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
 import { countRows, listTables } from '../database/catalog.js';
 import { copyDatabase } from '../database/copy.js';
+import { refuseDamagedData } from '../database/dataFolder.js';
 import { sqliteFile } from '../database/sqlite.js';
 import { snapshotSqlite, withDatabase, withSqliteFile } from './databases.js';
 import { copyNewFiles, isInside, listFiles, mediaFolder, syncFiles, syncFolder, withWorkFolder } from './files.js';
@@ -36,6 +37,7 @@ const countMissingMedia = (folder) =>
 export async function backUp(config, destination) {
   if (isInside(destination, mediaFolder(config.dataDir)))
     throw new Error('A backup cannot go inside the media folder.');
+  await refuseDamagedData(config);
   if ((await listFiles(destination)).length > 0) throw new Error(`${destination} is not empty. Name a new folder.`);
 
   return withWorkFolder(dirname(destination), async (folder) => {
