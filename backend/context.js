@@ -21,7 +21,7 @@ export async function openContext(config, parts = {}) {
   await db.startUpkeep?.();
   const clock = await openClock({ db, log });
   const realtime = parts.realtime ?? createSockets({ db, log });
-  const uploads = createBatcher(startWriterThread({ config, db, log }));
+  const uploads = createBatcher(startWriterThread({ config, db, clock, log }));
   const gazetteer = await openGazetteer({ importsFile: config.placesFile });
   const shutdown = new AbortController();
 

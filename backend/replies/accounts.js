@@ -29,6 +29,8 @@ const User = Type.Object(
     familyId: Nullable(Id),
     shareLocation: Type.Boolean(),
     reporting: Enum(['here', 'elsewhere', 'nowhere']),
+    hiddenUntil: Nullable(Instant),
+    resumesHere: Type.Boolean(),
     notify: Type.Object(Object.fromEntries(ALERT_TOGGLES.map((toggle) => [toggle, Type.Boolean()]))),
   },
   { title: 'User' },

@@ -4,10 +4,10 @@ import { profile } from './accounts.js';
 import { Alert } from './alerts.js';
 import { Cursor, Enum, Id, Instant, Nullable, coordinates } from './common.js';
 
-const Point = Type.Object(
-  { ...coordinates, accuracyM: Nullable(Type.Number()), recordedAt: Instant },
-  { title: 'Point' },
-);
+const point = { ...coordinates, accuracyM: Nullable(Type.Number()), recordedAt: Instant };
+
+const Position = Type.Object({ ...point, batteryPct: Nullable(Type.Integer()), ridingUntil: Nullable(Instant) });
+const RoutePoint = Type.Object({ ...point, afterHidden: Type.Optional(Type.Boolean()) });
 
 const SpotEvent = Type.Object(
   {
@@ -17,7 +17,10 @@ const SpotEvent = Type.Object(
     userId: Id,
     type: Enum(['arrive', 'depart']),
     at: Instant,
+    notBefore: Nullable(Instant),
     confirmedAt: Nullable(Instant),
+    passed: Type.Boolean(),
+    stay: Nullable(Type.Object({ unheardMs: Type.Integer() })),
   },
   { title: 'SpotEvent' },
 );
@@ -26,7 +29,9 @@ const Member = Type.Object(
   {
     ...profile,
     shareLocation: Type.Boolean(),
-    location: Nullable(Type.Object({ ...Point.properties, batteryPct: Nullable(Type.Integer()) })),
+    hiddenUntil: Nullable(Instant),
+    location: Nullable(Position),
+    heardAt: Nullable(Instant),
     placeName: Nullable(Type.String()),
     spot: Nullable(Type.Object({ id: Id, name: Type.String(), since: Nullable(Instant) })),
     lastSpotEvent: Nullable(SpotEvent),
@@ -60,7 +65,8 @@ export const UploadReceipt = Type.Object({
 });
 
 export const Status = Type.Object({ serverTime: Instant, members: Type.Array(Member) });
+export const FixRequests = Type.Object({ requests: Type.Array(Type.Object({ userId: Id, requestedAt: Instant })) });
 export const SpotEventPage = Type.Object({ events: Type.Array(SpotEvent), nextCursor: Cursor });
-export const Route = Type.Object({ points: Type.Array(Point) });
+export const Route = Type.Object({ points: Type.Array(RoutePoint) });
 export const SpotList = Type.Object({ spots: Type.Array(Spot), limit: Type.Integer() });
 export const OneSpot = Type.Object({ spot: Spot });

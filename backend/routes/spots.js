@@ -1,4 +1,4 @@
-import { spotChangeSchema, spotSchema } from '@family/rules/location/spotSchemas';
+import { newSpotSchema, spotChangeSchema } from '@family/rules/location/spotSchemas';
 import { NoContent } from '../replies/common.js';
 import { OneSpot, SpotList } from '../replies/location.js';
 import { addSpot, editSpot, readSpots, removeSpot } from '../services/location/spots.js';
@@ -10,7 +10,7 @@ export default async function spotRoutes(api, { context }) {
 
   api.post(
     '/spots',
-    { schema: { summary: 'Add a spot', body: spotSchema, response: { 201: OneSpot } } },
+    { schema: { summary: 'Add a spot', body: newSpotSchema, response: { 201: OneSpot } } },
     async ({ user, body }, reply) => reply.code(201).send({ spot: await addSpot(context, user, body) }),
   );
 

@@ -7,7 +7,16 @@ import { Client, createFamily, signUp } from './client.js';
 import { advanceClock } from './clock.js';
 import { TEST_SETTINGS, createStorage } from './storage.js';
 
-const EVENTS = ['message:new', 'message:released', 'location:update', 'spot:event', 'todo:done', 'changed', 'push'];
+const EVENTS = [
+  'message:new',
+  'message:released',
+  'location:update',
+  'location:request',
+  'spot:event',
+  'todo:done',
+  'changed',
+  'push',
+];
 
 /**
  * The real app and database in this process, with the in-memory realtime, for tests that also call services or read

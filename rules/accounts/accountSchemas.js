@@ -39,6 +39,8 @@ export const meChangeSchema = object({
   ...profileFields,
   shareLocation: flag('Sharing'),
   changedAt: instant('changedAt'),
+  hiddenUntil: instant('hiddenUntil').nullable(),
+  resume: flag('resume'),
   notify: object(Object.fromEntries(ALERT_TOGGLES.map((toggle) => [toggle, flag(toggle)]))).default(undefined),
 });
 

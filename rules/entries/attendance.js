@@ -1,7 +1,9 @@
 import { dayIn } from '../time/days.js';
 import { HOUR, MINUTE } from '../time/durations.js';
+import { advanceTrack, settleTrack, settlesAt } from '../location/advance.js';
 import { metresBetween } from '../location/geo.js';
-import { PLACE_RADIUS_M, excludes, isStale, isTrustworthy } from '../location/position.js';
+import { PLACE_RADIUS_M, errorOf, excludes, isStale, isTrustworthy } from '../location/position.js';
+import { EMPTY_TRACK } from '../location/track.js';
 import { nextOccurrence } from './repeats.js';
 
 export const SHOWN_BEFORE_MS = 30 * MINUTE;
@@ -45,8 +47,23 @@ export function attendanceOf({ shareLocation, location }, place, now, spots = []
   if (!isTrustworthy(location, now)) return { state: 'unknown', reason: 'vague' };
   const circle = circleOf(place, spots);
   const metres = metresBetween(location, place);
-  if (metres <= circle.radiusM) return { state: 'there' };
+  const isPassing = now < new Date(location.ridingUntil ?? 0).getTime();
+  if (metres <= circle.radiusM) return isPassing ? { state: 'unknown', reason: 'riding' } : { state: 'there' };
   return excludes(location, circle) ? { state: 'notThere', metres } : { state: 'unknown', reason: 'vague' };
+}
+
+/**
+ * When, from `since` on, a member's points first show them at a place, or null. The place is treated as a spot, so a
+ * ride past it does not count. Points before `since` only show how the member was moving.
+ */
+export function firstArrival(points, place, { since, now, spots }) {
+  const circles = [{ ...circleOf(place, spots), id: 'place' }];
+  const sharp = points.filter((point) => errorOf(point) <= PLACE_RADIUS_M);
+  const leadIn = sharp.filter(({ recordedAt }) => recordedAt < since);
+  const start = advanceTrack({ ...EMPTY_TRACK, presences: {} }, leadIn, []).track;
+  const { track, confirmations } = advanceTrack(start, sharp.slice(leadIn.length), circles);
+  const settled = (settlesAt(track) ?? Infinity) <= now ? settleTrack(track, circles).confirmations : [];
+  return [...confirmations, ...settled][0]?.at ?? null;
 }
 
 /**

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { attendanceOf, isAttendanceShown } from './attendance.js';
+import { attendanceOf, firstArrival, isAttendanceShown } from './attendance.js';
 import { MINUTE } from '../time/durations.js';
 import { offsetBy } from '../location/geo.js';
 
@@ -29,6 +29,17 @@ test('a hidden, stale or vague position cannot tell', () => {
     ['vague', memberAt(250, { accuracyM: 100 })],
   ];
   for (const [reason, member] of cases) assert.deepEqual(attendanceOf(member, POOL, NOW), { state: 'unknown', reason });
+});
+
+test('driving past is not attending, and stopping is', () => {
+  const passing = memberAt(50, { ridingUntil: new Date(NOW + 2 * MINUTE).toISOString() });
+  assert.deepEqual(attendanceOf(passing, POOL, NOW), { state: 'unknown', reason: 'riding' });
+  assert.deepEqual(attendanceOf(passing, POOL, NOW + 2 * MINUTE), { state: 'there' });
+
+  const drive = (...metres) =>
+    metres.map((at, i) => memberAt(at, { recordedAt: NOW + i * MINUTE, speedMps: 9 }).location);
+  const arrival = (points) => firstArrival(points, POOL, { since: NOW, now: NOW + 10 * MINUTE, spots: [] });
+  assert.deepEqual([arrival(drive(600, 50, -500)), arrival(drive(600, 50))], [null, NOW + MINUTE]);
 });
 
 test('attendance shows from 30 minutes before a timed plan with a place until its end', () => {

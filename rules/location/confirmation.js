@@ -1,5 +1,6 @@
 import { MINUTE, SECOND } from '../time/durations.js';
 import { metresBetween } from './geo.js';
+import { isRiding } from './motion.js';
 
 const JUMP_M = 5000;
 const JUMP_SPEED_M_PER_S = 300;
@@ -18,23 +19,31 @@ export function isImpossibleJump(from, to) {
 export const isGuess = ({ accuracyM }, distanceM, { radiusM }) =>
   accuracyM > radiusM && accuracyM > Math.abs(distanceM - radiusM);
 
-function settlesArrival({ unsettled }, point, distanceM, { radiusM }) {
-  if (distanceM > radiusM) return false;
-  return point.recordedAt > unsettled.at || (point.accuracyM <= radiusM && !unsettled.afterJump);
+function arrivalVerdict({ unsettled }, { point, motion, mayBeStray }, distanceM, { radiusM }) {
+  if (distanceM > radiusM) return 'doubtful';
+  if (point.recordedAt === unsettled.at) {
+    if (point.accuracyM > radiusM) return 'doubtful';
+    if (unsettled.afterJump || mayBeStray) return 'held';
+  }
+  return unsettled.onRide && isRiding(motion, point.recordedAt) ? 'held' : 'certain';
 }
 
-function settlesDeparture({ unsettled, since }, point, distanceM, { radiusM }) {
+function departureVerdict({ unsettled, since }, { point, mayBeStray }, distanceM, { radiusM }) {
   const beyondM = distanceM - radiusM;
+  if (unsettled.isHeld) return 'certain';
   // Someone who has just arrived is often still parking, or walking round to the door.
   const hasJustArrived = since !== null && point.recordedAt - since < LINGER_MS;
   const marginM = Math.max(point.accuracyM, CLEAR_MARGIN_M) + (hasJustArrived ? CLEAR_MARGIN_M : 0);
-  if (beyondM > marginM && !unsettled.afterJump) return true;
-  return beyondM > EDGE_M && point.accuracyM <= radiusM / 2 && point.recordedAt - unsettled.at >= LINGER_MS;
+  if (beyondM > marginM && !unsettled.afterJump)
+    return mayBeStray && point.recordedAt === unsettled.at ? 'held' : 'certain';
+  const hasLingered =
+    beyondM > EDGE_M && point.accuracyM <= radiusM / 2 && point.recordedAt - unsettled.at >= LINGER_MS;
+  return hasLingered ? 'certain' : 'doubtful';
 }
 
 /**
- * Whether a usable point puts a presence's `unsettled` event beyond doubt, so that the family may be told.
- * `since` is the time of the confirmed arrival before it, if that is known.
+ * What a step makes of a presence's `unsettled` event. `certain`: the family may be told. `held`: it stands unless the
+ * next point says otherwise, so silence settles it too. `doubtful`: only a better point can.
  */
-export const settles = (presence, point, distanceM, spot) =>
-  (presence.unsettled.type === 'arrive' ? settlesArrival : settlesDeparture)(presence, point, distanceM, spot);
+export const verdictOn = (presence, step, distanceM, spot) =>
+  (presence.unsettled.type === 'arrive' ? arrivalVerdict : departureVerdict)(presence, step, distanceM, spot);

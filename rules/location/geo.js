@@ -8,6 +8,12 @@ export function metresBetween(a, b) {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
 
+/** The compass bearing, in degrees, of a short step. */
+export function bearingBetween(from, to) {
+  const east = (((to.lng - from.lng + 540) % 360) - 180) * Math.cos(from.lat * RADIANS);
+  return (Math.atan2(east, to.lat - from.lat) / RADIANS + 360) % 360;
+}
+
 /** The place `metres` away from a point, on a compass bearing in degrees. */
 export function offsetBy({ lat, lng }, metres, bearing = 0) {
   const arc = metres / EARTH_RADIUS_M;

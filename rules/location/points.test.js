@@ -17,7 +17,9 @@ test('unsound points are dropped, and the rest kept', () => {
     })),
   ];
   assert.deepEqual(readPoints(unsound, NOW), []);
-  assert.deepEqual(readPoints([...unsound, good], NOW), [{ ...good, recordedAt: NOW, batteryPct: null }]);
+  assert.deepEqual(readPoints([...unsound, good], NOW), [
+    { ...good, recordedAt: NOW, batteryPct: null, speedMps: null },
+  ]);
 });
 
 test('points are sorted, and one instant in any offset is one point', () => {
@@ -39,4 +41,9 @@ test('a missing, zero or negative accuracy is unknown, and so is an impossible b
   }
   const [{ accuracyM, batteryPct }] = readPoints([{ ...good, accuracyM: 0, batteryPct: 0 }], NOW);
   assert.deepEqual([accuracyM, batteryPct], [null, 0]);
+});
+
+test("Android's speed of 0 and iOS's of -1 are unknown", () => {
+  const speedOf = (speedMps) => readPoints([{ ...good, speedMps }], NOW)[0].speedMps;
+  assert.deepEqual([0, -1, '9', 9].map(speedOf), [null, null, null, 9]);
 });

@@ -1,7 +1,9 @@
-import { MINUTE } from '../time/durations.js';
+import { HOUR, MINUTE } from '../time/durations.js';
 import { metresBetween } from './geo.js';
 
 export const STALE_AFTER_MS = 30 * MINUTE;
+/** Any longer without a point is a gap in the record, even for a phone that lay still. */
+export const UNHEARD_AFTER_MS = HOUR;
 export const USABLE_ACCURACY_M = 500;
 export const PLACE_RADIUS_M = 200;
 

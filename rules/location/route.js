@@ -1,6 +1,6 @@
 import { MINUTE } from '../time/durations.js';
 import { metresBetween } from './geo.js';
-import { errorOf, PLACE_RADIUS_M } from './position.js';
+import { errorOf, PLACE_RADIUS_M, UNHEARD_AFTER_MS } from './position.js';
 
 // A sharing phone records each 50 m, so a long hop means that the way between was not recorded.
 const GAP = { afterMs: 15 * MINUTE, movedM: 250, alwaysM: 5000 };
@@ -8,7 +8,11 @@ const SPIKE = { shortestM: 100, errors: 4, fastestMps: 70 };
 const STILL_M = 15;
 const STAY_MS = 10 * MINUTE;
 
-const isGap = (a, b, metres) => metres > GAP.alwaysM || (b.at - a.until > GAP.afterMs && metres > GAP.movedM);
+function isGap(a, b, metres) {
+  const silentMs = b.at - a.until;
+  if (a.stretch !== b.stretch || silentMs > UNHEARD_AFTER_MS) return true;
+  return metres > GAP.alwaysM || (silentMs > GAP.afterMs && metres > GAP.movedM);
+}
 
 /** There and straight back, by a point that is too vague or too fast to believe. */
 function isSpike(before, point, after) {
@@ -19,14 +23,13 @@ function isSpike(before, point, after) {
 }
 
 function believable(points) {
-  const sharp = points
-    .filter((point) => errorOf(point) <= PLACE_RADIUS_M)
-    .map(({ lat, lng, accuracyM, recordedAt }) => ({
-      lat,
-      lng,
-      errorM: accuracyM,
-      at: new Date(recordedAt).getTime(),
-    }));
+  // A stretch is an unbroken time with sharing on.
+  let stretch = 0;
+  const sharp = points.flatMap((point) => {
+    const { lat, lng, accuracyM: errorM, recordedAt, afterHidden } = point;
+    if (afterHidden) stretch += 1;
+    return errorOf(point) <= PLACE_RADIUS_M ? { lat, lng, errorM, stretch, at: new Date(recordedAt).getTime() } : [];
+  });
   const kept = [];
   sharp.forEach((point, index) => {
     const [before, after] = [kept.at(-1), sharp[index + 1]];
@@ -41,16 +44,19 @@ function believable(points) {
  */
 export function traceRoute(points) {
   const legs = [];
-  let last = null;
+  let [last, stretch] = [null, 0];
   for (const point of believable(points)) {
     const metres = last ? metresBetween(last, point) : Infinity;
-    if (metres <= Math.max(STILL_M, point.errorM)) {
+    if (!last || isGap({ ...last, stretch }, point, metres)) {
+      legs.push([]);
+    } else if (metres <= Math.max(STILL_M, point.errorM)) {
       last.until = point.at;
       continue;
+    } else if (point.at - last.until > GAP.afterMs) {
+      // A phone may say nothing while it lies still, and speaks within a minute or so of setting off.
+      last.until = point.at - MINUTE;
     }
-    if (!last || isGap(last, point, metres)) legs.push([]);
-    // A phone may say nothing while it lies still, and speaks within a minute or so of setting off.
-    else if (point.at - last.until > GAP.afterMs) last.until = point.at - MINUTE;
+    stretch = point.stretch;
     last = { lat: point.lat, lng: point.lng, at: point.at, until: point.at };
     legs.at(-1).push(last);
   }

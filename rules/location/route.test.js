@@ -33,10 +33,21 @@ test('a hop of many kilometres is a gap however short the silence', () => {
   assert.equal(traceRoute(record([0, 0], [1, 80], [9, 8000])).length, 2);
 });
 
-test('a phone that lies still and silent makes a stay, not a gap', () => {
-  const legs = traceRoute(record([0, 0], [300, 60], [301, 140]));
+test('over an hour without a point is a gap, even in one place', () => {
+  const legs = traceRoute(record([0, 0], [20, 0], [300, 0], [301, 140]));
+  assert.deepEqual(distances(legs), [[0], [0, 140]]);
+  assert.equal(legs[0][0].until, at(20));
+});
+
+test('no stay or line is drawn across time with sharing off, even if the first point after it is vague', () => {
+  const [before, vague, after] = record([0, 0], [20, 0, 900], [21, 0]);
+  assert.deepEqual(distances(traceRoute([before, { ...vague, afterHidden: true }, after])), [[0], [0]]);
+});
+
+test('a phone that lies still and silent for less makes a stay', () => {
+  const legs = traceRoute(record([0, 0], [50, 60], [51, 140]));
   assert.deepEqual(distances(legs), [[0, 60, 140]]);
-  assert.deepEqual([legs[0][0].at, legs[0][0].until], [at(0), at(299)]);
+  assert.deepEqual([legs[0][0].at, legs[0][0].until], [at(0), at(49)]);
 });
 
 test('vague points, and points of unknown accuracy, are left out', () => {

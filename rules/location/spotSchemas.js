@@ -1,5 +1,5 @@
 import { object } from 'yup';
-import { flag, idList, latitude, longitude, name, wholeBetween } from '../fields.js';
+import { flag, identifier, idList, latitude, longitude, name, wholeBetween } from '../fields.js';
 import { LIMITS } from '../limits.js';
 
 export const SPOT_RADIUS_M = { min: 100, max: 1000, default: 200 };
@@ -26,3 +26,6 @@ export const spotSchema = object({
   notifyArrive: fields.notifyArrive.default(true),
   notifyDepart: fields.notifyDepart.default(true),
 });
+
+/** The sender may make the id, so that a repeated request saves one spot. */
+export const newSpotSchema = spotSchema.shape({ id: identifier('id').uuid('id must be a UUID') });

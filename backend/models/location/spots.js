@@ -16,6 +16,9 @@ export const listSpotsOfFamilies = async (db, familyIds) => (await select(db, fa
 /** A family's spots, oldest first. */
 export const listSpots = (db, familyId) => listSpotsOfFamilies(db, [familyId]);
 
+export const isSpotIdTaken = async (db, id) =>
+  Boolean(await db.selectFrom('spots').select('id').where('id', '=', id).executeTakeFirst());
+
 const countChange = (tx, familyId) =>
   tx
     .updateTable('families')

@@ -28,6 +28,7 @@ const select = bulkQuery((db, sessionIds) =>
       'sharingChangedAt',
       row('sharingSessionId', '=', row.ref('sessions.id')).as('isReporting'),
       'planExpiresAt',
+      'historyDays',
       'spotsVersion',
       'tracks.id as trackId',
       'tracks.state as trackState',

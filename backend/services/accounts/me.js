@@ -3,6 +3,7 @@ import { findFamily } from '../../models/families/families.js';
 import { findSession } from '../../models/accounts/sessions.js';
 import { viewPlan } from '../billing/views.js';
 import { viewProfile } from '../families/profiles.js';
+import { viewPause } from '../location/sharing.js';
 import { isLive } from './sessions.js';
 
 /** The sign-in that reports a member's location, unless sharing is off or that sign-in has ended. */
@@ -27,7 +28,16 @@ export async function describeMe(db, user, now) {
   const reporter = await findReporter(db, user, now);
   const reporting = reporter ? (reporter.id === user.session.id ? 'here' : 'elsewhere') : 'nowhere';
   return {
-    user: { ...viewProfile(user), email, familyId, shareLocation, reporting, notify, pairedAt: iso(user.pairedAt) },
+    user: {
+      ...viewProfile(user),
+      ...viewPause(user),
+      email,
+      familyId,
+      shareLocation,
+      reporting,
+      notify,
+      pairedAt: iso(user.pairedAt),
+    },
     family: family ? viewFamily(family, now) : null,
   };
 }

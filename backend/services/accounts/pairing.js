@@ -12,7 +12,7 @@ import { tellFamily } from '../families/tellFamily.js';
 import { inMemberTransaction } from '../transactions.js';
 import { inAccountTransaction } from './accountTransaction.js';
 import { codeNotFound, lookUpCode, newCode, newCodeKey } from './codes.js';
-import { switchSharing } from './profile.js';
+import { switchSharing } from '../location/sharing.js';
 import { authenticate } from './sessions.js';
 import { describeSignIn, endSignIns, startSignIn } from './signIns.js';
 import { hashToken } from './tokens.js';
@@ -67,7 +67,7 @@ async function replacePhone(transaction, member) {
   const { tx, now } = transaction;
   await endSignIns(transaction, member);
   await deletePrivateAlertsOf(tx, member.id);
-  const sharingOff = await switchSharing({ ...transaction, member }, null, false);
+  const sharingOff = await switchSharing({ ...transaction, member }, null, { shareLocation: false });
   transaction.announce('events', 'messages');
   return updateUser(tx, member.id, { ...sharingOff, pairedAt: now });
 }

@@ -17,7 +17,7 @@ import { endSignIns } from '../accounts/signIns.js';
 import { forgetLinksTo } from '../accounts/linkMail.js';
 import { stopWatching } from '../location/spots.js';
 
-const NO_FAMILY = { familyId: null, joinedAt: null, shareLocation: false, sharingSessionId: null };
+const NO_FAMILY = { familyId: null, joinedAt: null, shareLocation: false, sharingSessionId: null, hiddenUntil: null };
 
 /** Returns whether the family goes on without them. */
 async function takeOutOfFamily(transaction, member) {

@@ -1,12 +1,11 @@
 import { planAt } from '@family/rules/billing/tiers';
-import { iso } from '@family/rules/time/iso';
 import { needsPlan, tooLarge } from '../../errors.js';
 import { findFamily } from '../../models/families/families.js';
 import { listPoints } from '../../models/location/points.js';
 import { findLastConfirmedEvent, listSpotEvents } from '../../models/location/spotEvents.js';
 import { findTrack } from '../../models/location/tracks.js';
 import { requireMember } from '../families/members.js';
-import { viewSpotEvent } from './views.js';
+import { viewPoint, viewSpotEvent } from './views.js';
 
 // More than a family's spots, so a page always gets past the events of one instant.
 const PAGE_SIZE = 100;
@@ -37,5 +36,5 @@ export async function readRoute({ db: { read } }, user, memberId, { from, to }) 
   if (points.length > MAX_ROUTE_POINTS) {
     throw tooLarge(`A route can have at most ${MAX_ROUTE_POINTS} points. Ask for a shorter time`);
   }
-  return points.map((point) => ({ ...point, recordedAt: iso(point.recordedAt) }));
+  return points.map(viewPoint);
 }

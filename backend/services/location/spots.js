@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { planAt } from '@family/rules/billing/tiers';
-import { rebaseSpot, watches } from '@family/rules/location/track';
-import { needsPlan, noFamily, notFound } from '../../errors.js';
+import { watches } from '@family/rules/location/spots';
+import { rebaseSpot } from '@family/rules/location/track';
+import { invalid, needsPlan, noFamily, notFound } from '../../errors.js';
 import { findFamily } from '../../models/families/families.js';
-import { deleteSpot, listSpots, saveSpot } from '../../models/location/spots.js';
+import { deleteSpot, isSpotIdTaken, listSpots, saveSpot } from '../../models/location/spots.js';
 import { listTracks, saveTracks } from '../../models/location/tracks.js';
 import { inMemberTransaction } from '../transactions.js';
 import { requireMembers } from '../families/members.js';
@@ -39,24 +40,32 @@ export async function readSpots({ db }, user) {
   return { spots: (await listSpots(db.read, family.id)).map((spot, index) => viewSpot(spot, index >= limit)), limit };
 }
 
-export const addSpot = (context, user, fields) =>
+function change(transaction, spots, before, fields) {
+  if (spots.indexOf(before) >= planAt(transaction.family, transaction.now).spotLimit) {
+    throw needsPlan('spot_read_only', 'Upgrade, or delete older spots, to edit this one');
+  }
+  return store(transaction, { ...before, ...fields }, before);
+}
+
+/** Sent again with the same `id`, as after a lost reply, it changes the spot that it made. */
+export const addSpot = (context, user, { id = randomUUID(), ...fields }) =>
   inMemberTransaction(context, user, async (transaction) => {
     const { tx, now, family } = transaction;
     const spots = await listSpots(tx, family.id);
+    const made = spots.find((spot) => spot.id === id);
+    if (made) return change(transaction, spots, made, fields);
+    if (await isSpotIdTaken(tx, id)) throw invalid('That id is in use', 'id');
+
     const { spotLimit } = planAt(family, now);
     if (spots.length >= spotLimit) throw needsPlan('spot_limit', `Your plan has room for ${spotLimit} spots`);
     const position = (spots.at(-1)?.position ?? 0) + 1;
-    return store(transaction, { id: randomUUID(), familyId: family.id, position, createdBy: user.id, ...fields });
+    return store(transaction, { id, familyId: family.id, position, createdBy: user.id, ...fields });
   });
 
 export const editSpot = (context, user, id, fields) =>
   inMemberTransaction(context, user, async (transaction) => {
     const spots = await listSpots(transaction.tx, transaction.family.id);
-    const before = requireSpot(spots, id);
-    if (spots.indexOf(before) >= planAt(transaction.family, transaction.now).spotLimit) {
-      throw needsPlan('spot_read_only', 'Upgrade, or delete older spots, to edit this one');
-    }
-    return store(transaction, { ...before, ...fields }, before);
+    return change(transaction, spots, requireSpot(spots, id), fields);
   });
 
 export const removeSpot = (context, user, id) =>

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { DAY } from '@family/rules/time/durations';
 import { offsetBy } from '@family/rules/location/geo';
@@ -15,6 +16,17 @@ test('a spot has the defaults of the form, and a change keeps what it does not n
   assert.deepEqual(spot, { ...home, name: 'Our house' });
   const { body } = await parent.call('PATCH', `/spots/${home.id}`, { radiusM: 99, name: ' ' });
   assert.deepEqual(body.error.fields, { radiusM: 'Radius must be from 100 to 1000', name: 'Name is required' });
+});
+
+test('a spot that is sent again is saved once, and its id is no way into another family', async () => {
+  const [[member], [stranger]] = await Promise.all([server.family('A'), server.family('B')]);
+  const spot = { id: randomUUID(), name: 'Pool', ...HOME };
+  await Promise.all([1, 2, 3, 4].map(() => member.addSpot(spot)));
+  assert.deepEqual(await stranger.refusal('POST', '/spots', { ...spot, name: 'Mine' }), [400, 'invalid']);
+  assert.deepEqual(
+    (await member.ok('GET', '/spots')).spots.map(({ name }) => name),
+    ['Pool'],
+  );
 });
 
 test('the limit holds against parallel requests', async () => {

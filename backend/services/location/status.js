@@ -1,5 +1,3 @@
-import { DAY } from '@family/rules/time/durations';
-import { currentSpot, forgetUntil } from '@family/rules/location/track';
 import { iso } from '@family/rules/time/iso';
 import { noFamily } from '../../errors.js';
 import { findFamily } from '../../models/families/families.js';
@@ -9,6 +7,8 @@ import { listTracks } from '../../models/location/tracks.js';
 import { listMembers } from '../../models/accounts/users.js';
 import { findReporter } from '../accounts/me.js';
 import { viewProfile } from '../families/profiles.js';
+import { pausedUntil } from './sharing.js';
+import { currentTrack, whereaboutsOf } from './tracks.js';
 import { viewSpotEvent, viewWhereabouts } from './views.js';
 
 async function findIssue(db, member, now) {
@@ -31,12 +31,13 @@ export async function readStatus({ db: { read }, gazetteer }, user) {
   async function card(member) {
     const { id, shareLocation } = member;
     const stored = shareLocation ? tracks.find(({ userId }) => userId === id) : undefined;
-    const track = stored && forgetUntil(stored.state, now - family.historyDays * DAY);
+    const track = stored && currentTrack(stored.state, family, now);
     const lastSpotEvent = await findLastConfirmedEvent(read, id, now);
     return {
       ...viewProfile(member),
       shareLocation,
-      ...viewWhereabouts(gazetteer, track?.marker, track && currentSpot(track, spots)),
+      hiddenUntil: iso(pausedUntil(member, now)),
+      ...viewWhereabouts(gazetteer, track && whereaboutsOf(track, spots)),
       lastSpotEvent: lastSpotEvent ? viewSpotEvent(lastSpotEvent) : null,
       issue: await findIssue(read, member, now),
     };

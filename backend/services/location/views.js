@@ -1,23 +1,46 @@
 import { iso } from '@family/rules/time/iso';
 
-export const viewSpotEvent = ({ id, spotId, spotName, userId, type, at, confirmedAt }) => ({
+export const viewSpotEvent = ({
+  id,
+  spotId,
+  spotName,
+  userId,
+  type,
+  at,
+  notBefore,
+  confirmedAt,
+  passed,
+  unheardMs,
+}) => ({
   id: String(id),
   spotId,
   spotName,
   userId,
   type,
   at: iso(at),
+  notBefore: iso(notBefore),
   confirmedAt: iso(confirmedAt),
+  passed: Boolean(passed),
+  stay: unheardMs === null ? null : { unheardMs },
 });
 
-/** Where a member is, from their track's marker and the spot that they are in. */
-export function viewWhereabouts(gazetteer, marker, spot) {
-  if (!marker) return { location: null, placeName: null, spot: null };
+/** Takes what `whereaboutsOf` gives, or nothing for a member who is hidden. */
+export function viewWhereabouts(gazetteer, { marker, heardAt, ridingUntil, spot } = {}) {
+  if (!marker) return { location: null, heardAt: null, placeName: null, spot: null };
   const { lat, lng, accuracyM, recordedAt, batteryPct } = marker;
   const town = spot ? null : gazetteer.nearestTown(marker);
   return {
-    location: { lat, lng, accuracyM, recordedAt: iso(recordedAt), batteryPct },
+    location: { lat, lng, accuracyM, recordedAt: iso(recordedAt), batteryPct, ridingUntil: iso(ridingUntil) },
+    heardAt: iso(heardAt),
     placeName: spot?.name ?? (town ? `Near ${town}` : null),
     spot: spot && { ...spot, since: iso(spot.since) },
   };
 }
+
+export const viewPoint = ({ lat, lng, accuracyM, recordedAt, afterHidden }) => ({
+  lat,
+  lng,
+  accuracyM,
+  recordedAt: iso(recordedAt),
+  ...(afterHidden && { afterHidden }),
+});

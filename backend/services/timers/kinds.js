@@ -1,3 +1,5 @@
+import { settleSilence } from '../location/settling.js';
+
 /**
  * Each kind of timer. `run(transaction, { key, userId, dueAt })` is called once, in the family's transaction, which
  * also deletes the timer. It decides from what is stored, and may set the timer again.
@@ -5,4 +7,6 @@
  * A timer that was set while the clock was ahead is run as soon as the clock is put right, so that `run` can work its
  * time out afresh. `isFixed` is for a time that a person chose, which stands whatever the clock said.
  */
-export const TIMER_KINDS = {};
+export const TIMER_KINDS = {
+  settle: { run: settleSilence },
+};

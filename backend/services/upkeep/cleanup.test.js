@@ -29,13 +29,13 @@ test('acceptance 6: on the free tier, what was recorded 4 days ago leaves the lo
   const { parent, child } = await familyWithHome(server);
   await walk(child, 900, 0);
   server.advance(2 * DAY);
-  await walk(child, 900);
+  await walk(child, 900, 950);
   server.advance(2 * DAY);
 
-  assert.deepEqual(await stored(child), [3, 2, 2]);
+  assert.deepEqual(await stored(child), [4, 2, 2]);
   assert.deepEqual([await eventTypes(parent, child), (await parent.inbox('spot')).length], [['depart'], 1]);
   await cleanUp(server.context);
-  assert.deepEqual(await stored(child), [1, 1, 1]);
+  assert.deepEqual(await stored(child), [2, 1, 1]);
 });
 
 test('a position older than the history is neither shown nor kept', async () => {
@@ -59,13 +59,13 @@ test('an upgrade extends what has not expired, and brings nothing back', async (
   const { parent, child } = await familyWithHome(server);
   await walk(child, 900, 0);
   server.advance(2 * DAY);
-  await walk(child, 900);
+  await walk(child, 900, 950);
   server.advance(2 * DAY);
   await parent.ok('POST', '/billing/purchase', {});
   server.advance(20 * DAY);
   await cleanUp(server.context);
-  assert.deepEqual([await stored(child), await eventTypes(parent, child)], [[1, 1, 1], ['depart']]);
-  assert.equal((await parent.ok('GET', routePath(child))).points.length, 1);
+  assert.deepEqual([await stored(child), await eventTypes(parent, child)], [[2, 1, 1], ['depart']]);
+  assert.equal((await parent.ok('GET', routePath(child))).points.length, 2);
 });
 
 test('after a downgrade, the next cleanup shortens history to 3 days', async () => {
@@ -73,12 +73,12 @@ test('after a downgrade, the next cleanup shortens history to 3 days', async () 
   await parent.ok('POST', '/billing/purchase', {});
   await walk(child, 900, 0);
   server.advance(29 * DAY);
-  await walk(child, 900);
+  await walk(child, 900, 950);
   server.advance(2 * DAY);
 
   assert.deepEqual(await eventTypes(parent, child), ['arrive', 'depart']);
   await cleanUp(server.context);
-  assert.deepEqual(await stored(child), [1, 1, 1]);
+  assert.deepEqual(await stored(child), [2, 1, 1]);
   server.advance(2 * DAY);
   assert.deepEqual(await eventTypes(parent, child), []);
 });
@@ -99,11 +99,11 @@ test('a plan renewed before the cleanup keeps what came before and after its lap
   await parent.ok('POST', '/billing/purchase', {});
   await walk(child, 900, 0);
   server.advance(31 * DAY);
-  await walk(child, 900);
+  await walk(child, 900, 950);
   await parent.ok('POST', '/billing/purchase', {});
   server.advance(10 * DAY);
   await cleanUp(server.context);
-  assert.deepEqual(await stored(child), [3, 2, 2]);
+  assert.deepEqual(await stored(child), [4, 2, 2]);
   assert.deepEqual(await eventTypes(parent, child), ['arrive', 'depart']);
 });
 

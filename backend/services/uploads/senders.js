@@ -3,6 +3,7 @@ import { listSpotsOfFamilies } from '../../models/location/spots.js';
 import { decodeState } from '../../models/location/tracks.js';
 import { lockUploaders } from '../../models/location/uploaders.js';
 import { isLive } from '../accounts/sessions.js';
+import { currentTrack } from '../location/tracks.js';
 
 // Keyed by the family's count of spot changes, which is read under its lock, so a copy is never out of date.
 const rememberedSpots = new LruMap(5000);
@@ -19,13 +20,15 @@ async function loadSpots(tx, reporters) {
   for (const [familyId, loaded] of missing) rememberedSpots.set(familyId, loaded);
 }
 
-/** The live sign-ins among these, by id. Those that report their member's location have `track` and `spots`. */
-export async function loadSenders(tx, sessionIds, now) {
-  const senders = (await lockUploaders(tx, [...new Set(sessionIds)])).filter((sender) => isLive(sender, now));
+/** The live sign-ins among these, by id. Those that report their member's location have `family`, `track` and `spots`. */
+export async function loadSenders(tx, sessionIds, { now, earliest }) {
+  const senders = (await lockUploaders(tx, [...new Set(sessionIds)])).filter((sender) => isLive(sender, earliest));
   const reporters = senders.filter(({ shareLocation, isReporting }) => shareLocation && isReporting);
   await loadSpots(tx, reporters);
   for (const reporter of reporters) {
-    reporter.track = { id: reporter.trackId, userId: reporter.userId, state: decodeState(reporter.trackState) };
+    const { userId, familyId, planExpiresAt, historyDays, trackId, trackState } = reporter;
+    reporter.family = { id: familyId, planExpiresAt, historyDays };
+    reporter.track = { id: trackId, userId, state: currentTrack(decodeState(trackState), reporter.family, now) };
   }
   return new Map(senders.map((sender) => [sender.sessionId, sender]));
 }

@@ -10,7 +10,8 @@ import { HOME, eventLog, eventTypes, familyWithHome, fixAt, routePath, walk } fr
 const server = await startTestApp();
 after(() => server.close());
 
-const bodies = async (reader) => (await reader.inbox('spot')).map(({ body }) => body.slice(0, -6));
+const bodies = async (reader) =>
+  (await reader.inbox('spot')).map(({ body }) => body.replace(/ (by |between )?\d.*/, ''));
 
 test('an arrival is logged, announced and pushed to the others, in the family time zone', async () => {
   const { parent, child } = await familyWithHome(server);
@@ -58,7 +59,7 @@ test('a backlog sends one late alert for each spot, and its fresh ones in full',
   await parent.addSpot({ name: 'School', ...offsetBy(HOME, 3000) });
   server.advance(6 * HOUR);
   const hoursAgo = [900, 0, 900, 3000].map((metres, index) => fixAt(metres, server.now() - (5 - index) * HOUR));
-  await child.upload([fixAt(1500, server.now()), ...hoursAgo]);
+  await child.upload([fixAt(1500, server.now() - MINUTE), fixAt(1400, server.now()), ...hoursAgo]);
   assert.deepEqual(await bodies(parent), ['Kid left Home', 'Kid arrived at School', 'Kid left School']);
   assert.deepEqual(
     (await parent.inbox('spot')).map(({ data }) => data.late),

@@ -6,4 +6,4 @@ import { storeUploads } from './storeUploads.js';
 
 const db = openDatabase(workerData, threadLog);
 
-answerCalls(({ uploads, now }) => db.write((tx) => storeUploads(tx, uploads, now)), db.close);
+answerCalls((batch) => db.write((tx) => storeUploads(tx, batch)), db.close);

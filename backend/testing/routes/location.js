@@ -6,6 +6,7 @@ export const routes = {
   // With no family, as with sharing off, an upload is answered and nothing is kept.
   'POST /locations': [OWN_ACCOUNT, ({ server }) => ({ body: { points: [fixAt(5000, server.now() + 3 * MINUTE)] } })],
   'GET /status': [OWN_FAMILY],
+  'POST /location-requests': [NAMES_A_MEMBER, ({ child }) => ({ body: { memberIds: [child.id] } })],
   'GET /members/:id/spot-events': [THIS_FAMILY, ({ child }) => ({ params: { id: child.id } })],
   'GET /members/:id/route': [
     THIS_FAMILY,

@@ -49,6 +49,7 @@ export const entries = {
     hidden: "Can't tell · location hidden",
     stale: "Can't tell · no recent position",
     vague: "Can't tell · position too vague",
+    riding: 'Close by, still on the move',
     brief: { there: 'There', notThere: 'Not there yet', unknown: "Can't tell" },
     until: 'At {{place}} · {{title}} until {{time}}',
     at: 'At {{place}} · {{title}} at {{time}}',
