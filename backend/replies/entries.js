@@ -1,4 +1,5 @@
-import { ENTRY_TYPES, REPEATS } from '@family/rules/entries/entrySchemas';
+import { ENTRY_TYPES } from '@family/rules/entries/entrySchemas';
+import { REPEATS } from '@family/rules/entries/recurrence';
 import { BADGES } from '@family/rules/entries/scoring';
 import { Type } from '@sinclair/typebox';
 import { Day, Enum, Id, Instant, Nullable, coordinates } from './common.js';
@@ -7,23 +8,39 @@ const EntryTime = Type.Union([Day, Instant, Type.Null()], { title: 'EntryTime' }
 const times = { start: EntryTime, end: EntryTime, due: EntryTime };
 const done = { doneBy: Nullable(Id), doneAt: Nullable(Instant) };
 
+const details = {
+  title: Type.String(),
+  note: Type.String(),
+  assigneeIds: Type.Array(Id),
+  place: Nullable(Type.Object({ name: Type.String(), ...coordinates })),
+  alertMinutes: Nullable(Type.Integer()),
+  points: Type.Integer(),
+  lateAlert: Type.Boolean(),
+  lateGraceMinutes: Type.Integer(),
+};
+
+const schedule = {
+  type: Enum(ENTRY_TYPES),
+  ...times,
+  allDay: Type.Boolean(),
+  timeZone: Type.String(),
+  repeat: Enum(REPEATS),
+  repeatEvery: Type.Integer(),
+  repeatDays: Nullable(Type.Array(Type.Integer())),
+  repeatUntil: Nullable(Day),
+};
+
+const AnyOf = (fields) => Type.Partial(Type.Object(fields));
+
 const Entry = Type.Object(
   {
     id: Id,
     familyId: Id,
-    type: Enum(ENTRY_TYPES),
-    title: Type.String(),
-    note: Type.String(),
-    timeZone: Type.String(),
-    assigneeIds: Type.Array(Id),
+    ...details,
+    ...schedule,
+    earlier: Type.Array(Type.Object({ until: Day, fields: AnyOf({ ...details, ...schedule }) })),
+    exceptions: Type.Record(Type.String(), AnyOf({ ...details, ...times, isSkipped: Type.Boolean() })),
     imageKeys: Type.Array(Type.String()),
-    ...times,
-    allDay: Type.Boolean(),
-    lateAlert: Type.Boolean(),
-    place: Nullable(Type.Object({ name: Type.String(), ...coordinates })),
-    alertMinutes: Nullable(Type.Integer()),
-    repeat: Enum(REPEATS),
-    points: Type.Integer(),
     createdBy: Nullable(Id),
     createdAt: Instant,
     changedAt: Type.Optional(Instant),
@@ -32,13 +49,16 @@ const Entry = Type.Object(
 );
 
 const Occurrence = Type.Object(
-  { entryId: Id, date: Day, ...times, status: Enum(['open', 'done', 'missed']), ...done },
+  {
+    ...{ entryId: Id, date: Day, ...times, assigneeIds: details.assigneeIds },
+    ...{ status: Enum(['open', 'done', 'missed', 'skipped']), ...done },
+  },
   { title: 'Occurrence' },
 );
 
 const Completion = Type.Object(
   { entryId: Id, slot: Type.String(), date: Day, status: Enum(['open', 'done']), ...done, changedAt: Instant },
-  { title: 'Mark' },
+  { title: 'Completion' },
 );
 
 const Badge = Type.Object(

@@ -1,14 +1,24 @@
-import { entryChangeSchema, uuid } from '@family/rules/entries/entrySchemas';
-import { cursor, identifier, instant } from '@family/rules/fields';
+import { day, dayRangeSchema, entryChangeSchema, seenTimesSchema, uuid } from '@family/rules/entries/entrySchemas';
+import { cursor, flag, identifier, instant } from '@family/rules/fields';
 import { object } from 'yup';
 import { EntryChanges, OneEntry } from '../replies/entries.js';
 import { removeEntry, putEntry, readEntry } from '../services/entries/entries.js';
+import { skipRange } from '../services/entries/exceptions.js';
 import { readChanges } from '../services/entries/feed.js';
 import { addImage, removeImage } from '../services/entries/images.js';
 
+export const stamped = { changedAt: instant('changedAt').nullable(), changeId: identifier('changeId') };
+
 const change = entryChangeSchema.shape({
-  changedAt: instant('changedAt').nullable(),
-  changeId: identifier('changeId'),
+  ...stamped,
+  fromDate: day('fromDate').nullable(),
+  seenTimes: seenTimesSchema,
+});
+
+const range = dayRangeSchema.shape({
+  ...stamped,
+  isSkipped: flag('isSkipped').default(true),
+  memberId: identifier('memberId').nullable(),
 });
 
 export default async function entryRoutes(api, { context }) {
@@ -51,6 +61,18 @@ export default async function entryRoutes(api, { context }) {
     async ({ user, params }) => ({
       entry: await removeEntry(context, user, params.id),
     }),
+  );
+
+  api.put(
+    '/entries/:id/skips',
+    {
+      schema: {
+        summary: "Skip or restore an entry's dates in a range of days",
+        body: range,
+        response: { 200: OneEntry },
+      },
+    },
+    async ({ user, params, body }) => ({ entry: await skipRange(context, user, params.id, body) }),
   );
 
   api.put(

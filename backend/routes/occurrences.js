@@ -1,32 +1,35 @@
-import { daysBetween } from '@family/rules/time/days';
-import { day } from '@family/rules/entries/entrySchemas';
-import { identifier, instant, verbatim } from '@family/rules/fields';
-import { LIMITS } from '@family/rules/limits';
-import { object } from 'yup';
+import { Readable } from 'node:stream';
+import { day, dayRangeSchema, exceptionSchema } from '@family/rules/entries/entrySchemas';
+import { verbatim } from '@family/rules/fields';
 import { OccurrenceList, OneOccurrence } from '../replies/entries.js';
 import { listOccurrences } from '../services/entries/occurrences.js';
-import { setStatus } from '../services/entries/ticks.js';
+import { putOccurrence } from '../services/entries/putOccurrence.js';
+import { stamped } from './entries.js';
 
-const countDays = (to, { parent: { from } }) => (typeof from === 'string' ? daysBetween(from, to) + 1 : NaN);
+const CHARACTERS_PER_WRITE = 64 * 1024;
 
-const days = object({
-  from: day('from').required(),
-  to: day('to')
-    .required()
-    .test('order', 'to must not be before from', (...given) => !(countDays(...given) < 1))
-    .test(
-      'span',
-      `Ask for at most ${LIMITS.calendarDays} days`,
-      (...given) => !(countDays(...given) > LIMITS.calendarDays),
-    ),
-});
+const saysWhat = (body) => ['status', ...Object.keys(exceptionSchema.fields)].some((field) => field in body);
 
-const tick = object({
-  status: verbatim('status').required().oneOf(['done', 'open']),
-  date: day('date').nullable(),
-  changedAt: instant('changedAt').nullable(),
-  changeId: identifier('changeId'),
-});
+const change = exceptionSchema
+  .shape({ ...stamped, status: verbatim('status').oneOf(['done', 'open', 'skipped']), date: day('date').nullable() })
+  .test(
+    'change',
+    (body, { createError }) =>
+      saysWhat(body) || createError({ path: 'status', message: 'Send a status, or a field to change' }),
+  );
+
+/** Writing a year of a full calendar at once would hold up every other request. */
+async function* asJson(lists) {
+  let [text, separator] = ['{"occurrences":[', ''];
+  for await (const list of lists) {
+    text += separator + JSON.stringify(list).slice(1, -1);
+    separator = ',';
+    if (text.length < CHARACTERS_PER_WRITE) continue;
+    yield text;
+    text = '';
+  }
+  yield `${text}]}`;
+}
 
 export default async function occurrenceRoutes(api, { context }) {
   api.get(
@@ -35,16 +38,25 @@ export default async function occurrenceRoutes(api, { context }) {
       config: { perMinute: 120 },
       schema: {
         summary: 'List the occurrences between two dates',
-        querystring: days,
+        querystring: dayRangeSchema,
         response: { 200: OccurrenceList },
       },
     },
-    async ({ user, query }) => ({ occurrences: await listOccurrences(context, user, query) }),
+    async ({ user, query }, reply) => {
+      const lists = await listOccurrences(context, user, query);
+      return reply.type('application/json; charset=utf-8').send(Readable.from(asJson(lists), { objectMode: false }));
+    },
   );
 
   api.put(
     '/occurrences/:entryId',
-    { schema: { summary: 'Tick or un-tick a to-do', body: tick, response: { 200: OneOccurrence } } },
-    async ({ user, params, body }) => ({ occurrence: await setStatus(context, user, params.entryId, body) }),
+    {
+      schema: {
+        summary: 'Tick, skip, restore or change one occurrence',
+        body: change,
+        response: { 200: OneOccurrence },
+      },
+    },
+    async ({ user, params, body }) => ({ occurrence: await putOccurrence(context, user, params.entryId, body) }),
   );
 }

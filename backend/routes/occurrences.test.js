@@ -19,7 +19,7 @@ test("occurrences come oldest first, on their days in the entry's zone", async (
   const early = await addEntry(ann, { start: '2130-05-01T15:30:00Z' });
   await addEntry(ann, { start: '2130-05-01T14:00:00Z', end: '2130-05-01T15:00:00Z' });
   await addEntry(ann, { due: '2130-05-03' });
-  const open = { start: null, end: null, due: null, status: 'open', doneBy: null, doneAt: null };
+  const open = { assigneeIds: [ann.id], start: null, end: null, due: null, status: 'open', doneBy: null, doneAt: null };
   assert.deepEqual(await listOccurrences(ann, '2130-05-02'), [
     { ...open, entryId: trip.id, date: '2130-04-28', start: '2130-04-28', end: '2130-05-02' },
     { ...open, entryId: early.id, date: '2130-05-02', start: early.start },
@@ -29,14 +29,14 @@ test("occurrences come oldest first, on their days in the entry's zone", async (
 
 test('each date of a repeat is ticked by itself', async () => {
   const [ann] = await server.family('Ann');
-  const entry = await addEntry(ann, { due: '2130-01-31', repeat: 'monthly' });
-  await tick(ann, entry, { date: '2130-02-28' });
-  const listed = await listOccurrences(ann, '2130-01-01', '2130-03-31');
+  const entry = await addEntry(ann, { due: '2020-01-31', repeat: 'monthly' });
+  await tick(ann, entry, { date: '2020-02-29' });
+  const listed = await listOccurrences(ann, '2020-01-01', '2020-03-31');
   assert.deepEqual(
     listed.map(({ date, status }) => `${date} ${status}`),
-    ['2130-01-31 open', '2130-02-28 done', '2130-03-31 open'],
+    ['2020-01-31 missed', '2020-02-29 done', '2020-03-31 missed'],
   );
-  for (const date of [undefined, '2130-03-28', '2129-12-31']) {
+  for (const date of [undefined, '2020-03-28', '2019-12-31']) {
     assert.deepEqual(await ann.refusal('PUT', `/occurrences/${entry.id}`, { status: 'done', date }), [400, 'invalid']);
   }
 });

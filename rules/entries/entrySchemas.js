@@ -1,6 +1,6 @@
 import { DateTime } from 'luxon';
-import { object } from 'yup';
-import { isDay } from '../time/days.js';
+import { array, object } from 'yup';
+import { daysBetween, isDay } from '../time/days.js';
 import {
   ZONED_INSTANT,
   flag,
@@ -14,26 +14,16 @@ import {
   wholeBetween,
 } from '../fields.js';
 import { LIMITS } from '../limits.js';
-import { overlapsItself } from './repeats.js';
+import { DETAIL_FIELDS, OWN_TIMES, TIME_FIELDS, pickFields } from './fieldSets.js';
+import { REPEATS, findRuleFault } from './recurrence.js';
+import { findTimeFault } from './times.js';
 
 export const ENTRY_TYPES = ['plan', 'todo'];
-export const REPEATS = ['none', 'daily', 'weekly', 'monthly'];
 export const MAX_POINTS = 50;
 export const TOO_MANY_IMAGES = `An entry can have at most ${LIMITS.imagesPerEntry} images`;
 const MAX_ALERT_MINUTES = 28 * 24 * 60;
-
-export const ENTRY_DEFAULTS = {
-  note: '',
-  start: null,
-  end: null,
-  due: null,
-  allDay: false,
-  place: null,
-  alertMinutes: null,
-  repeat: 'none',
-  points: 10,
-  lateAlert: false,
-};
+const MAX_REPEAT_EVERY = 365;
+const MAX_GRACE_MINUTES = 120;
 
 const isInRange = (value) => value >= '1900' && value < '3000';
 const isRealDay = (value) => isDay(value) && isInRange(value) && DateTime.fromISO(value, { zone: 'utc' }).isValid;
@@ -61,6 +51,18 @@ const dayOrInstant = (label) =>
 
 const choice = (label, values) => verbatim(label).oneOf(values, `${label} must be one of ${values.join(', ')}`);
 
+const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+const BAD_WEEKDAYS = 'Weekdays must be a list of numbers from 1 for Monday to 7 for Sunday';
+const areWeekdays = (days) => days.every((weekday) => WEEKDAYS.includes(weekday));
+
+/** Cast to a sorted set. Null means the weekday of the entry's own times. */
+const weekdays = array()
+  .typeError(BAD_WEEKDAYS)
+  .nullable()
+  .transform((days) => (Array.isArray(days) && areWeekdays(days) ? WEEKDAYS.filter((it) => days.includes(it)) : days))
+  .min(1, 'Choose at least one day of the week')
+  .test('weekdays', BAD_WEEKDAYS, (days) => !days || areWeekdays(days));
+
 const fields = {
   type: choice('Type', ENTRY_TYPES),
   title: name('Title', 80),
@@ -81,20 +83,14 @@ const fields = {
     .default(undefined),
   alertMinutes: wholeBetween('Alert', 0, MAX_ALERT_MINUTES).nullable(),
   repeat: choice('Repeat', REPEATS),
+  repeatEvery: wholeBetween('The gap between repeats', 1, MAX_REPEAT_EVERY),
+  repeatDays: weekdays,
+  repeatUntil: day('Last date').min(1, 'Last date must be a date, such as 2030-01-31').nullable(),
   points: wholeBetween('Points', 0, MAX_POINTS),
   // Tells the family if an assignee has not reached the plan's place.
   lateAlert: flag('Late alert'),
+  lateGraceMinutes: wholeBetween('The minutes to wait', 0, MAX_GRACE_MINUTES),
 };
-
-/** What is wrong with a whole entry's times, as `{path, message}`, if anything is. */
-export function findTimeFault({ allDay, start, end, due }) {
-  const misfit = Object.entries({ start, end, due }).find(([, time]) => time && isDay(time) !== Boolean(allDay));
-  if (misfit) {
-    const message = allDay ? 'An all-day entry takes a date with no time' : 'Choose a time, or make it all-day';
-    return { path: misfit[0], message };
-  }
-  if (start && end && end < start) return { path: 'end', message: 'The end must be on or after the start' };
-}
 
 /** Any of an entry's fields. The server checks the times once it has merged them. */
 export const entryChangeSchema = object({
@@ -102,8 +98,27 @@ export const entryChangeSchema = object({
   imageKeys: idList('Image').max(LIMITS.imagesPerEntry, TOO_MANY_IMAGES),
 });
 
-// Only the form refuses this. A repeat and an end from two phones may add up to it, and both edits must be kept.
-const OVERLAP = { path: 'end', message: 'Choose when the first one ends. It must be before the plan repeats' };
+export const seenTimesSchema = object(pickFields(fields, TIME_FIELDS)).default(undefined);
+
+/** What one date of a repeat can have of its own. */
+export const exceptionSchema = object({
+  ...pickFields(fields, [...OWN_TIMES, ...DETAIL_FIELDS]),
+  isSkipped: flag('isSkipped'),
+});
+
+const countDays = (to, { parent: { from } }) => (typeof from === 'string' ? daysBetween(from, to) + 1 : NaN);
+
+export const dayRangeSchema = object({
+  from: day('from').required(),
+  to: day('to')
+    .required()
+    .test('order', 'The last day must not be before the first', (...given) => !(countDays(...given) < 1))
+    .test(
+      'span',
+      `Choose at most ${LIMITS.calendarDays} days`,
+      (...given) => !(countDays(...given) > LIMITS.calendarDays),
+    ),
+});
 
 export const entryFormSchema = object({
   ...fields,
@@ -111,6 +126,8 @@ export const entryFormSchema = object({
   title: fields.title.required('Title is required'),
   start: fields.start.when('type', { is: 'plan', then: (start) => start.required('Choose when it starts') }),
 }).test('times', (entry, { createError }) => {
-  const fault = findTimeFault(entry) ?? (overlapsItself(entry) && OVERLAP);
+  // The rule can be judged only once its own fields are sound, and they have messages of their own.
+  const isRuleSound = ['repeatEvery', 'repeatDays'].every((field) => fields[field].isValidSync(entry[field]));
+  const fault = findTimeFault(entry) ?? (isRuleSound && findRuleFault(entry, { mayOverlap: false }));
   return fault ? createError(fault) : true;
 });

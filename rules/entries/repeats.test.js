@@ -3,10 +3,12 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { DateTime } from 'luxon';
 import { dayIn } from '../time/days.js';
-import { ENTRY_DEFAULTS, entryFormSchema } from './entrySchemas.js';
-import { daysCovered, nextOccurrence, occurrencesBetween } from './repeats.js';
+import { entryFormSchema } from './entrySchemas.js';
+import { withDefaults } from './fieldSets.js';
+import { nextOccurrence, occurrencesBetween } from './repeats.js';
+import { daysCovered } from './times.js';
 
-const plan = (fields) => ({ ...ENTRY_DEFAULTS, type: 'plan', timeZone: 'Europe/London', ...fields });
+const plan = (fields) => withDefaults({ type: 'plan', timeZone: 'Europe/London', ...fields });
 const starts = (entry, from, to) => occurrencesBetween(entry, from, to).map(({ start }) => start);
 
 test('a repeat keeps its wall-clock time when the clocks change', () => {

@@ -56,3 +56,10 @@ export function addMonths(day, count) {
   const lastDay = Date.UTC(Math.floor(month / 12), (month % 12) + 1, 0);
   return new Date(Math.min(dayOfThatMonth(Number(day.slice(8))), lastDay)).toISOString().slice(0, 10);
 }
+
+/** From 1 for Monday to 7 for Sunday. */
+export const weekdayOf = (day) => new Date(Date.parse(day)).getUTCDay() || 7;
+
+export const earlierOf = (a, b) => (b < a ? b : a);
+
+export const laterOf = (a, b) => (b > a ? b : a);

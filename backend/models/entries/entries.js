@@ -1,4 +1,5 @@
-import { lifeOf } from '@family/rules/entries/repeats';
+import { withDefaults } from '@family/rules/entries/fieldSets';
+import { dayRangeOf } from '@family/rules/entries/repeats';
 import chunk from 'lodash/chunk.js';
 import { bulkQuery } from '../../database/prepared.js';
 import { inVersions } from './calendars.js';
@@ -6,8 +7,10 @@ import { inVersions } from './calendars.js';
 // A record is `{id, familyId, version, lateCheckAt, entry, history}`. A deleted entry's has no `entry` or `history`.
 
 const IDS_PER_STATEMENT = 500;
+const ROWS_PER_READ = 500;
 
-const toEntry = ({ id, familyId, createdBy, fields }) => fields && { id, familyId, createdBy, ...JSON.parse(fields) };
+const toEntry = ({ id, familyId, createdBy, fields }) =>
+  fields && withDefaults({ id, familyId, createdBy, ...JSON.parse(fields) });
 
 function toRecord(row) {
   const { id, familyId, version, lateCheckAt, history } = row;
@@ -16,7 +19,7 @@ function toRecord(row) {
 
 function toRow({ id, familyId, version, lateCheckAt = null, entry, history }) {
   const { id: _id, familyId: _familyId, createdBy = null, ...fields } = entry ?? {};
-  const { firstDay = null, lastDay = null } = entry ? lifeOf(entry) : {};
+  const { firstDay = null, lastDay = null } = entry ? dayRangeOf(entry) : {};
   const json = (value) => (entry ? JSON.stringify(value) : null);
   return {
     id,
@@ -50,16 +53,25 @@ export async function listFamilyIdsWithEntriesBy(db, userId) {
   return rows.map(({ familyId }) => familyId);
 }
 
-/** The entries that may have an occurrence between two days. */
-export const entriesAround = (db, familyId, { from, to }) =>
-  db
-    .selectFrom('entries')
-    .where('entries.familyId', '=', familyId)
-    .where('lastDay', '>=', from)
-    .where('firstDay', '<=', to);
-
-export const listEntriesAround = async (db, familyId, days) =>
-  (await entriesAround(db, familyId, days).select(['id', 'familyId', 'createdBy', 'fields']).execute()).map(toEntry);
+/** The entries that may have an occurrence between two days, a few at a time. */
+export async function* entriesAround(db, familyId, { from, to }) {
+  let after = [from, ''];
+  for (;;) {
+    const rows = await db
+      .selectFrom('entries')
+      .select(['id', 'familyId', 'createdBy', 'fields', 'lastDay'])
+      .where('familyId', '=', familyId)
+      .where((row) => row(row.refTuple('lastDay', 'id'), '>', row.tuple(...after)))
+      .where('firstDay', '<=', to)
+      .orderBy('lastDay')
+      .orderBy('id')
+      .limit(ROWS_PER_READ)
+      .execute();
+    for (const row of rows) yield toEntry(row);
+    if (rows.length < ROWS_PER_READ) return;
+    after = [rows.at(-1).lastDay, rows.at(-1).id];
+  }
+}
 
 const CHANGING_COLUMNS = ['version', 'createdBy', 'firstDay', 'lastDay', 'lateCheckAt', 'fields', 'history'];
 

@@ -1,8 +1,17 @@
-export const insertPointEvents = (tx, events) => tx.insertInto('pointEvents').values(events).execute();
+export const insertPointEvents = (tx, events) =>
+  tx
+    .insertInto('pointEvents')
+    .values(events.map(({ occurrenceKey, ...event }) => ({ ...event, slot: occurrenceKey })))
+    .execute();
 
 /** Returns the events that went. */
-export const deletePointEvents = (tx, entryId, slot) =>
-  tx.deleteFrom('pointEvents').where('entryId', '=', entryId).where('slot', '=', slot).returningAll().execute();
+export const deletePointEvents = (tx, entryId, occurrenceKey) =>
+  tx
+    .deleteFrom('pointEvents')
+    .where('entryId', '=', entryId)
+    .where('slot', '=', occurrenceKey)
+    .returningAll()
+    .execute();
 
 /** Returns the user's new lifetime total. */
 export async function addToTotal(tx, userId, points) {

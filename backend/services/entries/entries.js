@@ -1,18 +1,17 @@
-import { isDay } from '@family/rules/time/days';
-import { mergeChanges } from '@family/rules/entries/entryMerge';
-import { ENTRY_DEFAULTS, findTimeFault } from '@family/rules/entries/entrySchemas';
+import { mergeEdit, withAllDay } from '@family/rules/entries/entryMerge';
+import { SCHEDULE_FIELDS, differs, pickFields, withDefaults } from '@family/rules/entries/fieldSets';
+import { findRuleFault } from '@family/rules/entries/recurrence';
 import { LIMITS } from '@family/rules/limits';
 import { iso } from '@family/rules/time/iso';
-import isEqual from 'lodash/isEqual.js';
 import { conflict, invalid } from '../../errors.js';
 import { findCalendar } from '../../models/entries/calendars.js';
 import { findRecord } from '../../models/entries/entries.js';
 import { inMemberTransaction } from '../transactions.js';
 import { requireMembers } from '../families/members.js';
 import { withImageKeys } from './images.js';
-import { bury, entryNotFound, isLiveIn, publish, requireRecord, timeOfChange } from './records.js';
-
-const REMEMBERED_CHANGE_IDS = 20;
+import { withPastKept } from './past.js';
+import { entryNotFound, isLiveIn, markDeleted, requireRecord, timeOfChange } from './records.js';
+import { saveChange, wasApplied } from './saveChange.js';
 
 async function newRecord({ tx, family, member }, id, { title, start }, createdAt) {
   if (!title) throw invalid('Title is required', 'title');
@@ -20,53 +19,48 @@ async function newRecord({ tx, family, member }, id, { title, start }, createdAt
     const limit = LIMITS.entriesPerFamily.toLocaleString('en');
     throw conflict('too_many_entries', `A family can have at most ${limit} entries. Delete some old ones`);
   }
-  const entry = {
+  const entry = withDefaults({
     ...{ id, familyId: family.id, createdBy: member.id, createdAt: iso(createdAt), type: start ? 'plan' : 'todo' },
-    ...{ ...ENTRY_DEFAULTS, assigneeIds: [member.id], timeZone: family.timeZone, imageKeys: [] },
-  };
+    ...{ assigneeIds: [member.id], timeZone: family.timeZone, imageKeys: [] },
+  });
   return { id, familyId: family.id, entry, history: { stamps: {}, changeIds: [], removedImageKeys: [] } };
 }
 
-/** The form of a time says whether it is all-day, where the change does not. */
-function withAllDay(changes) {
-  const time = changes.start ?? changes.due ?? changes.end;
-  return time ? { allDay: isDay(time), ...changes } : changes;
-}
-
-async function merge(transaction, record, changes, changedAt) {
-  const { history } = record;
-  const { entry, stamps } = mergeChanges({ entry: record.entry, stamps: history.stamps }, changes, changedAt);
-  const fault = findTimeFault(entry);
+export function refuseFault(fault) {
   if (fault) throw invalid(fault.message, fault.path);
-  const merged = { ...record, entry: { ...entry, imageKeys: record.entry.imageKeys }, history: { ...history, stamps } };
-  return withImageKeys(transaction, merged, entry.imageKeys);
 }
 
-/**
- * Creates an entry or merges into it. A time that was capped is later with each resend, so a `changeId` is what makes
- * a repeat harmless even then.
- */
-export const putEntry = (context, user, id, { changedAt, changeId, ...changes }) =>
+/** Gives the record with a member's changes merged into it. */
+export async function withChanges(transaction, record, { changedAt, fromDate, seenTimes, ...fields }) {
+  const { member, now } = transaction;
+  const when = { at: timeOfChange(changedAt, now), isDated: Boolean(changedAt) };
+  const merged = mergeEdit(record, { changes: withAllDay(fields), by: member.id, seenTimes, ...when }, now);
+  refuseFault(merged.fault);
+  const { imageKeys = record.entry.imageKeys, ...changes } = merged.changes;
+  if (differs(record.entry, pickFields(changes, SCHEDULE_FIELDS))) {
+    refuseFault(findRuleFault({ ...record.entry, ...changes }, { mayOverlap: true }));
+  }
+  const entry = await withPastKept(transaction, record.entry, changes, fromDate);
+  return withImageKeys(transaction, { ...record, entry, history: merged.history }, imageKeys);
+}
+
+async function create(transaction, id, { fromDate: _, ...edit }) {
+  const blank = await newRecord(transaction, id, edit, timeOfChange(edit.changedAt, transaction.now));
+  const record = await withChanges(transaction, blank, edit);
+  // Nobody ever saw the blank entry's schedule.
+  return { ...record, history: { ...record.history, replaced: [] } };
+}
+
+/** Creates an entry or merges into it. */
+export const putEntry = (context, user, id, { changeId, ...edit }) =>
   inMemberTransaction(context, user, async (transaction) => {
-    const { tx, now, family } = transaction;
+    const { tx, family } = transaction;
     const stored = await findRecord(tx, id);
     if (stored && !isLiveIn(family.id, stored)) throw entryNotFound();
-    if (stored?.history.changeIds.includes(changeId)) return stored.entry;
-    if (changes.assigneeIds) await requireMembers(tx, family.id, changes.assigneeIds, 'assigneeIds');
-
-    const at = timeOfChange(changedAt, now);
-    const record = await merge(
-      transaction,
-      stored ?? (await newRecord(transaction, id, changes, at)),
-      withAllDay(changes),
-      at,
-    );
-    if (isEqual(record, stored)) return stored.entry;
-    const changeIds = [...record.history.changeIds, changeId].filter(Boolean).slice(-REMEMBERED_CHANGE_IDS);
-    await publish(transaction, [{ ...record, history: { ...record.history, changeIds } }], {
-      addedEntries: stored ? 0 : 1,
-    });
-    return record.entry;
+    if (wasApplied(stored, changeId)) return stored.entry;
+    if (edit.assigneeIds) await requireMembers(tx, family.id, edit.assigneeIds, 'assigneeIds');
+    const record = await (stored ? withChanges(transaction, stored, edit) : create(transaction, id, edit));
+    return saveChange(transaction, stored, record, changeId);
   });
 
 export const readEntry = async ({ db }, user, id) => (await requireRecord(db.read, user.familyId, id)).entry;
@@ -74,6 +68,6 @@ export const readEntry = async ({ db }, user, id) => (await requireRecord(db.rea
 export const removeEntry = (context, user, id) =>
   inMemberTransaction(context, user, async (transaction) => {
     const record = await requireRecord(transaction.tx, transaction.family.id, id);
-    await bury(transaction, [record]);
+    await markDeleted(transaction, [record]);
     return record.entry;
   });

@@ -2,15 +2,15 @@ import { iso } from '@family/rules/time/iso';
 import sortBy from 'lodash/sortBy.js';
 import { findCalendar } from '../../models/entries/calendars.js';
 import { listRecordsInVersions } from '../../models/entries/entries.js';
-import { listMarksInVersions } from '../../models/entries/marks.js';
+import { listCompletionsInVersions } from '../../models/entries/completions.js';
 
 const PAGE_SIZE = 500;
 
 // `changedAt` lets a phone date its own change after every one that it has seen.
 const viewRecord = ({ entry, history }) => ({ ...entry, changedAt: iso(Math.max(...Object.values(history.stamps))) });
 
-const viewMark = ({ entryId, slot, date, status, doneBy, doneAt, changedAt }) => ({
-  ...{ entryId, slot, date, status, doneBy },
+const viewCompletion = ({ entryId, occurrenceKey, date, status, doneBy, doneAt, changedAt }) => ({
+  ...{ entryId, slot: occurrenceKey, date, status, doneBy },
   doneAt: iso(doneAt),
   changedAt: iso(changedAt),
 });
@@ -23,19 +23,19 @@ export async function readChanges({ db: { read } }, { familyId }, cursor = 0) {
   // Read first: whatever changes during the next two queries moves past it, and comes with the next page.
   const { version: upTo, floor } = await findCalendar(read, familyId);
   const versions = { after: cursor > upTo || cursor < floor ? 0 : cursor, upTo, limit: PAGE_SIZE + 1 };
-  const [records, marks] = await Promise.all([
+  const [records, completions] = await Promise.all([
     listRecordsInVersions(read, familyId, versions),
-    listMarksInVersions(read, familyId, versions),
+    listCompletionsInVersions(read, familyId, versions),
   ]);
 
-  const hasMore = records.length + marks.length > PAGE_SIZE;
-  const last = hasMore ? sortBy([...records, ...marks], 'version')[PAGE_SIZE - 1].version : upTo;
+  const hasMore = records.length + completions.length > PAGE_SIZE;
+  const last = hasMore ? sortBy([...records, ...completions], 'version')[PAGE_SIZE - 1].version : upTo;
   const onPage = ({ version }) => version <= last;
   const changed = records.filter(onPage);
   return {
     entries: changed.filter(({ entry }) => entry).map(viewRecord),
     deletedIds: changed.filter(({ entry }) => !entry).map(({ id }) => id),
-    marks: marks.filter(onPage).map(viewMark),
+    marks: completions.filter(onPage).map(viewCompletion),
     after: versions.after,
     cursor: last,
     hasMore,

@@ -7,7 +7,8 @@ import without from 'lodash/without.js';
 import { conflict } from '../../errors.js';
 import { inMemberTransaction } from '../transactions.js';
 import { attachMedia, detachImage } from '../media/attachments.js';
-import { publish, requireRecord } from './records.js';
+import { requireRecord } from './records.js';
+import { saveChange } from './saveChange.js';
 
 const REMEMBERED_REMOVALS = 20;
 
@@ -36,10 +37,8 @@ const changeImages = (context, user, entryId, work) =>
     const { history, ...after } = await work(transaction, before);
     if (isEqual({ ...after, history }, before)) return before.entry;
     // A whole list that was written before this must not undo it.
-    await publish(transaction, [
-      { ...after, history: { ...history, stamps: { ...history.stamps, imageKeys: transaction.now } } },
-    ]);
-    return after.entry;
+    const stamps = { ...history.stamps, imageKeys: transaction.now };
+    return saveChange(transaction, before, { ...after, history: { ...history, stamps } });
   });
 
 export const addImage = (context, user, entryId, key) =>

@@ -1,3 +1,4 @@
+import { mapVersions, someVersion } from '@family/rules/entries/series';
 import difference from 'lodash/difference.js';
 import partition from 'lodash/partition.js';
 import union from 'lodash/union.js';
@@ -9,11 +10,28 @@ import {
   listRecordsMentioning,
 } from '../../models/entries/entries.js';
 import { deleteMediaOf, listImageAttachmentsOf } from '../../models/media/media.js';
+import { eraseAlertsQuoting } from '../alerts/inbox.js';
 import { withFamily } from '../transactions.js';
 import { abandonFolder, removeFilesAfterCommit } from '../media/files.js';
-import { bury, publish } from './records.js';
+import { markDeleted, publish } from './records.js';
 
 const edited = (record, fields) => ({ ...record, entry: { ...record.entry, ...fields } });
+
+/** An entry for anyone is the family's, and so is one with a date that was handed on. */
+const isOwnAlone = (entry, userId) =>
+  entry.createdBy === userId &&
+  !someVersion(entry, ({ assigneeIds: ids }) => ids && (ids.length !== 1 || ids[0] !== userId));
+
+/** An entry that was its author's alone now looks like one for anyone. It stays theirs until somebody changes it. */
+function withoutAssignee({ entry, history, ...record }, userId) {
+  const dropAssignee = (fields) =>
+    fields.assigneeIds ? { ...fields, assigneeIds: without(fields.assigneeIds, userId) } : fields;
+  return {
+    ...record,
+    entry: mapVersions(entry, dropAssignee),
+    history: isOwnAlone(entry, userId) ? { ...history, isLeftBehind: true } : history,
+  };
+}
 
 /** Takes the member off the family's entries. Their points and badges go with them. */
 export async function memberLeft(transaction, member, { isLast }) {
@@ -21,14 +39,21 @@ export async function memberLeft(transaction, member, { isLast }) {
   const records = await listRecordsMentioning(transaction.tx, transaction.family.id, member.id);
   await publish(
     transaction,
-    records.map((record) => edited(record, { assigneeIds: without(record.entry.assigneeIds, member.id) })),
+    records.map((record) => withoutAssignee(record, member.id)),
   );
 }
 
 async function eraseAuthor(transaction, user) {
   const records = await listRecordsCreatedBy(transaction.tx, transaction.family.id, user.id);
-  const [theirsAlone, shared] = partition(records, ({ entry }) => entry.assigneeIds.every((id) => id === user.id));
-  await bury(transaction, theirsAlone);
+  const [theirsAlone, shared] = partition(
+    records,
+    ({ entry, history }) => history.isLeftBehind || isOwnAlone(entry, user.id),
+  );
+  await markDeleted(transaction, theirsAlone);
+  await eraseAlertsQuoting(
+    transaction,
+    theirsAlone.map(({ id }) => id),
+  );
   await publish(
     transaction,
     shared.map((record) => edited(record, { createdBy: null })),

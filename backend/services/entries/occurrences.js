@@ -1,54 +1,87 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
-import { findMark, statusOf } from '@family/rules/entries/occurrenceStatus';
-import { anchorOf, occurrencesBetween } from '@family/rules/entries/repeats';
-import { startOfDay } from '@family/rules/time/days';
+import { findCompletion, statusOf } from '@family/rules/entries/occurrenceStatus';
+import { occurrencesBetween } from '@family/rules/entries/repeats';
+import { anchorOf } from '@family/rules/entries/times';
+import { earlierOf, laterOf, startOfDay } from '@family/rules/time/days';
+import { HOUR } from '@family/rules/time/durations';
 import { iso } from '@family/rules/time/iso';
-import keyBy from 'lodash/keyBy.js';
 import groupBy from 'lodash/groupBy.js';
+import keyBy from 'lodash/keyBy.js';
 import { invalid } from '../../errors.js';
-import { listEntriesAround } from '../../models/entries/entries.js';
-import { listMarksAround } from '../../models/entries/marks.js';
+import { listCompletions } from '../../models/entries/completions.js';
+import { entriesAround } from '../../models/entries/entries.js';
+import { createPacer } from './pacer.js';
 
 // A few hundred daily repeats over the longest span. Any more would not fit the server's memory.
 const MAX_OCCURRENCES = 100_000;
-// A long span of a large calendar would otherwise hold up every other request.
-const OCCURRENCES_PER_TURN = 500;
+const OCCURRENCES_PER_BATCH = 500;
 
-export function viewOccurrence(entry, occurrence, mark, now) {
-  const { date, start, end, due } = occurrence;
-  const { status, doneBy, doneAt } = statusOf(entry, occurrence, mark, now);
-  return { entryId: entry.id, date, start, end, due, status, doneBy, doneAt: iso(doneAt) };
+export function viewOccurrence(occurrence, completion, now) {
+  const { entry, date, start, end, due } = occurrence;
+  const { status, doneBy, doneAt } = statusOf(occurrence, completion, now);
+  const { id: entryId, assigneeIds } = entry;
+  return { entryId, date, start, end, due, assigneeIds, status, doneBy, doneAt: iso(doneAt) };
 }
 
-function timeOf({ type, allDay, timeZone }, { date, start, end, due }) {
+function timeOf({ entry: { type, allDay, timeZone }, day, start, end, due }) {
   const anchor = allDay ? null : anchorOf({ type, start, end, due });
-  return anchor ? Date.parse(anchor) : startOfDay(date, timeZone);
+  return anchor ? Date.parse(anchor) : startOfDay(day, timeZone);
 }
 
-const compareText = (a, b) => Number(a > b) - Number(a < b);
+/** Lists of `{entry, occurrences}`, each with few enough occurrences that their completions are quick to read. */
+async function* batchesOf(entries, { from, to }, pace) {
+  let [batch, size, total] = [[], 0, 0];
+  for await (const entry of entries) {
+    await pace();
+    const occurrences = occurrencesBetween(entry, from, to);
+    if (occurrences.length > 0) batch.push({ entry, occurrences });
+    size += occurrences.length;
+    total += occurrences.length;
+    if (total > MAX_OCCURRENCES) throw invalid('There is too much in these days. Ask for fewer', 'to');
+    if (size < OCCURRENCES_PER_BATCH) continue;
+    yield batch;
+    [batch, size] = [[], 0];
+  }
+  yield batch;
+}
 
-/** The occurrences that touch the days `from` to `to`, each by its entry's own zone, oldest first. */
+async function completionsByEntry(db, batch) {
+  const todos = batch.flatMap(({ occurrences }) => occurrences.filter(({ entry }) => entry.type === 'todo'));
+  if (todos.length === 0) return {};
+  const dates = todos.map(({ date }) => date);
+  const entryIds = [...new Set(todos.map(({ entry }) => entry.id))];
+  const span = { from: dates.reduce(earlierOf), to: dates.reduce(laterOf) };
+  return groupBy(await listCompletions(db, entryIds, span), 'entryId');
+}
+
+const inOrder = (a, b) => a.time - b.time || (a.view.entryId < b.view.entryId ? -1 : 1);
+
+/**
+ * The occurrences that touch the days `from` to `to`, each by its entry's own zone, oldest first. They come as one list
+ * for each hour, so that neither sorting nor writing them is ever one long piece of work.
+ */
 export async function listOccurrences({ db }, user, days) {
-  const now = Date.now();
-  const [entries, marks] = await Promise.all([
-    listEntriesAround(db.read, user.familyId, days),
-    listMarksAround(db.read, user.familyId, days),
-  ]);
-  const marksByEntry = groupBy(marks, 'entryId');
-
-  const found = [];
-  let foundAtLastTurn = 0;
-  for (const entry of entries) {
-    const marksBySlot = keyBy(marksByEntry[entry.id], 'slot');
-    for (const occurrence of occurrencesBetween(entry, days.from, days.to)) {
-      const view = viewOccurrence(entry, occurrence, findMark(entry, occurrence.date, marksBySlot), now);
-      found.push({ view, time: timeOf(entry, occurrence) });
-    }
-    if (found.length > MAX_OCCURRENCES) throw invalid('There is too much in these days. Ask for fewer', 'to');
-    if (found.length - foundAtLastTurn >= OCCURRENCES_PER_TURN) {
-      foundAtLastTurn = found.length;
-      await letOthersRun();
+  const [now, pace] = [Date.now(), createPacer()];
+  const byHour = new Map();
+  for await (const batch of batchesOf(entriesAround(db.read, user.familyId, days), days, pace)) {
+    const stored = await completionsByEntry(db.read, batch);
+    for (const { entry, occurrences } of batch) {
+      const completions = keyBy(stored[entry.id], 'occurrenceKey');
+      for (const occurrence of occurrences) {
+        const view = viewOccurrence(occurrence, findCompletion(entry, occurrence.date, completions), now);
+        const time = timeOf(occurrence);
+        const hour = Math.floor(time / HOUR);
+        if (!byHour.has(hour)) byHour.set(hour, []);
+        byHour.get(hour).push({ view, time });
+      }
     }
   }
-  return found.sort((a, b) => a.time - b.time || compareText(a.view.entryId, b.view.entryId)).map(({ view }) => view);
+  return (async function* hourByHour() {
+    for (const hour of Int32Array.from(byHour.keys()).sort()) {
+      await pace();
+      yield byHour
+        .get(hour)
+        .sort(inOrder)
+        .map(({ view }) => view);
+    }
+  })();
 }

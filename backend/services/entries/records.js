@@ -31,10 +31,10 @@ export async function publish({ tx, now, family, announce }, records, { addedEnt
 }
 
 /** Leaves only the fact that each was deleted. The points that they paid stay. */
-export async function bury(transaction, records) {
+export async function markDeleted(transaction, records) {
   const ids = records.map(({ id }) => id);
   await deleteRowsUnder(transaction.tx, ids);
   await detachAllImages(transaction, ids);
-  const graves = records.map(({ id, familyId }) => ({ id, familyId, entry: null }));
-  await publish(transaction, graves, { addedEntries: -ids.length });
+  const tombstones = records.map(({ id, familyId }) => ({ id, familyId, entry: null }));
+  await publish(transaction, tombstones, { addedEntries: -ids.length });
 }

@@ -6,8 +6,9 @@ import { listMembers } from '../../models/accounts/users.js';
 import { raiseAlert } from '../alerts/raise.js';
 
 /** Takes back what an occurrence paid. Badges stay. */
-export async function reversePoints({ tx, announce }, entryId, slot) {
-  for (const { userId, points } of await deletePointEvents(tx, entryId, slot)) await addToTotal(tx, userId, -points);
+export async function reversePoints({ tx, announce }, entryId, occurrenceKey) {
+  for (const { userId, points } of await deletePointEvents(tx, entryId, occurrenceKey))
+    await addToTotal(tx, userId, -points);
   announce('badges');
 }
 
@@ -31,13 +32,13 @@ async function awardBadges(transaction, userId, total) {
   });
 }
 
-/** Pays for an occurrence as of the `tick`, and awards each badge that its member's total has reached. */
-export async function payPoints(transaction, entry, occurrence, { userId, slot, at }) {
+/** Pays for an occurrence as of a tick's time, and awards each badge that the member's total has reached. */
+export async function payPoints(transaction, occurrence, { userId, entryId, occurrenceKey, at }) {
   const { tx, announce } = transaction;
-  const awards = awardsFor(entry, occurrence, at);
+  const awards = awardsFor(occurrence, at);
   await insertPointEvents(
     tx,
-    awards.map((award) => ({ ...award, userId, entryId: entry.id, slot, at })),
+    awards.map((award) => ({ ...award, userId, entryId, occurrenceKey, at })),
   );
   await awardBadges(transaction, userId, await addToTotal(tx, userId, sumBy(awards, 'points')));
   announce('badges');

@@ -12,6 +12,10 @@ export const routes = {
     ({ entry }) => ({ params: { id: entry.id }, body: { type: 'todo', title: 'Changed' } }),
   ],
   'DELETE /entries/:id': [THIS_FAMILY, ({ entry }) => ({ params: { id: entry.id } })],
+  'PUT /entries/:id/skips': [
+    THIS_FAMILY,
+    ({ entry, server }) => ({ params: { id: entry.id }, body: { from: dayFrom(server, 2), to: dayFrom(server, 5) } }),
+  ],
   'PUT /entries/:id/images/:key': [
     { ...THIS_FAMILY, third: 400 },
     ({ entry, looseKey }) => ({ params: { id: entry.id, key: looseKey } }),

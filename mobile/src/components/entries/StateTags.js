@@ -12,10 +12,10 @@ function lateness({ entry, status, startsAt }, now) {
 /** Small tags for a to-do that is late, and for whatever the family cannot see yet. */
 export function StateTags({ occurrence, now }) {
   const { t } = useTranslation();
-  const { sync, images } = occurrence.entry;
+  const { sync, entry } = occurrence;
   const late = lateness(occurrence, now);
   const hasFailed = sync?.status === 'failed';
-  const isPending = !hasFailed && (Boolean(sync) || occurrence.isPending || images.some(isOnItsWay));
+  const isPending = !hasFailed && (Boolean(sync) || entry.images.some(isOnItsWay));
   return (
     <>
       {late && <Pill icon="alert-circle-outline" tone="danger" label={t(late)} />}

@@ -8,7 +8,7 @@ import { showFailure, showToast } from '../feedback/toast';
 
 /** Says nothing of a second tick, as only the server knows whether that pays. */
 function describeEarnings(occurrence) {
-  const count = occurrence.wasEverTicked ? 0 : sumBy(awardsFor(occurrence.entry, occurrence, serverNow()), 'points');
+  const count = occurrence.wasEverTicked ? 0 : sumBy(awardsFor(occurrence, serverNow()), 'points');
   return count > 0 && t('entries.tick.earned', { count });
 }
 

@@ -1,13 +1,25 @@
-import { withWholeTimeGroup } from '@family/rules/entries/entryMerge';
-import { entryChangeSchema } from '@family/rules/entries/entrySchemas';
-import { findMark } from '@family/rules/entries/occurrenceStatus';
+import { entryChangeSchema, exceptionSchema } from '@family/rules/entries/entrySchemas';
+import { TIME_FIELDS, hasFields, pickFields } from '@family/rules/entries/fieldSets';
+import { findCompletion } from '@family/rules/entries/occurrenceStatus';
 import { keepUpload, releaseUpload } from '../../api/media';
 import { newId } from '../../device/ids';
 import { useSession } from '../../stores/session';
 import { deviceTimeZone } from '../../utils/time';
 import { serverNow } from '../clock';
 import { amendOperation, discardOperation, enqueue, flushQueue, getOperations, retryOperation } from '../queue';
-import { ADD_IMAGE, ALL_KINDS, CHANGES, DELETE, REMOVE_IMAGE, SAVE, TICK, isFailed, operationsOn } from './kinds';
+import {
+  ADD_IMAGE,
+  ALL_KINDS,
+  CHANGES,
+  CHANGE_DATE,
+  DELETE,
+  REMOVE_IMAGE,
+  SAVE,
+  SKIP_RANGE,
+  TICK,
+  isFailed,
+  operationsOn,
+} from './kinds';
 import { loadReplica } from './replica';
 import { getView } from './view';
 
@@ -36,20 +48,26 @@ export async function createEntry(fields) {
   return entryId;
 }
 
-/** Takes only the fields that changed. If an earlier edit was refused, this one puts it right and takes its place. */
-export async function reviseEntry(entryId, fields) {
+/**
+ * Takes only the fields that changed, for all dates or those from `fromDate` on. `seen` is the entry as the member saw
+ * it, whose times stand if the new ones clash with someone else's. An earlier edit that was refused is put right.
+ */
+export async function reviseEntry(entryId, fields, { fromDate, seen } = {}) {
   const entry = (await currentView()).entries.get(entryId);
   if (!entry) return;
-  const refused = operationsOn(entryId, SAVE).filter(isFailed);
+  const refused = operationsOn(entryId, SAVE).filter(
+    (operation) => isFailed(operation) && operation.payload.fromDate === fromDate,
+  );
   const earlier = refused.map(({ payload }) => payload.changes);
-  const changes = Object.assign({}, ...earlier, withWholeTimeGroup(entry, castFields(fields)));
-  const edit = { entryId, changes, changedAt: timeAfter(entry), changeId: newId() };
+  const changes = Object.assign({}, ...earlier, castFields(fields));
+  const seenTimes = hasFields(pickFields(changes, TIME_FIELDS)) ? pickFields(seen ?? entry, TIME_FIELDS) : undefined;
+  const edit = { entryId, changes, fromDate, seenTimes, changedAt: timeAfter(entry), changeId: newId() };
 
   if (refused.length > 0) {
     await amendOperation(refused[0].id, { ...refused[0].payload, ...edit });
     await discardAll(refused.slice(1));
     await retryEntry(entryId);
-  } else if (Object.keys(changes).length > 0) {
+  } else if (hasFields(changes)) {
     await enqueue(SAVE, edit);
   }
 }
@@ -61,10 +79,30 @@ export async function removeEntry(entryId) {
   await enqueue(DELETE, { entryId });
 }
 
+const refusedOnDate = (entryId, date, kind) =>
+  operationsOn(entryId, kind).filter((operation) => isFailed(operation) && operation.payload.date === date);
+
+/** Gives one date of a repeat its own times or details, or sets whether it `isSkipped`. */
+export async function changeDate({ entryId, date }, fields) {
+  const entry = (await currentView()).entries.get(entryId);
+  const changes = exceptionSchema.validateSync(fields, { stripUnknown: true });
+  if (!entry || !hasFields(changes)) return;
+  const refused = refusedOnDate(entryId, date, CHANGE_DATE);
+  await enqueue(CHANGE_DATE, { entryId, date, changes, changedAt: timeAfter(entry) });
+  await discardAll(refused);
+}
+
+/** Sets whether an entry's dates `from` one day `to` another are skipped, for everyone or for one `memberId`. */
+export async function skipRange(entryId, range) {
+  const entry = (await currentView()).entries.get(entryId);
+  if (entry) await enqueue(SKIP_RANGE, { entryId, range, changedAt: timeAfter(entry) });
+}
+
 export async function setOccurrenceStatus({ entryId, date }, status) {
-  const { entries, marks } = await currentView();
+  const { entries, completions } = await currentView();
   if (!entries.has(entryId)) return;
-  const changedAt = timeAfter(findMark(entries.get(entryId), date, marks.get(entryId)));
+  const changedAt = timeAfter(findCompletion(entries.get(entryId), date, completions.get(entryId)));
+  await discardAll(refusedOnDate(entryId, date, TICK));
   await enqueue(TICK, { entryId, date, status, changedAt });
 }
 

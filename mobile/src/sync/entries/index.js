@@ -1,9 +1,21 @@
-import { iso } from '@family/rules/time/iso';
-import { ApiError, http } from '../../api/client';
+import { ApiError } from '../../api/client';
+import { deleteEntry, deleteEntryImage, putEntry, putEntryImage, putOccurrence, putSkips } from '../../api/entries';
 import { releaseUpload, sendUpload } from '../../api/media';
 import { logFailure } from '../../utils/logFailure';
 import { amendOperation, discardOperation, flushQueue, getOperations } from '../queue';
-import { ADD_IMAGE, ALL_KINDS, CHANGES, DELETE, REMOVE_IMAGE, SAVE, TICK, isFailed, operationsOn } from './kinds';
+import {
+  ADD_IMAGE,
+  ALL_KINDS,
+  CHANGES,
+  CHANGE_DATE,
+  DELETE,
+  REMOVE_IMAGE,
+  SAVE,
+  SKIP_RANGE,
+  TICK,
+  isFailed,
+  operationsOn,
+} from './kinds';
 import { pullChanges } from './replica';
 
 /** What follows a refused creation fails with it, rather than make half an entry or be taken for a late edit. */
@@ -36,22 +48,22 @@ const uploadAndAttach = sending(async (payload, { id, signal, onProgress }) => {
     if (error.isTemporary && !payload.hasStalled) await amendOperation(id, { ...payload, hasStalled: true });
     throw error;
   });
-  await http.put(`/entries/${payload.entryId}/images/${payload.key}`, {}, { signal });
+  await putEntryImage(payload.entryId, payload.key, signal);
 });
 
 export const ENTRY_OPERATIONS = {
-  [SAVE]: {
-    send: sending(({ entryId, changes, changedAt, changeId }) =>
-      http.put(`/entries/${entryId}`, { ...changes, changedAt: iso(changedAt), changeId }),
+  [SAVE]: { send: sending(({ entryId, isNew: _, changes, ...edit }) => putEntry(entryId, { ...changes, ...edit })) },
+  [DELETE]: { send: sending(({ entryId }) => deleteEntry(entryId)) },
+  [TICK]: { send: sending(({ entryId, ...tick }, { id }) => putOccurrence(entryId, { ...tick, changeId: id })) },
+  [CHANGE_DATE]: {
+    send: sending(({ entryId, changes, ...when }, { id }) =>
+      putOccurrence(entryId, { ...changes, ...when, changeId: id }),
     ),
   },
-  [DELETE]: { send: sending(({ entryId }) => http.delete(`/entries/${entryId}`)) },
-  [TICK]: {
-    send: sending(({ entryId, date, status, changedAt }, { id }) =>
-      http.put(`/occurrences/${entryId}`, { date, status, changedAt: iso(changedAt), changeId: id }),
-    ),
+  [SKIP_RANGE]: {
+    send: sending(({ entryId, range, changedAt }, { id }) => putSkips(entryId, { ...range, changedAt, changeId: id })),
   },
-  [REMOVE_IMAGE]: { send: sending(({ entryId, key }) => http.delete(`/entries/${entryId}/images/${key}`)) },
+  [REMOVE_IMAGE]: { send: sending(({ entryId, key }) => deleteEntryImage(entryId, key)) },
   [ADD_IMAGE]: {
     lane: 'uploads',
     async send(payload, attempt) {

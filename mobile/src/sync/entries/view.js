@@ -5,12 +5,12 @@ import { overlay } from './overlay';
 import { loadReplica, useReplica } from './replica';
 
 // Half a calendar gives wrong counts, as an entry can come pages before its tick, and each page would redraw it all.
-const NOTHING_YET = { entries: new Map(), marks: new Map(), isComplete: false };
+const NOTHING_YET = { entries: new Map(), completions: new Map(), isComplete: false };
 
 let last = { inputs: [] };
 
 /**
- * `{entries, marks}` as the member sees them, and whether the whole calendar `isReady`, from disk or from the server.
+ * `{entries, completions}` as the member sees them, and whether the whole calendar `isReady`, from disk or from the server.
  * It is the same object until something in it changes.
  */
 export function getView() {

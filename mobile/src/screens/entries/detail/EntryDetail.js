@@ -47,7 +47,7 @@ export function EntryDetail({ navigation, route }) {
         )
       }
     >
-      {entry.sync?.status === 'failed' && <RefusedChange entry={entry} />}
+      {entry.refusal && <RefusedChange entry={entry} />}
       <Summary occurrence={occurrence} assignees={assignees} now={now} />
       {entry.place && <Place place={entry.place} color={assignees[0]?.color} now={now} />}
       <Assignees occurrence={occurrence} assignees={assignees} now={now} />

@@ -25,7 +25,7 @@ export function RefusedChange({ entry }) {
       <Banner
         tone="danger"
         title={t('entries.sync.failedTitle')}
-        message={entry.sync.message}
+        message={entry.refusal.message}
         actionLabel={t('common.retry')}
         onAction={() => retryEntry(entry.id).catch(showFailure)}
       />

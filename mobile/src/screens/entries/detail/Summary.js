@@ -20,7 +20,7 @@ export function Summary({ occurrence, assignees, now }) {
   const isUndated = occurrence.startsAt === null;
   const author = members.find(({ id }) => id === entry.createdBy);
   const points = t('entries.points', { count: entry.points });
-  const canBeOnTime = status === 'open' && now <= (deadlineOf(entry, occurrence) ?? -Infinity);
+  const canBeOnTime = status === 'open' && now <= (deadlineOf(occurrence) ?? -Infinity);
   const facts = Object.entries({
     repeat: entry.repeat !== 'none' && t(`entries.repeats.${entry.repeat}`),
     'alarm-outline': entry.alertMinutes !== null && !isUndated && describeAlert(entry),

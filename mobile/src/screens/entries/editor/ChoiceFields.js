@@ -1,4 +1,5 @@
-import { ENTRY_TYPES, MAX_POINTS, REPEATS } from '@family/rules/entries/entrySchemas';
+import { ENTRY_TYPES, MAX_POINTS } from '@family/rules/entries/entrySchemas';
+import { REPEATS } from '@family/rules/entries/recurrence';
 import { ON_TIME_BONUS } from '@family/rules/entries/scoring';
 import sortBy from 'lodash/sortBy';
 import union from 'lodash/union';

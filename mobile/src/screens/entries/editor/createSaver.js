@@ -1,4 +1,4 @@
-import { changedFields, withWholeTimeGroup } from '@family/rules/entries/entryMerge';
+import { changedFields } from '@family/rules/entries/fieldSets';
 import isEmpty from 'lodash/isEmpty';
 import { addImage, createEntry, removeImage, reviseEntry } from '../../../sync/entries/actions';
 import { fieldsOf } from './draft';
@@ -14,10 +14,9 @@ export function createSaver(entryId, opened) {
   const addedUris = new Set();
 
   return async function save(draft) {
-    // The times go as the member saw them, or their end could be joined to a start that someone else has moved.
-    const changes = withWholeTimeGroup(draft, changedFields(fields, fieldsOf(draft)));
+    const changes = changedFields(fields, fieldsOf(draft));
     if (!id) id = await createEntry(fieldsOf(draft));
-    else if (!isEmpty(changes)) await reviseEntry(id, changes);
+    else if (!isEmpty(changes)) await reviseEntry(id, changes, { seen: fields });
     fields = fieldsOf(draft);
 
     for (const key of keysLeft) {

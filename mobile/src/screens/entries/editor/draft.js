@@ -1,6 +1,6 @@
 import { addDays, daysBetween, isDay } from '@family/rules/time/days';
 import { HOUR } from '@family/rules/time/durations';
-import { ENTRY_DEFAULTS } from '@family/rules/entries/entrySchemas';
+import { ENTRY_DEFAULTS } from '@family/rules/entries/fieldSets';
 import isMatch from 'lodash/isMatch';
 import pick from 'lodash/pick';
 import { dayOf, localTime } from '../../../utils/time';
