@@ -26,6 +26,8 @@ async function requireDecodable(image) {
 const shrink = (image, side, format) =>
   image
     .autoOrient()
+    // Dark writing on a transparent ground would vanish in the dark theme.
+    .flatten({ background: 'white' })
     .resize(side, side, { fit: 'inside', withoutEnlargement: true })
     .toFormat(format)
     .toBuffer()

@@ -182,3 +182,15 @@ test("a family's media has a limit", async () => {
   assert.deepEqual(await ann.refusal('POST', '/media', formWith(jpeg)), [413, 'too_large']);
   assert.equal((await files(ann)).length, 2);
 });
+
+test('a transparent image is put on white', async () => {
+  const [ann] = await server.family('Ann');
+  const clear = sharp({ create: { width: 8, height: 8, channels: 4, background: 'transparent' } });
+  const { key } = await ann.ok('POST', '/media', formWith(await clear.png().toBuffer()));
+  for (const path of [`/media/${key}`, `/media/${key}/thumbnail`]) {
+    const pixels = await sharp((await ann.call('GET', path)).body)
+      .raw()
+      .toBuffer();
+    assert.deepEqual(new Set(pixels), new Set([255]));
+  }
+});

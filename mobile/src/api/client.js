@@ -9,8 +9,8 @@ import { ApiError, toApiError } from './ApiError';
 export { ApiError };
 
 const FAMILY_CHANGED_CODES = ['no_family', 'other_family'];
-// The server is well: it is the mail server or a store behind it that has failed.
-const OUTSIDE_FAILURE_CODES = ['mail_failed', 'store_unavailable'];
+// The server is well: the mail server or a store behind it has failed, or it has no room for media.
+const OUTSIDE_FAILURE_CODES = ['mail_failed', 'store_unavailable', 'storage_full'];
 const familyMismatches = createListeners('a change of family');
 const serverTimes = createListeners("the server's time");
 

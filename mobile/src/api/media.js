@@ -1,7 +1,7 @@
 import { MINUTE } from '@family/rules/time/durations';
 import { copyFile, listFolder, removeFile, removeFolder } from '../device/files';
 import { newId } from '../device/ids';
-import { fileRequest, fileSource, forgetDownloads, releaseSource, serverSource } from '../device/media';
+import { fileRequest, fileSource, forgetDownloads, playsAac, releaseSource, serverSource } from '../device/media';
 import { useSession } from '../stores/session';
 import { folderName } from '../utils/folderName';
 import { apiUrl, authHeaders, http } from './client';
@@ -49,10 +49,10 @@ export async function releaseUpload(key) {
   queryClient.resetQueries({ queryKey: [MEDIA, key] });
 }
 
-async function findSource(key, thumbnail) {
+async function findSource(key, { thumbnail, clip }) {
   const path = await findUpload(key);
   if (path) return fileSource(path);
-  const url = `/media/${key}${thumbnail ? '/thumbnail' : ''}`;
+  const url = `/media/${key}${thumbnail ? '/thumbnail' : ''}${clip && playsAac() ? '/clip.m4a' : ''}`;
   return serverSource({
     uri: apiUrl(url),
     headers: await authHeaders(),
@@ -61,9 +61,9 @@ async function findSource(key, thumbnail) {
   });
 }
 
-export const mediaSourceQuery = (key, { thumbnail = false } = {}) => ({
+export const mediaSourceQuery = (key, { thumbnail = false, clip = false } = {}) => ({
   queryKey: [MEDIA, key, thumbnail],
-  queryFn: () => findSource(key, thumbnail),
+  queryFn: () => findSource(key, { thumbnail, clip }),
   enabled: Boolean(key),
   // A file never changes, so catching up asks again only for those that failed.
   staleTime: ({ state }) => (state.data ? 'static' : 0),

@@ -38,6 +38,8 @@ export const fileSource = async (path) => ({ uri: fileAt(path).uri });
 /** Native images and players fetch for themselves, headers and all, and expo-image keeps what it has shown. */
 export const serverSource = async ({ uri, headers }) => ({ uri, headers });
 
+export const playsAac = () => true;
+
 export function releaseSource() {}
 
 export const forgetDownloads = () => Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);

@@ -23,6 +23,9 @@ export async function serverSource({ download, keepAs }) {
   return sourceOf(blob);
 }
 
+/** Some builds of Chromium and Firefox lack it. */
+export const playsAac = () => Boolean(new Audio().canPlayType('audio/mp4; codecs="mp4a.40.2"'));
+
 export const releaseSource = ({ uri }) => URL.revokeObjectURL(uri);
 
 export const forgetDownloads = () => removeFolder(DOWNLOADS);

@@ -5,7 +5,9 @@ import { logFailure } from '../utils/logFailure';
 const LONGEST_SIDE = 2048;
 const JPEG_QUALITY = 0.8;
 
-/** Always makes a new JPEG, since the server cannot decode HEIC. That also leaves the photo's metadata behind. */
+const MAY_BE_TRANSPARENT = /png|webp|gif/;
+
+/** Always makes a new JPEG or PNG, since the server cannot decode HEIC. That also leaves the photo's metadata behind. */
 async function shrink(asset) {
   const context = ImageManipulator.manipulate(asset.uri);
   const held = [context];
@@ -16,12 +18,15 @@ async function shrink(asset) {
   try {
     // The picker gives 0 or -1 for a size that it could not read.
     const { width, height } = asset.width > 0 ? asset : await render();
-    // What is transparent would turn black, along with any dark text on it. Only browsers can put paper behind it.
+    // In a JPEG what is transparent turns black, along with any dark text on it. Only a browser can put white behind
+    // it, so a phone leaves that to the server.
+    const keepsAlpha = !context.extent && MAY_BE_TRANSPARENT.test(asset.mimeType);
     context.extent?.({ width, height, backgroundColor: 'white' });
     if (Math.max(width, height) > LONGEST_SIDE)
       context.resize({ [width >= height ? 'width' : 'height']: LONGEST_SIDE });
     const image = await render();
-    return (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
+    return (await image.saveAsync({ format: keepsAlpha ? SaveFormat.PNG : SaveFormat.JPEG, compress: JPEG_QUALITY }))
+      .uri;
   } finally {
     held.forEach((bitmap) => bitmap.release());
   }
@@ -43,7 +48,7 @@ async function prepare({ assets }, room) {
 }
 
 /**
- * Gives `{uris, unreadable, surplus}`: up to `room` shrunk JPEGs, and how many others were damaged or did not fit.
+ * Gives `{uris, unreadable, surplus}`: up to `room` shrunk images, and how many others were damaged or did not fit.
  * The system's picker needs no permission. Browsers and some Android galleries ignore its limit.
  */
 export async function choosePhotos(room) {

@@ -1,4 +1,5 @@
 import { File } from 'expo-file-system';
+import sharp from 'sharp';
 import { bench } from '../../testing/hardware';
 import { describeImage, photoAsset } from '../../testing/photos';
 import { choosePhotos, photoFromCamera } from './photos';
@@ -38,4 +39,11 @@ test('the camera is asked for first, and a refusal is told apart from cancelling
   expect(await photoFromCamera()).toBeNull();
   imagePicker.allowsCamera = true;
   expect(await describeAll(await photoFromCamera())).toEqual(['jpeg 40x30']);
+});
+
+test('an image that may be transparent stays a PNG, since a JPEG would turn it black', async () => {
+  const clear = sharp({ create: { width: 30, height: 20, channels: 4, background: 'transparent' } });
+  imagePicker.chosen = [{ ...(await photoAsset(30, 20, await clear.png().toBuffer())), mimeType: 'image/png' }];
+  const { uris } = await choosePhotos(4);
+  expect(await sharp(new File(uris[0]).bytesSync()).metadata()).toMatchObject({ format: 'png', hasAlpha: true });
 });

@@ -3,7 +3,8 @@ import { pingServer } from '../api/client';
 import { t } from '../i18n';
 import { changeOperation, markOperation } from './operations';
 
-const STUCK = 'stuck';
+// What depends on an operation that is stuck fails with its error, and so follows it aside at once.
+const STUCK_CODES = ['stuck', 'storage_full'];
 const MOST_FAILURES_ALONE = 3;
 // With these the server turns away everyone, so they say nothing about one operation.
 const BUSY_STATUSES = [429, 503];
@@ -30,11 +31,11 @@ const fail = (id, { status, code, message, fields }, setAsideAt) =>
 export async function recordFailure({ id, setAsideAt, failuresAlone = 0 }, error, { stepsAside, wasOnline }) {
   if (!error.isTemporary) return fail(id, error).then(() => true);
 
-  // What depends on an operation that is stuck fails with its error, and follows it aside.
-  const isKnownStuck = Boolean(setAsideAt) || error.code === STUCK;
+  const isKnownStuck = Boolean(setAsideAt) || STUCK_CODES.includes(error.code);
   const isAlone = stepsAside && !isKnownStuck && (await hasFailedAlone(error, wasOnline));
   if (isKnownStuck || (isAlone && failuresAlone + 1 >= MOST_FAILURES_ALONE)) {
-    await fail(id, { status: error.status, code: STUCK, message: t('messages.state.stuck') }, Date.now());
+    const stuck = { status: error.status, code: 'stuck', message: t('messages.state.stuck') };
+    await fail(id, STUCK_CODES.includes(error.code) ? error : stuck, Date.now());
     return true;
   }
   const waiting = { status: 'pending', progress: undefined };

@@ -45,7 +45,7 @@ export function usePlayback(audioKey) {
   const isActive = useSpeaker(({ holder }) => holder === id);
   const isPlaying = useSpeaker(({ holder, isPaused }) => holder === id && !isPaused);
   const isBarred = useSpeaker((speaker) => speaker.isBarred);
-  const { source, isError } = useMediaSource(isActive ? audioKey : null);
+  const { source, isError } = useMediaSource(isActive ? audioKey : null, { clip: true });
   const clip = useRef(null);
   const [seconds, setSeconds] = useState(0);
 
