@@ -3,18 +3,11 @@ import { pause } from './pause.js';
 import { jobs as billingJobs } from './services/billing/billing.js';
 import { cleanUp } from './services/upkeep/cleanup.js';
 import { jobs as entryJobs } from './services/entries/jobs.js';
-import { jobs as messageJobs } from './services/messages/jobs.js';
 import { jobs as linkJobs } from './services/accounts/linkMail.js';
 import { rewindTimers, runDueTimers } from './services/timers/runner.js';
 
 // Every process runs every job, so each job claims its work in a transaction.
-const JOBS = [
-  { name: 'cleanup', pattern: '0 3 * * *', run: cleanUp },
-  ...entryJobs,
-  ...messageJobs,
-  ...billingJobs,
-  ...linkJobs,
-];
+const JOBS = [{ name: 'cleanup', pattern: '0 3 * * *', run: cleanUp }, ...entryJobs, ...billingJobs, ...linkJobs];
 
 const TICK_MS = 250;
 const TICK_AFTER_FAILURE_MS = 5000;

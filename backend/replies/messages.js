@@ -24,6 +24,7 @@ const Thread = Type.Object(
     lastMessage: Nullable(Message),
     unread: Type.Integer(),
     unreadBySender: Type.Record(Id, Type.Integer()),
+    firstUnreadId: Nullable(Id),
   },
   { title: 'Thread' },
 );

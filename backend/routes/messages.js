@@ -46,6 +46,21 @@ export default async function messageRoutes(api, { context }) {
   );
 
   api.post(
+    '/messages/:id/cancel',
+    {
+      schema: {
+        summary: 'Cancel a scheduled message that may still be on its way',
+        params: newId,
+        response: { 204: NoContent },
+      },
+    },
+    async ({ user, params }, reply) => {
+      await cancelMessage(context, user, params.id, { evenIfUnknown: true });
+      return reply.code(204).send();
+    },
+  );
+
+  api.post(
     '/messages/:id/read',
     { schema: { summary: 'Mark a thread as read up to this message', response: { 204: NoContent } } },
     async ({ user, params }, reply) => {

@@ -3,6 +3,11 @@ const scheduledIn = (db, familyId) => messages(db).where('familyId', '=', family
 const inThread = (db, familyId, thread) =>
   db.selectFrom('messages').where('familyId', '=', familyId).where('thread', '=', thread);
 const involving = (userId) => (row) => row.or([row('senderId', '=', userId), row('recipientId', '=', userId)]);
+const shownTo = (readerId) => (row) =>
+  row.or([
+    row('senderId', '=', readerId).and('hiddenFromSender', '=', 0),
+    row('senderId', '!=', readerId).and('hiddenFromRecipient', '=', 0),
+  ]);
 
 export const findMessage = (db, id) => messages(db).where('id', '=', id).executeTakeFirst();
 
@@ -18,31 +23,52 @@ export const insertMessage = (tx, message) =>
 export const updateMessage = (tx, id, fields) =>
   tx.updateTable('messages').set(fields).where('id', '=', id).returningAll().executeTakeFirst();
 
-/** A thread's sent messages, newest first. */
-export const listSentBefore = (db, { familyId, thread, position = Number.MAX_SAFE_INTEGER, limit }) =>
+/** A thread's sent messages, newest first. With a `readerId`, only those that are not hidden from that member. */
+export const listSentBefore = (db, { familyId, thread, readerId, position = Number.MAX_SAFE_INTEGER, limit }) =>
   inThread(db, familyId, thread)
     .selectAll()
     .where('position', '<', position)
+    .$if(Boolean(readerId), (query) => query.where(shownTo(readerId)))
     .orderBy('position', 'desc')
     .limit(limit)
     .execute();
 
-export const findLastSent = async (db, familyId, thread) =>
-  (await listSentBefore(db, { familyId, thread, limit: 1 }))[0];
+export const findLastSent = async (db, where) => (await listSentBefore(db, { ...where, limit: 1 }))[0];
 
-/** Who sent each of the messages that follow `position` in a thread, leaving out the reader's own. */
-export const listSendersAfter = (db, { familyId, thread, position, readerId, limit }) =>
+const unread = (db, { familyId, thread, position, readerId }) =>
   inThread(db, familyId, thread)
-    .select('senderId')
     .where('position', '>', position)
     .where('senderId', '!=', readerId)
-    .orderBy('position')
-    .limit(limit)
+    .where('hiddenFromRecipient', '=', 0);
+
+/** Gives `{senderId, count}` for the others' messages that follow `position` in a thread. */
+export const countUnread = (db, where) =>
+  unread(db, where)
+    .select(({ fn }) => ['senderId', fn.countAll().as('count')])
+    .groupBy('senderId')
     .execute();
+
+export const findFirstUnread = (db, where) =>
+  unread(db, where).select('id').orderBy('position').limit(1).executeTakeFirst();
+
+/** The messages up to this one in its thread whose alerts a reader has not read. */
+export async function listIdsWithUnreadAlert(db, readerId, { familyId, thread, position }) {
+  const quoted = db
+    .selectFrom('notifications')
+    .select('quotedId')
+    .where('userId', '=', readerId)
+    .where('readAt', 'is', null);
+  const rows = inThread(db, familyId, thread).select('id').where('position', '<=', position).where('id', 'in', quoted);
+  return (await rows.execute()).map(({ id }) => id);
+}
 
 /** All that a member has scheduled, latest first. */
 export const listScheduledBy = (db, { familyId, id }) =>
-  scheduledIn(db, familyId).where('senderId', '=', id).orderBy('sendAt', 'desc').execute();
+  scheduledIn(db, familyId)
+    .where('senderId', '=', id)
+    .where('hiddenFromSender', '=', 0)
+    .orderBy('sendAt', 'desc')
+    .execute();
 
 export const listScheduledInvolving = (db, { familyId, id }) =>
   scheduledIn(db, familyId).where(involving(id)).execute();
@@ -51,9 +77,11 @@ export const listScheduledInvolving = (db, { familyId, id }) =>
 export const listDue = (db, familyId, now, limit) =>
   scheduledIn(db, familyId).where('sendAt', '<=', now).orderBy('sendAt').limit(limit).execute();
 
-export async function listFamiliesWithDue(db, now, limit) {
-  const due = db.selectFrom('messages').select('familyId').where('status', '=', 'scheduled').where('sendAt', '<=', now);
-  return [...new Set((await due.orderBy('sendAt').limit(limit).execute()).map(({ familyId }) => familyId))];
+/** What is still scheduled for the member stays, as it will reach them after this. */
+export async function hideDirectMessagesFrom(tx, userId) {
+  const direct = tx.updateTable('messages').where('recipientId', 'is not', null);
+  await direct.set({ hiddenFromSender: 1 }).where('senderId', '=', userId).execute();
+  await direct.set({ hiddenFromRecipient: 1 }).where('recipientId', '=', userId).where('status', '=', 'sent').execute();
 }
 
 export async function listVoiceMessageIdsTo(db, recipientId) {

@@ -6,6 +6,7 @@ import { deletePrivateAlertsOf } from '../../models/accounts/privateAlerts.js';
 import { findSession } from '../../models/accounts/sessions.js';
 import { findUser, updateUser } from '../../models/accounts/users.js';
 import { findFamily } from '../../models/families/families.js';
+import { hideDirectMessagesFrom } from '../../models/messages/messages.js';
 import { signedOut } from '../../errors.js';
 import { isManagedBy, requireManagedMember } from '../families/addedMembers.js';
 import { tellFamily } from '../families/tellFamily.js';
@@ -67,6 +68,7 @@ async function replacePhone(transaction, member) {
   const { tx, now } = transaction;
   await endSignIns(transaction, member);
   await deletePrivateAlertsOf(tx, member.id);
+  await hideDirectMessagesFrom(tx, member.id);
   const sharingOff = await switchSharing({ ...transaction, member }, null, { shareLocation: false });
   transaction.announce('events', 'messages');
   return updateUser(tx, member.id, { ...sharingOff, pairedAt: now });

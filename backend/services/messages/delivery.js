@@ -15,7 +15,7 @@ function previewOf({ kind, text }) {
 /** Puts a stored message at the end of its thread, and tells those who may see it by `event` and a push. */
 export async function deliverMessage(transaction, { id, thread }, event) {
   const { context, tx, now, family, afterCommit } = transaction;
-  const last = await findLastSent(tx, family.id, thread);
+  const last = await findLastSent(tx, { familyId: family.id, thread });
   const message = await updateMessage(tx, id, { status: 'sent', position: Math.max(now, (last?.position ?? 0) + 1) });
 
   const audience = (await listMembers(tx, family.id)).filter((member) => maySee(message, member));

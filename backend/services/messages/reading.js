@@ -1,23 +1,26 @@
 import { EVERYONE } from '@family/rules/messages/messageSchemas';
-import countBy from 'lodash/countBy.js';
+import chunk from 'lodash/chunk.js';
+import sumBy from 'lodash/sumBy.js';
 import { notFound } from '../../errors.js';
 import {
+  countUnread,
+  findFirstUnread,
   findLastSent,
   findMessage,
+  listIdsWithUnreadAlert,
   listScheduledBy,
-  listSendersAfter,
   listSentBefore,
 } from '../../models/messages/messages.js';
 import { listMarksIn, listMarksOf, raiseMark } from '../../models/messages/readMarks.js';
 import { listMembers } from '../../models/accounts/users.js';
+import { markAlertsRead } from '../alerts/reading.js';
 import { announceTo, inMemberTransaction } from '../transactions.js';
 import { requireMember } from '../families/members.js';
-import { releaseInFamily } from './jobs.js';
+import { releaseInFamily } from './release.js';
 import { maySee, threadKey, viewMessage } from './threads.js';
 
 const PAGE_SIZE = 50;
-// The app shows "99+", and counting further would cost more the longer a member stayed away.
-const UNREAD_COUNTED = 100;
+const IDS_PER_STATEMENT = 500;
 
 /** The first page starts with what the reader has scheduled in the thread. */
 export async function readThread(context, user, { with: otherId, cursor }) {
@@ -28,7 +31,13 @@ export async function readThread(context, user, { with: otherId, cursor }) {
 
   const thread = threadKey(user.id, otherId);
   const scheduled = cursor === undefined ? await listScheduledBy(read, user) : [];
-  const rows = await listSentBefore(read, { familyId, thread, position: cursor, limit: PAGE_SIZE + 1 });
+  const rows = await listSentBefore(read, {
+    familyId,
+    thread,
+    readerId: user.id,
+    position: cursor,
+    limit: PAGE_SIZE + 1,
+  });
   const marks = await listMarksIn(read, familyId, thread);
   const sent = rows.slice(0, PAGE_SIZE);
   // One that was released between the two reads is in both.
@@ -48,20 +57,21 @@ export async function readThreads(context, user) {
 
   async function summarise(other) {
     const thread = threadKey(user.id, other.id);
-    const last = await findLastSent(read, familyId, thread);
-    // What was said before a member joined is there to read, but is not news.
+    const last = await findLastSent(read, { familyId, thread, readerId: user.id });
+    // What was said before a member joined is there to read, but is not unread.
     const start = Math.max(reader.joinedAt, other.joinedAt ?? 0) - 1;
     const position = Math.max(start, ownMarks.find((mark) => mark.thread === thread)?.position ?? 0);
-    const query = { familyId, thread, position, readerId: user.id, limit: UNREAD_COUNTED };
-    const unread = last?.position > position ? await listSendersAfter(read, query) : [];
+    const query = { familyId, thread, position, readerId: user.id };
+    const unread = last?.position > position ? await countUnread(read, query) : [];
     return {
       with: other.id,
       lastMessage: last ? viewMessage(last, await listMarksIn(read, familyId, thread)) : null,
-      unread: unread.length,
-      unreadBySender: countBy(unread, 'senderId'),
+      unread: sumBy(unread, 'count'),
+      unreadBySender: Object.fromEntries(unread.map(({ senderId, count }) => [senderId, count])),
+      firstUnreadId: (unread.length > 0 && (await findFirstUnread(read, query))?.id) || null,
     };
   }
-  const others = members.filter(({ id }) => id !== user.id);
+  const others = members.filter(({ id, hasPhone }) => id !== user.id && hasPhone);
   return { threads: await Promise.all([{ id: EVERYONE }, ...others].map(summarise)) };
 }
 
@@ -76,4 +86,7 @@ export const markReadThrough = (context, user, id) =>
       position: message.position,
     });
     if (hasMoved) announceTo(transaction, [user.id], 'unread');
+    for (const quotedIds of chunk(await listIdsWithUnreadAlert(transaction.tx, user.id, message), IDS_PER_STATEMENT)) {
+      await markAlertsRead(transaction, transaction.member, { quotedIds });
+    }
   });

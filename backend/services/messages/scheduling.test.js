@@ -94,3 +94,17 @@ test('the minute of lead counts from when it was written, and a time that has pa
   const tooSoon = { sendAt: fromNow(server, 50 * SECOND), writtenAt: fromNow(server, -SECOND) };
   assert.deepEqual(await refusalOf(tooSoon), [400, 'invalid']);
 });
+
+test('a cancel that overtakes its message still holds', async () => {
+  const [ann, ben] = await server.family('Ann', 'Ben');
+  const id = randomUUID();
+  await ann.ok('POST', `/messages/${id}/cancel`);
+
+  const { message } = await ann.ok('PUT', `/messages/${id}`, {
+    text: 'Never mind',
+    sendAt: fromNow(server, 5 * MINUTE),
+  });
+  server.advance(5 * MINUTE);
+
+  assert.deepEqual([message.status, await threadOf(ben), await threadOf(ann)], ['cancelled', [], []]);
+});

@@ -7,8 +7,8 @@ export const threadKey = (memberId, otherId) =>
 
 export function maySee(message, member) {
   if (message.familyId !== member.familyId) return false;
-  if (message.senderId === member.id) return true;
-  return message.status === 'sent' && (message.recipientId ?? member.id) === member.id;
+  if (message.senderId === member.id) return !message.hiddenFromSender;
+  return message.status === 'sent' && (message.recipientId ?? member.id) === member.id && !message.hiddenFromRecipient;
 }
 
 /** `marks` are the read marks in the message's thread. */

@@ -1,4 +1,5 @@
 import { settleSilence } from '../location/settling.js';
+import { releaseScheduled } from '../messages/release.js';
 
 /**
  * Each kind of timer. `run(transaction, { key, userId, dueAt })` is called once, in the family's transaction, which
@@ -9,4 +10,5 @@ import { settleSilence } from '../location/settling.js';
  */
 export const TIMER_KINDS = {
   settle: { run: settleSilence },
+  message: { run: releaseScheduled, isFixed: true },
 };

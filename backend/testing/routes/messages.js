@@ -8,6 +8,7 @@ export const routes = {
   ],
   'GET /media/:key': [PRIVATE, ({ voice }) => ({ params: { key: voice.audioKey } })],
   'GET /media/:key/thumbnail': [THIS_FAMILY, ({ imageKey }) => ({ params: { key: imageKey } })],
+  'GET /media/:key/clip.m4a': [PRIVATE, ({ voice }) => ({ params: { key: voice.audioKey } })],
   'GET /threads': [OWN_FAMILY],
   'GET /messages': [THIS_FAMILY, ({ organiser }) => ({ query: { with: organiser.id } })],
   'PUT /messages/:id': [
@@ -15,5 +16,6 @@ export const routes = {
     ({ direct }) => ({ params: { id: direct.id }, body: { kind: 'text', text: 'Changed' } }),
   ],
   'DELETE /messages/:id': [PRIVATE, ({ scheduled }) => ({ params: { id: scheduled.id } })],
+  'POST /messages/:id/cancel': [PRIVATE, ({ scheduled }) => ({ params: { id: scheduled.id } })],
   'POST /messages/:id/read': [PRIVATE, ({ direct }) => ({ params: { id: direct.id } }), 'organiser'],
 };
