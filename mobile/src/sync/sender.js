@@ -1,13 +1,14 @@
+import memoize from 'lodash/memoize';
 import { exclusively } from '../device/tabs';
 import { useConnection } from '../stores/connection';
-import { backoffMs } from '../utils/backoff';
+import { coalesce } from '../utils/coalesce';
 import { logFailure } from '../utils/logFailure';
+import { createRetryTimer } from '../utils/retryTimer';
 import { allOperations, isCurrent, loadOperations, markOperation, removeOperations } from './operations';
 import { ASIDE_FOR_MS, isDueAgain, recordFailure } from './queueFailures';
 
 export const definitions = new Map();
 
-const lanes = new Map();
 const cancellers = new Map();
 
 export const cancelSending = (id) => cancellers.get(id)?.abort();
@@ -50,35 +51,23 @@ async function drain(name) {
   }
 }
 
-function waitAfter(failures, name) {
-  const { longestWaitMs = Infinity } = definitions.get(nextIn(name)?.kind) ?? {};
-  return { from: Date.now(), ms: Math.min(backoffMs(failures - 1), longestWaitMs) };
-}
+const laneNamed = memoize((name) => {
+  const send = coalesce(`queue/${name}`, run, exclusively);
+  const retry = createRetryTimer(send);
+  let asideTimer;
 
-async function run(name, lane) {
-  clearTimeout(lane.retry);
-  const isDrained = await drain(name).catch(logFailure('work through the queue'));
-  lane.failures = isDrained ? 0 : lane.failures + 1;
-  lane.wait = isDrained ? undefined : waitAfter(lane.failures, name);
-  if (lane.wait || operationsIn(name).some(({ setAsideAt }) => setAsideAt)) {
-    lane.retry = setTimeout(() => sendLane(name), lane.wait?.ms ?? ASIDE_FOR_MS);
+  async function run() {
+    retry.cancel();
+    clearTimeout(asideTimer);
+    const isDrained = await drain(name).catch(logFailure('work through the queue'));
+    if (!isDrained) return retry.schedule(definitions.get(nextIn(name)?.kind)?.longestWaitMs);
+    retry.reset();
+    if (operationsIn(name).some(({ setAsideAt }) => setAsideAt)) asideTimer = setTimeout(send, ASIDE_FOR_MS);
   }
-}
+  return { send, retry };
+});
 
-/** Goes by the clock, as timers stand still in the background. */
-export function isBackingOff(name) {
-  const wait = lanes.get(name)?.wait;
-  return Boolean(wait) && Math.abs(Date.now() - wait.from) < wait.ms;
-}
+export const isBackingOff = (name) => laneNamed(name).retry.isWaiting();
 
 /** Sends a lane in order, through one sender at a time. Resolves when the lane is empty or must wait, and never rejects. */
-export function sendLane(name) {
-  if (!lanes.has(name)) lanes.set(name, { failures: 0 });
-  const lane = lanes.get(name);
-  // Callers that arrive during a run share the one run that follows it.
-  lane.next ??= exclusively(`queue/${name}`, () => {
-    lane.next = undefined;
-    return run(name, lane);
-  });
-  return lane.next;
-}
+export const sendLane = (name) => laneNamed(name).send();

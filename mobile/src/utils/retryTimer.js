@@ -13,9 +13,9 @@ export function createRetryTimer(retry) {
 
   return {
     cancel,
-    schedule() {
+    schedule(longestWaitMs = Infinity) {
       cancel();
-      wait = { from: Date.now(), ms: backoffMs(failures++) };
+      wait = { from: Date.now(), ms: Math.min(backoffMs(failures++), longestWaitMs) };
       timer = setTimeout(retry, wait.ms);
     },
     reset() {
