@@ -205,15 +205,33 @@ test('a denied microphone says how to allow it', async (t) => {
   await see(page, "allow the microphone in this site's settings");
 });
 
-test('scrolling back loads earlier messages', async (t) => {
+test('scrolling back loads earlier messages, and only then are they read', async (t) => {
   const [ann, ben] = await server.family('Ann', 'Ben');
   for (let count = 1; count <= 60; count += 1) await say(ben, `Message ${count}.`);
   const page = await open(t, ann, EVERYONE);
 
   await page.getByRole('group', { name: 'Ben' }).getByText('Message 60.').hover();
+  await see(page, 'More unread above');
   await assertAccessible(page);
+  const unread = async () => (await ann.ok('GET', '/threads')).threads[0].unread;
+  assert.equal(await unread(), 60);
   await until(async () => {
     await page.mouse.wheel(0, -600);
-    return shown(page, 'Message 1.').count();
-  }, 'the first message');
+    return (await unread()) === 0;
+  }, 'the first message to be seen');
+  await see(page, 'Message 1.');
+});
+
+test('a double tap on Send sends once, and starts no recording', async (t) => {
+  const [ann] = await server.family('Ann');
+  const page = await open(t, ann, { ...EVERYONE, permissions: ['microphone'] });
+  await fill(page, 'Message', 'Once');
+  await button(page, 'Send').dblclick({ delay: 40 });
+  await fill(page, 'Message', 'Half a thought');
+  await page.waitForFunction(() => Object.values(localStorage).some((value) => value.includes('Half a thought')));
+
+  await page.reload();
+  await button(page, 'Send').click();
+  await until(async () => (await textsOf(ann)).length === 2, 'the draft to outlast the reload');
+  assert.deepEqual(await textsOf(ann), ['Half a thought', 'Once']);
 });

@@ -29,7 +29,7 @@ async function fetchThreads({ signal }) {
   return threads;
 }
 
-/** The query for `[{with, lastMessage, unread, unreadBySender}]`: Everyone, then each other member. */
+/** The query for `[{with, lastMessage, unread, unreadBySender, firstUnreadId}]`: Everyone, then each other member. */
 export function useThreadsQuery() {
   return useQuery({
     queryKey: THREADS_KEY,
@@ -81,6 +81,11 @@ export async function putMessage({ id, ...fields }, signal) {
 
 export async function cancelOnServer(message) {
   await http.delete(`/messages/${message.id}`);
+  await storeMessage({ ...message, status: 'cancelled' });
+}
+
+export async function cancelEvenIfUnsent(message) {
+  await http.post(`/messages/${message.id}/cancel`);
   await storeMessage({ ...message, status: 'cancelled' });
 }
 

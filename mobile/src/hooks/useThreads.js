@@ -7,11 +7,13 @@ import { useOperations } from '../sync/queue';
 /** The family's threads. One that was read on this phone counts as read before the server has been told. */
 export function useThreads() {
   const query = useThreadsQuery();
-  const readIds = useOperations(READ).map(({ payload }) => payload.messageId);
+  const readIds = useOperations(READ)
+    .filter(({ status }) => status !== 'failed')
+    .map(({ payload }) => payload.messageId);
   const threads = (query.data ?? []).map((thread) =>
     readIds.includes(thread.lastMessage?.id) ? { ...thread, unread: 0, unreadBySender: {} } : thread,
   );
-  return { query, threads };
+  return { query, threads, readIds };
 }
 
 export const useUnreadTotal = () => sumBy(useThreads().threads, 'unread');

@@ -2,12 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { IconButton } from '../../components/controls/IconButton';
+import { askToConfirm } from '../../components/feedback/confirm';
 import { Inline } from '../../components/layout/Layout';
 import { Pill } from '../../components/controls/Pill';
 import { Sheet } from '../../components/layout/Sheet';
 import { Txt } from '../../components/content/Txt';
 import { submitOnEnter } from '../../device/keys';
 import { useNow } from '../../hooks/useNow';
+import { serverNow } from '../../sync/clock';
 import { MessageField } from './MessageField';
 import { MicrophoneHelp } from './MicrophoneHelp';
 import { RecordButton } from './RecordButton';
@@ -19,13 +21,14 @@ import { sendTime } from './wording';
 
 function ChosenTime({ sendAt, onClear }) {
   const { t } = useTranslation();
-  const moment = sendTime(sendAt, useNow());
+  const now = useNow();
+  const label = t(`messages.schedule.${sendAt <= now ? 'passed' : 'chosen'}`, { moment: sendTime(sendAt, now) });
   return (
     <Pill
       icon="close"
-      tone="accent"
-      label={t('messages.schedule.chosen', { moment })}
-      aria-label={t('messages.schedule.clear', { moment })}
+      tone={sendAt <= now ? 'caution' : 'accent'}
+      label={label}
+      aria-label={t('messages.schedule.clear', { label })}
       onPress={onClear}
       style={{ alignSelf: 'flex-start' }}
     />
@@ -47,8 +50,20 @@ export function Composer({ recipientId, onQueued }) {
 
   function takeTime(chosen) {
     setChoosingTime(false);
-    if (hasText) composer.sendText(chosen);
+    if (composer.hasSomething()) composer.send(chosen);
     else composer.setTiming(chosen);
+  }
+
+  async function send() {
+    if (!hasText) await recording.finish();
+    if (!composer.hasSomething()) return;
+    if (!timing || timing.sendAt > serverNow()) return composer.send();
+    const wantsNow = await askToConfirm({
+      title: t('messages.schedule.passed', { moment: sendTime(timing.sendAt, serverNow()) }),
+      confirmLabel: t('messages.schedule.sendNow'),
+      cancelLabel: t('messages.schedule.chooseAgain'),
+    });
+    return wantsNow ? composer.send(null) : openTimeSheet();
   }
 
   return (
@@ -64,10 +79,10 @@ export function Composer({ recipientId, onQueued }) {
           <RecordingBar recording={recording} isHeld={isHeld} />
         ) : (
           <MessageField
-            value={composer.draft}
+            value={composer.typed}
             invalid={Boolean(fault)}
-            onChangeText={composer.setDraft}
-            {...submitOnEnter(() => hasText && !fault && composer.sendText())}
+            onChangeText={composer.setTyped}
+            {...submitOnEnter(() => hasText && !fault && send())}
             trailing={
               <IconButton
                 plain
@@ -80,20 +95,24 @@ export function Composer({ recipientId, onQueued }) {
             }
           />
         )}
-        {hasText ? (
+        {hasText && !recording.isActive ? (
           <RoundButton
             icon="arrow-up"
             label={t(timing ? 'messages.schedule.confirm' : 'messages.send')}
             disabled={Boolean(fault)}
-            onPress={() => composer.sendText()}
+            onPress={send}
           />
         ) : (
-          <RecordButton recording={recording} isHeld={isHeld} onHeldChange={setHeld} onSend={composer.sendVoice} />
+          <RecordButton recording={recording} isHeld={isHeld} onHeldChange={setHeld} onSend={send} />
         )}
       </Inline>
       <MicrophoneHelp open={recording.phase === 'denied'} onClose={recording.dismiss} />
       <Sheet open={isChoosingTime} title={t('messages.schedule.open')} onClose={() => setChoosingTime(false)}>
-        <SendTimeForm text={composer.draft.trim()} initial={timing?.sendAt} onChosen={takeTime} />
+        <SendTimeForm
+          text={recording.isActive ? t('messages.voice.name') : composer.typed.trim()}
+          initial={timing?.sendAt}
+          onChosen={takeTime}
+        />
       </Sheet>
     </>
   );

@@ -1,4 +1,5 @@
 import { MINUTE } from '@family/rules/time/durations';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, View } from 'react-native';
 import { useMembers } from '../../api/status';
@@ -13,6 +14,8 @@ import { dayOf, formatDay, localTime } from '../../utils/time';
 import { MessageRow } from './MessageRow';
 
 const RUN_GAP_MS = 5 * MINUTE;
+// Wholly on screen, or long enough to fill a fifth of it.
+const IN_VIEW = { viewAreaCoveragePercentThreshold: 20 };
 
 const isSameDay = (earlier, later) => Boolean(earlier && later) && dayOf(earlier.sendAt) === dayOf(later.sendAt);
 
@@ -23,18 +26,26 @@ const isSameRun = (earlier, later) =>
   !earlier.operation === !later.operation &&
   localTime(later.sendAt) - localTime(earlier.sendAt) < RUN_GAP_MS;
 
-/** `messages` run newest first. `empty` shows when the thread has loaded and holds none. */
-export function MessageList({ ref, query, messages, namesSenders, empty }) {
+/** `messages` run newest first. `empty` shows when the thread has loaded and holds none, and `note` where it begins. */
+export function MessageList({ ref, query, messages, namesSenders, empty, note, onInView }) {
   const { t } = useTranslation();
   const members = useMembers();
   const myId = useSession((session) => session.userId);
   const now = useNow();
+  // The list refuses a listener that changes.
+  const noteInView = useCallback(({ viewableItems }) => onInView(viewableItems.map(({ key }) => key)), [onInView]);
   const loadEarlier = () => query.hasNextPage && !query.isFetching && query.fetchNextPage();
+  const beginning = note ? (
+    <Txt variant="caption" tone="soft" align="center" style={{ padding: space.large }}>
+      {note}
+    </Txt>
+  ) : null;
 
   if (messages.length === 0) {
     return (
       <ScrollView {...SCROLLS_BY_KEYS} contentContainerStyle={{ flexGrow: 1, justifyContent: 'center' }}>
         <QueryState query={query}>{empty}</QueryState>
+        {beginning}
       </ScrollView>
     );
   }
@@ -70,11 +81,15 @@ export function MessageList({ ref, query, messages, namesSenders, empty }) {
       removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingHorizontal: space.large, paddingVertical: space.xsmall }}
+      viewabilityConfig={IN_VIEW}
+      onViewableItemsChanged={noteInView}
       onEndReached={loadEarlier}
       ListFooterComponent={
         <QueryState query={query}>
-          {query.hasNextPage && (
+          {query.hasNextPage ? (
             <Button kind="link" label={t('messages.earlier')} busy={query.isFetchingNextPage} onPress={loadEarlier} />
+          ) : (
+            beginning
           )}
         </QueryState>
       }

@@ -16,7 +16,7 @@ export function RecordButton({ recording, isHeld, onHeldChange, onSend }) {
   function startHold() {
     hold.current.isOn = true;
     onHeldChange(true);
-    recording.begin();
+    if (!recording.isActive) recording.begin();
   }
 
   function endHold({ nativeEvent }) {

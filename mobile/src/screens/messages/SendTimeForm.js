@@ -12,7 +12,7 @@ const nextRoundHour = () => localTime(serverNow()).plus({ minutes: 65 }).startOf
 /** Calls `onChosen({sendAt, chosenAt})`. With no `text`, the time is for the message that comes next. */
 export function SendTimeForm({ text, initial, onChosen }) {
   const { t } = useTranslation();
-  const [sendAt, setSendAt] = useState(initial ?? nextRoundHour);
+  const [sendAt, setSendAt] = useState(() => (initial > serverNow() ? initial : nextRoundHour()));
   const [error, setError] = useState();
 
   function change(time) {

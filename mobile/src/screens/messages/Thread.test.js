@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { FlatList, Linking } from 'react-native';
 import { App } from '../../../App';
 import { thisPhone } from '../../../testing/phone';
 import { startServer } from '../../../testing/server';
@@ -21,6 +21,13 @@ const messagesOnceThereAre = (count) =>
     return messages;
   });
 const recordingEnds = () => waitFor(() => expect(screen.queryAllByText(/\/ 1:00/).length).toBe(0));
+
+/** Nothing is laid out here, so the list is told what a phone would find in view. */
+const bringIntoView = (...messages) =>
+  screen
+    .UNSAFE_getByType(FlatList)
+    .props.onViewableItemsChanged({ viewableItems: messages.map(({ id }) => ({ key: id })) });
+const kidSays = async (text) => (await kid.api.put(`/messages/${randomUUID()}`, { text })).data.message;
 
 async function hold() {
   const record = await button(RECORD);
@@ -158,10 +165,9 @@ test('a denied microphone leads to Settings', async () => {
 test('a clip that cannot be saved waits to be sent again', async () => {
   jest.spyOn(console, 'warn').mockImplementation();
   await tap(RECORD);
-  await speakFor(60_000);
-  await screen.findByText('Ready to send');
-  await waitFor(() => expect(audio.recorder.state).toBe('idle'));
-  phone.parts.files.isFull = true;
+  await speakFor(2000);
+  const { stop } = audio.recorder;
+  audio.recorder.stop = () => stop().then(() => (phone.parts.files.isFull = true));
 
   await tap('Send voice message');
   await screen.findByText('The message could not be saved on this device');
@@ -181,7 +187,7 @@ test('clips play from the server with the token, and one at a time', async () =>
   playFirstIdle();
   await waitFor(() => expect(audio.players[0]?.isPlaying).toBe(true));
   expect(audio.players[0].source).toMatchObject({
-    uri: expect.stringContaining(`/api/media/${newest.audioKey}`),
+    uri: expect.stringContaining(`/api/media/${newest.audioKey}/clip.m4a`),
     headers: { Authorization: `Bearer ${mum.token}` },
   });
   expect(audio.mode.playsInSilentMode).toBe(true);
@@ -220,11 +226,11 @@ test('a clip waits while it buffers, and shows as stopped once the system has cu
 test.each([
   ['its format', true, 'This device cannot play that voice message'],
   ['the network', false, 'The voice message could not be loaded'],
-])('a clip that fails because of %s says so', async (_, hasSignal, notice) => {
+])('a clip that fails because of %s says so', async (_, hasSignal, words) => {
   const player = await playNewClip();
   phone.setSignal(hasSignal);
   player.report({ error: 'Cannot Open' });
-  await screen.findByText(notice);
+  await screen.findByText(words);
 });
 
 test('text that is too long is kept, with its error, and a draft outlasts leaving the thread', async () => {
@@ -242,8 +248,9 @@ test('text that is too long is kept, with its error, and a draft outlasts leavin
 
 test('a message that arrives while the app is behind stays unread until it comes to the front', async () => {
   phone.setAppState('background');
-  await kid.api.put(`/messages/${randomUUID()}`, { text: 'Hello?' });
+  const message = await kidSays('Hello?');
   await screen.findByText('Hello?');
+  bringIntoView(message);
   expect(await thread()).toMatchObject([{ readBy: [] }]);
 
   phone.setAppState('active');
@@ -282,4 +289,57 @@ test('a message whose recipient left before it could be sent shows in the thread
   await screen.findByText('Delete this message?');
   fireEvent.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1));
   await waitFor(() => expect(phone.app.getOperations()).toEqual([]));
+});
+
+test('only what has been on screen is marked as read, from the first unread message on', async () => {
+  const [first, second, third] = [await kidSays('One'), await kidSays('Two'), await kidSays('Three')];
+  const readTexts = async () => (await thread()).filter(({ readBy }) => readBy.length > 0).map(({ text }) => text);
+  await screen.findByText('Three');
+
+  bringIntoView(second);
+  await screen.findByText('More unread above');
+  expect([await readTexts(), phone.app.getOperations()]).toEqual([[], []]);
+  bringIntoView(first);
+  await until(async () => expect(await readTexts()).toEqual(['Two', 'One']));
+  bringIntoView(third);
+  await until(async () => expect(await readTexts()).toHaveLength(3));
+});
+
+test('a finished recording and its send time outlast leaving, and a time that has passed is asked about', async () => {
+  await tap('Send later');
+  await tap('Use this time');
+  await tap(RECORD);
+  await speakFor(60_000);
+  await until(() => expect([...phone.parts.disk.items.values()].join()).toMatch(/"timing".*"audioKey"/));
+  await screen.findByText('Ready to send');
+  await tap('Back');
+  await tap(/^Everyone/);
+  await screen.findByText('Ready to send');
+  await screen.findByText(/^Sends /);
+
+  await server.shiftClock(3 * 3_600_000);
+  await phone.app.pingServer();
+  await tap('Send voice message');
+  await button('Pick another time');
+  expect(await thread()).toEqual([]);
+  await tap('Send now');
+  expect(await messagesOnceThereAre(1)).toMatchObject([{ kind: 'voice', status: 'sent' }]);
+});
+
+test('a cancel that the server has not heard says so, and says when it came too late', async () => {
+  phone.setSignal(false);
+  fireEvent.changeText(screen.getByLabelText('Message'), 'Never mind');
+  await tap('Send later');
+  await tap('Schedule');
+  await tap(/^1 scheduled/);
+  // As if the request had arrived and only its reply was lost.
+  const [{ payload }] = phone.app.getOperations();
+  await mum.api.put(`/messages/${payload.id}`, payload);
+  await tap(/^Cancel the message/);
+  await tap('Cancel message');
+  await screen.findByText('Not cancelled yet');
+
+  await server.shiftClock(6 * 3_600_000);
+  phone.setSignal(true);
+  await screen.findByText('That message has already been sent');
 });

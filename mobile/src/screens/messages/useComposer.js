@@ -1,52 +1,75 @@
 import { EVERYONE, messageText } from '@family/rules/messages/messageSchemas';
-import { useState } from 'react';
+import { SECOND } from '@family/rules/time/durations';
+import pickBy from 'lodash/pickBy';
 import { useTranslation } from 'react-i18next';
+import { keepUpload, releaseUpload } from '../../api/media';
 import { showToast } from '../../components/feedback/toast';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useUnloadWarning } from '../../hooks/useUnloadWarning';
+import { getDraft, saveDraft, useSavedDraft } from '../../sync/drafts';
 import { queueText, queueVoice } from '../../sync/messages';
 import { logFailure } from '../../utils/logFailure';
-import { useDraft } from './drafts';
 import { useRecording } from './useRecording';
 
-function readDraft(draft) {
+function checkText(typed) {
   try {
-    return { text: messageText.validateSync(draft) };
+    return { text: messageText.validateSync(typed) };
   } catch (error) {
-    return { text: draft, fault: error.message };
+    return { text: typed, fault: error.message };
   }
+}
+
+/** A thread's draft is `{typed, timing, clip}`, and is erased once it holds none of them. */
+function changeDraft(name, changes) {
+  const { typed, timing, clip } = { ...getDraft(name), ...changes };
+  const draft = pickBy({ typed, timing, clip, uploadKeys: clip && [clip.audioKey] });
+  return saveDraft(name, typed || timing || clip ? draft : null);
 }
 
 /** What is being written or recorded, and when it is to go: `timing` is null for at once. */
 export function useComposer(recipientId, onQueued) {
   const { t } = useTranslation();
-  const [draft, setDraft] = useDraft(recipientId ?? EVERYONE);
-  const [timing, setTiming] = useState(null);
-  const recording = useRecording();
-  const { text, fault } = readDraft(draft);
-  useDiscardGuard(recording.isActive);
-  useUnloadWarning(Boolean(text));
+  const name = `thread/${recipientId ?? EVERYONE}`;
+  const { typed = '', timing = null, clip } = useSavedDraft(name).draft ?? {};
+  const change = (changes) => changeDraft(name, changes);
+  const { text, fault } = checkText(typed);
 
-  async function isSaved(queueing) {
-    try {
-      await queueing;
-    } catch (error) {
-      logFailure('queue a message')(error);
-      showToast({ tone: 'danger', title: t('messages.notSaved') });
-      return false;
-    }
-    setTiming(null);
-    onQueued();
-    return true;
+  function reportUnsaved(error) {
+    logFailure('save a message')(error);
+    showToast({ tone: 'danger', title: t('messages.notSaved') });
+    return false;
   }
 
-  async function sendText(when = timing) {
-    // Cleared first, so that a second tap finds nothing to send.
-    setDraft('');
-    if (!(await isSaved(queueText(recipientId, text, when)))) setDraft((typedSince) => draft + typedSince);
+  const keepClip = ({ uri, durationS }) =>
+    keepUpload(uri).then((audioKey) => change({ clip: { audioKey, durationS } }).then(() => true), reportUnsaved);
+
+  const recording = useRecording(keepClip);
+  useDiscardGuard(recording.isActive && !clip);
+
+  function discardClip() {
+    change({ clip: null });
+    releaseUpload(clip.audioKey).catch(logFailure('remove a recording'));
   }
 
-  const sendVoice = () => recording.finish((clip) => isSaved(queueVoice(recipientId, clip, timing)));
+  async function send(when = timing) {
+    const before = getDraft(name) ?? {};
+    const written = checkText(before.typed ?? '').text;
+    if (!before.clip && !written) return;
+    const queueing = before.clip ? queueVoice(recipientId, before.clip, when) : queueText(recipientId, written, when);
+    // Cleared at once, so that a second call finds nothing to send.
+    change({ [before.clip ? 'clip' : 'typed']: null, timing: null });
+    await queueing.then(onQueued, (error) => {
+      reportUnsaved(error);
+      change(before.clip ? before : { ...before, typed: before.typed + (getDraft(name)?.typed ?? '') });
+    });
+  }
 
-  return { draft, setDraft, hasText: Boolean(text), fault, timing, setTiming, recording, sendText, sendVoice };
+  const waitingClip = clip && { phase: 'stopped', isActive: true, ms: clip.durationS * SECOND, discard: discardClip };
+  return {
+    ...{ typed, fault, timing, send },
+    hasText: Boolean(text),
+    hasSomething: () => Boolean(text || getDraft(name)?.clip),
+    setTyped: (next) => change({ typed: next }),
+    setTiming: (next) => change({ timing: next }),
+    recording: { ...recording, ...waitingClip },
+  };
 }

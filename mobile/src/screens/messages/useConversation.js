@@ -3,12 +3,13 @@ import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import { useMemo } from 'react';
 import { useThreadQuery } from '../../api/messages';
-import { SEND } from '../../sync/messages';
+import { CANCEL, SEND } from '../../sync/messages';
 import { useOperations } from '../../sync/queue';
 
 function combine(threadId, stored, operations) {
-  const unsent = operations
-    .filter(({ payload }) => threadOf(payload, payload.senderId) === threadId)
+  const inThread = operations.filter(({ payload }) => threadOf(payload, payload.senderId) === threadId);
+  const [cancels, sends] = partition(inThread, { kind: CANCEL });
+  const unsent = sends
     .filter(({ payload }) => !stored.some(({ id }) => id === payload.id))
     .map((operation) => ({ ...operation.payload, operation }));
   // A refused one belongs in the thread, where it will be seen, whenever it was meant to go.
@@ -17,7 +18,8 @@ function combine(threadId, stored, operations) {
   return {
     messages: [...soon.reverse().map((message) => ({ ...message, sendAt: message.writtenAt })), ...sent],
     scheduled: sortBy([...later, ...stored.filter(({ status }) => status === 'scheduled')], 'sendAt'),
-    newestSent: sent[0],
+    sent,
+    cancels,
   };
 }
 
@@ -27,7 +29,7 @@ function combine(threadId, stored, operations) {
  */
 export function useConversation(threadId) {
   const query = useThreadQuery(threadId);
-  const operations = useOperations(SEND);
+  const operations = useOperations(SEND, CANCEL);
   return {
     query,
     ...useMemo(() => combine(threadId, query.data ?? [], operations), [threadId, query.data, operations]),

@@ -1,6 +1,6 @@
 import { SECOND } from '@family/rules/time/durations';
 import { LIMITS } from '@family/rules/limits';
-import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { showToast } from '../../components/feedback/toast';
 import { askForMicrophone, onMicrophoneLost, useMicrophone } from '../../device/microphone';
 import { t } from '../../i18n';
@@ -26,14 +26,14 @@ async function readClip(microphone) {
 const closeOnce = (microphone, take) => (take.clip ??= readClip(microphone).catch(reportFailure));
 
 /**
- * One voice clip at a time. `phase` goes from "idle" through "starting" to "recording", or to "denied". At the limit, or
- * when the app goes to the background, it becomes "stopped", and the clip waits. `finish(keep)` hands `{uri, durationS}` to `keep`,
- * and holds on to the clip unless that resolves to true. `discard` drops it.
+ * One voice clip at a time. `phase` goes from "idle" through "starting" to "recording", or to "denied". `finish` hands
+ * `{uri, durationS}` to `keep`, as do reaching the limit and going to the background. Unless `keep` resolves to true,
+ * the clip is held, in the phase "stopped". `discard` drops it.
  */
-export function useRecording() {
+export function useRecording(keep) {
   const microphone = useMicrophone();
   const [state, setState] = useState(IDLE);
-  // The attempt under way: `{isOpen, isEnding, clip}`. Presses can arrive faster than renders.
+  // The attempt under way: `{isOpen, isEnding, ended, clip}`. Presses can arrive faster than renders.
   const take = useRef(null);
   const isActive = !['idle', 'denied'].includes(state.phase);
   useEffect(() => (isActive ? barPlayback() : undefined), [isActive]);
@@ -59,14 +59,10 @@ export function useRecording() {
     }
   }
 
-  async function finish(keep) {
-    const mine = take.current;
-    if (!mine || mine.isEnding) return;
-    mine.isEnding = true;
-    if (!mine.isOpen) return;
+  async function handOver(mine, isWanted) {
     const clip = await closeOnce(microphone, mine);
-    if (keep && clip && clip.ms < SHORTEST_MS) showToast({ icon: 'mic', title: t('messages.voice.tooShort') });
-    else if (keep && clip && !(await keep({ uri: clip.uri, durationS: Math.round(clip.ms / SECOND) }))) {
+    if (isWanted && clip && clip.ms < SHORTEST_MS) showToast({ icon: 'mic', title: t('messages.voice.tooShort') });
+    else if (isWanted && clip && !(await keep({ uri: clip.uri, durationS: Math.round(clip.ms / SECOND) }))) {
       mine.isEnding = false;
       setState({ phase: 'stopped', ms: clip.ms });
       return;
@@ -75,13 +71,23 @@ export function useRecording() {
     setState(IDLE);
   }
 
+  async function end(isWanted) {
+    const mine = take.current;
+    if (mine && !mine.isEnding) {
+      mine.isEnding = true;
+      if (mine.isOpen) mine.ended = handOver(mine, isWanted);
+    }
+    await mine?.ended;
+  }
+  const stop = useEffectEvent(() => end(true));
+
   useEffect(() => {
     if (state.phase !== 'recording') return undefined;
     function follow({ isLost }) {
       if (!take.current || take.current.clip) return;
       const ms = Math.min(microphone.recordedMs(), LONGEST_MS);
       const goesOn = ms < LONGEST_MS && !isLost;
-      if (!goesOn) closeOnce(microphone, take.current);
+      if (!goesOn) stop();
       setState({ phase: goesOn ? 'recording' : 'stopped', ms });
     }
     const timer = setInterval(() => follow({ isLost: false }), TICK_MS);
@@ -102,5 +108,12 @@ export function useRecording() {
     [microphone],
   );
 
-  return { ...state, isActive, begin, finish, discard: () => finish(), dismiss: () => setState(IDLE) };
+  return {
+    ...state,
+    isActive,
+    begin,
+    finish: () => end(true),
+    discard: () => end(false),
+    dismiss: () => setState(IDLE),
+  };
 }

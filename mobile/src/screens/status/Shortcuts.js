@@ -41,7 +41,9 @@ export function Shortcuts({ member, isMe }) {
       <Inline>
         {member.location && <Shortcut icon="map" label={t('status.showOnMap')} onPress={showOnMap} />}
         {(isMe || member.shareLocation) && <Shortcut icon="footsteps" label={t('status.route')} onPress={showRoute} />}
-        {!isMe && <Shortcut icon="chatbubble" label={t('status.message')} onPress={write} />}
+        {!isMe && member.hasPhone !== false && (
+          <Shortcut icon="chatbubble" label={t('status.message')} onPress={write} />
+        )}
       </Inline>
       {makeSpot && (
         <Button compact kind="quiet" icon="add-circle-outline" label={t('status.makeSpot')} onPress={makeSpot} />

@@ -1,6 +1,8 @@
+import { SECOND } from '@family/rules/time/durations';
 import { iso } from '@family/rules/time/iso';
-import { sendUpload, keepUpload, releaseUpload } from '../../api/media';
-import { cancelOnServer, postReadMark, putMessage } from '../../api/messages';
+import pick from 'lodash/pick';
+import { sendUpload, releaseUpload } from '../../api/media';
+import { cancelEvenIfUnsent, cancelOnServer, postReadMark, putMessage } from '../../api/messages';
 import { newId } from '../../device/ids';
 import { useSession } from '../../stores/session';
 import { serverNow } from '../clock';
@@ -8,7 +10,7 @@ import { discardOperation, enqueue, getOperations } from '../queue';
 
 export const SEND = 'message.send';
 export const READ = 'message.read';
-const CANCEL = 'message.cancel';
+export const CANCEL = 'message.cancel';
 const lane = 'messages';
 
 const releaseClip = async ({ audioKey }) => audioKey && releaseUpload(audioKey);
@@ -27,11 +29,8 @@ export const MESSAGE_OPERATIONS = {
     },
     onDiscard: releaseClip,
   },
-  [CANCEL]: {
-    lane,
-    // If it went out after all, the thread shows it.
-    send: (message) => cancelOnServer(message).catch((error) => error.code === 'already_sent' || unlessMissing(error)),
-  },
+  // A cancel races the clock, so it waits behind no upload.
+  [CANCEL]: { lane: 'cancels', longestWaitMs: 5 * SECOND, send: cancelEvenIfUnsent },
   [READ]: { lane, send: ({ messageId }) => postReadMark(messageId).catch(unlessMissing) },
 };
 
@@ -48,15 +47,16 @@ const queueMessage = (recipientId, content, timing) =>
 
 export const queueText = (recipientId, text, timing) => queueMessage(recipientId, { kind: 'text', text }, timing);
 
-export const queueVoice = async (recipientId, { uri, durationS }, timing) =>
-  queueMessage(recipientId, { kind: 'voice', audioKey: await keepUpload(uri), durationS }, timing);
+/** `audioKey` is from `keepUpload`. */
+export const queueVoice = (recipientId, { audioKey, durationS }, timing) =>
+  queueMessage(recipientId, { kind: 'voice', audioKey, durationS }, timing);
 
 /** One that the server holds needs its answer now: a cancel that waited for a network could come too late. */
 export async function cancelScheduled({ operation, ...message }) {
   if (!operation) return cancelOnServer(message);
-  await discardOperation(operation.id);
-  // The server may have it all the same, if only its reply was lost.
-  return enqueue(CANCEL, { id: message.id, senderId: message.senderId, recipientId: message.recipientId });
+  // The server may have it all the same, if only its reply was lost. Saved first, so that no kill can lose the cancel.
+  await enqueue(CANCEL, pick(message, 'id', 'senderId', 'recipientId', 'sendAt'));
+  return discardOperation(operation.id);
 }
 
 export async function queueReadMark(messageId) {

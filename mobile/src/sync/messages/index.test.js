@@ -5,7 +5,7 @@ import { setUpHousehold } from '../../../testing/household';
 import { until } from '../../../testing/until';
 
 const SOUND = readFileSync(require.resolve('../../../../backend/testing/recordings/plain.m4a'));
-const household = setUpHousehold(() => require('.'));
+const household = setUpHousehold(() => ({ ...require('.'), ...require('../../api/media') }));
 
 const threadOf = async (member) => (await member.api.get('/messages?with=everyone')).data.messages;
 const inMinutes = (count) => ({ sendAt: household.time.now() + count * MINUTE, chosenAt: household.time.now() });
@@ -19,15 +19,15 @@ async function drain(phone) {
   });
 }
 
-function clipOn(phone) {
+async function clipOn(phone) {
   const uri = 'file:///app/cache/recording.m4a';
   phone.parts.files.files.set(uri, SOUND);
-  return { uri, durationS: 2 };
+  return { uri, audioKey: await phone.app.keepUpload(uri), durationS: 2 };
 }
 
 test('messages written offline outlast a kill, a cleared cache and a lost reply, and arrive once and in order', async () => {
   const phone = await household.phoneOf(household.mum);
-  const clip = clipOn(phone);
+  const clip = await clipOn(phone);
   phone.setSignal(false);
   await phone.app.queueText(null, 'Listen');
   await phone.app.queueVoice(null, clip);
@@ -65,7 +65,7 @@ test('cancelling a message that is still queued holds, whether or not the server
   const arrived = await phone.app.queueText(null, 'Reached the server', inMinutes(5));
   await until(async () => expect(await threadOf(household.mum)).toHaveLength(1));
   phone.setSignal(false);
-  const waiting = await phone.app.queueVoice(null, clipOn(phone), inMinutes(5));
+  const waiting = await phone.app.queueVoice(null, await clipOn(phone), inMinutes(5));
 
   for (const operation of [arrived, waiting]) await phone.app.cancelScheduled({ ...operation.payload, operation });
   await drain(phone);
@@ -97,4 +97,27 @@ test('a message to someone who has gone fails, and blocks neither a read mark no
 
   await until(() => expect(phone.app.getOperations()).toMatchObject([{ status: 'failed', payload: { text: 'Wait' } }]));
   expect(await threadOf(mum)).toMatchObject([{ text: 'Anyone?' }]);
+});
+
+test('a clip whose upload alone keeps failing lets the messages behind it go', async () => {
+  const phone = await household.phoneOf(household.mum);
+  const { app } = phone;
+  const breakUploads = app.http.interceptors.request.use((request) => {
+    if (request.url.startsWith('/media')) phone.radio.loseNextReply(/POST \/api\/media/);
+    return request;
+  });
+  const voice = await app.queueVoice(null, await clipOn(phone));
+  await app.queueText(null, 'Behind it');
+
+  await until(async () => {
+    await app.pingServer();
+    await app.flushQueue();
+    expect(app.getOperations()).toMatchObject([{ id: voice.id, status: 'failed' }]);
+  });
+  expect(await threadOf(household.kid)).toMatchObject([{ text: 'Behind it' }]);
+
+  app.http.interceptors.request.eject(breakUploads);
+  await app.retryOperation(voice.id);
+  await drain(phone);
+  expect(await threadOf(household.kid)).toHaveLength(2);
 });
