@@ -44,6 +44,7 @@ export function readConfig(environment = process.env) {
     mapTileUrl: env.MAP_TILE_URL,
     mapTileCredit: env.MAP_TILE_CREDIT,
     placesFile: resolve(env.DATA_DIR, 'places.db'),
+    regionsFolder: resolve(env.DATA_DIR, 'regions'),
     logLevel: env.LOG_LEVEL,
     webDir: join(ROOT, 'mobile', 'dist'),
   };

@@ -22,7 +22,7 @@ export async function openContext(config, parts = {}) {
   const clock = await openClock({ db, log });
   const realtime = parts.realtime ?? createSockets({ db, log });
   const uploads = createBatcher(startWriterThread({ config, db, clock, log }));
-  const gazetteer = await openGazetteer({ importsFile: config.placesFile });
+  const gazetteer = await openGazetteer(config, log);
   const shutdown = new AbortController();
 
   return {
@@ -43,7 +43,7 @@ export async function openContext(config, parts = {}) {
     stop: () => shutdown.abort(),
     async close() {
       await uploads.close();
-      gazetteer.close();
+      await gazetteer.close();
       await db.close();
       releaseDataFolder();
     },

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { spawnSync } from 'node:child_process';
-import { writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 import { COUNTRY_FILE, geoNamesLine } from '../adapters/gazetteer/testing/countryFile.js';
@@ -47,6 +47,23 @@ test('a running server finds imported places at once, nearest first', async (t) 
   ]);
 });
 
+test('imported places are found by their kind, and name the positions near them', async (t) => {
+  const { member, importFile, search } = await startServer(t);
+  const nameAt = async (query) => (await member.ok('GET', `/places/nearest?${new URLSearchParams(query)}`)).name;
+  const [village, schoolGate] = [
+    { lat: 55.3, lng: -2.3 },
+    { lat: 51.5412, lng: -0.145 },
+  ];
+  importFile(COUNTRY_FILE);
+  assert.notEqual(await nameAt(village), 'Quillby');
+  importFile(geoNamesLine({ id: 5, name: 'Quillby', ...village, feature: 'P.PPL' }));
+
+  assert.equal(await nameAt(village), 'Quillby');
+  assert.equal(await nameAt({ ...schoolGate, accuracyM: 10 }), 'Quillfeather Primary School');
+  assert.equal(await nameAt({ ...schoolGate, accuracyM: 900 }), 'Camden Town');
+  assert.deepEqual((await search('school')).slice(0, 2), ['Quillfeather Primary School', 'Quillfeather Academy']);
+});
+
 test('importing again doubles nothing, and takes new names', async (t) => {
   const { importFile, search } = await startServer(t);
   importFile(COUNTRY_FILE);
@@ -79,7 +96,7 @@ test('a long import shows its progress', async (t) => {
   const { importFile } = await startServer(t);
   const well = (id) => geoNamesLine({ id, name: `Well ${id}`, lat: 52, lng: -1, feature: 'H.WLL' });
   const { stdout } = importFile(Array.from({ length: 3000 }, (_, index) => well(index + 1)).join('\n'));
-  assert.match(stdout, /^\d0% +[\d,]+ places$.*^Imported 3,000 places/ms);
+  assert.match(stdout, /^\[#+ +\] \d0%$.*^Imported 3,000 places/ms);
 });
 
 test('a wrong file is refused with its reason, and imports nothing', async (t) => {
@@ -90,7 +107,8 @@ test('a wrong file is refused with its reason, and imports nothing', async (t) =
     [importFile('name,lat,lng\nHome,51,0\n'), /Line 1 should have 19 tab-separated columns, not 1/],
     [importFile(Buffer.from(COUNTRY_FILE, 'latin1')), /not UTF-8/],
     [importFile(''), /lists no places/],
-    [importFile('<html>Not found</html>', 'GB.zip'), /not a whole zip file/],
+    [importFile('<html>Not found</html>', 'GB.zip'), /HTML page/],
+    [importFile(readFileSync(COUNTRY_ZIP).subarray(0, 200), 'GB.zip'), /not a whole zip file/],
     [run('missing.txt'), /no such file/],
     [run(), /npm run import-places -- <file>/],
   ]) {

@@ -46,6 +46,8 @@ export async function backUp(config, destination) {
     await saveMedia();
     const rows = await saveDatabase(config, folder);
     await saveMedia();
+    // A region's file never changes once it is in place.
+    await copyNewFiles(config.regionsFolder, join(folder, basename(config.regionsFolder)));
     if (existsSync(config.placesFile)) {
       await snapshotSqlite(config.placesFile, join(folder, basename(config.placesFile)));
     }

@@ -28,7 +28,7 @@ async function prepare(db) {
 
 /** Fills an empty installation from a backup, which it only reads. Returns the backup's manifest. */
 export async function restore(config, backup) {
-  const { databaseUrl, dataDir, placesFile } = config;
+  const { databaseUrl, dataDir, placesFile, regionsFolder } = config;
   const manifest = await verifyBackup(backup);
   await refuseToOverwrite(config);
 
@@ -43,6 +43,8 @@ export async function restore(config, backup) {
     // The media folder may be a mounted one, which nothing can be renamed into.
     await copyNewFiles(mediaFolder(folder), mediaFolder(dataDir));
     await syncFiles(mediaFolder(dataDir));
+    await copyNewFiles(join(folder, basename(regionsFolder)), regionsFolder);
+    await syncFiles(regionsFolder);
     for (const file of [placesFile, ...(databaseUrl ? [] : [sqliteFile(dataDir)])]) {
       if (existsSync(join(folder, basename(file)))) await rename(join(folder, basename(file)), file);
     }

@@ -38,6 +38,9 @@ for (const path of [
   '/places/nearest?lat=north&lng=0',
   '/map/labels?south=10&north=0&west=0&east=10',
   '/map/labels',
+  '/map/tiles/3/1/1',
+  '/map/tiles/11/2048/0',
+  '/map/tiles/14/a/1',
 ]) {
   test(`refuses ${path.slice(0, 50)}`, async () => assert.equal((await parent.call('GET', path)).status, 400));
 }
@@ -49,11 +52,11 @@ test('names the nearest town, and the towns on a part of the map', async () => {
 });
 
 test('there are no outside tiles unless the operator gives an address', async (t) => {
-  assert.deepEqual(await parent.ok('GET', '/map/tiles'), { tiles: null });
+  assert.deepEqual(await parent.ok('GET', '/map/tiles'), { tiles: null, hasStreets: false });
 
   const tiles = { url: `${server.url}/{z}/{x}/{y}.png`, credit: '© Our own survey' };
   const tiled = await startTestApp({ MAP_TILE_URL: tiles.url, MAP_TILE_CREDIT: tiles.credit });
   t.after(() => tiled.close());
   const [member] = await tiled.family('A');
-  assert.deepEqual(await member.ok('GET', '/map/tiles'), { tiles });
+  assert.deepEqual(await member.ok('GET', '/map/tiles'), { tiles, hasStreets: false });
 });

@@ -3,9 +3,9 @@ import { isOnGlobe } from './geo.js';
 const DECIMAL = String.raw`(-?\d{1,3}(?:\.\d+)?)`;
 const PAIR = String.raw`${DECIMAL}(?:,|%2C)(?:\s|\+|%20)*${DECIMAL}`;
 
-// A link's pin comes before the middle of its view.
+// A link's pin comes before the middle of its view. Google's also lists the places looked at before the chosen one.
 const LINKS = [
-  String.raw`!3d${DECIMAL}!4d${DECIMAL}`,
+  String.raw`^[^]*!3d${DECIMAL}!4d${DECIMAL}`,
   String.raw`[?&]mlat=${DECIMAL}&mlon=${DECIMAL}`,
   String.raw`[?&](?:q|query|ll|coordinate|destination|daddr)=(?:loc:)?${PAIR}`,
   String.raw`(?:/place/|/search/|^geo:)${PAIR}`,

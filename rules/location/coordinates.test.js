@@ -28,6 +28,7 @@ for (const text of [
   '34 36 13.3 S 58 22 53.8 W',
   'S 34° 36.222 W 058° 22.896',
   'geo:-34.6037,-58.3816;u=35',
+  'https://www.google.com/maps/place/Obelisco/@-34.6,-58.4,15z/data=!4m14!1m7!3m6!2sCongreso!8m2!3d-34.6098!4d-58.3926!3m5!8m2!3d-34.6037!4d-58.3816',
   'geo:0,0?q=-34.6037,-58.3816(Obelisco)',
   'https://www.google.com/maps/@-34.6037,-58.3816,17z',
   'https://www.google.com/maps/place/Obelisco/@-34.7,-58.5,12z/data=!4m6!3m5!8m2!3d-34.6037!4d-58.3816',

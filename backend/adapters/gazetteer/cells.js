@@ -8,6 +8,9 @@ export const GRIDS = {
   region: { letter: 'r', degrees: 1 },
 };
 
+/** A city's streets and houses are too many for the smallest of those. */
+export const REGION_GRIDS = { block: { letter: 'b', degrees: 0.008 }, ...GRIDS };
+
 function cellOf({ lat, lng }, { letter, degrees }, north = 0, east = 0) {
   const columns = Math.round(360 / degrees);
   const row = Math.floor((lat + 90) / degrees) + north + 1;
@@ -16,7 +19,7 @@ function cellOf({ lat, lng }, { letter, degrees }, north = 0, east = 0) {
   return `${column}${letter}${row}`;
 }
 
-export const cellsOf = (point) => Object.values(GRIDS).map((grid) => cellOf(point, grid));
+export const cellsOf = (point, grids = GRIDS) => Object.values(grids).map((grid) => cellOf(point, grid));
 
 const STEPS = [-1, 0, 1];
 

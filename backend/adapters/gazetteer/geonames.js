@@ -3,6 +3,7 @@ import { stat } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { isOnGlobe } from '@family/rules/location/geo';
 import yauzl from 'yauzl';
+import { ImportError } from './ImportError.js';
 
 const COLUMNS = 19;
 const LONGEST_LINE = 100_000;
@@ -20,9 +21,6 @@ const KINDS = [
   ['park', /^(L\.PRK|S\.GDN|L\.CMN)$/],
 ];
 
-/** The file is not what GeoNames publishes. The message is for the operator. */
-export class GeoNamesError extends Error {}
-
 const decimal = (text) => (/^-?\d+(\.\d+)?(e[+-]?\d+)?$/i.test(text) ? Number(text) : NaN);
 
 /** A file that was trimmed in a spreadsheet comes back with quoted cells and empty columns at the end. */
@@ -32,7 +30,7 @@ function columnsOf(line) {
 }
 
 function parseLine(line, lineNumber) {
-  const refuse = (reason) => new GeoNamesError(`Line ${lineNumber} ${reason}.`);
+  const refuse = (reason) => new ImportError(`Line ${lineNumber} ${reason}.`);
   const columns = columnsOf(line);
   if (columns.length !== COLUMNS) throw refuse(`should have ${COLUMNS} tab-separated columns, not ${columns.length}`);
 
@@ -59,11 +57,11 @@ function parseLine(line, lineNumber) {
 
 async function openZipped(file) {
   const zip = await promisify(yauzl.open)(file, { lazyEntries: true }).catch((cause) => {
-    throw new GeoNamesError('It is not a whole zip file.', { cause });
+    throw new ImportError('It is not a whole zip file.', { cause });
   });
   const entry = await new Promise((resolve, reject) => {
     zip.on('entry', (next) => (/^(?!readme).*\.txt$/i.test(next.fileName) ? resolve(next) : zip.readEntry()));
-    zip.on('end', () => reject(new GeoNamesError('The zip file holds no list of places.')));
+    zip.on('end', () => reject(new ImportError('The zip file holds no list of places.')));
     zip.on('error', reject).readEntry();
   });
   const stream = await promisify(zip.openReadStream.bind(zip))(entry);
@@ -92,13 +90,13 @@ export async function* readGeoNames(file) {
     for await (const chunk of stream) {
       const lines = (unfinished + decoder.decode(chunk, { stream: true })).split(LINE_END);
       unfinished = lines.pop();
-      if (unfinished.length > LONGEST_LINE) throw new GeoNamesError('It is not a list with one place on each line.');
+      if (unfinished.length > LONGEST_LINE) throw new ImportError('It is not a list with one place on each line.');
       bytesRead += chunk.length;
       yield { places: parse(lines), fraction: bytesRead / size };
     }
     yield { places: parse([unfinished + decoder.decode()]), fraction: 1 };
   } catch (cause) {
-    if (cause.code === 'ERR_ENCODING_INVALID_ENCODED_DATA') throw new GeoNamesError('It is not UTF-8 text.', { cause });
+    if (cause.code === 'ERR_ENCODING_INVALID_ENCODED_DATA') throw new ImportError('It is not UTF-8 text.', { cause });
     throw cause;
   }
 }

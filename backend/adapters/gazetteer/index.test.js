@@ -9,14 +9,14 @@ import { openGazetteer } from './index.js';
 const LONDON = { lat: 51.5, lng: -0.12 };
 const KYOTO = { lat: 35.02, lng: 135.755 };
 
-const gazetteer = await openGazetteer();
+const gazetteer = await openGazetteer({});
 after(() => gazetteer.close());
 
 const best = (query, near) => gazetteer.search(query, near)[0];
 
 test('names the nearest town, and none in mid-ocean', () => {
-  assert.equal(gazetteer.nearestTown(KYOTO), 'Kyoto');
-  assert.equal(gazetteer.nearestTown({ lat: 0, lng: -30 }), null);
+  assert.equal(gazetteer.nameOf(KYOTO), 'Kyoto');
+  assert.equal(gazetteer.nameOf({ lat: 0, lng: -30 }), null);
 });
 
 for (const [query, name] of [
@@ -87,9 +87,9 @@ test('a damaged file is rebuilt for all who open it at once, leaving no draft', 
   writeFileSync(file, 'not a database');
   writeFileSync(`${file}.draft`, 'left by a build that was killed');
 
-  for (const rebuilt of await Promise.all([1, 2, 3].map(() => openGazetteer({ file })))) {
-    assert.equal(rebuilt.nearestTown(KYOTO), 'Kyoto');
-    rebuilt.close();
+  for (const rebuilt of await Promise.all([1, 2, 3].map(() => openGazetteer({ townsFile: file })))) {
+    assert.equal(rebuilt.nameOf(KYOTO), 'Kyoto');
+    await rebuilt.close();
   }
   assert.deepEqual(readdirSync(folder).sort(), ['towns.db', 'towns.db.lock']);
 });

@@ -28,11 +28,11 @@ export const viewSpotEvent = ({
 export function viewWhereabouts(gazetteer, { marker, heardAt, ridingUntil, spot } = {}) {
   if (!marker) return { location: null, heardAt: null, placeName: null, spot: null };
   const { lat, lng, accuracyM, recordedAt, batteryPct } = marker;
-  const town = spot ? null : gazetteer.nearestTown(marker);
+  const nearby = spot ? null : gazetteer.nameOf(marker);
   return {
     location: { lat, lng, accuracyM, recordedAt: iso(recordedAt), batteryPct, ridingUntil: iso(ridingUntil) },
     heardAt: iso(heardAt),
-    placeName: spot?.name ?? (town ? `Near ${town}` : null),
+    placeName: spot?.name ?? (nearby && `Near ${nearby}`),
     spot: spot && { ...spot, since: iso(spot.since) },
   };
 }

@@ -1,20 +1,20 @@
-import { existsSync, mkdirSync } from 'node:fs';
+import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
-import { GeoNamesError, readGeoNames } from './geonames.js';
+import { readGeoNames } from './geonames.js';
+import { ImportError } from './ImportError.js';
 import { compactIndex, placeWriter } from './placeWriter.js';
 
 // In one country's file, long words such as "school" and the country's own name are shared by a great many places.
 const LONGEST_PREFIX = 12;
 
 /**
- * Adds the places of a GeoNames file to `importsFile`: all of them, or none if any line is wrong. A place keeps its
+ * Adds the places of a GeoNames file to `placesFile`: all of them, or none if any line is wrong. A place keeps its
  * GeoNames id, so importing it again replaces it. Gives how many were `read`, and the `total` now held.
  */
-export async function importPlaces({ source, importsFile, onProgress }) {
-  if (!existsSync(source)) throw new GeoNamesError('There is no such file.');
-  mkdirSync(path.dirname(importsFile), { recursive: true, mode: 0o700 });
-  const db = new Database(importsFile);
+export async function importCountryFile({ source, placesFile, onProgress, signal }) {
+  mkdirSync(path.dirname(placesFile), { recursive: true, mode: 0o700 });
+  const db = new Database(placesFile);
   try {
     // A running server keeps searching while the import is written.
     db.pragma('journal_mode = WAL');
@@ -22,11 +22,12 @@ export async function importPlaces({ source, importsFile, onProgress }) {
     let read = 0;
     db.exec('BEGIN IMMEDIATE');
     for await (const { places, fraction } of readGeoNames(source)) {
+      signal?.throwIfAborted();
       places.forEach(save);
       read += places.length;
-      onProgress?.({ read, fraction });
+      onProgress?.({ fraction });
     }
-    if (read === 0) throw new GeoNamesError('It lists no places.');
+    if (read === 0) throw new ImportError('It lists no places.');
     compactIndex(db);
     db.exec('COMMIT');
     db.pragma('wal_checkpoint(TRUNCATE)');
