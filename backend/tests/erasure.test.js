@@ -1,31 +1,12 @@
 import assert from 'node:assert/strict';
-import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
 import { test } from 'node:test';
-import { listTables } from '../database/catalog.js';
-import { listFiles } from '../operations/files.js';
+import lodash from 'lodash';
 import { addEntry, putFields, picture, tick, uploadImage } from '../testing/entries.js';
 import { createHousehold } from '../testing/household.js';
 import { say, speak } from '../testing/messages.js';
 import { startTestApp } from '../testing/testApp.js';
+import { findTraces, readEverything } from '../testing/traces.js';
 import { hashToken } from '../services/accounts/tokens.js';
-
-/** The text of every table, and of every file in the data folder other than the database's own. */
-async function readEverything({ db, config }) {
-  const stored = {};
-  for (const table of await listTables(db.read)) {
-    stored[table] = JSON.stringify(await db.read.selectFrom(table).selectAll().execute());
-  }
-  for (const file of (await listFiles(config.dataDir)).filter((name) => !name.startsWith('family.db'))) {
-    stored[file] = await readFile(join(config.dataDir, file), 'latin1');
-  }
-  return stored;
-}
-
-const findTraces = (stored, traces) =>
-  Object.entries(stored).flatMap(([place, text]) =>
-    traces.filter((trace) => text.includes(trace)).map((trace) => [place, trace]),
-  );
 
 const mediaIn = (stored) =>
   Object.keys(stored)
@@ -103,8 +84,9 @@ test('once everyone has deleted their account, every table and the media folder 
   await liveFully(household);
   for (const who of ['third', 'child', 'removed', 'stranger', 'organiser']) await household[who].ok('DELETE', '/me');
 
-  // Attempts are counted under hashes, and expire within the hour. The runs are about the server alone.
-  const { attempts, serverRuns, ...stored } = await readEverything(server.context);
+  // Attempts and departures are hashes, and the runs and the lock are about the server alone.
+  const impersonal = ['attempts', 'departures.log', 'serverRuns', 'server.lock'];
+  const stored = lodash.omit(await readEverything(server.context), impersonal);
   assert.deepEqual(
     Object.entries(stored).filter(([, text]) => text !== '[]'),
     [],
