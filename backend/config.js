@@ -11,6 +11,7 @@ const settings = object({
   PORT: amount().integer().min(0).max(65_535).default(3000),
   PUBLIC_URL: webAddress(),
   DATA_DIR: string().default('./data'),
+  BACKUP_DIR: string(),
   DATABASE_URL: string()
     .trim()
     .matches(/^postgres(ql)?:\/\//, '${path} must start with postgres://'),
@@ -34,6 +35,7 @@ export function readConfig(environment = process.env) {
     port: env.PORT,
     publicUrl: (env.PUBLIC_URL ?? addressOf(env.HOST, env.PORT)).replace(/\/+$/, ''),
     dataDir: resolve(env.DATA_DIR),
+    backupDir: env.BACKUP_DIR && resolve(env.BACKUP_DIR),
     databaseUrl: env.DATABASE_URL,
     billing: env.BILLING,
     signUp: env.SIGN_UP,

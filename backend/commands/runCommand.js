@@ -1,15 +1,28 @@
 import { resolve } from 'node:path';
+import { parseArgs } from 'node:util';
 
-/** Runs `work(...arguments)`. Shows `usage` if asked or given the wrong number, and a failure as one line. */
-export async function runCommand({ usage, argumentCount }, work) {
-  const given = process.argv.slice(2);
-  if (given.includes('--help') || given.includes('-h')) return console.log(usage);
-  if (given.length !== argumentCount || given.some((word) => word.startsWith('-'))) {
+function readArguments(options) {
+  try {
+    return parseArgs({ options: { ...options, help: { type: 'boolean', short: 'h' } }, allowPositionals: true });
+  } catch (error) {
+    if (!error.code?.startsWith('ERR_PARSE_ARGS')) throw error;
+    return undefined;
+  }
+}
+
+/**
+ * Runs `work(...arguments, options)`, where the last `optionalCount` arguments may be left out. Shows `usage` if asked
+ * or given anything else, and a failure as one line.
+ */
+export async function runCommand({ usage, argumentCount, optionalCount = 0, options }, work) {
+  const { values, positionals } = readArguments(options) ?? {};
+  if (values?.help) return console.log(usage);
+  if (!values || positionals.length > argumentCount || positionals.length < argumentCount - optionalCount) {
     process.exitCode = 2;
     return console.error(usage);
   }
   try {
-    await work(...given);
+    await work(...Array.from({ length: argumentCount }, (_, index) => positionals[index]), values);
   } catch (error) {
     process.exitCode = 1;
     console.error(error.message || error.code);

@@ -6,6 +6,7 @@ import { copyDatabase } from '../database/copy.js';
 import { refuseDamagedData } from '../database/dataFolder.js';
 import { sqliteFile } from '../database/sqlite.js';
 import { snapshotSqlite, withDatabase, withSqliteFile } from './databases.js';
+import { departuresFile } from './departures.js';
 import { copyNewFiles, isInside, listFiles, mediaFolder, syncFiles, syncFolder, withWorkFolder } from './files.js';
 import { writeManifest } from './manifest.js';
 
@@ -52,7 +53,7 @@ export async function backUp(config, destination) {
       await snapshotSqlite(config.placesFile, join(folder, basename(config.placesFile)));
     }
     const missingMedia = await countMissingMedia(folder);
-    const manifest = await writeManifest(folder, rows);
+    const manifest = await writeManifest(folder, { rows, departuresFile: departuresFile(config) });
     await syncFiles(folder);
     await rename(folder, destination);
     await syncFolder(dirname(destination));

@@ -12,18 +12,22 @@ async function checksumOf(file) {
   return hash.digest('hex');
 }
 
-export async function writeManifest(folder, rows) {
+export async function writeManifest(folder, facts) {
   const files = {};
   for (const path of await listFiles(folder)) files[path.replaceAll(sep, '/')] = await checksumOf(join(folder, path));
-  const manifest = { createdAt: new Date().toISOString(), rows, files };
+  const manifest = { createdAt: new Date().toISOString(), ...facts, files };
   await writeFile(join(folder, MANIFEST), JSON.stringify(manifest, null, 2));
   return manifest;
 }
 
+export async function readManifest(folder) {
+  if (!existsSync(join(folder, MANIFEST))) throw new Error(`${folder} is not a backup: it has no ${MANIFEST}.`);
+  return JSON.parse(await readFile(join(folder, MANIFEST), 'utf8'));
+}
+
 /** Returns the manifest, and throws unless every file that it lists is as it was written. */
 export async function verifyBackup(folder) {
-  if (!existsSync(join(folder, MANIFEST))) throw new Error(`${folder} is not a backup: it has no ${MANIFEST}.`);
-  const manifest = JSON.parse(await readFile(join(folder, MANIFEST), 'utf8'));
+  const manifest = await readManifest(folder);
   for (const [path, checksum] of Object.entries(manifest.files)) {
     const file = join(folder, path);
     if (!existsSync(file)) throw new Error(`The backup is damaged: ${path} is missing.`);

@@ -37,4 +37,12 @@ export const OTHER_TABLES = [
 ];
 
 /** What the data folder may hold. The search for traces reads all but the database's own files. */
-export const DATA_FOLDER = [/^family\.db/, /^places\.db/, /^media\W/, /^mail\W/, /^server\.lock$/, /^departures\.log$/];
+export const DATA_FOLDER = [
+  /^family\.db/,
+  /^places\.db/,
+  /^regions\W/,
+  /^media\W/,
+  /^mail\W/,
+  /^server\.lock$/,
+  /^departures\.log$/,
+];

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { appendFile, mkdtemp, readdir, rename, rm, stat } from 'node:fs/promises';
+import { appendFile, mkdir, mkdtemp, readdir, rename, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
@@ -36,7 +36,7 @@ async function refusalOf(...given) {
 
 async function startRestored(t, backup, overrides) {
   const env = { ...(await emptyInstallation(t)), ...overrides };
-  await succeed('restore', env, backup);
+  await succeed('restore', env, backup, '--keep-sign-ins');
   const restored = await startServerProcess(env);
   tidyUp(t, () => restored.close());
   await restored.advance(server.aheadMs);
@@ -48,7 +48,7 @@ await succeed('backup', server.env, quiet);
 const asBackedUp = await household.read();
 await say(household.child, 'Said after the backup');
 
-test('a restored server shows all that was backed up, to the same sign-ins, and carries on from there', async (t) => {
+test('a moved server shows all that was backed up, to the same sign-ins, and carries on from there', async (t) => {
   const restored = await startRestored(t, quiet);
   const [child, organiser] = [household.child, household.organiser].map((member) => through(restored, member));
   const withoutFeed = (replies) => lodash.omit(replies, '/entries/changes');
@@ -138,6 +138,16 @@ test('a backup never replaces another, and one that fails leaves nothing behind'
   assert.match(await refusalOf('backup', server.env, join(server.env.DATA_DIR, 'media', '..old')), /inside the media/);
   assert.match(await refusalOf('backup', server.env), /npm run backup -- <folder>/);
   assert.deepEqual(await readdir(shelf), before);
+});
+
+test('with no folder named, backups go to BACKUP_DIR, which keeps the newest seven', async () => {
+  const BACKUP_DIR = join(shelf, 'nightly');
+  const older = lodash.times(8, (index) => `2020-01-0${index + 1}T040000Z`);
+  for (const name of [...older, 'before the upgrade']) await mkdir(join(BACKUP_DIR, name), { recursive: true });
+  await succeed('backup', { ...server.env, BACKUP_DIR });
+  const [newest, ...kept] = lodash.sortBy(await readdir(BACKUP_DIR), (name) => /^(2020|before)/.test(name));
+  assert.deepEqual(kept.sort(), [...older.slice(2), 'before the upgrade']);
+  assert.ok((await readdir(join(BACKUP_DIR, newest))).includes('family.db'));
 });
 
 test('a backup that could not find the media says so', async (t) => {

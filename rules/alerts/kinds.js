@@ -67,6 +67,7 @@ export const ALERT_KINDS = {
     },
   },
   signIn: { audience: 'everyone', urgency: 'prompt', icon: 'key' },
+  restored: { audience: 'everyone', icon: 'refresh', opens: toStatus },
   test: { audience: 'everyone', urgency: 'prompt', channel: 'spots' },
   // Scheduled by the phone, and never raised by the server.
   reminder: { channel: 'reminders', icon: 'alarm', opens: toEntry },

@@ -70,6 +70,10 @@ const WORDS = {
     return [title, [body, placeName, late && `Pressed at ${clock(at)}`].filter(Boolean).join('. ')];
   },
   signIn: ({ deviceName }) => ['New sign-in', `Your account was signed in on ${deviceName ?? 'another device'}`],
+  restored: () => [
+    'Restored from a backup',
+    'The newest changes may be missing, and sharing is off for everyone. Check who is in the family, then switch yours on',
+  ],
   test: () => ['Test alert', 'Alerts reach this device'],
 };
 

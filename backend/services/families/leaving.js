@@ -6,6 +6,7 @@ import { deleteSpotEventsOf } from '../../models/location/spotEvents.js';
 import { deleteTrack } from '../../models/location/tracks.js';
 import { deleteTimersOf } from '../../models/timers.js';
 import { deleteUser, listMembers, updateUser } from '../../models/accounts/users.js';
+import { accountOf, membershipOf, recordDeparture } from '../../operations/departures.js';
 import { announceTo, inMemberTransaction } from '../transactions.js';
 import * as entries from '../entries/leaving.js';
 import { replaceInvite } from './invites.js';
@@ -33,6 +34,7 @@ async function takeOutOfFamily(transaction, member) {
   await entries.memberLeft(transaction, member, { isLast });
   await deleteTimersOf(tx, member.id);
   await updateUser(tx, member.id, NO_FAMILY);
+  recordDeparture(transaction, membershipOf(member));
 
   transaction.afterCommit(() => context.realtime.leave(member.id, family.id));
   announceTo(transaction, [member.id], 'me');
@@ -55,6 +57,7 @@ async function eraseAccount(transaction, user) {
   if (user.email) await forgetLinksTo(transaction, user.email);
   await endSignIns(transaction, user);
   await deleteUser(transaction.tx, user.id);
+  recordDeparture(transaction, accountOf(user));
   return goesOn;
 }
 
