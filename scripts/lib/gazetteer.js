@@ -4,5 +4,5 @@ import { step } from './run.js';
 export async function ensureGazetteer() {
   // Imported late: on a fresh clone this module loads before anything is installed.
   const { openGazetteer } = await import('../../backend/adapters/gazetteer/index.js');
-  await step('Preparing place names', async () => (await openGazetteer()).close());
+  await step('Preparing place names', async () => (await openGazetteer({})).close());
 }
