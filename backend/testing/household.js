@@ -36,7 +36,7 @@ export async function createHousehold(server) {
   const [stranger] = await server.family('Stranger');
   for (const buyer of [child, stranger]) await buyer.ok('POST', '/billing/purchase', {});
   const spot = await child.addSpot({ name: 'Quillfeather Towers', ...HOME });
-  const points = [fixAt(900, server.now() + MINUTE), fixAt(10, server.now() + 2 * MINUTE)];
+  const points = [fixAt(900, server.now() + MINUTE), { ...fixAt(10, server.now() + 2 * MINUTE), batteryPct: 5 }];
   await child.upload(points);
 
   const members = { organiser, child, third, removed, stranger, nobody: server.nobody };

@@ -18,6 +18,7 @@ export const PERSONAL_TABLES = {
     endedBy: EXPIRY,
     isTheirs: (row, { member }) => row.aboutUserId === member.id && !row.data.includes('"left"'),
   },
+  warnings: { endedBy: EXPIRY },
   // Its positions and times expire, which the search for traces shows.
   tracks: { endedBy: LEAVING },
   messages: { endedBy: DELETION },

@@ -15,13 +15,15 @@ const USUAL = {
   urgency: 'routine',
   channel: 'family',
   icon: 'notifications',
+  // Its place in a phone's tray: its member's one 'member' place, one for its 'cause', or its 'own'.
+  place: 'member',
   // The field of its data that holds the id of the entry, message or check-in whose words it repeats.
   quotes: null,
   // Gives the arguments for the app's `navigate`.
   opens: toInbox,
 };
 
-const WARNING = { toggle: 'warnings', urgency: 'warning', channel: 'warnings', opens: toStatus };
+const WARNING = { toggle: 'warnings', urgency: 'warning', channel: 'warnings', place: 'cause', opens: toStatus };
 // Whoever was woken by a warning is waiting for this.
 const ALL_CLEAR = { urgency: 'prompt', icon: 'checkmark-circle', isAllClear: true };
 
@@ -32,7 +34,14 @@ export const ALERT_KINDS = {
     opens: toMember,
     types: { arrive: { toggle: 'arrivals', icon: 'enter' }, depart: { toggle: 'departures', icon: 'exit' } },
   },
-  message: { toggle: 'messages', channel: 'messages', icon: 'chatbubble', quotes: 'messageId', opens: toThread },
+  message: {
+    toggle: 'messages',
+    channel: 'messages',
+    icon: 'chatbubble',
+    place: 'own',
+    quotes: 'messageId',
+    opens: toThread,
+  },
   todo: { toggle: 'todos', icon: 'checkmark-circle', quotes: 'entryId', opens: toEntry },
   badge: { audience: 'everyone', toggle: 'family', icon: 'ribbon', opens: toLeaderboard },
   family: {
@@ -55,10 +64,11 @@ export const ALERT_KINDS = {
     urgency: 'prompt',
     channel: 'messages',
     icon: 'location',
+    place: 'cause',
     quotes: 'checkInId',
     opens: toStatus,
     types: {
-      here: { urgency: 'routine', toggle: 'messages' },
+      here: { urgency: 'routine', toggle: 'messages', place: 'member' },
       pickUp: { icon: 'car' },
       request: { icon: 'hand-left' },
       help: { urgency: 'emergency', channel: 'help', icon: 'alert-circle' },
@@ -66,9 +76,9 @@ export const ALERT_KINDS = {
       safe: { ...ALL_CLEAR, channel: 'warnings' },
     },
   },
-  signIn: { audience: 'everyone', urgency: 'prompt', icon: 'key' },
   restored: { audience: 'everyone', icon: 'refresh', opens: toStatus },
-  test: { audience: 'everyone', urgency: 'prompt', channel: 'spots' },
+  signIn: { audience: 'everyone', urgency: 'prompt', icon: 'key', place: 'own' },
+  test: { audience: 'everyone', urgency: 'prompt', channel: 'spots', place: 'own' },
   // Scheduled by the phone, and never raised by the server.
   reminder: { channel: 'reminders', icon: 'alarm', opens: toEntry },
 };

@@ -77,6 +77,19 @@ const WORDS = {
   test: () => ['Test alert', 'Alerts reach this device'],
 };
 
+// Mail passes through other people's servers, so it holds no position, place or title.
+const MAIL = {
+  late: (name, { type }) => (type === 'noSign' ? `No sign of ${name} at a plan` : `${name} has not arrived for a plan`),
+  silence: (name) => `${name}'s phone has gone silent`,
+  battery: (name) => `${name}'s battery is low`,
+  checkIn: (name) => `${name} needs help`,
+};
+
+export function wordMail(data, appUrl) {
+  const subject = MAIL[data.kind](data.nickname, data);
+  return { subject, text: `${subject}.\n\nOpen Family Location Planner to see more and to answer:\n${appUrl}` };
+}
+
 const TYPED = { family: FAMILY, late: LATE, checkIn: CHECK_INS };
 
 /** False for an alert that release 1.0 stored, whose data is too little, and for one from a newer server. */

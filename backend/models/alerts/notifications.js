@@ -1,7 +1,7 @@
 import chunk from 'lodash/chunk.js';
 import { bulkQuery, preparedQuery } from '../../database/prepared.js';
 
-const toNotification = (row) => ({ ...row, data: JSON.parse(row.data) });
+export const toNotification = (row) => ({ ...row, data: JSON.parse(row.data) });
 
 const insert = bulkQuery((db, rows) =>
   db
@@ -20,6 +20,11 @@ export async function insertNotifications(tx, notifications) {
     ...{ wantsReceipt: Number(row.wantsReceipt), receivedAt: row.receivedAt },
   }));
   return (await insert(tx, rows)).rows.map(toNotification).sort((a, b) => a.id - b.id);
+}
+
+export async function findNotification(db, id) {
+  const row = await db.selectFrom('notifications').selectAll().where('id', '=', id).executeTakeFirst();
+  return row && toNotification(row);
 }
 
 export const listNotificationsByKey = async (db, key) =>

@@ -1,7 +1,5 @@
-import { EVERYTHING } from '@family/rules/alerts/choices';
 import { preparedQuery } from '../../database/prepared.js';
-
-const toChoices = (stored) => ({ ...EVERYTHING, ...JSON.parse(stored ?? '{}') });
+import { toChoices } from './choices.js';
 
 const selectReaders = preparedQuery((db, { familyId }) =>
   db

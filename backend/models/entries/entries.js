@@ -4,7 +4,7 @@ import chunk from 'lodash/chunk.js';
 import { bulkQuery } from '../../database/prepared.js';
 import { inVersions } from './calendars.js';
 
-// A record is `{id, familyId, version, lateCheckAt, entry, history}`. A deleted entry's has no `entry` or `history`.
+// A record is `{id, familyId, version, entry, history}`. A deleted entry's has no `entry` or `history`.
 
 const IDS_PER_STATEMENT = 500;
 const ROWS_PER_READ = 500;
@@ -13,11 +13,11 @@ const toEntry = ({ id, familyId, createdBy, fields }) =>
   fields && withDefaults({ id, familyId, createdBy, ...JSON.parse(fields) });
 
 function toRecord(row) {
-  const { id, familyId, version, lateCheckAt, history } = row;
-  return { id, familyId, version, lateCheckAt, entry: toEntry(row), history: JSON.parse(history) };
+  const { id, familyId, version, history } = row;
+  return { id, familyId, version, entry: toEntry(row), history: JSON.parse(history) };
 }
 
-function toRow({ id, familyId, version, lateCheckAt = null, entry, history }) {
+function toRow({ id, familyId, version, entry, history }) {
   const { id: _id, familyId: _familyId, createdBy = null, ...fields } = entry ?? {};
   const { firstDay = null, lastDay = null } = entry ? dayRangeOf(entry) : {};
   const json = (value) => (entry ? JSON.stringify(value) : null);
@@ -28,7 +28,6 @@ function toRow({ id, familyId, version, lateCheckAt = null, entry, history }) {
     createdBy,
     firstDay,
     lastDay,
-    lateCheckAt,
     fields: json(fields),
     history: json(history),
   };
@@ -73,7 +72,7 @@ export async function* entriesAround(db, familyId, { from, to }) {
   }
 }
 
-const CHANGING_COLUMNS = ['version', 'createdBy', 'firstDay', 'lastDay', 'lateCheckAt', 'fields', 'history'];
+const CHANGING_COLUMNS = ['version', 'createdBy', 'firstDay', 'lastDay', 'fields', 'history'];
 
 const upsert = bulkQuery((db, rows) =>
   db

@@ -41,6 +41,9 @@ const select = bulkQuery((db, sessionIds) =>
             .whereRef('notifications.id', '>', 'acknowledgedId'),
         )
         .as('hasUnacknowledged'),
+      row
+        .exists(row.selectFrom('warnings').select('warnings.id').whereRef('warnings.userId', '=', 'sessions.userId'))
+        .as('hasWarnings'),
     ]),
 );
 

@@ -1,3 +1,6 @@
+import { isHushed } from '@family/rules/alerts/decision';
+import { MINUTE } from '@family/rules/time/durations';
+import { findChoices } from '../../models/alerts/choices.js';
 import {
   deleteNotificationsQuoting,
   listNotificationsAfter,
@@ -17,7 +20,11 @@ export async function readInbox({ db }, user, cursor = Number.MAX_SAFE_INTEGER) 
 
 export async function listUnacknowledged(db, { userId, acknowledgedId }, now) {
   const rows = await listNotificationsAfter(db, userId, { id: acknowledgedId, now, limit: UNACKNOWLEDGED_PER_REPLY });
-  return rows.map(viewNotification);
+  if (!rows.some(({ createdAt }) => now - createdAt > MINUTE)) return rows.map(viewNotification);
+  // One that was raised by day may be collected by night.
+  const { quietHours } = await findChoices(db, userId);
+  const hush = (data) => (isHushed(data, quietHours, now) ? { ...data, silent: true } : data);
+  return rows.map((row) => viewNotification({ ...row, data: hush(row.data) }));
 }
 
 export const readUnacknowledged = ({ db }, user) =>

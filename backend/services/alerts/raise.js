@@ -10,6 +10,7 @@ import {
 } from '../../models/alerts/notifications.js';
 import { listReaders } from '../../models/alerts/readers.js';
 import { deliverAlerts } from './delivery.js';
+import { scheduleMail } from './mail.js';
 
 export const fullKey = (kind, key) => `${kind}:${key}`;
 
@@ -47,7 +48,9 @@ export async function raiseAlerts(transaction, alerts) {
   const rows = members.flatMap((reader) =>
     alertsFor(reader, alerts, now).map((alert) => toRow(alert, reader, members, now)),
   );
-  return store(transaction, rows);
+  const stored = await store(transaction, rows);
+  await scheduleMail(transaction, stored);
+  return stored;
 }
 
 /**

@@ -1,7 +1,3 @@
 import { sweepMedia } from '../media/sweep.js';
-import { checkLateArrivals } from './lateCheck.js';
 
-export const jobs = [
-  { name: 'late arrivals', pattern: '*/15 * * * * *', run: checkLateArrivals },
-  { name: 'media sweep', pattern: '30 3 * * *', run: sweepMedia },
-];
+export const jobs = [{ name: 'media sweep', pattern: '30 3 * * *', run: sweepMedia }];

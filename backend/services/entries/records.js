@@ -1,8 +1,8 @@
-import { nextLateWindow } from '@family/rules/entries/attendance';
 import { notFound } from '../../errors.js';
 import { takeVersions } from '../../models/entries/calendars.js';
 import { deleteRowsUnder, findRecord, saveRecords } from '../../models/entries/entries.js';
 import { detachAllImages } from '../media/attachments.js';
+import { watchPlans } from '../warnings/lateReviews.js';
 
 export const entryNotFound = () => notFound('Entry not found');
 
@@ -18,15 +18,13 @@ export async function requireRecord(db, familyId, id) {
 export const timeOfChange = (changedAt, now) => Math.min(changedAt ?? now, now);
 
 /** Saves records under new versions, so that every phone fetches them. */
-export async function publish({ tx, now, family, announce }, records, { addedEntries } = {}) {
+export async function publish(transaction, records, { addedEntries } = {}) {
+  const { tx, now, family, announce } = transaction;
   if (records.length === 0) return;
   const firstVersion = await takeVersions(tx, family.id, { now, versions: records.length, addedEntries });
-  const versioned = records.map((record, index) => ({
-    ...record,
-    version: firstVersion + index,
-    lateCheckAt: record.entry && nextLateWindow(record.entry, now)?.from,
-  }));
+  const versioned = records.map((record, index) => ({ ...record, version: firstVersion + index }));
   if ((await saveRecords(tx, versioned)) < records.length) throw entryNotFound();
+  await watchPlans(transaction, records);
   announce('entries');
 }
 

@@ -1,6 +1,5 @@
 import { conflict, notFound } from '../../errors.js';
 import { deleteFamily, forgetSubscriber } from '../../models/families/families.js';
-import { deleteNotificationsInvolving } from '../../models/alerts/notifications.js';
 import { deletePairingFor } from '../../models/accounts/pairings.js';
 import { deleteSpotEventsOf } from '../../models/location/spotEvents.js';
 import { deleteTrack } from '../../models/location/tracks.js';
@@ -8,6 +7,7 @@ import { deleteTimersOf } from '../../models/timers.js';
 import { deleteUser, listMembers, updateUser } from '../../models/accounts/users.js';
 import { accountOf, membershipOf, recordDeparture } from '../../operations/departures.js';
 import { announceTo, inMemberTransaction } from '../transactions.js';
+import * as alerts from '../alerts/leaving.js';
 import * as entries from '../entries/leaving.js';
 import { replaceInvite } from './invites.js';
 import { requireMember, requireOrganiser } from './members.js';
@@ -27,7 +27,7 @@ async function takeOutOfFamily(transaction, member) {
 
   await deleteTrack(tx, member.id);
   await deleteSpotEventsOf(tx, member.id);
-  await deleteNotificationsInvolving(tx, member.id);
+  await alerts.memberLeft(transaction, member);
   await deletePairingFor(tx, member.id);
   await stopWatching(transaction, member.id);
   await messages.memberLeft(transaction, member);

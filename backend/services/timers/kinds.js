@@ -1,5 +1,6 @@
 import { settleSilence } from '../location/settling.js';
 import { releaseScheduled } from '../messages/release.js';
+import { WARNING_TIMERS } from '../warnings/timers.js';
 
 /**
  * Each kind of timer. `run(transaction, { key, userId, dueAt })` is called once, in the family's transaction, which
@@ -11,4 +12,5 @@ import { releaseScheduled } from '../messages/release.js';
 export const TIMER_KINDS = {
   settle: { run: settleSilence },
   message: { run: releaseScheduled, isFixed: true },
+  ...WARNING_TIMERS,
 };

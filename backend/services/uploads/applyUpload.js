@@ -8,6 +8,7 @@ import { recordEvents } from '../location/events.js';
 import { settleAfterSilence } from '../location/settling.js';
 import { isSwitchedInFuture } from '../location/sharing.js';
 import { whereaboutsOf } from '../location/tracks.js';
+import { afterUpload } from '../warnings/afterUpload.js';
 
 /** The points from the time that sharing has been on. */
 async function keepShared({ tx, now }, sender, points) {
@@ -19,12 +20,14 @@ async function keepShared({ tx, now }, sender, points) {
 }
 
 /** Runs new points past the rules, and returns what to announce. */
-async function advance(transaction, { userId, track, spots }, points) {
-  const { track: state, ...found } = advanceTrack(track.state, points, spots);
+async function advance(transaction, { userId, track, spots, hasWarnings }, points) {
+  const before = track.state;
+  const { track: state, ...found } = advanceTrack(before, points, spots);
   track.state = state;
   const hasFound = found.events.length + found.confirmations.length > 0;
   const logged = hasFound ? await recordEvents(transaction, userId, found) : undefined;
   await settleAfterSilence(transaction, userId, state, points.length);
+  state.warnings = await afterUpload(transaction, { userId, hasWarnings, before, track: state, points, spots });
   return { userId, familyId: transaction.family.id, whereabouts: whereaboutsOf(state, spots), logged };
 }
 

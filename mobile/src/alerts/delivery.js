@@ -1,43 +1,50 @@
+import groupBy from 'lodash/groupBy';
+import partition from 'lodash/partition';
+import takeWhile from 'lodash/takeWhile';
 import { acknowledgeAlerts, fetchUnacknowledged } from '../api/notifications';
-import { showNotification } from '../device/notifications';
 import { readStored, writeStored } from '../device/storage';
 import { exclusively } from '../device/tabs';
 import { familyKey, familyScope, isInFamily } from '../stores/session';
+import { noteCheck } from './lastCheck';
+import { placeOf, showInTray } from './tray';
 
 const KEY = 'shownAlerts';
 // The server lists 20 at a time and each list is acknowledged, so an id this far back never comes again.
 const REMEMBERED = 300;
 const LIST_SIZE = 20;
-const CHANNELS = { spot: 'spots', message: 'messages', late: 'reminders' };
 
 let isOnScreen = () => false;
 
 /** An alert whose `data` passes `test` is about what the member is already looking at, and counts as shown. */
 export const skipAlertsOnScreen = (test) => void (isOnScreen = test);
 
-const showAlert = async ({ id, title, body, data }) =>
-  isOnScreen(data) ||
-  showNotification({ id: `inbox-${id}`, title, body, data, channel: CHANNELS[data.kind] ?? 'family' });
+const idsOf = (alerts) => alerts.map(({ id }) => id);
 
-/** Shows each alert that is new, in order. Gives the alerts up to the first that could not be shown. */
+/** Shows the alerts that are new. Gives the alerts up to the first that could not be shown. */
 function showOnce(alerts) {
   const scope = familyScope();
   return exclusively(KEY, async () => {
     const key = familyKey(KEY);
     let shown = (await readStored(key)) ?? [];
-    for (const [index, alert] of alerts.entries()) {
-      if (shown.includes(alert.id)) continue;
-      if (!isInFamily() || familyScope() !== scope || !(await showAlert(alert))) return alerts.slice(0, index);
-      shown = [...shown, alert.id].slice(-REMEMBERED);
-      await writeStored(key, shown);
+    const fresh = alerts.filter(({ id }) => !shown.includes(id));
+    const [known, unknown] = partition(fresh, ({ read, data }) => read || isOnScreen(data));
+    const isSameFamily = () => isInFamily() && familyScope() === scope;
+    const remember = (some) => writeStored(key, (shown = [...shown, ...idsOf(some)].slice(-REMEMBERED)));
+
+    if (known.length > 0 && isSameFamily()) await remember(known);
+    // One notification for each place, as Android drops updates that follow each other quickly.
+    for (const [place, together] of Object.entries(groupBy(unknown, placeOf))) {
+      if (!isSameFamily() || !(await showInTray(place, together))) break;
+      await remember(together);
     }
-    return alerts;
+    return takeWhile(alerts, ({ id }) => shown.includes(id));
   });
 }
 
 /** Takes the server's list, oldest first. Acknowledging covers all earlier ids, so only such a list may lead to it. */
 export async function deliverUnacknowledged(alerts) {
   const seen = alerts.length > 0 ? await showOnce(alerts) : [];
+  await noteCheck();
   if (seen.length === 0) return;
   await acknowledgeAlerts(seen.at(-1).id);
   if (seen.length === LIST_SIZE) await collectAlerts();

@@ -1,8 +1,11 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { newId } from '../device/ids';
 import { http } from './client';
+import { keepFirstPage } from './pages';
 import { queryClient } from './queryClient';
 
 const INBOX_KEY = ['inbox'];
+const UNREAD_KEY = ['unreadAlerts'];
 
 /** The inbox, newest first. */
 export const useInbox = () =>
@@ -16,14 +19,22 @@ export const useInbox = () =>
     meta: { persist: true, topics: ['inbox'] },
   });
 
-/** Forgets all but the newest page, as each page that is kept is saved, and fetched again with every alert. */
-export function trimInbox() {
-  queryClient.setQueryData(
-    INBOX_KEY,
-    (inbox) => inbox && { pages: inbox.pages.slice(0, 1), pageParams: inbox.pageParams.slice(0, 1) },
-  );
+export const trimInbox = () => keepFirstPage(INBOX_KEY);
+
+/** Gives `{count, ids}`. */
+export const fetchUnread = async ({ signal } = {}) => (await http.get('/notifications/unread', { signal })).data;
+
+export const useUnreadCount = () =>
+  useQuery({ queryKey: UNREAD_KEY, queryFn: fetchUnread, meta: { persist: true, topics: ['inbox'] } }).data?.count ?? 0;
+
+/** Takes `{ids}` or `{throughId}`. */
+export async function markAlertsRead(which) {
+  const { data } = await http.post('/notifications/read', which);
+  queryClient.setQueryData(UNREAD_KEY, data);
 }
 
 export const fetchUnacknowledged = async () => (await http.get('/notifications/unacknowledged')).data.notifications;
 
 export const acknowledgeAlerts = (throughId) => http.post('/notifications/acknowledge', { throughId });
+
+export const useTestAlert = () => useMutation({ mutationFn: () => http.post('/notifications/test', { id: newId() }) });

@@ -1,4 +1,5 @@
 import { collectAlerts, deliverPush } from '../alerts/delivery';
+import { clearReadFromTray } from '../alerts/tray';
 import { storeMessage } from '../api/messages';
 import { queryClient, refetchTopics } from '../api/queryClient';
 import { followRoute } from '../api/route';
@@ -19,6 +20,7 @@ const HANDLERS = {
     ({ topics }) => refetchTopics(topics),
     forTopic('entries', refreshEntries),
     forTopic('spots', refreshFences),
+    forTopic('inbox', clearReadFromTray),
   ],
   push: [deliverPush, () => refetchTopics(['inbox'])],
   'location:update': [({ userId, ...whereabouts }) => patchMember(userId, whereabouts), followRoute],
@@ -29,7 +31,14 @@ const HANDLERS = {
 };
 
 /** What makes up for events that may have been missed. */
-const CATCH_UPS = [flushQueue, collectAlerts, refreshEntries, refreshFences, () => queryClient.invalidateQueries()];
+const CATCH_UPS = [
+  flushQueue,
+  collectAlerts,
+  clearReadFromTray,
+  refreshEntries,
+  refreshFences,
+  () => queryClient.invalidateQueries(),
+];
 
 export const handleEvent = (event, payload) => callAll(HANDLERS[event] ?? [], `"${event}"`, payload);
 

@@ -1,5 +1,6 @@
 import { isPointDue } from '@family/rules/location/capture';
 import { collectAlerts } from '../alerts/delivery';
+import { clearReadFromTray } from '../alerts/tray';
 import { refreshMe } from '../api/me';
 import { defineBackgroundTasks, stopPeriodicCheck } from '../device/background';
 import { isInFamily } from '../stores/session';
@@ -42,7 +43,15 @@ async function reviveCapture() {
 }
 
 /** None waits for another: indoors a fix can take longer than the task has, and reminders need no network. */
-const CHECKS = [refreshMe, collectAlerts, refreshEntryAlerts, refreshFences, nudgeQueue, reviveCapture];
+const CHECKS = [
+  refreshMe,
+  collectAlerts,
+  clearReadFromTray,
+  refreshEntryAlerts,
+  refreshFences,
+  nudgeQueue,
+  reviveCapture,
+];
 
 async function onCheck() {
   await startApp();

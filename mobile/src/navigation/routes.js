@@ -1,4 +1,5 @@
 import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
+import { area as alerts } from '../screens/alerts';
 import { area as badges } from '../screens/badges';
 import { area as entries } from '../screens/entries';
 import { area as map } from '../screens/map';
@@ -9,7 +10,7 @@ import { area as sharing } from '../screens/sharing';
 import { area as status } from '../screens/status';
 
 // The order of the areas is the order of the tabs.
-const areas = [onboarding, status, map, entries, messages, settings, sharing, badges];
+const areas = [onboarding, status, map, entries, messages, settings, sharing, alerts, badges];
 
 export const tabs = areas.flatMap((area) => area.tabs ?? []);
 export const runtimes = areas.flatMap((area) => area.Runtime ?? []);

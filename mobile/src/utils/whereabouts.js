@@ -1,9 +1,8 @@
 import { isStale } from '@family/rules/location/position';
+import { LOW_BATTERY_PCT } from '@family/rules/warnings/battery';
 import lowerFirst from 'lodash/lowerFirst';
 import { t } from '../i18n';
 import { formatMomentInSentence } from './time';
-
-export const LOW_BATTERY_PCT = 15;
 
 export const EVENT_ICONS = { arrive: 'enter-outline', depart: 'exit-outline' };
 

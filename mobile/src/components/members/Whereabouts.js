@@ -1,4 +1,5 @@
 import { isUsable } from '@family/rules/location/position';
+import { LOW_BATTERY_PCT } from '@family/rules/warnings/battery';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/useNow';
 import { useConnection } from '../../stores/connection';
@@ -10,7 +11,6 @@ import {
   describePlace,
   describeTrouble,
   EVENT_ICONS,
-  LOW_BATTERY_PCT,
   placeTellsLastEvent,
   presenceOf,
 } from '../../utils/whereabouts';

@@ -1,6 +1,5 @@
 export const status = {
   title: 'Status',
-  inbox: 'Inbox',
   spots: 'Spots',
   leaderboard: 'Badges & Points',
   where: {

@@ -1,8 +1,10 @@
+import { kindOf } from '@family/rules/alerts/kinds';
 import groupBy from 'lodash/groupBy';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { trimInbox, useInbox } from '../../api/notifications';
+import { useSpots } from '../../api/spots';
 import { useMembers } from '../../api/status';
 import { Button } from '../../components/controls/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
@@ -14,8 +16,9 @@ import { useBottomClearance } from '../../hooks/useBottomClearance';
 import { useNow } from '../../hooks/useNow';
 import { space } from '../../theme';
 import { dayOf, formatDay } from '../../utils/time';
-import { routeOf } from './alertKinds';
+import { CrossingSheet } from './CrossingSheet';
 import { InboxRow } from './InboxRow';
+import { useNewAlerts } from './useNewAlerts';
 
 const underDays = (alerts) =>
   Object.entries(groupBy(alerts, ({ createdAt }) => dayOf(createdAt))).flatMap(([day, ofDay]) => [
@@ -27,20 +30,30 @@ export function InboxScreen({ navigation }) {
   const { t } = useTranslation();
   const inbox = useInbox();
   const members = useMembers();
+  const { spots } = useSpots();
+  const newIds = useNewAlerts(inbox);
+  const [crossing, setCrossing] = useState(null);
   const now = useNow();
   const paddingBottom = useBottomClearance();
   useEffect(() => trimInbox, []);
 
-  const renderItem = ({ item }) =>
-    item.day ? (
-      <SectionLabel style={{ paddingVertical: space.small }}>{formatDay(item.day, now)}</SectionLabel>
-    ) : (
+  function renderItem({ item }) {
+    if (item.day)
+      return <SectionLabel style={{ paddingVertical: space.small }}>{formatDay(item.day, now)}</SectionLabel>;
+    const { data } = item;
+    const member = members.find(({ id }) => id === data.userId);
+    const spot = spots.find(({ id }) => id === data.spotId);
+    return (
       <InboxRow
         alert={item}
-        member={members.find(({ id }) => id === item.data.userId)}
-        onPress={() => navigation.navigate(...routeOf(item.data))}
+        member={member}
+        isNew={newIds.includes(item.id)}
+        now={now}
+        onPress={() => navigation.navigate(...kindOf(data).opens(data))}
+        onChoose={member && spot && (() => setCrossing({ member, spot, type: data.type }))}
       />
     );
+  }
 
   const more = inbox.hasNextPage ? (
     <Button
@@ -82,6 +95,7 @@ export function InboxScreen({ navigation }) {
           />
         )}
       </QueryState>
+      <CrossingSheet crossing={crossing} navigation={navigation} onClose={() => setCrossing(null)} />
     </Screen>
   );
 }

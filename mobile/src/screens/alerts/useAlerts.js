@@ -1,13 +1,18 @@
+import { kindOf } from '@family/rules/alerts/kinds';
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import debounce from 'lodash/debounce';
+import sumBy from 'lodash/sumBy';
 import { useContext, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
+import { markAlertsRead } from '../../api/notifications';
 import { useMembers } from '../../api/status';
 import { showToast } from '../../components/feedback/toast';
 import { isInForeground } from '../../device/appState';
 import { onInAppNotification, onNotificationTapped } from '../../device/notifications';
 import { skipAlertsOnScreen } from '../../alerts/delivery';
-import { iconOf, routeOf } from './alertKinds';
+import { alertIdsOf } from '../../alerts/tray';
+import { stopAll } from '../../utils/listeners';
+import { logFailure } from '../../utils/logFailure';
 
 const BURST_MS = 300;
 
@@ -18,6 +23,12 @@ function openWhenReady(navigation, route) {
     stop();
     navigation.navigate(...route);
   });
+}
+
+function openAlert(navigation, data = {}) {
+  const ids = alertIdsOf(data);
+  if (ids.length > 0) markAlertsRead({ ids }).catch(logFailure('mark an alert as read'));
+  openWhenReady(navigation, kindOf(data).opens(data));
 }
 
 function isOpenThread(navigation, data) {
@@ -33,14 +44,16 @@ export function useAlerts() {
 
   // One toast replaces another, so alerts that come together share one, which leads to the inbox.
   const announce = useEffectEvent((alerts) => {
-    const { title, body, data } = alerts.at(-1);
-    const isAlone = alerts.length === 1;
+    // Routine ones never cover a warning.
+    const { title, body, data } = alerts.filter(({ urgency }) => urgency !== 'routine').at(-1) ?? alerts.at(-1);
+    const count = sumBy(alerts, (alert) => alertIdsOf(alert.data).length || 1);
+    const isAlone = count === 1;
     showToast({
-      title: isAlone ? title : t('alerts.several', { count: alerts.length }),
+      title: isAlone ? title : t('alerts.several', { count }),
       message: body,
-      icon: iconOf(data),
+      icon: kindOf(data).icon,
       member: members.find(({ id }) => id === data.userId),
-      onPress: () => openWhenReady(navigation, isAlone ? routeOf(data) : ['Inbox']),
+      onPress: () => (isAlone ? openAlert(navigation, data) : openWhenReady(navigation, ['Inbox'])),
     });
   });
 
@@ -48,15 +61,14 @@ export function useAlerts() {
     const burst = [];
     const announceSoon = debounce(() => announce(burst.splice(0)), BURST_MS);
     skipAlertsOnScreen((data) => isOpenThread(navigation, data));
-    const stops = [
+    return stopAll([
       onInAppNotification((alert) => {
         burst.push(alert);
         announceSoon();
       }),
-      onNotificationTapped((data) => openWhenReady(navigation, routeOf(data))),
+      onNotificationTapped((data) => openAlert(navigation, data)),
       announceSoon.cancel,
       () => skipAlertsOnScreen(() => false),
-    ];
-    return () => stops.forEach((stop) => stop());
+    ]);
   }, [navigation]);
 }

@@ -11,6 +11,7 @@ import { Screen } from '../../components/layout/Screen';
 import { SharingSwitchRow } from '../../components/sharing/SharingSwitchRow';
 import { Whereabouts } from '../../components/members/Whereabouts';
 import { space } from '../../theme';
+import { MyAlerts } from '../alerts/ChoicesRow';
 import { MemberBadges } from '../badges/MemberBadges';
 import { EventLog } from './EventLog';
 import { Shortcuts } from './Shortcuts';
@@ -52,6 +53,7 @@ export function MemberDetail({ route }) {
           <SharingSwitchRow />
         </RowGroup>
       )}
+      {!isMe && member.hasPhone !== false && <MyAlerts memberId={member.id} />}
       <EventLog key={member.id} member={member} />
       <MemberEntries member={member} />
       <MemberBadges memberId={member.id} />

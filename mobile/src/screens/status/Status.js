@@ -13,6 +13,8 @@ import { Screen } from '../../components/layout/Screen';
 import { SharingBanner } from '../../components/sharing/SharingBanner';
 import { Sheet } from '../../components/layout/Sheet';
 import { useSession } from '../../stores/session';
+import { InboxButton } from '../alerts/InboxButton';
+import { OpenWarnings } from '../alerts/OpenWarnings';
 import { FirstSpotBanner } from './FirstSpotBanner';
 import { MemberCard } from './MemberCard';
 
@@ -45,7 +47,7 @@ export function Status({ navigation }) {
         label={t('status.leaderboard')}
         onPress={() => navigation.navigate('Leaderboard')}
       />
-      <IconButton icon="notifications-outline" label={t('status.inbox')} onPress={() => navigation.navigate('Inbox')} />
+      <InboxButton />
     </>
   );
 
@@ -57,6 +59,7 @@ export function Status({ navigation }) {
       onRefresh={status.refetch}
       scrollRef={scrollRef}
     >
+      <OpenWarnings />
       <SharingBanner />
       <QueryState query={status}>
         {({ members }) => (

@@ -1,11 +1,12 @@
 import { DAY, HOUR, MINUTE } from '@family/rules/time/durations';
 import { isStale } from '@family/rules/location/position';
+import { LOW_BATTERY_PCT } from '@family/rules/warnings/battery';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { corner, space } from '../../../theme';
 import { formatAge, formatSpan, localTime } from '../../../utils/time';
-import { LOW_BATTERY_PCT, moodOf } from '../../../utils/whereabouts';
+import { moodOf } from '../../../utils/whereabouts';
 import { Icon } from '../../content/Icon';
 import { Inline } from '../../layout/Layout';
 import { MemberAvatar } from '../../members/MemberAvatar';

@@ -11,6 +11,7 @@ import { QueryState } from '../../../components/feedback/QueryState';
 import { Screen } from '../../../components/layout/Screen';
 import { useKeyboardOpen } from '../../../hooks/useKeyboardOpen';
 import { space } from '../../../theme';
+import { MyAlerts } from '../../alerts/ChoicesRow';
 import { LimitBanner } from './LimitBanner';
 import { SpotCard } from './SpotCard';
 import { SpotFields } from './SpotFields';
@@ -57,6 +58,7 @@ function SpotForm({ spot, isGone, params }) {
         {!spot && !isSaving && spots.length >= limit && <LimitBanner reason="full" />}
         {readOnly && <LimitBanner reason="readOnly" />}
         {readOnly ? <SpotCard spot={spot} /> : <SpotFields control={control} />}
+        {spot && !isGone && <MyAlerts spotId={spot.id} />}
       </ScrollView>
     </Screen>
   );

@@ -4,11 +4,14 @@ import { useMe, useUpdateMe } from '../../api/me';
 import { showFailure } from '../../components/feedback/toast';
 import { NotificationsBanner } from '../../components/sharing/NotificationsBanner';
 import { QueryState } from '../../components/feedback/QueryState';
-import { ListRow } from '../../components/layout/ListRow';
 import { RowGroup } from '../../components/layout/RowGroup';
 import { Screen } from '../../components/layout/Screen';
 import { SwitchRow } from '../../components/controls/SwitchRow';
-import { DEVICE_KIND } from '../../device/locationAccess';
+import { MemberAvatar } from '../../components/members/MemberAvatar';
+import { ChoicesRow } from './ChoicesRow';
+import { DeliveryRows } from './DeliveryRows';
+import { QuietHours } from './QuietHours';
+import { useOthersWithPhones } from './useCrossings';
 
 const ICONS = {
   arrivals: 'enter',
@@ -33,9 +36,10 @@ function AlertToggle({ name, isOn }) {
   );
 }
 
-export function AlertTogglesScreen() {
+export function AlertSettings() {
   const { t } = useTranslation();
   const me = useMe();
+  const others = useOthersWithPhones();
   return (
     <Screen title={t('alerts.toggles.title')}>
       <NotificationsBanner />
@@ -43,19 +47,25 @@ export function AlertTogglesScreen() {
         {({ user }) => (
           <RowGroup title={t('alerts.toggles.heading')} note={t('alerts.toggles.note')}>
             {ALERT_TOGGLES.map((name) => (
-              <AlertToggle key={name} name={name} isOn={user.notify[name]} />
+              <AlertToggle key={name} name={name} isOn={user.notify[name] ?? true} />
             ))}
           </RowGroup>
         )}
       </QueryState>
-      <RowGroup>
-        <ListRow
-          icon="time"
-          tone="neutral"
-          title={t('alerts.delay.title', { context: DEVICE_KIND })}
-          detail={t('alerts.delay.detail', { context: DEVICE_KIND })}
-        />
-      </RowGroup>
+      {others.length > 0 && (
+        <RowGroup title={t('alerts.choices.byMember')}>
+          {others.map((member) => (
+            <ChoicesRow
+              key={member.id}
+              memberId={member.id}
+              title={member.nickname}
+              leading={<MemberAvatar member={member} size={36} />}
+            />
+          ))}
+        </RowGroup>
+      )}
+      <QuietHours />
+      <DeliveryRows />
     </Screen>
   );
 }
