@@ -87,14 +87,42 @@ test('an invite link survives a reload and signing up, and a colour taken meanwh
   assert.equal(members.find(({ nickname }) => nickname === 'Gran').color, NAMED_COLORS.mint);
 });
 
-test('an invite link explains itself when it is broken, or is opened by a member', async (t) => {
-  const [mum] = await server.family('Mum');
+test('an invite link says when it is broken, dead, of another family or of one’s own', async (t) => {
+  const [[mum], [stranger]] = [await server.family('Mum'), await server.family('Stranger')];
   const page = await open(t, mum, { path: `/join?code=${mum.inviteCode}&server=not%20an%20address` });
   await see(page, 'This invite link is incomplete');
-  await page.goto(`/join?code=${mum.inviteCode}`);
+  await page.goto(`/join?code=${stranger.inviteCode}`);
   await see(page, 'You are already in a family');
-  await tap(page, 'Not now');
+  await page.goto(`/join?code=${mum.inviteCode}`);
+  await see(page, 'This is your own family’s invite');
+  await tap(page, 'Close');
   await see(page, 'Invite your family');
+
+  await mum.ok('POST', '/family/invite');
+  await see(await open(t, null, { path: `/join?code=${mum.inviteCode}` }), 'This invite no longer works');
+});
+
+test('an invite is not kept for the next person, whose lost reply to Create leaves them in their family', async (t) => {
+  const [[host], [mum]] = [await server.family('Host'), await server.family('Mum')];
+  const page = await open(t, null, { path: `/join?code=${host.inviteCode}` });
+  await tap(page, 'Accept invite');
+  await tap(page, 'I already have an account');
+  await fill(page, 'E-mail', mum.credentials.email);
+  await fill(page, 'Password', mum.credentials.password);
+  await tap(page, /^Sign in$/);
+  await tap(page, 'Settings', 'tab');
+  await tap(page, 'Sign out');
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+
+  await tap(page, 'Create an account');
+  await see(page, 'Nothing is shared until you say so');
+  await signUp(page);
+  await tap(page, 'Create a family');
+  await page.route('**/api/families', (route) => route.fetch().then(() => route.abort()));
+  await fill(page, 'Family name', 'The Lodgers');
+  await fill(page, 'Nickname', 'Lou');
+  await tap(page, 'Create family');
+  await see(page, 'Share my location');
 });
 
 test('a wrong password keeps what was typed, and the right one opens Status', async (t) => {

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { DAY, MINUTE } from '@family/rules/time/durations';
 import { until } from '../backend/testing/until.js';
 import { assertAccessible, fill, goOffline, see, seeNo, tap } from './testing/page.js';
 import { startWorld } from './testing/world.js';
@@ -10,7 +11,7 @@ const familyOf = async (member) => (await member.ok('GET', '/me')).family;
 const seeWelcome = (page) => see(page, 'Know they got there');
 const confirm = (page, name) => page.getByRole('dialog').getByRole('button', { name }).click();
 
-test('a change of profile reaches the family, and unsaved work is not dropped unasked', async (t) => {
+test('a change of profile reaches the family and leaves another device’s alone, and unsaved work is not dropped unasked', async (t) => {
   const [ann, ben] = await server.family('Ann', 'Ben');
   const watcher = await open(t, ben);
   const page = await open(t, ann, { path: '/settings' });
@@ -25,12 +26,14 @@ test('a change of profile reaches the family, and unsaved work is not dropped un
   await tap(page, 'Keep editing');
   await fill(page, 'Nickname', ' Mum ');
   await tap(page, 'Jade', 'radio');
-  await tap(page, 'Professor owl', 'radio');
+  await fill(page, 'Phone number (optional)', '+44 7700 900123');
+  await ann.ok('PATCH', '/me', { character: 3 });
   await assertAccessible(page);
   await tap(page, 'Save');
   await page.getByRole('button', { name: /Mum.*Edit your profile/ }).waitFor();
   await see(watcher, 'Mum');
-  assert.equal((await ben.cardOf(ann)).character, 3);
+  const { character, phoneNumber } = await ben.cardOf(ann);
+  assert.deepEqual([character, phoneNumber], [3, '+44 7700 900123']);
 });
 
 test('the theme is kept over a reload, and the credits name their sources', async (t) => {
@@ -69,12 +72,15 @@ test('signing out works offline, and deleting the account says that it cannot', 
   await seeWelcome(page);
 });
 
-test("a member changes the family's name, time zone and invite code, but can remove nobody", async (t) => {
+test("the organiser changes the family's name and time zone, and a member only its invite code", async (t) => {
   const [ann, ben] = await server.family('Ann', 'Ben');
-  const page = await open(t, ben, { path: '/settings/family' });
-  await see(page, 'Organiser');
-  assert.equal(await page.getByRole('button', { name: /Remove|Hand over/ }).count(), 0);
+  const member = await open(t, ben, { path: '/settings/family' });
+  await see(member, 'Only the organiser can change the name');
+  assert.equal(await member.getByRole('button', { name: /Remove|Hand over|Add a|Family name|Time zone/ }).count(), 0);
+  await tap(member, 'Make a new code');
+  await confirm(member, 'Replace code');
 
+  const page = await open(t, ann, { path: '/settings/family' });
   await tap(page, 'Family name');
   await fill(page, 'Family name', 'The Okafors');
   await tap(page, 'Save');
@@ -84,8 +90,6 @@ test("a member changes the family's name, time zone and invite code, but can rem
   await see(page, 'America/Sao Paulo');
   await tap(page, 'America/Sao Paulo', 'radio');
   await seeNo(page, 'City or country');
-  await tap(page, 'Make a new code');
-  await confirm(page, 'Replace code');
 
   await until(async () => (await familyOf(ann)).inviteCode !== ann.inviteCode, 'a new code');
   const { name, timeZone, inviteCode } = await familyOf(ann);
@@ -134,4 +138,19 @@ test('the last member is told that the family goes with their account', async (t
   await confirm(page, 'Delete for good');
   await seeWelcome(page);
   assert.equal((await server.nobody.call('POST', '/auth/sign-in', ann.credentials)).status, 401);
+});
+
+test('an open app notices that the subscription has lapsed', async (t) => {
+  const [ann] = await server.family('Ann');
+  await ann.ok('POST', '/billing/purchase', {});
+  const page = await open(t, ann);
+  await page.clock.install();
+  await page.goto('/plan');
+  await see(page, 'You subscribe for the whole family');
+  await server.advance(30 * DAY - MINUTE);
+  await page.reload();
+  await see(page, 'You subscribe for the whole family');
+  await server.advance(2 * MINUTE);
+  await page.clock.fastForward(2 * MINUTE);
+  await see(page, 'You are on the free plan');
 });

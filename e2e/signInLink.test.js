@@ -67,28 +67,62 @@ test('someone who has forgotten their password is warned, sets a new one, and si
   const page = await open(t, null, { path: await linkFor(ann), theme: 'light', size: 'small' });
   await fill(page, 'New password (optional)', 'a brand new password');
   await tap(page, 'I do not know the password');
-  await see(page, 'every device that is signed in to this account is signed out');
+  await see(page, 'every other device that is signed in to this account is signed out');
   await tap(page, 'End the password');
   await seeStatus(page);
   await see(oldPhone, 'Know they got there');
   await server.nobody.ok('POST', '/auth/sign-in', { ...ann.credentials, password: 'a brand new password' });
 });
 
-test('a member who is signed in changes their password from Settings, and stays signed in on that device', async (t) => {
+test('"Forgot your password?" asks only for a new one', async (t) => {
   const [ann] = await server.family('Ann');
-  const page = await open(t, ann, { path: '/settings' });
-  await tap(page, 'Change your password');
+  const page = await open(t, null, { path: '/sign-in' });
+  await fill(page, 'E-mail', ann.credentials.email);
+  await tap(page, 'Forgot your password?');
   await tap(page, 'Send the link');
   await see(page, 'Ask the server’s operator for your link');
-
   await page.goto(await linkFromFolder(ann.credentials.email));
-  await fill(page, 'Current password', ann.credentials.password);
-  await fill(page, 'New password (optional)', 'a brand new password');
-  await tap(page, /^Sign in$/);
+  await tap(page, 'Save and sign in');
+  await see(page, 'Enter a password');
+  await fill(page, 'New password', 'a brand new password');
+  await tap(page, 'Save and sign in');
   await seeStatus(page);
-  await page.reload();
-  await see(page, 'Invite your family');
   await server.nobody.ok('POST', '/auth/sign-in', { ...ann.credentials, password: 'a brand new password' });
+});
+
+test('a password changed from Settings is confirmed, and that phone goes on sharing, wherever the link opens', async (t) => {
+  const [ann] = await server.family('Ann');
+  const phone = await open(t, ann, { path: '/settings' });
+  let { password } = ann.credentials;
+  for (const page of [await open(t, null), phone]) {
+    await tap(phone, 'Change your password');
+    const asked = phone.waitForResponse('**/auth/link');
+    await tap(phone, 'Send the link');
+    await asked;
+
+    await page.goto(await linkFromFolder(ann.credentials.email));
+    if (page !== phone) await fill(page, 'Current password', password);
+    password = `${password}!`;
+    await fill(page, 'New password (optional)', password);
+    await tap(page, /^Sign in$/);
+    await see(page, 'Your password is changed');
+    await seeStatus(page);
+    assert.equal((await ann.ok('GET', '/me')).user.reporting, 'here');
+  }
+  await server.nobody.ok('POST', '/auth/sign-in', { ...ann.credentials, password });
+});
+
+test('an invite comes along with a mailed link, even to another device', async (t) => {
+  const [mum] = await server.family('Mum');
+  const page = await open(t, null, { path: (await mum.ok('GET', '/family/invite')).link });
+  await tap(page, 'Accept invite');
+  await fill(page, 'E-mail', 'gran@example.com');
+  await tap(page, 'E-mail me a sign-in link');
+  await tap(page, 'Send the link');
+  await see(page, 'Ask the server’s operator for your link');
+  const elsewhere = await open(t, null, { path: await linkFromFolder('gran@example.com') });
+  await tap(elsewhere, /^Sign in$/);
+  await see(elsewhere, 'You are joining');
 });
 
 test("a link for another account says so before it replaces this device's sign-in", async (t) => {

@@ -14,6 +14,7 @@ export const profile = {
   phoneNumber: Nullable(Type.String()),
   hasPhone: Type.Boolean(),
   hasAddress: Type.Boolean(),
+  pairedAt: Nullable(Instant),
 };
 
 export const OneProfile = Type.Object({ member: Type.Object(profile) }, { title: 'OneProfile' });
@@ -22,7 +23,6 @@ const User = Type.Object(
   {
     ...profile,
     email: Nullable(Type.String()),
-    pairedAt: Nullable(Instant),
     nickname: Nullable(Type.String()),
     color: Nullable(Color),
     character: Nullable(Type.Integer()),

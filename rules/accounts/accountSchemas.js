@@ -1,27 +1,17 @@
-import { object, string } from 'yup';
+import { object } from 'yup';
 import { flag, instant, name, text, verbatim } from '../fields.js';
 import { inviteFields, profileFields } from './familySchemas.js';
 
 export const DEVICE_ISSUES = ['permission', 'foregroundOnly', 'approximate', 'servicesOff'];
 export const ALERT_TOGGLES = ['arrivals', 'departures', 'todos', 'messages', 'family', 'warnings'];
 
-const MAX_ADDRESS = 254;
-export const MAX_DEVICE_NAME = 60;
+const NOT_AN_ADDRESS = 'That does not look like an e-mail address';
 
-// No sign-in link would ever reach "ann@gmail".
-const addressShape = string().email().matches(/@.+\./);
-
-// yup runs every test and transform, even after the length has failed, and these take quadratic time.
-const isShort = (value) => typeof value === 'string' && value.length <= MAX_ADDRESS;
-
-export const email = text('E-mail', MAX_ADDRESS)
-  .transform((value) => (isShort(value) ? value.normalize('NFKC').toLowerCase() : value))
+export const email = text('E-mail', 254, (typed) => typed.normalize('NFKC').toLowerCase())
   .required('Enter your e-mail address')
-  .test(
-    'address',
-    'That does not look like an e-mail address',
-    (value) => !value || (isShort(value) && addressShape.isValidSync(value)),
-  );
+  .email(NOT_AN_ADDRESS)
+  // No sign-in link would ever reach "ann@gmail".
+  .matches(/@.+\./, { message: NOT_AN_ADDRESS, excludeEmptyString: true });
 
 export const password = verbatim('Password')
   .required('Enter a password')
@@ -29,7 +19,7 @@ export const password = verbatim('Password')
 
 export const newPassword = password.min(8, 'Use at least 8 characters');
 
-export const deviceName = name('Device name', MAX_DEVICE_NAME);
+export const deviceName = name('Device name', 60);
 
 export const signInSchema = object({ email, password, deviceName });
 export const newCredentialsSchema = object({ email, password: newPassword });

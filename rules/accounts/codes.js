@@ -9,15 +9,13 @@ export const PAIRING_CODE_LENGTH = 8;
 const MAX_TYPED = 64;
 
 const tidy = (typed) =>
-  typeof typed === 'string' && typed.length <= MAX_TYPED
-    ? typed
-        .normalize('NFKC')
-        .replace(/[\s\p{Pd}\p{Cf}]/gu, '')
-        .toUpperCase()
-    : typed;
+  typed
+    .normalize('NFKC')
+    .replace(/[\s\p{Pd}\p{Cf}]/gu, '')
+    .toUpperCase();
 
 /** Any case, and any spaces or dashes that came with a pasted code. */
-export const typedCode = (label) => text(label, MAX_TYPED).transform(tidy);
+export const typedCode = (label) => text(label, MAX_TYPED, tidy);
 
 /** The long secret that a link or QR code carries beside its short code. */
 export const codeKey = () => text('Key', MAX_TYPED);

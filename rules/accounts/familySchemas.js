@@ -4,8 +4,6 @@ import { codeKey, typedCode } from './codes.js';
 
 export const CHARACTER_COUNT = 10;
 
-const MAX_PHONE_NUMBER = 32;
-
 // A number copied from a phone's contacts comes with direction marks and unusual spaces and dashes.
 const tidyNumber = (typed) =>
   typed
@@ -18,10 +16,8 @@ const tidyNumber = (typed) =>
 const isDiallable = (number) => /^\+?\d{3,20}$/.test(number.replace(/[ ()./-]/g, ''));
 
 /** Kept as it was written. Left empty, it is removed. */
-const phoneNumber = text('Phone number', MAX_PHONE_NUMBER)
-  .transform((typed) =>
-    typeof typed === 'string' && typed.length <= MAX_PHONE_NUMBER ? tidyNumber(typed) || null : typed,
-  )
+const phoneNumber = text('Phone number', 32, tidyNumber)
+  .transform((number) => (number === '' ? null : number))
   .nullable()
   .test('number', 'Use digits, such as +44 7700 900123', (number) => typeof number !== 'string' || isDiallable(number));
 

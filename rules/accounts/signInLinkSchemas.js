@@ -12,13 +12,16 @@ const token = text('Link', 200).required('The link is incomplete');
 /** A password field that was left empty counts as not given. */
 const optional = (field) => field.transform((value) => (value === '' ? undefined : value)).optional();
 
-export const linkRequestSchema = object({ email, ...inviteFields });
+export const linkRequestSchema = object({ email, resetsPassword: flag('resetsPassword'), ...inviteFields });
 export const linkSchema = object({ token });
-export const linkPasswordsSchema = object({ password: optional(password), newPassword: optional(newPassword) });
-export const redeemSchema = linkPasswordsSchema.shape({
+export const linkFormSchema = object({
+  password: optional(password),
+  newPassword: optional(newPassword),
+  ...inviteFields,
+});
+export const redeemSchema = linkFormSchema.shape({
   token,
   endPassword: flag('endPassword'),
   keepAsker: flag('keepAsker'),
   deviceName,
-  ...inviteFields,
 });

@@ -7,15 +7,14 @@ export const insertPairing = (tx, pairing) =>
     .returningAll()
     .executeTakeFirst();
 
-/** A code that has not expired, with the id of the member who showed it as `shownBy`. */
-export const findPairing = (db, id, now) =>
+/** With the id of the member who showed it as `shownBy`. */
+export const findPairing = (db, id) =>
   db
     .selectFrom('pairings')
     .innerJoin('sessions', 'sessions.id', 'pairings.shownBySessionId')
     .selectAll('pairings')
     .select('sessions.userId as shownBy')
     .where('pairings.id', '=', id)
-    .where('expiresAt', '>', now)
     .executeTakeFirst();
 
 export const deletePairingFor = (tx, userId) => tx.deleteFrom('pairings').where('userId', '=', userId).execute();

@@ -12,10 +12,10 @@ import { inviteParameters } from '../families/invites.js';
 import { spendAttempt } from './attempts.js';
 import { hashToken, newToken } from './tokens.js';
 
-const mailWith = (link) => ({
-  subject: 'Your sign-in link for Family Planner',
+const mailWith = (link, resetsPassword) => ({
+  subject: resetsPassword ? 'Reset your password for Family Planner' : 'Your sign-in link for Family Planner',
   text: [
-    'Open this link to sign in to Family Planner:',
+    `Open this link to ${resetsPassword ? 'choose a new password for' : 'sign in to'} Family Planner:`,
     link,
     `It works once, for ${LINK_MINUTES} minutes. If you did not ask for it, ignore this mail and pass it on to nobody.`,
   ].join('\n\n'),
@@ -33,13 +33,14 @@ async function limitRequests(context, email, address) {
 }
 
 /** An invite travels in the link, which may open on another device. Anything else that was sent as one stays out. */
-function linkTo({ publicUrl }, token, invite) {
+function linkTo({ publicUrl }, token, { resetsPassword, ...invite }) {
   const isInvite = invite.inviteCode && /^\w+$/.test(`${invite.inviteCode}${invite.inviteKey ?? ''}`);
-  return `${publicUrl}/sign-in-link?token=${token}${isInvite ? `&${inviteParameters(invite)}` : ''}`;
+  const parameters = [`token=${token}`, resetsPassword && 'reset=yes', isInvite && inviteParameters(invite)];
+  return `${publicUrl}/sign-in-link?${parameters.filter(Boolean).join('&')}`;
 }
 
 /** Does the same whether or not the address has an account, so the reply tells nobody which. */
-export async function requestLink(context, { email, ...invite }, { address, heldToken }) {
+export async function requestLink(context, { email, ...carried }, { address, heldToken }) {
   const { config, db, log, mailer } = context;
   await limitRequests(context, email, address);
   const token = newToken();
@@ -48,7 +49,7 @@ export async function requestLink(context, { email, ...invite }, { address, held
     insertLink(tx, { id: hashToken(token), email, askerId, expiresAt: Date.now() + LINK_LIFE_MS }),
   );
   try {
-    await mailer.send({ to: email, ...mailWith(linkTo(config, token, invite)) });
+    await mailer.send({ to: email, ...mailWith(linkTo(config, token, carried), carried.resetsPassword) });
   } catch ({ code, responseCode }) {
     // A mail server's own words often quote the address.
     log.error({ code, responseCode }, 'could not send a sign-in link');

@@ -2,6 +2,7 @@ import { iso } from '@family/rules/time/iso';
 import { findFamily } from '../../models/families/families.js';
 import { findSession } from '../../models/accounts/sessions.js';
 import { viewPlan } from '../billing/views.js';
+import { hasLiveInvite } from '../families/invites.js';
 import { viewProfile } from '../families/profiles.js';
 import { viewPause } from '../location/sharing.js';
 import { isLive } from './sessions.js';
@@ -17,7 +18,7 @@ const viewFamily = (family, now) => ({
   name: family.name,
   timeZone: family.timeZone,
   organiserId: family.organiserId,
-  inviteCode: family.inviteExpiresAt > now ? family.inviteCode : null,
+  inviteCode: hasLiveInvite(family, now) ? family.inviteCode : null,
   plan: viewPlan(family, now),
   createdAt: iso(family.createdAt),
 });
@@ -36,7 +37,6 @@ export async function describeMe(db, user, now) {
       shareLocation,
       reporting,
       notify,
-      pairedAt: iso(user.pairedAt),
     },
     family: family ? viewFamily(family, now) : null,
   };

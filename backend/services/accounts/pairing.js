@@ -1,4 +1,5 @@
 import { PAIRING_CODE_LENGTH } from '@family/rules/accounts/codes';
+import { isUnexpired } from '@family/rules/accounts/lifetimes';
 import { PAIRING_LIFE_MS } from '@family/rules/accounts/pairingSchemas';
 import { iso } from '@family/rules/time/iso';
 import { deletePairingFor, findPairing, insertPairing } from '../../models/accounts/pairings.js';
@@ -38,8 +39,9 @@ export const showPairingCode = (context, user, memberId) =>
 
 /** The code's pairing with its `member` and `family`, while whoever showed it still has the right to. */
 async function findUsable(db, code, now) {
-  const pairing = await findPairing(db, hashToken(code), now);
-  const member = pairing && (await findUser(db, pairing.userId));
+  const pairing = await findPairing(db, hashToken(code));
+  if (!pairing || !isUnexpired(pairing.expiresAt, PAIRING_LIFE_MS, now)) return undefined;
+  const member = await findUser(db, pairing.userId);
   const family = member?.familyId && (await findFamily(db, member.familyId));
   if (!family) return undefined;
   const isOwn = pairing.shownBy === member.id;

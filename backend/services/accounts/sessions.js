@@ -11,9 +11,11 @@ export const isLive = ({ lastUsedAt }, now) => now - lastUsedAt < SESSION_LIFE_M
 export const isDueForTouch = ({ lastUsedAt }, now) => now - lastUsedAt > HOUR;
 
 /** Returns the new sign-in's token. It is told of nothing that happened before it. */
-export async function startSession({ tx, now }, userId, { deviceName, token = newToken() }) {
+export async function startSession({ context, tx }, userId, { deviceName, token = newToken() }) {
   const acknowledgedId = await findNewestNotificationId(tx, userId);
-  await insertSession(tx, { id: hashToken(token), userId, deviceName, lastUsedAt: now, acknowledgedId });
+  // Or one that starts while the clock is behind would end when it is put right.
+  const lastUsedAt = context.clock.latest();
+  await insertSession(tx, { id: hashToken(token), userId, deviceName, lastUsedAt, acknowledgedId });
   return token;
 }
 

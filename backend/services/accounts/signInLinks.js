@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { isUnexpired } from '@family/rules/accounts/lifetimes';
 import { LINK_LIFE_MS } from '@family/rules/accounts/signInLinkSchemas';
 import { conflict, HttpError } from '../../errors.js';
 import { findSession } from '../../models/accounts/sessions.js';
@@ -31,7 +32,7 @@ async function findOwnSession(db, user, id) {
 
 async function readLink({ db }, token) {
   const link = await findLink(db.read, hashToken(token), Date.now());
-  if (!link) throw linkExpired();
+  if (!link || !isUnexpired(link.expiresAt, LINK_LIFE_MS, Date.now())) throw linkExpired();
   return { ...link, user: await findUserByEmail(db.read, link.email) };
 }
 

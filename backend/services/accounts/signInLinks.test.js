@@ -119,3 +119,27 @@ test('a mail that is refused is reported, and the log holds no token or address'
   await until(() => server.output.includes('could not send a sign-in link'), 'the log');
   assert.ok(!server.output.includes(token) && !server.output.includes('@example.com'));
 });
+
+test('a password changed on the sharing phone keeps it sharing, and signs out the others', async () => {
+  const [phone] = await server.family('Ann');
+  const other = await phone.signInAgain();
+  const { email, password } = phone.credentials;
+  const body = { token: await tokenFor(email), password, newPassword: 'a longer password' };
+  const { token, user } = await phone.ok('POST', '/auth/link/redeem', body);
+  assert.deepEqual([token, user.reporting, await isSignedIn(other)], [phone.token, 'here', false]);
+  assert.equal((await phone.upload([])).sharing, true);
+});
+
+test('a link that opens elsewhere keeps the device that asked for it, if the user says so and knows the password', async () => {
+  async function staysSignedIn(choiceOf) {
+    const phone = await server.signUp();
+    await phone.ok('POST', '/auth/link', phone.credentials);
+    const token = linkIn(mailbox.lastTo(phone.credentials.email)).searchParams.get('token');
+    assert.ok((await nobody.ok('POST', '/auth/link/preview', { token })).askedBy);
+    await redeem({ token, newPassword: 'a longer password', ...choiceOf(phone.credentials) });
+    return isSignedIn(phone);
+  }
+  assert.equal(await staysSignedIn(({ password }) => ({ password, keepAsker: true })), true);
+  assert.equal(await staysSignedIn(({ password }) => ({ password })), false);
+  assert.equal(await staysSignedIn(() => ({ endPassword: true, keepAsker: true })), false);
+});

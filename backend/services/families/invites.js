@@ -1,4 +1,5 @@
 import { INVITE_CODE_LENGTH } from '@family/rules/accounts/codes';
+import { isUnexpired } from '@family/rules/accounts/lifetimes';
 import { DAY } from '@family/rules/time/durations';
 import { iso } from '@family/rules/time/iso';
 import { findFamily, findFamilyByInvite, updateFamily } from '../../models/families/families.js';
@@ -8,6 +9,9 @@ import { hashToken } from '../accounts/tokens.js';
 import { inMemberTransaction } from '../transactions.js';
 
 const INVITE_LIFE_MS = 7 * DAY;
+
+export const hasLiveInvite = (family, now) =>
+  Boolean(family) && isUnexpired(family.inviteExpiresAt, INVITE_LIFE_MS, now);
 
 export async function newInvite({ tx, now }) {
   for (;;) {
@@ -34,11 +38,11 @@ const viewInvite = ({ config }, family) => ({
 
 export async function readInvite(context, user) {
   const family = await findFamily(context.db.read, user.familyId);
-  if (family?.inviteExpiresAt > Date.now()) return viewInvite(context, family);
+  if (hasLiveInvite(family, Date.now())) return viewInvite(context, family);
   return inMemberTransaction(context, user, async (transaction) =>
     viewInvite(
       context,
-      transaction.family.inviteExpiresAt > transaction.now ? transaction.family : await replaceInvite(transaction),
+      hasLiveInvite(transaction.family, transaction.now) ? transaction.family : await replaceInvite(transaction),
     ),
   );
 }
@@ -54,7 +58,7 @@ export const findInvitingFamily = (context, { inviteCode, inviteKey }, guesser) 
     {
       async find() {
         const family = await findFamilyByInvite(context.db.read, inviteCode);
-        return family?.inviteExpiresAt > Date.now() ? family : undefined;
+        return hasLiveInvite(family, Date.now()) ? family : undefined;
       },
       // By their hashes, so that the time taken tells nothing of the key.
       hasKey: (family) =>

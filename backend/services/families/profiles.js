@@ -1,5 +1,6 @@
 import { nicknameKey } from '@family/rules/accounts/nicknames';
 import { MEMBER_COLORS } from '@family/rules/accounts/palette';
+import { iso } from '@family/rules/time/iso';
 import { conflict, invalid } from '../../errors.js';
 import { listMembers } from '../../models/accounts/users.js';
 
@@ -38,7 +39,8 @@ export async function changedProfile(tx, member, { nickname, color, character, p
 }
 
 /** What the whole family may know of a member. */
-export const viewProfile = ({ id, nickname, color, character, phoneNumber, hasPhone, email }) => ({
+export const viewProfile = ({ id, nickname, color, character, phoneNumber, hasPhone, email, pairedAt }) => ({
   ...{ id, nickname, color, character, phoneNumber, hasPhone },
   hasAddress: email !== null,
+  pairedAt: iso(pairedAt),
 });

@@ -45,3 +45,6 @@ export async function updateMe(changes) {
 }
 
 export const useUpdateMe = () => useMutation({ mutationFn: updateMe });
+
+/** Gives a paired member an `{email, password}`. */
+export const addAddress = async (credentials) => storeMe((await http.put('/me/address', credentials)).data);

@@ -1,16 +1,85 @@
+import { deviceName as deviceNameRule } from '@family/rules/accounts/accountSchemas';
+import { useQuery } from '@tanstack/react-query';
+import { DEVICE_NAME } from '../device/name';
 import { t } from '../i18n';
+import { holdInvite } from '../stores/pendingInvite';
 import { setServerUrl, startSession, useSession } from '../stores/session';
+import { endOnServer } from './account';
 import { ApiError, http } from './client';
+import { storeMe } from './me';
 
-async function enter(path, credentials) {
+// A device's owner can give it any name, and none may stand in the way of signing in.
+const deviceName = DEVICE_NAME && deviceNameRule.isValidSync(DEVICE_NAME) ? DEVICE_NAME : undefined;
+
+/** A link's secret goes only to the server that the link names. */
+async function postTo(serverUrl, path, body) {
   // A phone build may name no server.
-  if (!useSession.getState().serverUrl)
-    throw new ApiError({ code: 'no_server', message: t('onboarding.server.first') });
-  await startSession((await http.post(path, credentials)).data);
+  if (!serverUrl) throw new ApiError({ code: 'no_server', message: t('onboarding.server.first') });
+  return (await http.post(path, body, { baseURL: `${serverUrl}/api` })).data;
 }
 
-export const signUp = (credentials) => enter('/auth/sign-up', credentials);
-export const signIn = (credentials) => enter('/auth/sign-in', credentials);
+const postHere = (path, body) => postTo(useSession.getState().serverUrl, path, body);
+
+/** An invite, `{code, key}`, as the API takes it. */
+export const inviteFieldsOf = (invite) => ({ inviteCode: invite?.code, inviteKey: invite?.key });
+
+/** Asks once, since each try of a wrong code counts against the hour's guesses, and a used one is soon wrong. */
+const usePreview = (serverUrl, path, body, enabled = true) =>
+  useQuery({
+    queryKey: [path, serverUrl, body],
+    queryFn: () => postTo(serverUrl, path, body),
+    enabled,
+    staleTime: 'static',
+    retry: false,
+    gcTime: 0,
+  });
+
+/** The query for the `{name}` of an invite's family. */
+export const useInvitePreview = (invite) => usePreview(invite.serverUrl, '/auth/invite', inviteFieldsOf(invite));
+
+/** The query for `{email, asksPassword, askedBy, needsInvite}`. */
+export const useLinkPreview = ({ token, serverUrl }) => usePreview(serverUrl, '/auth/link/preview', { token });
+
+/** The query for `{familyName, member, replacesPhone}`. */
+export const usePairingPreview = ({ code, key, serverUrl }) =>
+  usePreview(serverUrl, '/auth/pair/preview', { code, key }, Boolean(code));
+
+async function replaceSignIn(serverUrl, signedIn, options) {
+  const { userId, token } = useSession.getState();
+  if (signedIn.token === token) return storeMe(signedIn);
+  if (userId) await endOnServer();
+  await setServerUrl(serverUrl);
+  return startSession(signedIn, options);
+}
+
+export async function signUp({ email, password }, invite) {
+  const signedIn = await postHere('/auth/sign-up', { email, password, deviceName, ...inviteFieldsOf(invite) });
+  if (invite) holdInvite({ ...invite, serverUrl: useSession.getState().serverUrl });
+  await startSession(signedIn);
+}
+
+export const signIn = async ({ email, password }) =>
+  startSession(await postHere('/auth/sign-in', { email, password, deviceName }));
+
+/** Gives how the link travels: "mail", or "operator" on a server that sends none. An `invite` travels with it. */
+export async function requestLink({ email, resetsPassword }, invite) {
+  const { delivery } = await postHere('/auth/link', { email, resetsPassword, ...inviteFieldsOf(invite) });
+  if (invite) holdInvite({ ...invite, email });
+  return delivery;
+}
+
+export async function redeemLink({ token, serverUrl }, fields, invite) {
+  const body = { ...fields, token, deviceName, ...inviteFieldsOf(invite) };
+  const signedIn = await postTo(serverUrl, '/auth/link/redeem', body);
+  if (invite) holdInvite({ ...invite, serverUrl, email: signedIn.user.email });
+  await replaceSignIn(serverUrl, signedIn);
+}
+
+/** With the same `retryKey`, a second try gets the sign-in whose reply was lost. */
+export async function pair({ code, key, serverUrl }, retryKey) {
+  const signedIn = await postTo(serverUrl, '/auth/pair', { code, key, deviceName, retryKey });
+  await replaceSignIn(serverUrl, signedIn, { asksConsent: signedIn.user.reporting !== 'elsewhere' });
+}
 
 /** Moves to another server only once it has answered, so that a slip of the finger costs nothing. */
 export async function switchServer(address) {

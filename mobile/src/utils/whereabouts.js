@@ -6,8 +6,9 @@ import { formatMomentInSentence } from './time';
 
 export const EVENT_ICONS = { arrive: 'enter-outline', depart: 'exit-outline' };
 
-/** "hidden", "waiting" (sharing, with no position yet), "stale" or "live". */
-export function presenceOf({ shareLocation, location }, now) {
+/** "noPhone", "hidden", "waiting" (sharing, with no position yet), "stale" or "live". */
+export function presenceOf({ hasPhone, shareLocation, location }, now) {
+  if (hasPhone === false) return 'noPhone';
   if (!shareLocation) return 'hidden';
   if (!location) return 'waiting';
   return isStale(location, now) ? 'stale' : 'live';
@@ -18,7 +19,7 @@ export const moodOf = (member, now) => ({ hidden: 'incognito', stale: 'dozing' }
 /** Only a live position is put in the present tense. */
 export function describePlace(member, now) {
   const presence = presenceOf(member, now);
-  if (presence === 'hidden' || presence === 'waiting') return t(`status.where.${presence}`);
+  if (['noPhone', 'hidden', 'waiting'].includes(presence)) return t(`status.where.${presence}`);
 
   const { spot, placeName } = member;
   const place = placeName ?? t('status.where.unnamed');
@@ -36,7 +37,7 @@ export function describePlace(member, now) {
 export function describeTrouble(member, now, { isOffline } = {}) {
   const presence = presenceOf(member, now);
   const { issue, location } = member;
-  if (presence === 'hidden') return null;
+  if (!member.shareLocation) return null;
   // Offline, the reader cannot know that the member's phone is to blame.
   if (isOffline && presence !== 'live') return t('status.why.unreachable');
   // A phone that shares only from the foreground is doing well for as long as it is heard from.

@@ -18,6 +18,7 @@ import { usePlanWhereabouts } from '../entries/useToday';
 import { IconLine } from '../content/IconLine';
 import { Column, Inline } from '../layout/Layout';
 import { Txt } from '../content/Txt';
+import { MemberDay } from './MemberDay';
 
 // Distances are shown in tens. An error is rounded up, so that no position looks sharper than it is.
 const roundedUp = (metres) => Math.ceil(metres / 10) * 10;
@@ -74,6 +75,7 @@ export function Whereabouts({ member, centred }) {
       {(isLive || presence === 'stale') && (
         <PositionFacts location={member.location} isLive={isLive} now={now} centred={centred} />
       )}
+      {presence === 'noPhone' && !centred && <MemberDay member={member} />}
       {trouble && (
         <IconLine icon="warning-outline" tone="caution">
           {trouble}

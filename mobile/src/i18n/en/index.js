@@ -3,6 +3,7 @@ import { badges } from './badges';
 import { common } from './common';
 import { contact } from './contact';
 import { entries } from './entries';
+import { household } from './household';
 import { map } from './map';
 import { messages } from './messages';
 import { onboarding } from './onboarding';
@@ -19,6 +20,7 @@ export const en = {
   common,
   contact,
   entries,
+  household,
   map,
   messages,
   onboarding,

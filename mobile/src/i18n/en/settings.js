@@ -5,7 +5,12 @@ export const settings = {
     'Alerts come straight from your family’s server, with no push service. A phone on which the app is not running gets them late.',
   spots: 'Spots',
   app: 'App and account',
-  profile: { title: 'Profile', open: 'Edit your profile' },
+  profile: {
+    title: 'Profile',
+    open: 'Edit your profile',
+    phoneNumber: 'Phone number (optional)',
+    phoneNumberHint: 'Lets the family call from a warning or the map.',
+  },
   theme: { title: 'Theme', dark: 'Dark', light: 'Light', system: 'Follow the system' },
   family: {
     title: 'Family settings',
@@ -13,6 +18,7 @@ export const settings = {
     rename: 'Rename the family',
     members: 'Members',
     organiser: 'Organiser',
+    organisersOnly: 'Only the organiser can change the name and the time zone.',
   },
   timeZone: {
     title: 'Time zone',
@@ -40,7 +46,8 @@ export const settings = {
     title: 'Choose the organiser',
     to: 'Make {{name}} the organiser',
     question: 'Make {{name}} the organiser?',
-    detail: 'Only {{name}} can then remove members, you included, or give the role back.',
+    detail:
+      'Only {{name}} can then add and remove members, you included, pair phones, rename the family, or give the role back.',
     confirm: 'Hand over',
     first: 'First hand over the organiser role',
     firstDetail: 'A family needs an organiser, so choose another before you go.',
@@ -51,6 +58,10 @@ export const settings = {
     question: 'Leave {{family}}?',
     detail:
       'You stop sharing and can no longer see the family. Your location history and scheduled messages are deleted, you come off spots, plans, to-dos and the leaderboard, and your direct threads close. Your account stays.',
+    deletes:
+      'You have no e-mail address, so leaving deletes your account, with your location history, messages, points and badges. This cannot be undone. To keep it, first add an address in Settings.',
+    lastAddress:
+      'Nobody else has an e-mail address, so {{family}} is deleted too, with its spots, plans, photos and messages, and the accounts of: {{names}}.',
     lastMember: 'You are the last member, so {{family}} is deleted too, with its spots, plans, photos and messages.',
     subscription:
       'Leaving does not cancel your subscription. Cancel it in the store, or restore it in your next family.',
@@ -60,12 +71,44 @@ export const settings = {
     action: 'Change your password',
     question: 'Change your password by link?',
     detail:
-      'A link for {{email}} lets you set a new password. That also signs out your other devices, such as a lost phone.',
+      'A link for {{email}} lets you set a new password. This device stays signed in, and your others are signed out.',
+    changed: 'Your password is changed',
+  },
+  reset: {
+    title: 'Reset your password',
+    pitch: 'You get a link that lets you choose a new password.',
+    newPassword: 'New password',
+    unprovenHint:
+      'At least 8 characters. The old password ends, and every other device is signed out. If someone else made this account, look at its family before you share your location.',
+    save: 'Save and sign in',
+  },
+  address: {
+    title: 'Add an e-mail address',
+    pitch:
+      'With an address and a password you sign in by yourself on any device. The organiser can then no longer edit your profile or pair a phone for you.',
+    added: 'Your address is added',
+  },
+  devices: {
+    title: 'Signed-in devices',
+    note: 'A device that is not used for 90 days is signed out by itself.',
+    unnamed: 'Unnamed device',
+    current: 'This device',
+    sharing: 'Shares your location',
+    usedLately: 'Used in the last hour',
+    lastUsed: 'Last used {{age}}',
+    end: 'Sign out {{name}}',
+    endCurrent: 'Sign out this device',
+    question: 'Sign out {{name}}?',
+    detail: 'It loses access to the family at once.',
+    stopsSharing: 'It shares your location now, and that stops.',
+    confirm: 'Sign it out',
+    add: 'Pair another device',
   },
   signOut: {
     action: 'Sign out',
     question: 'Sign out?',
     detail: 'Your family’s data is removed from this device, and stays on the server.',
+    needsPairing: 'You have no password, so you need a new pairing code to get back in.',
     stopsSharing: 'This device stops sharing your location.',
     unsent_one: 'One change has not been sent yet, and will be lost.',
     unsent_other: '{{count}} changes have not been sent yet, and will be lost.',
@@ -110,8 +153,8 @@ export const settings = {
     dead: 'This link does not work',
     deadDetail: 'A link works once, for {{minutes}} minutes, and only if it was copied whole.',
     account: 'Account',
-    otherServer: 'This app now uses another server, {{address}}. Go on only if you asked for this link.',
-    signedIn: 'This device is signed in as {{email}}. The link replaces that sign-in.',
+    keepAsker: 'Keep {{name}} signed in',
+    keepAskerDetail: 'It asked for this link. Switch this off if that was not you.',
     password: 'Current password',
     passwordHint: 'Asked only this once, to check that it was you who signed up with this address.',
     newPassword: 'New password (optional)',
@@ -121,7 +164,7 @@ export const settings = {
       action: 'I do not know the password',
       question: 'Go on without the password?',
       detail:
-        'That password stops working, and every device that is signed in to this account is signed out. If someone else made the account, look at its family before you share your location.',
+        'That password stops working, and every other device that is signed in to this account is signed out. If someone else made the account, look at its family before you share your location.',
       confirm: 'End the password',
     },
   },

@@ -4,6 +4,7 @@ export const status = {
   leaderboard: 'Badges & Points',
   where: {
     hidden: 'Location hidden',
+    noPhone: 'No phone',
     waiting: 'No position yet',
     unnamed: 'Away from your spots',
     at: 'At {{spot}}',
@@ -54,16 +55,6 @@ export const status = {
     kept: 'History is kept for {{count}} days.',
   },
   invite: {
-    title: 'Invite your family',
     open: 'Invite someone',
-    pitch: 'They scan this with their camera, or type the code after signing up.',
-    qr: 'QR code of the invite link',
-    expires: 'Works until {{time}}',
-    copy: 'Copy code',
-    copied: 'Code copied',
-    share: 'Share invite',
-    shareText: 'Join our family on Family Planner with the code {{code}}: {{link}}',
-    shareCopied: 'Invite copied. Paste it into a message.',
-    copyFailed: 'Could not copy. Select the code and copy it yourself.',
   },
 };

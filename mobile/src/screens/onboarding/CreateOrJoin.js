@@ -1,4 +1,5 @@
 import { NAMED_COLORS } from '@family/rules/accounts/palette';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { signOut } from '../../api/account';
@@ -11,8 +12,8 @@ import { IconTile } from '../../components/content/IconTile';
 import { Column, Inline } from '../../components/layout/Layout';
 import { Screen } from '../../components/layout/Screen';
 import { Txt } from '../../components/content/Txt';
-import { useAccountExits } from '../../hooks/useAccountExits';
-import { dropInvite, usePendingCode } from '../../stores/pendingInvite';
+import { useAccountExits } from '../settings/useAccountExits';
+import { dropInvite, usePendingInvite } from '../../stores/pendingInvite';
 import { space } from '../../theme';
 
 const CAST = [
@@ -42,13 +43,16 @@ export function CreateOrJoin({ navigation }) {
   const { t } = useTranslation();
   const { user } = useMe();
   const { askToDelete } = useAccountExits();
-  const code = usePendingCode();
+  const invite = usePendingInvite();
+  const isFocused = useIsFocused();
 
+  // Only once the screen of a sign-in link has closed, since it closes whatever is above this one.
   useEffect(() => {
-    if (!code) return;
-    navigation.navigate('JoinByCode', { code });
+    if (!invite || !user || !isFocused) return;
+    const { code, key, email = user.email } = invite;
+    if (email === user.email) navigation.navigate('JoinByCode', { code, key });
     dropInvite();
-  }, [code, navigation]);
+  }, [invite, user, isFocused, navigation]);
 
   return (
     <Screen>

@@ -1,7 +1,3 @@
-import { CHARACTER_COUNT, profileSchema } from '@family/rules/accounts/familySchemas';
-import { MEMBER_COLORS } from '@family/rules/accounts/palette';
-import { yupResolver } from '@hookform/resolvers/yup';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { joinFamily } from '../../api/family';
 import { Button } from '../../components/controls/Button';
@@ -11,6 +7,7 @@ import { IconButton } from '../../components/controls/IconButton';
 import { IconTile } from '../../components/content/IconTile';
 import { Column, Inline } from '../../components/layout/Layout';
 import { ProfileFields } from '../../components/members/ProfileFields';
+import { useNewProfileForm } from '../../components/members/useNewProfileForm';
 import { Screen } from '../../components/layout/Screen';
 import { Txt } from '../../components/content/Txt';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -18,23 +15,15 @@ import { space } from '../../theme';
 import { submitting } from '../../utils/formErrors';
 
 /** The second half of joining, once the code has found a family. */
-export function JoinProfile({ code, preview, onOtherCode }) {
+export function JoinProfile({ invite, preview, onOtherCode }) {
   const { t } = useTranslation();
   const { name, takenColors } = preview.data;
-  const form = useForm({
-    resolver: yupResolver(profileSchema),
-    defaultValues: {
-      nickname: '',
-      color: MEMBER_COLORS.find((color) => !takenColors.includes(color)) ?? MEMBER_COLORS[0],
-      // A family that keeps the defaults still gets a different figure each.
-      character: takenColors.length % CHARACTER_COUNT,
-    },
-  });
+  const form = useNewProfileForm(takenColors);
   const { isDirty, isSubmitting } = form.formState;
   useDiscardGuard(isDirty);
 
   const submit = submitting(form, (profile) =>
-    joinFamily({ ...profile, inviteCode: code }).catch((error) => {
+    joinFamily(profile, invite).catch((error) => {
       if (error.code === 'color_taken') preview.refetch();
       throw error;
     }),

@@ -53,7 +53,16 @@ export function Welcome({ navigation }) {
         <Column $gap={space.small}>
           <Button label={t('onboarding.signUp')} onPress={() => navigation.navigate('SignUp')} />
           <Button kind="quiet" label={t('onboarding.signIn')} onPress={() => navigation.navigate('SignIn')} />
-          <ServerChooser />
+          <Column $gap={0}>
+            <Button
+              compact
+              kind="link"
+              icon="qr-code-outline"
+              label={t('onboarding.pair.open')}
+              onPress={() => navigation.navigate('PairThisPhone')}
+            />
+            <ServerChooser />
+          </Column>
         </Column>
       </Column>
     </Screen>

@@ -2,8 +2,10 @@ import { AccountLoading } from './AccountLoading';
 import { CreateFamily } from './CreateFamily';
 import { CreateOrJoin } from './CreateOrJoin';
 import { SignIn, SignUp } from './Credentials';
+import { DropUnusedInvite } from './DropUnusedInvite';
 import { InviteLink } from './InviteLink';
 import { JoinByCode } from './JoinByCode';
+import { PairThisPhone } from './PairThisPhone';
 import { Welcome } from './Welcome';
 
 export const area = {
@@ -16,5 +18,7 @@ export const area = {
     { name: 'CreateFamily', component: CreateFamily, path: 'start/create', when: 'noFamily' },
     { name: 'JoinByCode', component: JoinByCode, path: 'start/join', when: 'noFamily' },
     { name: 'InviteLink', component: InviteLink, path: 'join', when: 'any' },
+    { name: 'PairThisPhone', component: PairThisPhone, path: 'pair', when: 'any' },
   ],
+  Runtime: DropUnusedInvite,
 };

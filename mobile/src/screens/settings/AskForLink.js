@@ -3,22 +3,26 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { requestLink } from '../../api/account';
+import { requestLink } from '../../api/signIn';
 import { Banner } from '../../components/feedback/Banner';
 import { Button } from '../../components/controls/Button';
 import { EmailField } from '../../components/forms/EmailField';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { FormFailure } from '../../components/forms/FormFailure';
 import { Txt } from '../../components/content/Txt';
+import { usePendingInvite } from '../../stores/pendingInvite';
 import { useSession } from '../../stores/session';
 import { submitting } from '../../utils/formErrors';
 
-export function AskForLink() {
+export function AskForLink({ typedEmail = '', isReset }) {
   const { t } = useTranslation();
   const hasServer = useSession((session) => Boolean(session.serverUrl));
+  const invite = usePendingInvite();
   const [sent, setSent] = useState(null);
-  const form = useForm({ resolver: yupResolver(linkRequestSchema), defaultValues: { email: '' } });
-  const ask = submitting(form, async ({ email }) => setSent({ email, delivery: await requestLink({ email }) }));
+  const form = useForm({ resolver: yupResolver(linkRequestSchema), defaultValues: { email: typedEmail } });
+  const ask = submitting(form, async ({ email }) =>
+    setSent({ email, delivery: await requestLink({ email, resetsPassword: isReset }, invite) }),
+  );
 
   if (!hasServer) return <Banner message={t('settings.link.noServer')} />;
   if (sent) {
@@ -34,7 +38,7 @@ export function AskForLink() {
   }
   return (
     <>
-      <Txt tone="soft">{t('settings.link.pitch')}</Txt>
+      <Txt tone="soft">{t(isReset ? 'settings.reset.pitch' : 'settings.link.pitch')}</Txt>
       <EmailField control={form.control} enterKeyHint="send" onSubmitEditing={ask} />
       <FormFailure control={form.control} />
       <Button label={t('settings.link.send')} busy={form.formState.isSubmitting} onPress={ask} />

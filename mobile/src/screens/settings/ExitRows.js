@@ -1,19 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { deleteAccount } from '../../api/account';
 import { useRemoveMember } from '../../api/family';
 import { useMe } from '../../api/me';
 import { useMembers } from '../../api/status';
 import { askToConfirm, confirmThen } from '../../components/feedback/confirm';
 import { ListRow } from '../../components/layout/ListRow';
-import { useAccountExits } from '../../hooks/useAccountExits';
+import { successorsOf } from './household/successors';
+import { useAccountExits } from './useAccountExits';
 
-/** An organiser with others in the family cannot go. `unlessOrganiser(ask)` shows them the way to hand over instead. */
+/**
+ * An organiser who has a successor cannot go: `unlessOrganiser(ask)` shows them the way to hand over instead. One who
+ * has none ends the family, which `familyEnds` says.
+ */
 function useWayOut() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { user, family } = useMe();
   const members = useMembers();
-  const mustHandOver = members.length > 1 && family?.organiserId === user?.id;
+  const isOrganiser = Boolean(user) && family?.organiserId === user.id;
+  const mustHandOver = isOrganiser && successorsOf(user, members).length > 0;
+  const others = members.filter(({ id }) => id !== user?.id).map(({ nickname }) => nickname);
 
   async function explainHandOver() {
     const wantsTo = await askToConfirm({
@@ -24,12 +31,18 @@ function useWayOut() {
     if (wantsTo) navigation.navigate('FamilySettings', { handOver: 'yes' });
   }
 
-  return { isLastMember: members.length === 1, unlessOrganiser: (ask) => (mustHandOver ? explainHandOver : ask) };
+  const familyEnds =
+    isOrganiser &&
+    t(others.length > 0 ? 'settings.leaving.lastAddress' : 'settings.leaving.lastMember', {
+      family: family.name,
+      names: others.join(', '),
+    });
+  return { familyEnds, unlessOrganiser: (ask) => (mustHandOver ? explainHandOver : ask) };
 }
 
 export function LeaveFamilyRow({ user, family }) {
   const { t } = useTranslation();
-  const { isLastMember, unlessOrganiser } = useWayOut();
+  const { familyEnds, unlessOrganiser } = useWayOut();
   const removal = useRemoveMember();
 
   const askToLeave = () =>
@@ -38,12 +51,12 @@ export function LeaveFamilyRow({ user, family }) {
         title: t('settings.leaving.question', { family: family.name }),
         confirmLabel: t('settings.leaving.confirm'),
         sentences: [
-          t('settings.leaving.detail'),
-          isLastMember && t('settings.leaving.lastMember', { family: family.name }),
+          t(user.email ? 'settings.leaving.detail' : 'settings.leaving.deletes'),
+          familyEnds,
           family.plan.subscriberId === user.id && t('settings.leaving.subscription'),
         ],
       },
-      () => removal.mutateAsync(user.id),
+      user.email ? () => removal.mutateAsync(user.id) : deleteAccount,
     );
 
   return (
@@ -53,8 +66,8 @@ export function LeaveFamilyRow({ user, family }) {
 
 export function DeleteAccountRow() {
   const { t } = useTranslation();
-  const { isLastMember, unlessOrganiser } = useWayOut();
+  const { familyEnds, unlessOrganiser } = useWayOut();
   const { askToDelete } = useAccountExits();
-  const onPress = unlessOrganiser(() => askToDelete({ isLastMember }));
+  const onPress = unlessOrganiser(() => askToDelete({ familyEnds }));
   return <ListRow icon="trash" tone="danger" title={t('settings.deletion.action')} onPress={onPress} />;
 }

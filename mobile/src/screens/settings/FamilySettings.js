@@ -33,19 +33,20 @@ function NewCodeButton() {
   );
 }
 
-function FamilyDetails({ family }) {
+function FamilyDetails({ family, isOrganiser }) {
   const { t } = useTranslation();
   const [sheet, setSheet] = useState(null);
   const close = () => setSheet(null);
+  const opens = (name) => (isOrganiser ? () => setSheet(name) : undefined);
   return (
     <>
-      <RowGroup note={t('settings.timeZone.note')}>
-        <ListRow icon="home" title={t('settings.family.name')} detail={family.name} onPress={() => setSheet('name')} />
+      <RowGroup note={t(isOrganiser ? 'settings.timeZone.note' : 'settings.family.organisersOnly')}>
+        <ListRow icon="home" title={t('settings.family.name')} detail={family.name} onPress={opens('name')} />
         <ListRow
           icon="globe"
           title={t('settings.timeZone.title')}
           detail={zoneLabel(family.timeZone)}
-          onPress={() => setSheet('zone')}
+          onPress={opens('zone')}
         />
       </RowGroup>
       {sheet === 'name' && <FamilyNameSheet name={family.name} onClose={close} />}
@@ -64,7 +65,7 @@ export function FamilySettings() {
           family && (
             <>
               <MemberList user={user} family={family} />
-              <FamilyDetails family={family} />
+              <FamilyDetails family={family} isOrganiser={family.organiserId === user.id} />
               <InviteCard>
                 <NewCodeButton />
               </InviteCard>

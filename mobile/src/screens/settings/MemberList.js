@@ -1,29 +1,50 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useRemoveMember, useUpdateFamily } from '../../api/family';
+import { useUpdateFamily } from '../../api/family';
 import { useStatus } from '../../api/status';
 import { confirmThen } from '../../components/feedback/confirm';
 import { IconButton } from '../../components/controls/IconButton';
 import { MemberAvatar } from '../../components/members/MemberAvatar';
+import { readinessOf } from '../../components/members/readiness';
 import { QueryState } from '../../components/feedback/QueryState';
 import { ListRow } from '../../components/layout/ListRow';
 import { RowGroup } from '../../components/layout/RowGroup';
 import { Sheet } from '../../components/layout/Sheet';
+import { joinFacts } from '../../utils/joinFacts';
+import { successorsOf } from './household/successors';
+import { useRemoval } from './household/useRemoval';
 
-function RemoveButton({ member: { id, nickname: name } }) {
+function MemberRow({ member, user, family }) {
   const { t } = useTranslation();
-  const removal = useRemoveMember();
-  const question = {
-    title: t('settings.removal.question', { name }),
-    confirmLabel: t('settings.removal.confirm'),
-    sentences: [t('settings.removal.detail', { name })],
-  };
+  const navigation = useNavigation();
+  const askToRemove = useRemoval(member);
+  const { id, nickname: name } = member;
+  const { isReady, missing } = readinessOf(member);
+  const roles = joinFacts(
+    id === user.id && t('common.you'),
+    id === family.organiserId && t('settings.family.organiser'),
+  );
+
+  const controls =
+    member.hasAddress === false
+      ? { onPress: () => navigation.navigate('ManagedMember', { memberId: id }) }
+      : {
+          trailing: (
+            <IconButton
+              icon="person-remove-outline"
+              tone="danger"
+              label={t('settings.removal.action', { name })}
+              onPress={askToRemove}
+            />
+          ),
+        };
   return (
-    <IconButton
-      icon="person-remove-outline"
-      tone="danger"
-      label={t('settings.removal.action', { name })}
-      onPress={() => confirmThen(question, () => removal.mutateAsync(id))}
+    <ListRow
+      leading={<MemberAvatar member={member} />}
+      title={name}
+      value={roles}
+      detail={isReady ? t('household.readiness.ready') : missing}
+      {...(family.organiserId === user.id && id !== user.id && controls)}
     />
   );
 }
@@ -72,25 +93,27 @@ function HandOverRow({ others }) {
 
 export function MemberList({ user, family }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const status = useStatus();
   const isOrganiser = family.organiserId === user.id;
-  const rolesOf = ({ id }) =>
-    [id === user.id && t('common.you'), id === family.organiserId && t('settings.family.organiser')].filter(Boolean);
+  const successors = successorsOf(user, status.data?.members ?? []);
 
   return (
     <QueryState query={status}>
       {({ members }) => (
         <RowGroup title={t('settings.family.members')}>
           {members.map((member) => (
-            <ListRow
-              key={member.id}
-              leading={<MemberAvatar member={member} />}
-              title={member.nickname}
-              detail={rolesOf(member).join(' · ')}
-              trailing={isOrganiser && member.id !== user.id && <RemoveButton member={member} />}
-            />
+            <MemberRow key={member.id} member={member} user={user} family={family} />
           ))}
-          {isOrganiser && members.length > 1 && <HandOverRow others={members.filter(({ id }) => id !== user.id)} />}
+          {isOrganiser && (
+            <ListRow
+              icon="person-add"
+              title={t('household.add.title')}
+              detail={t('household.add.rowDetail')}
+              onPress={() => navigation.navigate('AddMember')}
+            />
+          )}
+          {isOrganiser && successors.length > 0 && <HandOverRow others={successors} />}
         </RowGroup>
       )}
     </QueryState>

@@ -1,6 +1,6 @@
 import { LINK_MINUTES } from '@family/rules/accounts/signInLinkSchemas';
 import { useTranslation } from 'react-i18next';
-import { requestLink } from '../../api/account';
+import { requestLink } from '../../api/signIn';
 import { confirmThen } from '../../components/feedback/confirm';
 import { ListRow } from '../../components/layout/ListRow';
 import { showToast } from '../../components/feedback/toast';

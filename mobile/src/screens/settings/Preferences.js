@@ -12,7 +12,7 @@ import { Screen } from '../../components/layout/Screen';
 import { SectionLabel } from '../../components/layout/SectionLabel';
 import { SharingSwitchRow } from '../../components/sharing/SharingSwitchRow';
 import { Txt } from '../../components/content/Txt';
-import { useAccountExits } from '../../hooks/useAccountExits';
+import { useAccountExits } from './useAccountExits';
 import { APPEARANCES, setAppearance, useAppearance } from '../../stores/appearance';
 import { space } from '../../theme';
 import { DeleteAccountRow } from './ExitRows';
@@ -28,9 +28,11 @@ function ProfileCard({ user, onPress }) {
         <MemberAvatar member={user} size={60} />
         <Column $grow $gap={0}>
           <Txt variant="heading">{user.nickname}</Txt>
-          <Txt variant="caption" numberOfLines={1}>
-            {user.email}
-          </Txt>
+          {user.email && (
+            <Txt variant="caption" numberOfLines={1}>
+              {user.email}
+            </Txt>
+          )}
           <Txt variant="caption" weight="semibold">
             {t('settings.profile.open')}
           </Txt>
@@ -103,7 +105,11 @@ export function Preferences({ navigation }) {
           title={t('settings.credits.title')}
           onPress={opens('Credits')}
         />
-        {me.user && <PasswordRow email={me.user.email} />}
+        <ListRow icon="phone-portrait" tone="neutral" title={t('settings.devices.title')} onPress={opens('Devices')} />
+        {me.user?.email && <PasswordRow email={me.user.email} />}
+        {me.user?.email === null && (
+          <ListRow icon="mail" tone="neutral" title={t('settings.address.title')} onPress={opens('AddAddress')} />
+        )}
         <ListRow icon="log-out" tone="neutral" title={t('settings.signOut.action')} onPress={askToSignOut} />
         <DeleteAccountRow />
       </RowGroup>

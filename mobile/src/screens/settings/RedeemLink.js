@@ -1,9 +1,8 @@
 import { LINK_MINUTES } from '@family/rules/accounts/signInLinkSchemas';
+import pickBy from 'lodash/pickBy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLinkPreview } from '../../api/account';
-import { useMe } from '../../api/me';
-import { Banner } from '../../components/feedback/Banner';
+import { useLinkPreview } from '../../api/signIn';
 import { Pane } from '../../components/layout/Pane';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { FieldFrame } from '../../components/forms/FieldFrame';
@@ -12,14 +11,9 @@ import { QueryState } from '../../components/feedback/QueryState';
 import { Txt } from '../../components/content/Txt';
 import { DEFAULT_SERVER_URL } from '../../device/defaultServer';
 import { useSession } from '../../stores/session';
-import { serverAddressSchema } from '../../utils/serverAddress';
+import { serverOf } from '../onboarding/links';
+import { ReplacedSignIn } from '../onboarding/ReplacedSignIn';
 import { RedeemForm } from './RedeemForm';
-
-/** A link that names no server belongs to the one that served the page, or that the app was built for. */
-function serverOf(named) {
-  if (!named) return DEFAULT_SERVER_URL || useSession.getState().serverUrl;
-  return serverAddressSchema.isValidSync(named) ? serverAddressSchema.cast(named) : null;
-}
 
 function DeadLink({ onAskAgain }) {
   const { t } = useTranslation();
@@ -37,11 +31,9 @@ function DeadLink({ onAskAgain }) {
 }
 
 /** Anyone can write a link, so it shows whose it is and where it leads, and does nothing until the user agrees. */
-function LinkDetails({ link, onRedeemed, onAskAgain }) {
+function LinkDetails({ link, invite, isReset, onRedeemed, onAskAgain }) {
   const { t } = useTranslation();
   const preview = useLinkPreview(link);
-  const { user } = useMe();
-  const currentServer = useSession((session) => session.serverUrl);
   const [isRefused, setRefused] = useState(false);
 
   if (isRefused || (!preview.data && [400, 401].includes(preview.error?.status))) {
@@ -49,7 +41,7 @@ function LinkDetails({ link, onRedeemed, onAskAgain }) {
   }
   return (
     <QueryState query={preview}>
-      {({ email, asksPassword }) => (
+      {({ email }) => (
         <>
           <Pane>
             <FieldFrame label={t('settings.link.account')}>
@@ -59,17 +51,16 @@ function LinkDetails({ link, onRedeemed, onAskAgain }) {
               <Txt variant="strong">{link.serverUrl}</Txt>
             </FieldFrame>
           </Pane>
-          {currentServer && currentServer !== link.serverUrl ? (
-            <Banner message={t('settings.link.otherServer', { address: currentServer })} />
-          ) : null}
-          {user && <Banner message={t('settings.link.signedIn', { email: user.email })} />}
+          <ReplacedSignIn serverUrl={link.serverUrl} email={email} />
           <RedeemForm
-            link={link}
-            asksPassword={asksPassword}
-            onRedeemed={onRedeemed}
+            {...{ link, invite, isReset, onRedeemed }}
+            preview={preview.data}
             onExpired={() => setRefused(true)}
           />
-          <OpenInAppButton path="sign-in-link" params={{ token: link.token, server: link.serverUrl }} />
+          <OpenInAppButton
+            path="sign-in-link"
+            params={pickBy({ token: link.token, server: link.serverUrl, ...invite, reset: isReset && 'yes' })}
+          />
         </>
       )}
     </QueryState>
@@ -77,6 +68,7 @@ function LinkDetails({ link, onRedeemed, onAskAgain }) {
 }
 
 export function RedeemLink({ token, server, ...handlers }) {
-  const serverUrl = serverOf(server);
+  // A link that names no server belongs to the one that served the page, or that the app was built for.
+  const serverUrl = serverOf(server, DEFAULT_SERVER_URL || undefined);
   return serverUrl ? <LinkDetails link={{ token, serverUrl }} {...handlers} /> : <DeadLink {...handlers} />;
 }

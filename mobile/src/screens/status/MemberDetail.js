@@ -13,6 +13,7 @@ import { Whereabouts } from '../../components/members/Whereabouts';
 import { space } from '../../theme';
 import { MyAlerts } from '../alerts/ChoicesRow';
 import { MemberBadges } from '../badges/MemberBadges';
+import { GivePhoneButton } from '../settings/household/GivePhoneButton';
 import { EventLog } from './EventLog';
 import { Shortcuts } from './Shortcuts';
 
@@ -47,14 +48,14 @@ export function MemberDetail({ route }) {
         <PresenceAvatar member={member} size={96} />
         <Whereabouts centred member={member} />
       </Column>
-      <Shortcuts member={member} isMe={isMe} />
+      {member.hasPhone === false ? <GivePhoneButton member={member} /> : <Shortcuts member={member} isMe={isMe} />}
       {isMe && (
         <RowGroup>
           <SharingSwitchRow />
         </RowGroup>
       )}
       {!isMe && member.hasPhone !== false && <MyAlerts memberId={member.id} />}
-      <EventLog key={member.id} member={member} />
+      {member.hasPhone !== false && <EventLog key={member.id} member={member} />}
       <MemberEntries member={member} />
       <MemberBadges memberId={member.id} />
     </Screen>

@@ -22,12 +22,14 @@ export function Tallies({ member, isMe }) {
         meaning={t(total ? 'status.todos' : 'status.noTodos', { done, total })}
         color={total ? member.color : undefined}
       />
-      <Tally
-        icon="chatbubble"
-        text={unread > 99 ? '99+' : String(unread)}
-        meaning={t(isMe ? 'status.unreadInAll' : 'status.unreadFrom', { count: unread, nickname: member.nickname })}
-        color={unread ? member.color : undefined}
-      />
+      {member.hasPhone !== false && (
+        <Tally
+          icon="chatbubble"
+          text={unread > 99 ? '99+' : String(unread)}
+          meaning={t(isMe ? 'status.unreadInAll' : 'status.unreadFrom', { count: unread, nickname: member.nickname })}
+          color={unread ? member.color : undefined}
+        />
+      )}
     </Inline>
   );
 }

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { deleteAccount, signOut } from '../api/account';
-import { useMe } from '../api/me';
-import { confirmThen } from '../components/feedback/confirm';
-import { showToast } from '../components/feedback/toast';
-import { getOperations } from '../sync/queue';
+import { deleteAccount, signOut } from '../../api/account';
+import { useMe } from '../../api/me';
+import { confirmThen } from '../../components/feedback/confirm';
+import { showToast } from '../../components/feedback/toast';
+import { getOperations } from '../../sync/queue';
 
 const countUnsent = () => getOperations().filter(({ kind }) => !kind.startsWith('sharing.')).length;
 
@@ -16,6 +16,7 @@ export function useAccountExits() {
     const unsent = countUnsent();
     const sentences = [
       t('settings.signOut.detail'),
+      user?.email === null && t('settings.signOut.needsPairing'),
       user?.reporting === 'here' && t('settings.signOut.stopsSharing'),
       unsent > 0 && t('settings.signOut.unsent', { count: unsent }),
     ];
@@ -25,10 +26,10 @@ export function useAccountExits() {
     );
   }
 
-  function askToDelete({ isLastMember = false } = {}) {
+  function askToDelete({ familyEnds } = {}) {
     const sentences = [
       t('settings.deletion.detail'),
-      isLastMember && t('settings.leaving.lastMember', { family: family.name }),
+      familyEnds,
       family && family.plan.subscriberId === user.id && t('settings.deletion.subscription'),
     ];
     return confirmThen(
