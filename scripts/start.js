@@ -8,5 +8,5 @@ await main(async () => {
   await ensureWebBuild();
   await ensureGazetteer();
   console.log();
-  await import('../backend/server.js');
+  await import('../backend/cli.js');
 });

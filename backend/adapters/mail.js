@@ -13,6 +13,7 @@ function smtpMailer({ smtpUrl, from }) {
     delivery: 'mail',
     // As an object, the address is never parsed as a list.
     send: ({ to, subject, text }) => transport.sendMail({ to: { address: to }, subject, text }),
+    verify: () => transport.verify(),
     // What was sent is out of reach.
     withdraw: async () => {},
   };

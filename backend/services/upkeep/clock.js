@@ -47,6 +47,13 @@ export async function openClock({ db, log }) {
       return heldUntil !== undefined;
     },
 
+    /** How the time compares with the last run: 'ok', or far 'ahead', or 'behind'. */
+    verdict() {
+      read();
+      if (heldUntil) return 'ahead';
+      return behindSince === undefined ? 'ok' : 'behind';
+    },
+
     /** The earliest that the time may really be. What is lost by expiring, such as a sign-in, is judged by this. */
     earliest() {
       const now = read();
