@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
+import { addIndex, nullOnDelete, ownedBy, primary, required } from '../database/columns.js';
 
-export async function up(db) {
+async function changeMessages(db) {
   await sql`
     insert into timers ("familyId", kind, key, "userId", "dueAt")
     select "familyId", 'message', id, "senderId", "sendAt" from messages where status = 'scheduled'
@@ -14,4 +15,34 @@ export async function up(db) {
       .addColumn(side, 'integer', (column) => column.notNull().defaultTo(0))
       .execute();
   }
+}
+
+async function addCheckIns(db) {
+  await db.schema
+    .createTable('checkIns')
+    .addColumn('id', 'text', primary)
+    .addColumn('familyId', 'text', ownedBy('families.id'))
+    .addColumn('userId', 'text', ownedBy('users.id'))
+    .addColumn('kind', 'text', required)
+    // The member whom a request asks to check in.
+    .addColumn('askedId', 'text', (column) => column.references('users.id').onDelete('cascade'))
+    .addColumn('lat', 'double precision')
+    .addColumn('lng', 'double precision')
+    .addColumn('accuracyM', 'double precision')
+    .addColumn('recordedAt', 'bigint')
+    .addColumn('placeName', 'text')
+    .addColumn('pressedAt', 'bigint', required)
+    .addColumn('createdAt', 'bigint', required)
+    .addColumn('answeredBy', 'text', nullOnDelete('users.id'))
+    .addColumn('answeredAt', 'bigint')
+    .addColumn('endedAt', 'bigint')
+    .addColumn('expiresAt', 'bigint', required)
+    .execute();
+  for (const column of ['familyId', 'userId', 'askedId', 'answeredBy', 'expiresAt'])
+    await addIndex(db, 'checkIns', column);
+}
+
+export async function up(db) {
+  await changeMessages(db);
+  await addCheckIns(db);
 }

@@ -1,4 +1,5 @@
 import { HOUR, MINUTE } from '@family/rules/time/durations';
+import { checkIn } from './checkIns.js';
 import { createFamily } from './client.js';
 import { addEntry, picture, tick, uploadImage } from './entries.js';
 import { fromNow, say, speak } from './messages.js';
@@ -21,6 +22,7 @@ async function addMessages({ organiser, child }) {
     announcement: await say(child, 'Pancakes on Sunday'),
     direct: await say(child, 'I broke the vase', { recipientId }),
     voice: await speak(child, { recipientId }),
+    checkIn: await checkIn(child, 'pickUp', { point: HOME }),
     scheduled: await say(child, 'Surprise party', { sendAt: fromNow(child.server, 12 * HOUR) }),
   };
 }
@@ -47,7 +49,7 @@ export async function createHousehold(server) {
   members.paired = await organiser.pair(await organiser.addMember('Peregrine'));
   const { code: inviteCode } = await organiser.ok('GET', '/family/invite');
   const readable = [
-    ...['/me', '/status', '/spots', '/notifications', '/entries/changes', '/leaderboard', '/threads'],
+    ...['/me', '/status', '/spots', '/notifications', '/entries/changes', '/leaderboard', '/threads', '/check-ins'],
     ...['/messages?with=everyone', `/messages?with=${organiser.id}`, `/members/${child.id}/spot-events`],
     routePath(child).replace(/&to=.*/, '&to=2999-01-01T00:00:00Z'),
     ...[things.imageKey, `${things.imageKey}/thumbnail`, things.voice.audioKey].map((key) => `/media/${key}`),

@@ -13,6 +13,7 @@ export const DELETION = 'the account is deleted';
 export const PERSONAL_TABLES = {
   points: { endedBy: EXPIRY, isTheirs: (row, { trackId }) => row.trackId === trackId },
   spotEvents: { endedBy: EXPIRY },
+  checkIns: { endedBy: EXPIRY },
   // Those who stay are told who left.
   notifications: {
     endedBy: EXPIRY,

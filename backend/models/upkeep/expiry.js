@@ -1,6 +1,6 @@
 import { DAY } from '@family/rules/time/durations';
 
-const KEYS = { attempts: 'key', pairings: 'id', spotEvents: 'id', notifications: 'id', warnings: 'id' };
+const KEYS = { attempts: 'key', checkIns: 'id', pairings: 'id', spotEvents: 'id', notifications: 'id', warnings: 'id' };
 
 export const EXPIRING_TABLES = Object.keys(KEYS);
 

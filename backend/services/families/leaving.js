@@ -8,6 +8,7 @@ import { deleteUser, listMembers, updateUser } from '../../models/accounts/users
 import { accountOf, membershipOf, recordDeparture } from '../../operations/departures.js';
 import { announceTo, inMemberTransaction } from '../transactions.js';
 import * as alerts from '../alerts/leaving.js';
+import * as checkIns from '../checkIns/leaving.js';
 import * as entries from '../entries/leaving.js';
 import { replaceInvite } from './invites.js';
 import { requireMember, requireOrganiser } from './members.js';
@@ -31,6 +32,7 @@ async function takeOutOfFamily(transaction, member) {
   await deletePairingFor(tx, member.id);
   await stopWatching(transaction, member.id);
   await messages.memberLeft(transaction, member);
+  await checkIns.memberLeft(transaction, member);
   await entries.memberLeft(transaction, member, { isLast });
   await deleteTimersOf(tx, member.id);
   await updateUser(tx, member.id, NO_FAMILY);

@@ -1,3 +1,4 @@
+import { repeatCallForHelp } from '../checkIns/repeating.js';
 import { settleSilence } from '../location/settling.js';
 import { releaseScheduled } from '../messages/release.js';
 import { WARNING_TIMERS } from '../warnings/timers.js';
@@ -13,4 +14,5 @@ export const TIMER_KINDS = {
   settle: { run: settleSilence },
   message: { run: releaseScheduled, isFixed: true },
   ...WARNING_TIMERS,
+  help: { run: repeatCallForHelp },
 };

@@ -21,3 +21,8 @@ export function toApiError({ response }) {
   // A proxy or a Wi-Fi sign-in page answers with no error of ours.
   return new ApiError({ code: 'unexpected', message: t('sharing.server.unexpected'), ...data?.error, status });
 }
+
+/** A rejection handler for a write that has nothing left to do once its subject is gone. */
+export function unlessMissing(error) {
+  if (error.status !== 404) throw error;
+}

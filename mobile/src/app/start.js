@@ -7,6 +7,7 @@ import { onOtherTabWrite } from '../device/tabs';
 import { onFamilyForgotten } from '../stores/familyStorage';
 import { followSessionWrite, onFamilyChange, restoreSession, setFamilyId } from '../stores/session';
 import { followSharingWrite, restoreSharing } from '../stores/sharing';
+import { CHECK_IN_OPERATIONS } from '../sync/checkIns/operations';
 import { noteServerTime, restoreClock } from '../sync/clock';
 import { discardMootOperations, ENTRY_OPERATIONS } from '../sync/entries';
 import { onEntriesDeleted } from '../sync/entries/replica';
@@ -19,6 +20,7 @@ import { eraseFamily, resetMemory } from './stop';
 
 /** Every kind of write that the queue can hold, so that a background task can send what a screen queued. */
 const OPERATIONS = {
+  ...CHECK_IN_OPERATIONS,
   ...LOCATION_OPERATIONS,
   ...ENTRY_OPERATIONS,
   ...MESSAGE_OPERATIONS,

@@ -6,7 +6,7 @@ import {
   useAudioRecorder,
 } from 'expo-audio';
 import { useMemo } from 'react';
-import { AppState, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { whenSpeakerIsQuiet } from './speaker';
 
 // The low preset would record AMR on Android, which browsers and iPhones cannot play. A minute of this is 0.5 MB.
@@ -27,10 +27,7 @@ export async function askForMicrophone() {
 }
 
 /** A phone pauses a recording in the background, where timers stand still too, and resumes it unasked on return. */
-export function onMicrophoneLost(listener) {
-  const subscription = AppState.addEventListener('change', (state) => state === 'background' && listener());
-  return () => subscription.remove();
-}
+export { onBackground as onMicrophoneLost } from './appState';
 
 // iOS refuses to allow recording unless sound also plays in silent mode.
 const allowRecording = (allowsRecording) => setAudioModeAsync({ allowsRecording, playsInSilentMode: true });

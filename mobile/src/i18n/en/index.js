@@ -1,5 +1,6 @@
 import { alerts } from './alerts';
 import { badges } from './badges';
+import { checkIns } from './checkIns';
 import { common } from './common';
 import { contact } from './contact';
 import { entries } from './entries';
@@ -17,6 +18,7 @@ import { status } from './status';
 export const en = {
   alerts,
   badges,
+  checkIns,
   common,
   contact,
   entries,

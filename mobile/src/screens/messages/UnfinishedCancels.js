@@ -4,7 +4,7 @@ import { showFailure } from '../../components/feedback/toast';
 import { useNow } from '../../hooks/useNow';
 import { useConnection } from '../../stores/connection';
 import { discardOperation } from '../../sync/queue';
-import { sendTime } from './wording';
+import { formatMomentInSentence } from '../../utils/time';
 
 /** The server may hold a message whose reply was lost, so until it has heard the cancel, the sender is told. */
 export function UnfinishedCancels({ operations }) {
@@ -26,7 +26,7 @@ export function UnfinishedCancels({ operations }) {
       );
     }
     if (!isOffline || !sendAt) return null;
-    const message = t('messages.schedule.cancelling.message', { moment: sendTime(sendAt, now) });
+    const message = t('messages.schedule.cancelling.message', { moment: formatMomentInSentence(sendAt, now) });
     return <Banner key={id} title={t('messages.schedule.cancelling.title')} message={message} />;
   });
 }

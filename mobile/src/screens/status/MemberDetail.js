@@ -13,6 +13,7 @@ import { Whereabouts } from '../../components/members/Whereabouts';
 import { space } from '../../theme';
 import { MyAlerts } from '../alerts/ChoicesRow';
 import { MemberBadges } from '../badges/MemberBadges';
+import { AskToCheckIn } from '../checkIns/AskToCheckIn';
 import { GivePhoneButton } from '../settings/household/GivePhoneButton';
 import { EventLog } from './EventLog';
 import { Shortcuts } from './Shortcuts';
@@ -49,6 +50,7 @@ export function MemberDetail({ route }) {
         <Whereabouts centred member={member} />
       </Column>
       {member.hasPhone === false ? <GivePhoneButton member={member} /> : <Shortcuts member={member} isMe={isMe} />}
+      <AskToCheckIn member={member} />
       {isMe && (
         <RowGroup>
           <SharingSwitchRow />

@@ -15,6 +15,8 @@ import { Sheet } from '../../components/layout/Sheet';
 import { useSession } from '../../stores/session';
 import { InboxButton } from '../alerts/InboxButton';
 import { OpenWarnings } from '../alerts/OpenWarnings';
+import { CheckInButtons } from '../checkIns/CheckInButtons';
+import { OpenCheckIns } from '../checkIns/OpenCheckIns';
 import { FirstSpotBanner } from './FirstSpotBanner';
 import { MemberCard } from './MemberCard';
 
@@ -59,8 +61,10 @@ export function Status({ navigation }) {
       onRefresh={status.refetch}
       scrollRef={scrollRef}
     >
+      <OpenCheckIns />
       <OpenWarnings />
       <SharingBanner />
+      <CheckInButtons />
       <QueryState query={status}>
         {({ members }) => (
           <Column>

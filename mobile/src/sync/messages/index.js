@@ -1,6 +1,7 @@
 import { SECOND } from '@family/rules/time/durations';
 import { iso } from '@family/rules/time/iso';
 import pick from 'lodash/pick';
+import { unlessMissing } from '../../api/ApiError';
 import { sendUpload, releaseUpload } from '../../api/media';
 import { cancelEvenIfUnsent, cancelOnServer, postReadMark, putMessage } from '../../api/messages';
 import { newId } from '../../device/ids';
@@ -14,10 +15,6 @@ export const CANCEL = 'message.cancel';
 const lane = 'messages';
 
 const releaseClip = async ({ audioKey }) => audioKey && releaseUpload(audioKey);
-
-function unlessMissing(error) {
-  if (error.status !== 404) throw error;
-}
 
 export const MESSAGE_OPERATIONS = {
   [SEND]: {

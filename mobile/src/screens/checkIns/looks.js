@@ -1,0 +1,6 @@
+export const KIND_LOOKS = {
+  help: { icon: 'alert-circle', tone: 'danger' },
+  pickUp: { icon: 'car', tone: 'caution' },
+  request: { icon: 'hand-left', tone: 'accent' },
+  here: { icon: 'location', tone: 'good' },
+};
