@@ -49,6 +49,8 @@ test("acceptance 5: on the regular plan, yesterday's route is drawn as a polylin
   await tap(page, /^Route$/);
   await see(page, 'Nothing was recorded on this day');
 
+  // The family is two nights old.
+  assert.equal(await page.getByRole('radiogroup', { name: 'Day' }).getByRole('radio').count(), 3);
   await tap(page, 'Yesterday', 'radio');
 
   // A's gap leaves two lines.

@@ -193,3 +193,37 @@ test('after a downgrade the newest spots are read-only, until enough are deleted
   await see(page, '3 / 3');
   await seeNo(page, 'Read-only');
 });
+
+test('the editor keeps "nobody", drops a member who has gone, and saves once after a lost reply', async (t) => {
+  const [a, b] = await server.family('A', 'B');
+  const { id } = await a.addSpot({ name: 'Home', ...HOME, watchedUserIds: [] });
+  const page = await open(t, a, { path: '/spots' });
+  await tap(page, /Home/);
+  await see(page, 'Nobody does now');
+  await fill(page, 'Name', 'House');
+  await tap(page, 'Save spot');
+  await see(page, 'Nobody triggers it');
+  assert.deepEqual(
+    (await spotsOf(a)).map((spot) => [spot.id, spot.name, spot.watchedUserIds]),
+    [[id, 'House', []]],
+  );
+
+  await fillInGym(page);
+  for (const name of [/^A$/, /^B$/]) await tap(page, name, 'checkbox');
+  await a.ok('DELETE', `/members/${b.id}`);
+  await page.getByRole('checkbox', { name: /^B$/ }).waitFor({ state: 'detached' });
+  await page.route('**/api/spots', async (route) => {
+    if (route.request().method() !== 'POST') return route.continue();
+    await route.fetch();
+    await route.abort();
+    await page.unrouteAll();
+  });
+  await tap(page, 'Save spot');
+  await see(page, /reach/);
+  await tap(page, 'Save spot');
+  await see(page, '2 / 3');
+  assert.deepEqual(
+    (await spotsOf(a)).map(({ watchedUserIds }) => watchedUserIds),
+    [[], [a.id]],
+  );
+});

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { MINUTE } from '@family/rules/time/durations';
 import { offsetBy } from '@family/rules/location/geo';
 import { NAMED_COLORS } from '@family/rules/accounts/palette';
+import { until } from '../backend/testing/until.js';
 import { assertAccessible, goOffline, goOnline, moveTo, see, seeNo, shown, tap } from './testing/page.js';
 import { startWorld } from './testing/world.js';
 
@@ -94,7 +95,7 @@ test('the log shows stays, folds unconfirmed events, and pages back to its start
   await a.upload([pointAt(PARK, 1310), ...visits.flat(), ...wobble]);
 
   const page = await open(t, b, { path: `/members/${a.id}` });
-  await see(page, /^1 h.* so far$/);
+  await see(page, /^31 min so far$/);
   await tap(page, 'unconfirmed');
   await see(page, 'no alert was sent');
   await assertAccessible(page);
@@ -104,6 +105,51 @@ test('the log shows stays, folds unconfirmed events, and pages back to its start
   await page.locator('[aria-busy="false"]', { hasText: 'Show earlier' }).click();
   await see(page, 'History is kept for 3 days');
   assert.equal(await shown(page, 'Stayed 20 min').count(), VISITS);
+});
+
+test('a ride through, a dead phone and a pause are told as what they were', async (t) => {
+  const [a, b, c] = await server.family('A', 'B', 'C');
+  await b.addSpot({ name: 'Home', ...HOME });
+  await b.addSpot({ name: 'Park', ...PARK });
+  const pointAt = await pointsWithin(600);
+  const ride = [400, 0, -400].map((metres, i) => pointAt(offsetBy(HOME, metres), 590 - i, { speedMps: 7 }));
+  await a.upload([...ride, pointAt(PARK, 570), pointAt(PARK, 530), pointAt(PARK, 400), pointAt(HOME, 1)]);
+  await c.ok('PATCH', '/me', { shareLocation: false, hiddenUntil: new Date(server.now() + 60 * MINUTE) });
+
+  const page = await open(t, b);
+  await see(cardOf(page, 'C'), /^Location hidden until .*\d\d:\d\d$/);
+  await see(cardOf(page, 'A'), /^Arrived at Home by /);
+  await openMember(page, 'A');
+  for (const text of [
+    'Passed Home',
+    /^Left Park between .+ and /,
+    'Stayed at least 2 h 50 min · no position for 2 h 10 min of it',
+  ]) {
+    await see(page, text);
+  }
+  await assertAccessible(page);
+});
+
+test('looking asks the phones for a fix, and "Update now" says whether one answered', async (t) => {
+  const [a, b] = await server.family('A', 'B');
+  const heard = await server.listen(a);
+  const page = await open(t, b);
+  await until(() => heard.some(({ event }) => event === 'location:request'), 'the request');
+
+  await openMember(page, 'A');
+  await page.clock.install();
+  await tap(page, 'Update now');
+  await see(page, 'Asking A’s phone');
+  await until(async () => {
+    await page.clock.fastForward(10_000);
+    return shown(page, 'did not answer').count();
+  }, 'the wait to end');
+  await a.upload([(await pointsWithin(0))(HOME, 0)]);
+  await see(page, /^A’s phone answered at /);
+
+  await goOffline(page);
+  await tap(page, 'Update now');
+  await see(page, 'nobody was asked');
 });
 
 test("a member's log is kept for use offline, until they hide their location", async (t) => {

@@ -33,7 +33,9 @@ const Member = Type.Object(
     location: Nullable(Position),
     heardAt: Nullable(Instant),
     placeName: Nullable(Type.String()),
-    spot: Nullable(Type.Object({ id: Id, name: Type.String(), since: Nullable(Instant) })),
+    spot: Nullable(
+      Type.Object({ id: Id, name: Type.String(), since: Nullable(Instant), unheardMs: Type.Optional(Type.Integer()) }),
+    ),
     lastSpotEvent: Nullable(SpotEvent),
     issue: Nullable(Enum([...DEVICE_ISSUES, 'signedOut'])),
   },

@@ -1,11 +1,16 @@
 // The words of every alert, for the server's `title` and `body` and for the app. Each takes the alert's data and a
 // `voice`: the `name` of the member whom it is about, whether they are the reader (`isOwn`), and a `clock` for instants.
 
-/** "left School 15:42". With `notBefore`, all that is known is that it happened between then and `at`. */
-export function wordCrossing({ type, spotName, at, notBefore }, clock) {
-  if (type === 'arrive') return `arrived at ${spotName} ${notBefore ? 'by ' : ''}${clock(at)}`;
-  return `left ${spotName} ${notBefore ? `between ${clock(notBefore)} and ` : ''}${clock(at)}`;
+export const nameCrossing = ({ type, spotName }) => `${type === 'arrive' ? 'arrived at' : 'left'} ${spotName}`;
+
+/** With `notBefore`, all that is known is that it happened between then and `at`. */
+export function timeCrossing({ type, at, notBefore }, clock) {
+  if (!notBefore) return clock(at);
+  return type === 'arrive' ? `by ${clock(at)}` : `between ${clock(notBefore)} and ${clock(at)}`;
 }
+
+/** "left School 15:42" */
+export const wordCrossing = (crossing, clock) => `${nameCrossing(crossing)} ${timeCrossing(crossing, clock)}`;
 
 /** "Last seen at School 15:20, battery 4%" */
 export function wordSighting({ hidden, lastSeen }, clock) {

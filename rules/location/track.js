@@ -100,11 +100,13 @@ export function isPending(track, spots) {
   });
 }
 
-/** The smallest spot that the member is known to be in, as `{ id, name, since }`, or null. */
+/** The smallest spot that the member is known to be in, as `{ id, name, since, unheardMs? }`, or null. */
 export function currentSpot({ marker, presences }, spots) {
   if (!marker || !presences) return null;
   const [smallest] = spots
     .filter((spot) => isConfirmedIn(presences[spot.id] ?? AWAY) && !excludes(marker, spot))
     .sort((a, b) => a.radiusM - b.radiusM);
-  return smallest ? { id: smallest.id, name: smallest.name, since: presences[smallest.id].since } : null;
+  if (!smallest) return null;
+  const { since, unheardMs } = presences[smallest.id];
+  return { id: smallest.id, name: smallest.name, since, ...(unheardMs > 0 && { unheardMs }) };
 }

@@ -18,11 +18,16 @@ export function useSpots() {
 // A refusal also refetches: it means that the plan or the spots have changed meanwhile.
 const onSettled = (_, error) => !error?.isTemporary && queryClient.invalidateQueries({ queryKey: SPOTS_KEY });
 
-/** Makes a spot, or with an `id` changes one. */
+/** Makes a spot if it `isNew`, and otherwise changes it. The app makes the `id`, so a repeat saves no second one. */
 export const useSaveSpot = () =>
   useMutation({
-    mutationFn: ({ id, ...fields }) => (id ? http.patch(`/spots/${id}`, fields) : http.post('/spots', fields)),
+    mutationFn: ({ id, isNew, ...fields }) =>
+      isNew ? http.post('/spots', { id, ...fields }) : http.patch(`/spots/${id}`, fields),
     onSettled,
   });
 
-export const useDeleteSpot = () => useMutation({ mutationFn: (id) => http.delete(`/spots/${id}`), onSettled });
+// One that is already gone, as after a lost reply, is as good as deleted.
+const deleteSpot = (id) =>
+  http.delete(`/spots/${id}`).catch((error) => error.code === 'not_found' || Promise.reject(error));
+
+export const useDeleteSpot = () => useMutation({ mutationFn: deleteSpot, onSettled });

@@ -1,7 +1,8 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { isInFamily, useSession } from '../stores/session';
 import { http } from './client';
+import { keepFirstPage } from './pages';
 import { queryClient } from './queryClient';
 
 const STATUS_KEY = ['status'];
@@ -47,12 +48,15 @@ export const refetchStatus = () => queryClient.invalidateQueries({ queryKey: STA
 export const refetchMember = (id) =>
   Promise.all([refetchStatus(), queryClient.invalidateQueries({ queryKey: spotEventsKey(id) })]);
 
-const firstPageOf = (log) => log && { pages: log.pages.slice(0, 1), pageParams: log.pageParams.slice(0, 1) };
+/** Asks these members' phones, or with no ids everyone else's, for a new fix. Gives `[{userId, requestedAt}]`. */
+export const requestFixes = async (memberIds) => (await http.post('/location-requests', { memberIds })).data.requests;
+
+export const useFixRequest = () => useMutation({ mutationFn: (memberIds) => requestFixes(memberIds) });
 
 /** A member's arrivals and departures, newest first, a page at a time. Its `data` is the events loaded so far. */
 export function useSpotEvents(memberId) {
   // Only the newest page outlives the screen, which keeps the saved cache small and the next visit to one request.
-  useEffect(() => () => void queryClient.setQueryData(spotEventsKey(memberId), firstPageOf), [memberId]);
+  useEffect(() => () => keepFirstPage(spotEventsKey(memberId)), [memberId]);
   return useInfiniteQuery({
     queryKey: spotEventsKey(memberId),
     queryFn: async ({ pageParam, signal }) =>
@@ -77,7 +81,7 @@ export async function patchMember(id, changes) {
     (status) =>
       status && { ...status, members: status.members.map((it) => (it.id === id ? { ...it, ...changes } : it)) },
   );
-  // An answer that is already on its way may be older than this news, and would undo it.
+  // An answer that is already on its way may be older than this change, and would undo it.
   if (queryClient.isFetching({ queryKey: STATUS_KEY }) === 0) return;
   await queryClient.cancelQueries({ queryKey: STATUS_KEY }, { revert: false });
   await refetchStatus();

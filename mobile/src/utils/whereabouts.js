@@ -1,6 +1,8 @@
+import { nameCrossing, wordCrossing } from '@family/rules/alerts/wording';
 import { isStale } from '@family/rules/location/position';
 import { LOW_BATTERY_PCT } from '@family/rules/warnings/battery';
 import lowerFirst from 'lodash/lowerFirst';
+import upperFirst from 'lodash/upperFirst';
 import { t } from '../i18n';
 import { formatMomentInSentence } from './time';
 
@@ -16,9 +18,19 @@ export function presenceOf({ hasPhone, shareLocation, location }, now) {
 
 export const moodOf = (member, now) => ({ hidden: 'incognito', stale: 'dozing' })[presenceOf(member, now)] ?? 'awake';
 
+/** Whether an event is the arrival at the spot where the member was last seen. */
+export const beganStay = (event, { spot }) =>
+  event?.type === 'arrive' && event.spotId === spot?.id && event.at === spot?.since;
+
+/** Then "since" would pass the time of the first point off as the time of arrival. */
+const hasArrivedUnseen = (member) => beganStay(member.lastSpotEvent, member) && Boolean(member.lastSpotEvent.notBefore);
+
 /** Only a live position is put in the present tense. */
 export function describePlace(member, now) {
   const presence = presenceOf(member, now);
+  if (presence === 'hidden' && Date.parse(member.hiddenUntil) > now) {
+    return t('status.where.hiddenUntil', { time: formatMomentInSentence(member.hiddenUntil, now) });
+  }
   if (['noPhone', 'hidden', 'waiting'].includes(presence)) return t(`status.where.${presence}`);
 
   const { spot, placeName } = member;
@@ -28,7 +40,7 @@ export function describePlace(member, now) {
       ? t('status.where.lastAt', { spot: spot.name })
       : t('status.where.lastNear', { place: lowerFirst(place) });
   if (!spot) return place;
-  return spot.since
+  return spot.since && !hasArrivedUnseen(member)
     ? t('status.where.atSince', { spot: spot.name, time: formatMomentInSentence(spot.since, now) })
     : t('status.where.at', { spot: spot.name });
 }
@@ -47,15 +59,12 @@ export function describeTrouble(member, now, { isOffline } = {}) {
 }
 
 /** "Left School" */
-export const describeEvent = ({ type, spotName }) => t(`status.event.${type}`, { spot: spotName });
+export const describeEvent = (event) => upperFirst(nameCrossing(event));
 
-/** "Left School 15:42" */
-export const describeLastEvent = (event, now) => `${describeEvent(event)} ${formatMomentInSentence(event.at, now)}`;
-
-/** Whether an event is the arrival at the spot where the member was last seen. */
-export const beganStay = (event, { spot }) =>
-  event?.type === 'arrive' && event.spotId === spot?.id && event.at === spot?.since;
+/** "Left School 15:42", or "Left School between 12:00 and 18:40" */
+export const describeLastEvent = (event, now) =>
+  upperFirst(wordCrossing(event, (moment) => formatMomentInSentence(moment, now)));
 
 /** "At School since 08:12" already says "Arrived at School 08:12". */
 export const placeTellsLastEvent = (member, now) =>
-  presenceOf(member, now) === 'live' && beganStay(member.lastSpotEvent, member);
+  presenceOf(member, now) === 'live' && beganStay(member.lastSpotEvent, member) && !hasArrivedUnseen(member);

@@ -1,6 +1,6 @@
 import { MINUTE } from '@family/rules/time/durations';
 import { Settings } from 'luxon';
-import { describePlace, describeTrouble, moodOf, placeTellsLastEvent } from './whereabouts';
+import { describeLastEvent, describePlace, describeTrouble, moodOf, placeTellsLastEvent } from './whereabouts';
 
 Settings.defaultZone = 'UTC';
 
@@ -25,6 +25,8 @@ test.each([
   ['At School since yesterday 18:10', seen(1, { spot: { ...SCHOOL, since: '2030-01-30T18:10:00Z' } })],
   ['No position yet', { shareLocation: true, location: null }],
   ['Location hidden', hidden],
+  ['Location hidden until 16:00', { ...hidden, hiddenUntil: '2030-01-31T16:00:00Z' }],
+  ['Location hidden', { ...hidden, hiddenUntil: '2030-01-31T11:00:00Z' }],
 ])('the place reads "%s"', (text, member) => {
   expect(describePlace(member, NOW)).toBe(text);
 });
@@ -66,4 +68,12 @@ test('the last event is left out only when the place says the same', () => {
     seen(1, { spot: null, lastSpotEvent: null }),
   ];
   expect(members.map((member) => placeTellsLastEvent(member, NOW))).toEqual([true, false, false, false, false]);
+});
+
+test('a crossing that nobody saw is told with its span, and never as "since"', () => {
+  const unseen = { spotId: SCHOOL.id, spotName: 'School', at: SCHOOL.since, notBefore: '2030-01-30T21:00:00Z' };
+  const member = seen(1, { spot: SCHOOL, lastSpotEvent: { ...unseen, type: 'arrive' } });
+  expect([describePlace(member, NOW), placeTellsLastEvent(member, NOW)]).toEqual(['At School', false]);
+  expect(describeLastEvent(member.lastSpotEvent, NOW)).toBe('Arrived at School by 08:12');
+  expect(describeLastEvent({ ...unseen, type: 'depart' }, NOW)).toBe('Left School between yesterday 21:00 and 08:12');
 });

@@ -13,6 +13,9 @@ const NAME_TAG = { width: TAG_WIDTH.short, height: 24, top: -90 };
 const CAPTIONED_TAG = { height: 38, top: -104 };
 const HANGING_TAG = { height: 22, top: 3 };
 const STANDING_TAG = { height: 22, top: -25 };
+const ENTRY_TAG_HEIGHT = 32;
+// Nearest to the place first. The longest stem clears a member's whole pin.
+const ENTRY_WAYS = [0, 15, 30, 45, 60, 75, 90].flatMap((stem) => [false, true].map((isAbove) => ({ stem, isAbove })));
 const LONGEST_SPOT_IN_CAPTION = 12;
 
 const tagWidth = (text, padding) => Math.min(widthOfText(text) + padding, TAG_WIDTH.long);
@@ -27,15 +30,16 @@ function captionOf(members, now) {
   return members.every(isThere) ? t('status.where.at', { spot: name }) : null;
 }
 
-/**
- * Members who have a `location`, as pins of `{lat, lng, items, boxes}`. A pin has a `caption` if that would cover
- * none of the others, and none of the `entryPins`.
- */
-export function layOutMembers(members, zoom, now, entryPins = []) {
-  const pins = clusterAt(members, zoom, ({ location }) => location).map((pin) => ({
+/** Members who have a `location`, as pins of `{lat, lng, items, boxes}` with no captions. */
+export const placeMembers = (members, zoom) =>
+  clusterAt(members, zoom, ({ location }) => location).map((pin) => ({
     ...pin,
     boxes: [pin.items.length > 1 ? FACES : FACE, NAME_TAG].map((size) => boxAt(pin, zoom, size)),
   }));
+
+/** As `placeMembers`, but a pin has a `caption` if that would cover none of the others, and none of the `entryPins`. */
+export function layOutMembers(members, zoom, now, entryPins = []) {
+  const pins = placeMembers(members, zoom);
   for (const pin of pins) {
     const caption = captionOf(pin.items, now);
     if (!caption) continue;
@@ -46,12 +50,23 @@ export function layOutMembers(members, zoom, now, entryPins = []) {
   return pins;
 }
 
-/** Occurrences that have a place, as pins of `{lat, lng, items, boxes}`. */
-export const layOutEntries = (occurrences, zoom) =>
-  clusterAt(occurrences, zoom, ({ entry }) => entry.place).map((pin) => ({
-    ...pin,
-    boxes: [boxAt(pin, zoom, { ...HANGING_TAG, height: 32, width: tagWidth(pin.items[0].entry.title, 60) })],
-  }));
+/**
+ * Occurrences that have a place, as pins of `{lat, lng, items, isAbove, stem, boxes}`. A tag hangs below its place. To
+ * clear the `memberPins` and other tags it may stand above it, or at the end of a stem.
+ */
+export function layOutEntries(occurrences, zoom, memberPins = []) {
+  const pins = [];
+  for (const pin of clusterAt(occurrences, zoom, ({ entry }) => entry.place)) {
+    const taken = [...memberPins, ...pins].flatMap(({ boxes }) => boxes);
+    const size = { width: tagWidth(pin.items[0].entry.title, 60), height: ENTRY_TAG_HEIGHT };
+    const ways = ENTRY_WAYS.map(({ stem, isAbove }) => {
+      const top = isAbove ? -stem - ENTRY_TAG_HEIGHT : stem + HANGING_TAG.top;
+      return { ...pin, stem, isAbove, boxes: [boxAt(pin, zoom, { ...size, top })] };
+    });
+    pins.push(ways.find(({ boxes: [box] }) => isClearOf(taken, box)) ?? ways[0]);
+  }
+  return pins;
+}
 
 /**
  * Spots' names, as `{lat, lng, spot, isAbove, boxes}`. Each hangs from the foot of its circle, or failing that stands

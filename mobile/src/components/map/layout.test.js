@@ -1,7 +1,8 @@
 import { HOUR } from '@family/rules/time/durations';
 import { offsetBy } from '@family/rules/location/geo';
 import { formatClock } from '../../utils/time';
-import { layOutMembers, layOutSpotNames } from './layout';
+import { isClearOf } from './declutter';
+import { layOutEntries, layOutMembers, layOutSpotNames, placeMembers } from './layout';
 
 const NOW = new Date(2031, 2, 12, 15).getTime();
 const SCHOOL = { id: 'school', name: 'School', lat: 35, lng: 135, radiusM: 100 };
@@ -38,4 +39,14 @@ test("a spot's name moves above its circle to clear a pin, and is left out if th
     return layOutSpotNames([SCHOOL], ZOOM, pins).map(({ isAbove }) => (isAbove ? 'above' : 'below'));
   };
   expect([sideWith(0), sideWith(1000), sideWith(400)]).toEqual([['below'], ['above'], []]);
+});
+
+test("an entry's tag is never under a member's pin, and hangs below one who has arrived", () => {
+  const lesson = [{ entry: { title: 'Piano', place: SCHOOL } }];
+  for (let metresSouth = 0; metresSouth <= 1500; metresSouth += 50) {
+    const pins = placeMembers([member(offsetBy(SCHOOL, metresSouth, 180))], ZOOM);
+    const [{ boxes, isAbove, stem }] = layOutEntries(lesson, ZOOM, pins);
+    expect(isClearOf(pins[0].boxes, boxes[0])).toBe(true);
+    if (metresSouth === 0) expect([isAbove, stem]).toEqual([false, 0]);
+  }
 });

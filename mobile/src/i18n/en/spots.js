@@ -19,6 +19,7 @@ export const spots = {
   radius: 'Radius',
   watched: 'Who triggers it',
   everyoneHint: 'This includes members who join later.',
+  nobodyHint: 'Nobody does now, so it gives no alerts.',
   alertTitle: 'Alert the family',
   alertNote: 'Arrival and departure times are logged either way.',
   onArrival: 'On arrival',

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { assigneesOf } from '../../components/entries/assignees';
 import { Icon } from '../../components/content/Icon';
@@ -9,23 +10,27 @@ import { MemberAvatar } from '../../components/members/MemberAvatar';
 
 const MOST_FACES = 3;
 
-/** It hangs below its place, so that a member who has arrived stands above it. */
-function EntryPin({ place, occurrences, members, onPress }) {
+function EntryPin({ place, isAbove, stem, occurrences, members, onPress }) {
   const { t } = useTranslation();
   const [{ entry }, ...others] = occurrences;
   const assignees = assigneesOf({ assigneeIds: occurrences.flatMap((it) => it.entry.assigneeIds) }, members);
   const shades = useTheme().memberShades(assignees.length === 1 ? assignees[0].color : null);
+  const stemLine = stem > 0 && <View style={{ width: 2, height: stem, backgroundColor: shades.fill }} />;
   return (
     <MapMarker
       testID="entry-pin"
       place={place}
-      anchorY={0}
+      anchorY={isAbove ? 1 : 0}
       layer={LAYER.entry}
       label={t('map.entryLabel', { title: occurrences.map((it) => it.entry.title).join(', ') })}
-      look={assignees.map(({ color, character }) => [color, character]).join()}
+      look={assignees
+        .map(({ color, character }) => [color, character])
+        .concat(isAbove, stem)
+        .join()}
       onPress={onPress}
     >
       <Upright>
+        {!isAbove && stemLine}
         <Tag $ground={shades.wash} $edge={shades.fill}>
           <Icon name={entry.type === 'todo' ? 'checkbox' : 'calendar'} size={12} color={shades.ink} />
           <TagText color={shades.ink}>{entry.title}</TagText>
@@ -41,6 +46,7 @@ function EntryPin({ place, occurrences, members, onPress }) {
             ))}
           </Stripes>
         )}
+        {isAbove && stemLine}
       </Upright>
     </MapMarker>
   );
@@ -48,7 +54,15 @@ function EntryPin({ place, occurrences, members, onPress }) {
 
 /** Today's plans and to-dos as `layOutEntries` gives them. `onPress` gets all the occurrences under one pin. */
 export function EntryLayer({ pins, members, onPress }) {
-  return pins.map(({ items, ...place }) => (
-    <EntryPin key={items[0].key} place={place} occurrences={items} members={members} onPress={() => onPress(items)} />
+  return pins.map(({ items, isAbove, stem, ...place }) => (
+    <EntryPin
+      key={items[0].key}
+      place={place}
+      isAbove={isAbove}
+      stem={stem}
+      occurrences={items}
+      members={members}
+      onPress={() => onPress(items)}
+    />
   ));
 }

@@ -1,6 +1,6 @@
 import { MemberLayer } from '../../components/map/layers/MemberLayer';
 import { SpotCircles, SpotNames } from '../../components/map/layers/SpotLayer';
-import { layOutEntries, layOutMembers, layOutSpotNames } from '../../components/map/layout';
+import { layOutEntries, layOutMembers, layOutSpotNames, placeMembers } from '../../components/map/layout';
 import { useMapView } from '../../components/map/mapView';
 import { useNow } from '../../hooks/useNow';
 import { EntryLayer } from './EntryLayer';
@@ -9,7 +9,7 @@ import { EntryLayer } from './EntryLayer';
 export function FamilyLayers({ members, onMap, spots, occurrences, chosenId, onMembers, onSpot, onEntries }) {
   const now = useNow();
   const { zoom } = useMapView();
-  const entryPins = layOutEntries(occurrences, zoom);
+  const entryPins = layOutEntries(occurrences, zoom, placeMembers(onMap, zoom));
   const memberPins = layOutMembers(onMap, zoom, now, entryPins);
   return (
     <>

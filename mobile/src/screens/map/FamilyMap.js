@@ -11,6 +11,7 @@ import { QueryState } from '../../components/feedback/QueryState';
 import { Screen } from '../../components/layout/Screen';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
 import { space, TARGET } from '../../theme';
+import { useFreshPositions } from '../status/useFreshPositions';
 import { EntrySheet } from './EntrySheet';
 import { FamilyLayers } from './FamilyLayers';
 import { MapControls } from './MapControls';
@@ -20,7 +21,7 @@ import { MemberStrip } from './MemberStrip';
 
 // Members closer together than this are still one cluster at street level, so zooming in would not part them.
 const INSEPARABLE_M = 200;
-const SHEET_HEIGHT = 280;
+const SHEET_HEIGHT = 340;
 
 const overlay = { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' };
 const reachOf = ({ location }) => ({ lat: location.lat, lng: location.lng, radiusM: location.accuracyM });
@@ -108,6 +109,7 @@ function LoadedMap({ members, memberId, navigation }) {
 export function FamilyMap({ route, navigation }) {
   const { t } = useTranslation();
   const status = useStatus();
+  useFreshPositions();
   if (!status.data) {
     return (
       <Screen title={t('map.tab')}>

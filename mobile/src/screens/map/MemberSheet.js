@@ -7,6 +7,7 @@ import { Pane } from '../../components/layout/Pane';
 import { Inline } from '../../components/layout/Layout';
 import { MemberSummary } from '../../components/members/MemberSummary';
 import { Sheet } from '../../components/layout/Sheet';
+import { UpdateNow } from '../status/UpdateNow';
 import { useSpotMaker } from '../status/useSpotMaker';
 
 /** The member whose marker was tapped, or all those of a cluster that zooming would not part. */
@@ -46,6 +47,7 @@ export function MemberSheet({ members, onClose }) {
       <Pane color={first.color}>
         <MemberSummary member={first} />
       </Pane>
+      {first.id !== user.id && <UpdateNow key={first.id} member={first} />}
       <Inline $wrap>
         {first.id !== user.id && <CallButton member={first} />}
         {first.id !== user.id && <DirectionsButton to={first.location} />}

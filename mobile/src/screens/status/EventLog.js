@@ -56,7 +56,7 @@ function Days({ log, member }) {
             event ? (
               <EventRow key={id} event={event} member={member} now={now} />
             ) : (
-              <UnconfirmedRows key={id} events={unconfirmed} />
+              <UnconfirmedRows key={id} events={unconfirmed} now={now} />
             ),
           )}
         </RowGroup>

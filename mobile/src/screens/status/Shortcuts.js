@@ -7,6 +7,7 @@ import { Column, Inline } from '../../components/layout/Layout';
 import { Pane } from '../../components/layout/Pane';
 import { Txt } from '../../components/content/Txt';
 import { space } from '../../theme';
+import { UpdateNow } from './UpdateNow';
 import { useSpotMaker } from './useSpotMaker';
 
 function Shortcut({ icon, label, onPress }) {
@@ -45,6 +46,7 @@ export function Shortcuts({ member, isMe }) {
           <Shortcut icon="chatbubble" label={t('status.message')} onPress={write} />
         )}
       </Inline>
+      {!isMe && <UpdateNow key={member.id} member={member} />}
       {makeSpot && (
         <Button compact kind="quiet" icon="add-circle-outline" label={t('status.makeSpot')} onPress={makeSpot} />
       )}

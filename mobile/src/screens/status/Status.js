@@ -19,6 +19,7 @@ import { CheckInButtons } from '../checkIns/CheckInButtons';
 import { OpenCheckIns } from '../checkIns/OpenCheckIns';
 import { FirstSpotBanner } from './FirstSpotBanner';
 import { MemberCard } from './MemberCard';
+import { useFreshPositions } from './useFreshPositions';
 
 function InviteButton() {
   const { t } = useTranslation();
@@ -40,6 +41,7 @@ export function Status({ navigation }) {
   const status = useStatus();
   const scrollRef = useRef(null);
   useScrollToTop(scrollRef);
+  useFreshPositions();
 
   const actions = (
     <>

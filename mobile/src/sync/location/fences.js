@@ -1,4 +1,5 @@
 import { metresBetween } from '@family/rules/location/geo';
+import { watches } from '@family/rules/location/spots';
 import pick from 'lodash/pick';
 import sortBy from 'lodash/sortBy';
 import { fetchSpots } from '../../api/sharing';
@@ -15,7 +16,7 @@ export async function refreshSpotFences() {
   const { userId } = useSession.getState();
   const key = familyKey(KEY);
   const spots = await fetchSpots();
-  const watching = spots.filter(({ watchedUserIds }) => watchedUserIds?.includes(userId) ?? true);
+  const watching = spots.filter((spot) => watches(spot, userId));
   const circles = watching.map((spot) => pick(spot, 'id', 'lat', 'lng', 'radiusM'));
   if (key === familyKey(KEY)) await writeStored(key, circles);
 }

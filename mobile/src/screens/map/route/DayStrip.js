@@ -5,12 +5,12 @@ import { Pill } from '../../../components/controls/Pill';
 import { space } from '../../../theme';
 import { formatDay, localTime } from '../../../utils/time';
 
-/** Today, then each earlier day that history still covers, as ISO dates. */
-export const DayStrip = memo(function DayStrip({ today, retentionDays, value, onChange }) {
+/** Today, then each earlier day that history still covers and the family had, as ISO dates. */
+export const DayStrip = memo(function DayStrip({ today, firstDay, retentionDays, value, onChange }) {
   const { t } = useTranslation();
   const days = Array.from({ length: retentionDays + 1 }, (_, back) =>
     localTime(today).minus({ days: back }).toISODate(),
-  );
+  ).filter((day) => day === today || day >= firstDay);
   return (
     <FlatList
       horizontal

@@ -15,7 +15,7 @@ import { dayOf } from '../../../utils/time';
 import { DayOfRoutes } from './DayOfRoutes';
 import { DayStrip } from './DayStrip';
 
-function Routes({ members, userId, retentionDays, memberId }) {
+function Routes({ members, userId, family, memberId }) {
   const { t } = useTranslation();
   const today = dayOf(useNow());
   const [date, setDate] = useState(today);
@@ -43,7 +43,13 @@ function Routes({ members, userId, retentionDays, memberId }) {
           onChange={setChosenIds}
           contentContainerStyle={{ paddingHorizontal: space.large }}
         />
-        <DayStrip today={today} retentionDays={retentionDays} value={date} onChange={setDate} />
+        <DayStrip
+          today={today}
+          firstDay={dayOf(family.createdAt ?? 0)}
+          retentionDays={family.plan.retentionDays}
+          value={date}
+          onChange={setDate}
+        />
       </DayOfRoutes>
     </Screen>
   );
@@ -57,9 +63,8 @@ export function RouteViewer({ route, navigation }) {
   useEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
 
   if (status.data && family?.plan.hasRoute) {
-    const { retentionDays } = family.plan;
     const memberId = route.params?.memberId;
-    return <Routes members={status.data.members} userId={user.id} retentionDays={retentionDays} memberId={memberId} />;
+    return <Routes members={status.data.members} userId={user.id} family={family} memberId={memberId} />;
   }
   return (
     <Screen title={t('route.title')}>

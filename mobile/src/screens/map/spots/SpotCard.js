@@ -1,3 +1,4 @@
+import { watches } from '@family/rules/location/spots';
 import { useTranslation } from 'react-i18next';
 import { useMembers } from '../../../api/status';
 import { Pane } from '../../../components/layout/Pane';
@@ -22,7 +23,7 @@ export function SpotCard({ spot, onPress }) {
   const now = useNow();
   const members = useMembers();
   const present = members.filter((member) => member.spot?.id === spot.id && presenceOf(member, now) === 'live');
-  const names = members.filter(({ id }) => spot.watchedUserIds?.includes(id)).map(({ nickname }) => nickname);
+  const names = members.filter(({ id }) => watches(spot, id)).map(({ nickname }) => nickname);
   const watched = spot.watchedUserIds ? names.join(', ') || t('spots.nobody') : t('common.everyone');
 
   return (

@@ -9,8 +9,11 @@ import { RowGroup } from '../../../components/layout/RowGroup';
 import { Slider } from '../../../components/controls/Slider';
 import { SwitchRow } from '../../../components/controls/SwitchRow';
 import { formatDistance } from '../../../utils/distance';
+import { stillMembers } from './useSpotForm';
 
 const RADIUS_STEP_M = 10;
+// The filter shows an empty list as "Everyone", and a list of no known member as none chosen.
+const NOBODY = 'nobody';
 
 export function SpotFields({ control }) {
   const { t } = useTranslation();
@@ -19,8 +22,9 @@ export function SpotFields({ control }) {
   const { field: watched, fieldState: watchedState } = useController({ control, name: 'watchedUserIds' });
   const { field: arrive } = useController({ control, name: 'notifyArrive' });
   const { field: depart } = useController({ control, name: 'notifyDepart' });
-  // Someone may leave the family while the form is open.
-  const watchedIds = (watched.value ?? []).filter((id) => members.some((member) => member.id === id));
+  const watchedIds = stillMembers(watched.value ?? [], members);
+  const watchesNobody = watched.value !== null && watchedIds.length === 0;
+  const hint = watched.value === null ? t('spots.everyoneHint') : watchesNobody && t('spots.nobodyHint');
 
   return (
     <>
@@ -34,17 +38,13 @@ export function SpotFields({ control }) {
         step={RADIUS_STEP_M}
         onChange={radius.onChange}
       />
-      <FieldFrame
-        label={t('spots.watched')}
-        error={watchedState.error?.message}
-        hint={watched.value ? undefined : t('spots.everyoneHint')}
-      >
+      <FieldFrame label={t('spots.watched')} error={watchedState.error?.message} hint={hint || undefined}>
         <MemberFilter
           wrap
           label={t('spots.watched')}
           members={members}
-          value={watchedIds}
-          onChange={(ids) => watched.onChange(ids.length > 0 ? ids : null)}
+          value={watchesNobody ? [NOBODY] : watchedIds}
+          onChange={(ids) => watched.onChange(ids.length > 0 ? stillMembers(ids, members) : null)}
         />
       </FieldFrame>
       <RowGroup title={t('spots.alertTitle')} note={t('spots.alertNote')}>

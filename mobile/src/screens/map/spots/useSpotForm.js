@@ -9,17 +9,21 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDeleteSpot, useSaveSpot } from '../../../api/spots';
+import { useMembers } from '../../../api/status';
 import { askToConfirm } from '../../../components/feedback/confirm';
 import { showFailure, showToast } from '../../../components/feedback/toast';
+import { newId } from '../../../device/ids';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { submitting } from '../../../utils/formErrors';
 import { useLimitWords } from './LimitBanner';
 
 const FIELDS = Object.keys(spotSchema.fields);
 
+/** Someone may leave the family while the form is open. */
+export const stillMembers = (ids, members) => ids.filter((id) => members.some((member) => member.id === id));
+
 function startingValues(spot, { lat, lng }) {
-  // A list is empty once all on it have left the family. The form has no "nobody", and offers everyone in its place.
-  if (spot) return { ...pick(spot, FIELDS), watchedUserIds: spot.watchedUserIds?.length ? spot.watchedUserIds : null };
+  if (spot) return pick(spot, FIELDS);
   const place = { lat: parseFloat(lat), lng: parseFloat(lng) };
   return { ...spotSchema.getDefault(), name: '', ...(isOnGlobe(place) && place) };
 }
@@ -29,6 +33,8 @@ export function useSpotForm(spot, params) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [opened] = useState(spot);
+  const [id] = useState(() => spot?.id ?? newId());
+  const members = useMembers();
   const form = useForm({ resolver: yupResolver(spotSchema), defaultValues: startingValues(opened, params) });
   const values = useWatch({ control: form.control });
   const leave = useDiscardGuard(form.formState.isDirty);
@@ -54,8 +60,9 @@ export function useSpotForm(spot, params) {
   const save = submitting(form, async (fields) => {
     // Only what was changed is sent, so that another member's edit of the rest stands.
     const changes = pickBy(fields, (value, name) => !isEqual(value, opened?.[name]));
+    changes.watchedUserIds &&= stillMembers(changes.watchedUserIds, members);
     try {
-      await saving.mutateAsync({ id: opened?.id, ...changes });
+      await saving.mutateAsync({ id, isNew: !opened, ...changes });
       leaveIfOpen();
     } catch (error) {
       if (error.code !== 'spot_limit') throw error;
