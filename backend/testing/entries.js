@@ -9,8 +9,10 @@ export const addEntry = (member, fields) => putFields(member, { id: randomUUID()
 
 export const readEntry = async (member, { id }) => (await member.ok('GET', `/entries/${id}`)).entry;
 
-export const tick = async (member, { id }, fields) =>
-  (await member.ok('PUT', `/occurrences/${id}`, { status: 'done', ...fields })).occurrence;
+export const changeDate = async (member, { id }, date, fields) =>
+  (await member.ok('PUT', `/occurrences/${id}`, { date, ...fields })).occurrence;
+
+export const tick = (member, entry, fields) => changeDate(member, entry, undefined, { status: 'done', ...fields });
 
 export const untick = (member, entry, fields) => tick(member, entry, { status: 'open', ...fields });
 

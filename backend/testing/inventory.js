@@ -14,6 +14,11 @@ export const PERSONAL_TABLES = {
   points: { endedBy: EXPIRY, isTheirs: (row, { trackId }) => row.trackId === trackId },
   spotEvents: { endedBy: EXPIRY },
   checkIns: { endedBy: EXPIRY },
+  untoldChanges: {
+    endedBy: EXPIRY,
+    fill: ({ organiser, child }) =>
+      organiser.ok('PUT', `/entries/${crypto.randomUUID()}`, { title: 'Bins', assigneeIds: [child.id] }),
+  },
   // Those who stay are told who left.
   notifications: {
     endedBy: EXPIRY,
@@ -34,7 +39,7 @@ export const PERSONAL_TABLES = {
 /** Tables of ids, times, counts and choices. They too must not name a deleted account. */
 export const OTHER_TABLES = [
   ...['families', 'purchases', 'attempts', 'pairings', 'pushTokens', 'signInLinks', 'alertChoices'],
-  ...['calendars', 'lateNotices', 'ticks', 'marks', 'pointEvents', 'pointTotals', 'badges', 'praises', 'untoldChanges'],
+  ...['calendars', 'lateNotices', 'ticks', 'marks', 'pointEvents', 'pointTotals', 'badges', 'praises'],
   ...['attachments', 'abandonedFolders', 'readMarks', 'timers', 'serverRuns'],
 ];
 

@@ -3,7 +3,7 @@ import { flag, instant, name, text, verbatim } from '../fields.js';
 import { inviteFields, profileFields } from './familySchemas.js';
 
 export const DEVICE_ISSUES = ['permission', 'foregroundOnly', 'approximate', 'servicesOff'];
-export const ALERT_TOGGLES = ['arrivals', 'departures', 'todos', 'messages', 'family', 'warnings'];
+export const ALERT_TOGGLES = ['arrivals', 'departures', 'entries', 'todos', 'messages', 'family', 'warnings'];
 
 const NOT_AN_ADDRESS = 'That does not look like an e-mail address';
 

@@ -3,6 +3,7 @@ const toStatus = () => ['Tabs', { screen: 'Status' }];
 const toMember = ({ userId }) => (userId ? ['MemberDetail', { memberId: userId }] : toInbox());
 const toEntry = ({ entryId, date }) => ['EntryDetail', { entryId, ...(date && { date }) }];
 const toThread = (data) => ['Thread', { with: data.with }];
+const toCalendar = () => ['Tabs', { screen: 'Calendar' }];
 const toLeaderboard = () => ['Leaderboard'];
 
 const USUAL = {
@@ -43,6 +44,13 @@ export const ALERT_KINDS = {
     opens: toThread,
   },
   todo: { toggle: 'todos', icon: 'checkmark-circle', quotes: 'entryId', opens: toEntry },
+  entry: {
+    toggle: 'entries',
+    icon: 'calendar',
+    quotes: 'entryId',
+    opens: toEntry,
+    types: { several: { opens: toCalendar }, timeLost: { audience: 'everyone', toggle: null } },
+  },
   badge: { audience: 'everyone', toggle: 'family', icon: 'ribbon', opens: toLeaderboard },
   family: {
     toggle: 'family',

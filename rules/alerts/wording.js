@@ -1,3 +1,5 @@
+import { ENTRY_CHANGES } from '../entries/changeWording.js';
+
 // The words of every alert, for the server's `title` and `body` and for the app. Each takes the alert's data and a
 // `voice`: the `name` of the member whom it is about, whether they are the reader (`isOwn`), and a `clock` for instants.
 
@@ -56,6 +58,7 @@ const WORDS = {
   ],
   message: ({ preview }, { name }) => [name, preview],
   todo: ({ entryTitle }, { name }) => ['To-do done', `${name} completed ${entryTitle}`],
+  entry: (data, { name, clock }) => [data.entryTitle ?? 'Calendar', ENTRY_CHANGES[data.type](name, data, clock)],
   badge: ({ type, points }, { name, isOwn }) =>
     type === 'praised'
       ? ['Praise', `${name} praised your ${points}-point badge`]
@@ -95,7 +98,7 @@ export function wordMail(data, appUrl) {
   return { subject, text: `${subject}.\n\nOpen Family Location Planner to see more and to answer:\n${appUrl}` };
 }
 
-const TYPED = { family: FAMILY, late: LATE, checkIn: CHECK_INS };
+const TYPED = { entry: ENTRY_CHANGES, family: FAMILY, late: LATE, checkIn: CHECK_INS };
 
 /** False for an alert that release 1.0 stored, whose data is too little, and for one from a newer server. */
 export const canWord = ({ kind, type, nickname }) =>

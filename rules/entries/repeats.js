@@ -13,7 +13,7 @@ export const ONLY_KEY = 'only';
 
 export const occurrenceKeyOf = (entry, date) => (isSeries(entry) ? date : ONLY_KEY);
 
-const isMoved = (exception) => Boolean(exception?.start ?? exception?.end ?? exception?.due);
+export const isMoved = (exception) => Boolean(exception?.start ?? exception?.end ?? exception?.due);
 
 function endAfter(start, usual) {
   if (!usual.start || !usual.end || isDay(start) !== isDay(usual.start)) return null;

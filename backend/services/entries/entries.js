@@ -8,6 +8,7 @@ import { findCalendar } from '../../models/entries/calendars.js';
 import { findRecord } from '../../models/entries/entries.js';
 import { inMemberTransaction } from '../transactions.js';
 import { requireMembers } from '../families/members.js';
+import { noteChange, tellOfLostTime } from './changeAlerts.js';
 import { withImageKeys } from './images.js';
 import { withPastKept } from './past.js';
 import { entryNotFound, isLiveIn, markDeleted, requireRecord, timeOfChange } from './records.js';
@@ -41,6 +42,7 @@ export async function withChanges(transaction, record, { changedAt, fromDate, se
     refuseFault(findRuleFault({ ...record.entry, ...changes }, { mayOverlap: true }));
   }
   const entry = await withPastKept(transaction, record.entry, changes, fromDate);
+  if (merged.loserId) await tellOfLostTime(transaction, entry, merged.loserId);
   return withImageKeys(transaction, { ...record, entry, history: merged.history }, imageKeys);
 }
 
@@ -68,6 +70,7 @@ export const readEntry = async ({ db }, user, id) => (await requireRecord(db.rea
 export const removeEntry = (context, user, id) =>
   inMemberTransaction(context, user, async (transaction) => {
     const record = await requireRecord(transaction.tx, transaction.family.id, id);
+    await noteChange(transaction, record.entry, null);
     await markDeleted(transaction, [record]);
     return record.entry;
   });

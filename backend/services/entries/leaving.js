@@ -9,6 +9,7 @@ import {
   listRecordsCreatedBy,
   listRecordsMentioning,
 } from '../../models/entries/entries.js';
+import { deleteUntoldChangesOf } from '../../models/entries/untoldChanges.js';
 import { deleteMediaOf, listImageAttachmentsOf } from '../../models/media/media.js';
 import { eraseAlertsQuoting } from '../alerts/inbox.js';
 import { withFamily } from '../transactions.js';
@@ -36,6 +37,7 @@ function withoutAssignee({ entry, history, ...record }, userId) {
 /** Takes the member off the family's entries. Their points and badges go with them. */
 export async function memberLeft(transaction, member, { isLast }) {
   if (isLast) return abandonFolder(transaction);
+  await deleteUntoldChangesOf(transaction.tx, member.id);
   const records = await listRecordsMentioning(transaction.tx, transaction.family.id, member.id);
   await publish(
     transaction,

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { addEntry, filesOf, readEntry, uploadImage } from '../../testing/entries.js';
+import { addEntry, filesOf, putFields, readEntry, tick, uploadImage } from '../../testing/entries.js';
 import { startTestApp } from '../../testing/testApp.js';
 
 const server = await startTestApp();
@@ -39,4 +39,24 @@ test("the last one out takes the family's files", async () => {
   await addEntry(ann, { imageKeys: [await uploadImage(ann)] });
   await ann.ok('DELETE', `/members/${ann.id}`);
   assert.deepEqual(await files(ann), []);
+});
+
+for (const hasLeft of [false, true]) {
+  test(`entries for anyone outlive their author's account ${hasLeft ? 'after' : 'without'} leaving`, async () => {
+    const [ann, bob] = await server.family('Ann', 'Bob');
+    const [forAnyone, adopted] = [await addEntry(bob, { assigneeIds: [] }), await addEntry(bob)];
+    if (hasLeft) await bob.ok('DELETE', `/members/${bob.id}`);
+    await putFields(ann, adopted, hasLeft ? { note: 'Still needed' } : { assigneeIds: [] });
+    await bob.ok('DELETE', '/me');
+    for (const entry of [forAnyone, adopted]) assert.equal((await readEntry(ann, entry)).createdBy, null);
+  });
+}
+
+test('no inbox names an entry that went with an account', async () => {
+  const [ann, bob, cat] = await server.family('Ann', 'Bob', 'Cat');
+  await tick(ann, await addEntry(bob, { title: 'Therapy' }));
+  const isNamed = async () => JSON.stringify(await cat.ok('GET', '/notifications')).includes('Therapy');
+  assert.equal(await isNamed(), true);
+  await bob.ok('DELETE', '/me');
+  assert.equal(await isNamed(), false);
 });

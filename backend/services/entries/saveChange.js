@@ -1,5 +1,6 @@
 import isEqual from 'lodash/isEqual.js';
 import { conflict } from '../../errors.js';
+import { noteChange } from './changeAlerts.js';
 import { publish } from './records.js';
 
 const REMEMBERED_CHANGE_IDS = 20;
@@ -23,5 +24,6 @@ export async function saveChange(transaction, stored, record, changeId) {
   const { isLeftBehind: _, ...history } = record.history;
   const changeIds = [...history.changeIds, changeId].filter(Boolean).slice(-REMEMBERED_CHANGE_IDS);
   await publish(transaction, [{ ...record, history: { ...history, changeIds } }], { addedEntries: stored ? 0 : 1 });
+  await noteChange(transaction, stored?.entry ?? null, record.entry);
   return record.entry;
 }

@@ -1,4 +1,5 @@
 import { repeatCallForHelp } from '../checkIns/repeating.js';
+import { tellOfChanges } from '../entries/changeAlerts.js';
 import { settleSilence } from '../location/settling.js';
 import { releaseScheduled } from '../messages/release.js';
 import { WARNING_TIMERS } from '../warnings/timers.js';
@@ -11,6 +12,7 @@ import { WARNING_TIMERS } from '../warnings/timers.js';
  * time out afresh. `isFixed` is for a time that a person chose, which stands whatever the clock said.
  */
 export const TIMER_KINDS = {
+  entryChanges: { run: tellOfChanges },
   settle: { run: settleSilence },
   message: { run: releaseScheduled, isFixed: true },
   ...WARNING_TIMERS,

@@ -5,6 +5,7 @@ import { onForeground } from '../device/appState';
 import { startPeriodicCheck } from '../device/background';
 import { isInFamily, onFamilyChange, useSession } from '../stores/session';
 import { loadDrafts } from '../sync/drafts';
+import { keepRemindersCurrent } from '../sync/entries/reminders';
 import { captureWhileOpen } from '../sync/location/foreground';
 import { stopAll } from '../utils/listeners';
 import { logFailure } from '../utils/logFailure';
@@ -14,7 +15,7 @@ import { startApp } from './start';
 // Each part is started in order for a member of a family, and may return a function that stops it.
 
 /** For as long as the app's code runs, screen or none. */
-const LIVE_PARTS = [watchMe, stayInSync];
+const LIVE_PARTS = [watchMe, stayInSync, keepRemindersCurrent];
 
 /** Only while there is a screen. */
 const SCREEN_PARTS = [

@@ -5,7 +5,7 @@ import { refreshMe } from '../api/me';
 import { defineBackgroundTasks, stopPeriodicCheck } from '../device/background';
 import { isInFamily } from '../stores/session';
 import { serverNow } from '../sync/clock';
-import { refreshEntryAlerts } from '../sync/entries/alerts';
+import { refreshReminders } from '../sync/entries/reminders';
 import { armCapture, rearmCapture, refreshFences } from '../sync/location/arming';
 import { readCaptureState } from '../sync/location/captureState';
 import { isSharingHere } from '../sync/location/choice';
@@ -47,7 +47,7 @@ const CHECKS = [
   refreshMe,
   collectAlerts,
   clearReadFromTray,
-  refreshEntryAlerts,
+  refreshReminders,
   refreshFences,
   nudgeQueue,
   reviveCapture,

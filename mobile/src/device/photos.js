@@ -1,5 +1,10 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
 import { logFailure } from '../utils/logFailure';
 
 const LONGEST_SIDE = 2048;
@@ -66,3 +71,6 @@ export async function photoFromCamera() {
   if (!(await requestCameraPermissionsAsync()).granted) return null;
   return prepare(await launchCameraAsync({ mediaTypes: ['images'] }), 1);
 }
+
+/** As `choosePhotos`, for what was taken or chosen while Android had killed the app behind the camera or the picker. */
+export const recoverPhotos = async (room) => prepare((await getPendingResultAsync()) ?? {}, room);

@@ -5,10 +5,10 @@ import { askToConfirm } from '../stores/question';
 import { useUnloadWarning } from './useUnloadWarning';
 
 /**
- * Asks before unsaved work is left behind.
+ * Asks before unsaved work is left behind, and calls `onDiscard` if it is.
  * Returns `leave(go?)` for after a save: it goes back, or runs `go`, without asking.
  */
-export function useDiscardGuard(hasUnsavedWork) {
+export function useDiscardGuard(hasUnsavedWork, onDiscard) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isSettled = useRef(false);
@@ -23,7 +23,11 @@ export function useDiscardGuard(hasUnsavedWork) {
     });
 
   usePreventRemove(hasUnsavedWork, async ({ data }) => {
-    if (isSettled.current || (await askToDiscard())) navigation.dispatch(data.action);
+    if (!isSettled.current) {
+      if (!(await askToDiscard())) return;
+      onDiscard?.();
+    }
+    navigation.dispatch(data.action);
   });
   useUnloadWarning(hasUnsavedWork);
 

@@ -1,7 +1,7 @@
 import { daysBetween } from '@family/rules/time/days';
 import { MINUTE } from '@family/rules/time/durations';
 import { t } from '../../i18n';
-import { allDayAlertTime } from '../../sync/entries/alerts';
+import { allDayReminderTime } from '../../sync/entries/reminders';
 import { joinFacts } from '../../utils/joinFacts';
 import { dayOf, formatClock, formatDay, formatMoment, formatSpan } from '../../utils/time';
 
@@ -39,12 +39,12 @@ export function describeTick({ doneBy, doneAt }, members, now) {
   return doer ? t('entries.tick.by', { name: doer.nickname, time }) : t('entries.tick.byUnknown', { time });
 }
 
-export function describeAlert({ alertMinutes, allDay }) {
-  if (alertMinutes === null) return t('entries.alert.none');
+export function describeReminder({ alertMinutes, allDay }) {
+  if (alertMinutes === null) return t('entries.reminder.none');
   const span = formatSpan(alertMinutes * MINUTE);
-  if (!allDay) return alertMinutes === 0 ? t('entries.alert.atTime') : t('entries.alert.before', { span });
-  const time = formatClock(allDayAlertTime(0) - alertMinutes * MINUTE);
-  const days = daysBetween(dayOf(allDayAlertTime(0) - alertMinutes * MINUTE), dayOf(0));
-  if (days === 0) return t('entries.alert.thatMorning', { time });
-  return t('entries.alert.beforeMorning', { span: t('common.time.days', { count: days }), time });
+  if (!allDay) return alertMinutes === 0 ? t('entries.reminder.atTime') : t('entries.reminder.before', { span });
+  const time = formatClock(allDayReminderTime(0) - alertMinutes * MINUTE);
+  const days = daysBetween(dayOf(allDayReminderTime(0) - alertMinutes * MINUTE), dayOf(0));
+  if (days === 0) return t('entries.reminder.thatMorning', { time });
+  return t('entries.reminder.beforeMorning', { span: t('common.time.days', { count: days }), time });
 }

@@ -35,6 +35,7 @@ export const alerts = {
     note: 'These apply to all your devices. A call for help always sounds.',
     arrivals: { title: 'Arrivals', detail: 'Someone reaches a spot' },
     departures: { title: 'Departures', detail: 'Someone leaves a spot' },
+    entries: { title: 'Changes to your plans', detail: 'Someone gives you one, or moves or cancels it' },
     todos: { title: 'To-dos', detail: 'Someone completes one' },
     messages: { title: 'Messages', detail: 'Text and voice' },
     family: { title: 'Family news', detail: 'Members joining and leaving, badges and praise' },

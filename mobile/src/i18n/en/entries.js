@@ -23,7 +23,7 @@ export const entries = {
     range: '{{from}} – {{to}}',
     dayOfSpan: 'Day {{day}} of {{days}}',
   },
-  alert: {
+  reminder: {
     none: 'No alert',
     atTime: 'At the time',
     before: '{{span}} before',

@@ -16,6 +16,7 @@ import { useOthersWithPhones } from './useCrossings';
 const ICONS = {
   arrivals: 'enter',
   departures: 'exit',
+  entries: 'calendar',
   todos: 'checkmark-circle',
   messages: 'chatbubble',
   family: 'people',

@@ -1,7 +1,6 @@
 import { Calendar } from './calendar/Calendar';
 import { EntryDetail } from './detail/EntryDetail';
 import { EntryEditor } from './editor/EntryEditor';
-import { EntryAlerts } from './EntryAlerts';
 import { Todos } from './todos/Todos';
 
 export const area = {
@@ -13,5 +12,4 @@ export const area = {
     { name: 'EntryDetail', component: EntryDetail, path: 'entries/:entryId' },
     { name: 'EntryEditor', component: EntryEditor, path: 'entry-editor' },
   ],
-  Runtime: EntryAlerts,
 };

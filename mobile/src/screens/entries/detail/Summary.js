@@ -6,7 +6,7 @@ import { useMembers } from '../../../api/status';
 import { Pane } from '../../../components/layout/Pane';
 import { ColorBar } from '../../../components/entries/ColorBar';
 import { StateTags } from '../../../components/entries/StateTags';
-import { describeAlert, describeTick, describeWhen } from '../../../components/entries/wording';
+import { describeReminder, describeTick, describeWhen } from '../../../components/entries/wording';
 import { IconLine } from '../../../components/content/IconLine';
 import { Column, Inline } from '../../../components/layout/Layout';
 import { Txt } from '../../../components/content/Txt';
@@ -23,7 +23,7 @@ export function Summary({ occurrence, assignees, now }) {
   const canBeOnTime = status === 'open' && now <= (deadlineOf(occurrence) ?? -Infinity);
   const facts = Object.entries({
     repeat: entry.repeat !== 'none' && t(`entries.repeats.${entry.repeat}`),
-    'alarm-outline': entry.alertMinutes !== null && !isUndated && describeAlert(entry),
+    'alarm-outline': entry.alertMinutes !== null && !isUndated && describeReminder(entry),
     'star-outline':
       entry.type === 'todo' && (canBeOnTime ? t('entries.detail.bonus', { points, bonus: ON_TIME_BONUS }) : points),
     'megaphone-outline': entry.lateAlert && hasAttendance(entry) && t('entries.detail.lateAlert'),

@@ -5,7 +5,7 @@ import sortBy from 'lodash/sortBy';
 import union from 'lodash/union';
 import { useTranslation } from 'react-i18next';
 import { useMembers } from '../../../api/status';
-import { describeAlert } from '../../../components/entries/wording';
+import { describeReminder } from '../../../components/entries/wording';
 import { FieldFrame } from '../../../components/forms/FieldFrame';
 import { Inline } from '../../../components/layout/Layout';
 import { MemberFilter } from '../../../components/members/MemberFilter';
@@ -90,7 +90,7 @@ export function RepeatAndAlertFields({ isSeries }) {
           label={t('entries.editor.alert')}
           options={sortBy(offsets, (value) => value ?? -1).map((value) => ({
             value,
-            label: describeAlert({ alertMinutes: value, allDay }),
+            label: describeReminder({ alertMinutes: value, allDay }),
           }))}
           value={draft.alertMinutes}
           onChange={(alertMinutes) => change({ alertMinutes })}

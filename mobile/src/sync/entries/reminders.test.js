@@ -3,7 +3,7 @@ import { HOUR, MINUTE } from '@family/rules/time/durations';
 import { loadEntries, restart } from '../../../testing/entries';
 import { setUpHousehold } from '../../../testing/household';
 
-const home = setUpHousehold(() => ({ ...loadEntries(), ...require('./alerts') }));
+const home = setUpHousehold(() => ({ ...loadEntries(), ...require('./reminders') }));
 
 const pendingTitles = (phone) => [...phone.parts.notifications.scheduled.values()].map(({ content }) => content.title);
 
@@ -14,33 +14,33 @@ async function planForKid(title) {
   return id;
 }
 
-test('with no screen open, alerts follow what others plan and delete, and outlast a check with no network', async () => {
+test('with no screen open, reminders follow what others plan and delete, and outlast a check with no network', async () => {
   const phone = await home.phoneOf(home.kid);
   const swim = await planForKid('Swim');
-  await phone.app.refreshEntryAlerts();
+  await phone.app.refreshReminders();
   expect(pendingTitles(phone)).toEqual(['Swim']);
 
   await planForKid('Judo');
   await home.mum.api.delete(`/entries/${swim}`);
   phone.setSignal(false);
   await restart(phone);
-  await phone.app.refreshEntryAlerts();
+  await phone.app.refreshReminders();
   expect(pendingTitles(phone)).toEqual(['Swim']);
 
   phone.setSignal(true);
-  await phone.app.refreshEntryAlerts();
+  await phone.app.refreshReminders();
   expect(pendingTitles(phone)).toEqual(['Judo']);
 });
 
-test('an alert that the system is late with is kept, but not one whose plan was brought forward', async () => {
+test('a reminder that the system is late with is kept, but not one whose plan was brought forward', async () => {
   const phone = await home.phoneOf(home.kid);
   const swim = await planForKid('Swim');
-  await phone.app.refreshEntryAlerts();
+  await phone.app.refreshReminders();
   await home.time.pass(4 * HOUR + 40 * MINUTE);
-  await phone.app.refreshEntryAlerts();
+  await phone.app.refreshReminders();
   expect(pendingTitles(phone)).toEqual(['Swim']);
 
   await home.mum.api.put(`/entries/${swim}`, { start: new Date(home.time.now()).toISOString() });
-  await phone.app.refreshEntryAlerts();
+  await phone.app.refreshReminders();
   expect(pendingTitles(phone)).toEqual([]);
 });
