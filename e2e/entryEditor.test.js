@@ -39,7 +39,7 @@ test('every field of a plan reaches the server', async (t) => {
   await tap(page, 'Tell the family if late', 'switch');
   await fill(page, 'Note', 'Bring <b>goggles</b>');
   await choose(page, 'Repeat', 'Every week');
-  await choose(page, 'Alert', '30 min before');
+  await choose(page, 'Reminder', '30 min before');
   await assertAccessible(page);
   await tap(page, 'Save');
 

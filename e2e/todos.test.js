@@ -110,7 +110,7 @@ test("Member Detail lists that member's week, and adds to it", async (t) => {
   await rowOf(page, 'Sleepover').getByText('Kid').waitFor();
 });
 
-test("an entry's alert shows on its assignee's open page, and opens the entry", async (t) => {
+test("an entry's reminder shows on its assignee's open page, and opens the entry", async (t) => {
   const [mum, kid] = await server.family('Mum', 'Kid');
   const due = march(12, '18:00');
   await addEntry(mum, {

@@ -25,6 +25,13 @@ export function pickFile({ app: { fileSystem } }, bytes = JPEG) {
   return file.uri;
 }
 
+/** Adds a picked file to an entry, as the editor does, and gives its key. */
+export async function addPhoto(phone, entryId, uri = pickFile(phone)) {
+  const key = await phone.app.keepUpload(uri);
+  await phone.app.addImage(entryId, key);
+  return key;
+}
+
 export const filesIn = (phone, folder) =>
   [...phone.parts.files.files.keys()].filter((uri) => uri.startsWith(`file:///app/${folder}`));
 

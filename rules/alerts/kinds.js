@@ -20,6 +20,8 @@ const USUAL = {
   place: 'member',
   // The field of its data that holds the id of the entry, message or check-in whose words it repeats.
   quotes: null,
+  // Whether a phone that receives it fetches the entries, so that its reminders follow with the app closed.
+  changesReminders: false,
   // Gives the arguments for the app's `navigate`.
   opens: toInbox,
 };
@@ -43,10 +45,11 @@ export const ALERT_KINDS = {
     quotes: 'messageId',
     opens: toThread,
   },
-  todo: { toggle: 'todos', icon: 'checkmark-circle', quotes: 'entryId', opens: toEntry },
+  todo: { toggle: 'todos', icon: 'checkmark-circle', quotes: 'entryId', changesReminders: true, opens: toEntry },
   entry: {
     toggle: 'entries',
     icon: 'calendar',
+    changesReminders: true,
     quotes: 'entryId',
     opens: toEntry,
     types: { several: { opens: toCalendar }, timeLost: { audience: 'everyone', toggle: null } },

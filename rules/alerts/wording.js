@@ -58,7 +58,7 @@ const WORDS = {
   ],
   message: ({ preview }, { name }) => [name, preview],
   todo: ({ entryTitle }, { name }) => ['To-do done', `${name} completed ${entryTitle}`],
-  entry: (data, { name, clock }) => [data.entryTitle ?? 'Calendar', ENTRY_CHANGES[data.type](name, data, clock)],
+  entry: (data, voice) => [data.entryTitle ?? 'Calendar', ENTRY_CHANGES[data.type](voice.name, data, voice)],
   badge: ({ type, points }, { name, isOwn }) =>
     type === 'praised'
       ? ['Praise', `${name} praised your ${points}-point badge`]

@@ -22,7 +22,12 @@ function toRow({ key, at, aboutUserId, outcome, data: given }, reader, members, 
   const { urgency, quotes } = kindOf(given);
   const nickname = members.find(({ id }) => id === given.userId)?.nickname ?? null;
   const data = { nickname, ...given, silent: outcome === 'silent' };
-  const voice = { name: data.nickname, isOwn: data.userId === reader.id, clock: clockIn(reader.timeZone) };
+  const voice = {
+    name: data.nickname,
+    isOwn: data.userId === reader.id,
+    clock: clockIn(reader.timeZone),
+    omitsDay: true,
+  };
   return {
     ...wordAlert(data, voice),
     ...{ userId: reader.id, aboutUserId: aboutUserId ?? data.userId, data },

@@ -60,6 +60,7 @@ function dataOf({ entryId, changedBy }, { type, occurrences, isWhole }) {
   return {
     ...{ kind: 'entry', type, userId: changedBy, entryId, entryTitle: entry.title },
     ...{ date, day, startsAt: entry.allDay ? null : (start ?? due), count: occurrences.length, isWhole },
+    placeName: entry.place?.name,
   };
 }
 

@@ -61,7 +61,10 @@ test('each change to a repeat is told as what it is', async () => {
   const skip = (fields) => ann.ok('PUT', `/entries/${entry.id}/skips`, { from: second, to: third, ...fields });
   const steps = [
     [() => putFields(ann, entry, { assigneeIds: [bob.id] }), /^Ann gave you Judo$/],
-    [() => changeDate(ann, entry, first, { start: `${first}T18:00+09:00` }), /^Ann moved Judo. It is now .+ 18:00$/],
+    [
+      () => changeDate(ann, entry, first, { start: `${first}T18:00+09:00` }),
+      /^Ann moved Judo to \w{3} \d+ \w{3} 18:00$/,
+    ],
     [() => skip(), /^Ann cancelled Judo on 2 dates from \w{3} \d+ \w{3}$/],
     [() => skip({ isSkipped: false }), /^Ann restored Judo on 2 dates/],
     [() => changeDate(cat, entry, second, { assigneeIds: [cat.id] }), /^Cat took you off Judo on \w{3} \d+ \w{3}$/],

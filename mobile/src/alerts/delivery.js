@@ -1,3 +1,4 @@
+import { kindOf } from '@family/rules/alerts/kinds';
 import groupBy from 'lodash/groupBy';
 import partition from 'lodash/partition';
 import takeWhile from 'lodash/takeWhile';
@@ -5,6 +6,7 @@ import { acknowledgeAlerts, fetchUnacknowledged } from '../api/notifications';
 import { readStored, writeStored } from '../device/storage';
 import { exclusively } from '../device/tabs';
 import { familyKey, familyScope, isInFamily } from '../stores/session';
+import { refreshReminders } from '../sync/entries/reminders';
 import { noteCheck } from './lastCheck';
 import { placeOf, showInTray } from './tray';
 
@@ -45,6 +47,7 @@ function showOnce(alerts) {
 export async function deliverUnacknowledged(alerts) {
   const seen = alerts.length > 0 ? await showOnce(alerts) : [];
   await noteCheck();
+  if (alerts.some(({ data }) => kindOf(data).changesReminders)) await refreshReminders();
   if (seen.length === 0) return;
   await acknowledgeAlerts(seen.at(-1).id);
   if (seen.length === LIST_SIZE) await collectAlerts();

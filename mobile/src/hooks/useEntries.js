@@ -4,7 +4,7 @@ import uniqBy from 'lodash/uniqBy';
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { refreshEntries } from '../sync/entries';
 import { ADD_IMAGE } from '../sync/entries/kinds';
-import { findOccurrence, occurrencesIn, todosIn } from '../sync/entries/occurrences';
+import { calendarIn, findOccurrence, occurrencesIn, todosIn } from '../sync/entries/occurrences';
 import { useReplica } from '../sync/entries/replica';
 import { getView, onEntriesChange } from '../sync/entries/view';
 import { useOperations } from '../sync/queue';
@@ -34,7 +34,8 @@ function shared(derive) {
   };
 }
 
-const [sharedOccurrence, sharedOccurrences, sharedTodos] = [findOccurrence, occurrencesIn, todosIn].map(shared);
+const [sharedOccurrence, sharedOccurrences] = [findOccurrence, occurrencesIn].map(shared);
+const [sharedCalendar, sharedTodos] = [calendarIn, todosIn].map(shared);
 
 /** For `QueryState`: `data` is set once the calendar has come from the phone's disk or from the server. */
 export function useEntriesQuery() {
@@ -46,6 +47,8 @@ export function useEntriesQuery() {
   return { data: isReady || undefined, isPending: !isReady && !isError, isError, error, refetch: refreshEntries };
 }
 
+export const useEntriesById = () => useView().entries;
+
 export const useEntry = (id) => useSyncExternalStore(onEntriesChange, () => getView().entries.get(id));
 
 /** With no `date`, the next occurrence or the only one. */
@@ -53,6 +56,9 @@ export const useOccurrence = (entryId, date) => sharedOccurrence(useView(), useQ
 
 /** Plans and dated to-dos that touch these days on this phone, in order. */
 export const useOccurrences = (fromDay, toDay) => sharedOccurrences(useView(), useQuarterHour(), fromDay, toDay);
+
+/** The same, with the skipped ones. */
+export const useCalendar = (fromDay, toDay) => sharedCalendar(useView(), useQuarterHour(), fromDay, toDay);
 
 /** `{today, upcoming, done}` */
 export const useTodos = () => sharedTodos(useView(), useQuarterHour());

@@ -18,5 +18,13 @@ export const requestCameraPermissionsAsync = native(() => {
 
 export const launchCameraAsync = native(() => {
   if (!picker.isCameraGranted) throw new Error('Missing camera or camera roll permission');
-  return result(picker.chosen);
+  // A test that sets `onCamera` can kill the app behind it.
+  return picker.onCamera?.() ?? result(picker.chosen);
+});
+
+// Android hands what was picked while the app was dead to its next run, once.
+export const getPendingResultAsync = native(() => {
+  const { pending } = picker;
+  picker.pending = null;
+  return pending ? result(pending) : null;
 });

@@ -62,7 +62,7 @@ function AttendanceTags({ assignees, place, now }) {
 export function AssigneeTags({ occurrence, assignees, now }) {
   const { t } = useTranslation();
   if (assignees.length === 0) return <Pill icon="people-outline" label={t('entries.anyone')} />;
-  if (isAttendanceShown(occurrence, now))
+  if (!occurrence.isSkipped && isAttendanceShown(occurrence, now))
     return <AttendanceTags assignees={assignees} place={occurrence.entry.place} now={now} />;
   if (assignees.length > MOST_NAMED) return <Characters members={assignees} />;
   return assignees.map((member) => <NameTag key={member.id} member={member} />);

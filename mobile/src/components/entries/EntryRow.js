@@ -14,6 +14,7 @@ import { Txt } from '../content/Txt';
 import { assigneesOf } from './assignees';
 import { AssigneeTags } from './AssigneeTags';
 import { ColorBar } from './ColorBar';
+import { describeInterval } from './repeatWording';
 import { RetryChip } from './RetryChip';
 import { StateTags } from './StateTags';
 import { Thumbnail } from './Thumbnail';
@@ -30,7 +31,7 @@ function factsOf(occurrence, { day, now, members }) {
   return joinFacts(
     day ? describeTimeOn(day, occurrence) : describeWhen(occurrence, now),
     entry.type === 'todo' && entry.points > 0 && t('entries.points', { count: entry.points }),
-    entry.repeat !== 'none' && t(`entries.repeats.${entry.repeat}`),
+    describeInterval(entry),
   );
 }
 
@@ -66,33 +67,35 @@ export const EntryRow = memo(function EntryRow({ occurrence, day, now, style }) 
   const members = useMembers();
   const { entry, entryId, date } = occurrence;
   const assignees = assigneesOf(entry, members);
-  const isTodo = entry.type === 'todo';
+  const hasBox = entry.type === 'todo' && occurrence.status !== 'skipped';
   const isDone = occurrence.status === 'done';
+  const isSkipped = occurrence.status === 'skipped';
 
   return (
     <Pane padded={false} role="group" aria-label={entry.title} style={[{ flexDirection: 'row' }, style]}>
-      <ColorBar members={assignees} style={{ width: 6 }} />
-      {isTodo && (
+      <ColorBar members={assignees} style={{ width: 6, opacity: isSkipped ? 0.35 : 1 }} />
+      {hasBox && (
         <TickBox
           label={entry.title}
           color={assignees[0]?.color}
           checked={isDone}
-          onPress={() => toggleTodo(occurrence, { offersUndo: true })}
+          isDimmed={!isDone && occurrence.isTooEarly}
+          onPress={() => toggleTodo(occurrence, { members, offersUndo: true })}
           style={{ width: 50 }}
         />
       )}
       <View style={{ flex: 1 }}>
         <Tappable
           onPress={() => navigation.navigate('EntryDetail', { entryId, date })}
-          style={[BODY, isTodo && { paddingLeft: 0 }]}
+          style={[BODY, hasBox && { paddingLeft: 0 }]}
         >
           <Inline $gap={space.medium} style={{ alignItems: 'flex-start' }}>
             <Column $grow $gap={2}>
               <Txt
                 variant="strong"
                 numberOfLines={2}
-                tone={isDone ? 'soft' : undefined}
-                style={isDone && { textDecorationLine: 'line-through' }}
+                tone={isDone || isSkipped ? 'soft' : undefined}
+                style={(isDone || isSkipped) && { textDecorationLine: 'line-through' }}
               >
                 {entry.title}
               </Txt>
@@ -110,7 +113,7 @@ export const EntryRow = memo(function EntryRow({ occurrence, day, now, style }) 
         </Tappable>
         <RetryChip
           entry={entry}
-          style={{ marginTop: -space.small, marginBottom: space.xsmall, marginLeft: isTodo ? 0 : space.medium }}
+          style={{ marginTop: -space.small, marginBottom: space.xsmall, marginLeft: hasBox ? 0 : space.medium }}
         />
       </View>
     </Pane>

@@ -53,6 +53,11 @@ export function MemberEntries({ member }) {
         label={t('entries.member.add')}
         onPress={() => navigation.navigate('EntryEditor', { memberId: member.id })}
       />
+      <Button
+        kind="link"
+        label={t('entries.member.skip')}
+        onPress={() => navigation.navigate('SkipRange', { memberId: member.id })}
+      />
     </Column>
   );
 }

@@ -16,11 +16,11 @@ const Box = styled.View(({ $shades, $checked }) => ({
 
 const TAP_AREA = { minWidth: TARGET, minHeight: TARGET, alignItems: 'center', justifyContent: 'center' };
 
-export function TickBox({ label, color, checked, onPress, style }) {
+export function TickBox({ label, color, checked, isDimmed, onPress, style }) {
   const shades = useTheme().memberShades(color);
   return (
     <Tappable role="checkbox" aria-label={label} aria-checked={checked} onPress={onPress} style={[TAP_AREA, style]}>
-      <Box $shades={shades} $checked={checked}>
+      <Box $shades={shades} $checked={checked} style={isDimmed && { opacity: 0.4 }}>
         {checked && <Icon name="checkmark" size={18} color={shades.onFill} />}
       </Box>
     </Tappable>

@@ -39,6 +39,9 @@ export function describeTick({ doneBy, doneAt }, members, now) {
   return doer ? t('entries.tick.by', { name: doer.nickname, time }) : t('entries.tick.byUnknown', { time });
 }
 
+export const describeGrace = (minutes) =>
+  minutes === 0 ? t('entries.grace.none') : t('entries.grace.after', { span: formatSpan(minutes * MINUTE) });
+
 export function describeReminder({ alertMinutes, allDay }) {
   if (alertMinutes === null) return t('entries.reminder.none');
   const span = formatSpan(alertMinutes * MINUTE);

@@ -9,6 +9,7 @@ import { describeImage, photoAsset } from '../../../testing/photos';
 import { startServer } from '../../../testing/server';
 import { tapNotification } from '../../../testing/system';
 import { t } from '../../i18n';
+import { forgetDrafts } from '../../sync/drafts';
 import { formatClock, localTime } from '../../utils/time';
 import { controlTime } from '../../../testing/time';
 
@@ -40,7 +41,7 @@ afterAll(() => {
 const tap = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
 const put = async (fields, id = randomUUID()) => (await kid.api.put(`/entries/${id}`, fields)).data.entry;
 
-const pendingAlerts = () =>
+const pendingReminders = () =>
   [...phone.parts.notifications.scheduled.values()]
     .map(({ content, trigger }) => ({ ...content, at: Math.round(trigger.date / MINUTE) * MINUTE }))
     .sort((a, b) => a.at - b.at);
@@ -65,7 +66,7 @@ async function pickChoice(label, text) {
   else fireEvent(picker, 'select', { nativeEvent: { position } });
 }
 
-test("a plan made with the phone's own pickers and camera reaches the server, and its alert is set", async () => {
+test("a plan made with the phone's own pickers and camera reaches the server, and its reminder is set", async () => {
   render(<App />);
   await tap('Calendar', 'tab');
   await tap('Add a plan');
@@ -73,7 +74,7 @@ test("a plan made with the phone's own pickers and camera reaches the server, an
   // Each dialog answers with a whole instant, of which only its own half counts.
   await pickMoment('Starts: date', '2031-06-20T03:00');
   await pickMoment('Starts: time', '2031-06-12T13:45');
-  await pickChoice('Alert', '1 h before');
+  await pickChoice('Reminder', '1 h before');
 
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   Object.assign(phone.parts.imagePicker, { allowsCamera: false, chosen: [await photoAsset(3072, 1536)] });
@@ -94,7 +95,7 @@ test("a plan made with the phone's own pickers and camera reaches the server, an
   expect(entry).toMatchObject({ start: instant('2031-06-20T13:45'), end: instant('2031-06-20T14:45') });
   const image = await kid.api.get(`/media/${entry.imageKeys[0]}`, { responseType: 'arraybuffer' });
   expect(await describeImage(image.data)).toBe('jpeg 2048x1024');
-  await waitFor(() => expect(pendingAlerts()).toMatchObject([{ title: 'Sports day', at: at('2031-06-20T12:45') }]));
+  await waitFor(() => expect(pendingReminders()).toMatchObject([{ title: 'Sports day', at: at('2031-06-20T12:45') }]));
 
   await tap(/20.*1 entry/, 'radio');
   fireEvent.press(await screen.findByText('Sports day'));
@@ -108,7 +109,7 @@ test("a plan made with the phone's own pickers and camera reaches the server, an
   await tap('Close');
 });
 
-test("alerts are only for one's own entries, and follow edits, ticks and deletes made elsewhere", async () => {
+test("reminders are only for one's own entries, and follow edits, ticks and deletes made elsewhere", async () => {
   const mine = { assigneeIds: [mum.id], alertMinutes: 30 };
   const place = { name: 'Pool', lat: 35, lng: 135 };
   const swim = await put({ ...mine, type: 'plan', title: 'Swim', start: instant('2031-06-13T16:00'), place });
@@ -119,7 +120,7 @@ test("alerts are only for one's own entries, and follow edits, ticks and deletes
   render(<App />);
 
   await waitFor(() =>
-    expect(pendingAlerts()).toMatchObject([
+    expect(pendingReminders()).toMatchObject([
       { title: 'Swim', body: `Starts ${formatClock(swim.start)} · Pool`, at: at('2031-06-13T15:30') },
       { title: 'Bins', body: `Due Tomorrow ${formatClock(bins.due)}`, at: at('2031-06-13T23:45') },
       { title: 'Birthday', body: 'Starts Tomorrow', at: at('2031-06-15T09:00') },
@@ -128,26 +129,58 @@ test("alerts are only for one's own entries, and follow edits, ticks and deletes
 
   await put({ alertMinutes: 60 }, swim.id);
   await kid.api.put(`/occurrences/${bins.id}`, { status: 'done' });
-  await waitFor(() => expect(pendingAlerts()).toMatchObject([{ at: at('2031-06-13T15:00') }, { title: 'Birthday' }]));
+  await waitFor(() =>
+    expect(pendingReminders()).toMatchObject([{ at: at('2031-06-13T15:00') }, { title: 'Birthday' }]),
+  );
 
-  await act(async () => tapNotification(phone, pendingAlerts()[0]));
+  await act(async () => tapNotification(phone, pendingReminders()[0]));
   await screen.findByText('1 h before');
   await kid.api.delete(`/entries/${swim.id}`);
-  await waitFor(() => expect(pendingAlerts()).toMatchObject([{ title: 'Birthday' }]));
+  await waitFor(() => expect(pendingReminders()).toMatchObject([{ title: 'Birthday' }]));
 
   await act(() => phone.app.endSession());
-  await waitFor(() => expect(pendingAlerts()).toEqual([]));
+  await waitFor(() => expect(pendingReminders()).toEqual([]));
 });
 
-test("the soonest 60 alerts are set by the phone's own clock, and topped up when the app is opened", async () => {
+test("the soonest 60 reminders are set by the phone's own clock, and topped up when the app is opened", async () => {
   time.setPhoneClockOutBy(10 * MINUTE);
   const daily = { assigneeIds: [mum.id], alertMinutes: 0, repeat: 'daily', timeZone: localTime(0).zoneName };
   await put({ ...daily, type: 'todo', title: 'Pills', due: instant('2031-06-12T08:00') });
-  const alertsFrom = (day) => Array.from({ length: 60 }, (_, index) => at(`${addDays(day, index)}T08:10`));
+  const remindersFrom = (day) => Array.from({ length: 60 }, (_, index) => at(`${addDays(day, index)}T08:10`));
   render(<App />);
-  await waitFor(() => expect(pendingAlerts().map((alert) => alert.at)).toEqual(alertsFrom('2031-06-12')));
+  await waitFor(() => expect(pendingReminders().map((reminder) => reminder.at)).toEqual(remindersFrom('2031-06-12')));
 
   await time.pass(2 * HOUR);
   act(() => phone.setAppState('active'));
-  await waitFor(() => expect(pendingAlerts().map((alert) => alert.at)).toEqual(alertsFrom('2031-06-13')));
+  await waitFor(() => expect(pendingReminders().map((reminder) => reminder.at)).toEqual(remindersFrom('2031-06-13')));
+});
+
+test('a draft, and the photo that was being taken, outlast a kill behind the camera', async () => {
+  const { imagePicker } = phone.parts;
+  const { unmount } = render(<App />);
+  await tap('To-dos', 'tab');
+  await tap('Add a to-do');
+  fireEvent.changeText(await screen.findByLabelText('Title'), 'Sign the form');
+  Object.assign(imagePicker, { allowsCamera: true, chosen: [await photoAsset(64, 48)] });
+  await tap('Add photos');
+  await screen.findByText('Photos · 1 of 4');
+
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Take a photo' })).toBeEnabled());
+  imagePicker.onCamera = jest.fn(() => new Promise(() => {}));
+  await tap('Take a photo');
+  await waitFor(() => expect(imagePicker.onCamera).toHaveBeenCalled());
+  await waitFor(() => expect([...phone.parts.disk.items.values()].join()).toMatch(/pickingSince/));
+  unmount();
+  forgetDrafts();
+  Object.assign(imagePicker, { onCamera: undefined, pending: imagePicker.chosen });
+
+  render(<App />);
+  await screen.findByText('Photos · 2 of 4');
+  expect(screen.getByLabelText('Title').props.value).toBe('Sign the form');
+  await tap('Save');
+  await waitFor(async () => {
+    const { entries } = (await kid.api.get('/entries/changes')).data;
+    expect(entries).toMatchObject([{ title: 'Sign the form', imageKeys: [expect.any(String), expect.any(String)] }]);
+  });
+  expect([...phone.parts.disk.items.keys()].filter((key) => key.includes('drafts/'))).toEqual([]);
 });

@@ -1,6 +1,8 @@
 import { Calendar } from './calendar/Calendar';
 import { EntryDetail } from './detail/EntryDetail';
 import { EntryEditor } from './editor/EntryEditor';
+import { ReturnFromCamera } from './editor/ReturnFromCamera';
+import { SkipRange } from './skips/SkipRange';
 import { Todos } from './todos/Todos';
 
 export const area = {
@@ -11,5 +13,7 @@ export const area = {
   screens: [
     { name: 'EntryDetail', component: EntryDetail, path: 'entries/:entryId' },
     { name: 'EntryEditor', component: EntryEditor, path: 'entry-editor' },
+    { name: 'SkipRange', component: SkipRange, path: 'skip-days' },
   ],
+  Runtime: ReturnFromCamera,
 };

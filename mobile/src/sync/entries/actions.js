@@ -1,7 +1,6 @@
 import { entryChangeSchema, exceptionSchema } from '@family/rules/entries/entrySchemas';
 import { TIME_FIELDS, hasFields, pickFields } from '@family/rules/entries/fieldSets';
 import { findCompletion } from '@family/rules/entries/occurrenceStatus';
-import { keepUpload, releaseUpload } from '../../api/media';
 import { newId } from '../../device/ids';
 import { useSession } from '../../stores/session';
 import { deviceTimeZone } from '../../utils/time';
@@ -106,15 +105,8 @@ export async function setOccurrenceStatus({ entryId, date }, status) {
   await enqueue(TICK, { entryId, date, status, changedAt });
 }
 
-/** Gives the image's key. */
-export async function addImage(entryId, uri) {
-  const key = await keepUpload(uri);
-  await enqueue(ADD_IMAGE, { entryId, key }).catch(async (error) => {
-    await releaseUpload(key);
-    throw error;
-  });
-  return key;
-}
+/** Takes the key of a file from `keepUpload`. */
+export const addImage = (entryId, key) => enqueue(ADD_IMAGE, { entryId, key });
 
 const uploadsOf = (key) => getOperations(ADD_IMAGE).filter(({ payload }) => payload.key === key);
 

@@ -1,4 +1,4 @@
-import { entryOn, filesIn, loadEntries, pickFile, restart, settle } from '../../../testing/entries';
+import { addPhoto, entryOn, filesIn, loadEntries, pickFile, restart, settle } from '../../../testing/entries';
 import { setUpHousehold } from '../../../testing/household';
 import { until } from '../../../testing/until';
 
@@ -22,7 +22,7 @@ test('acceptance 10: an entry and its image wait offline, outlast a restart and 
   phone.setSignal(false);
   const id = await phone.app.createEntry(TRIP);
   const picked = pickFile(phone);
-  const key = await phone.app.addImage(id, picked);
+  const key = await addPhoto(phone, id, picked);
   phone.parts.files.files.delete(picked);
   await restart(phone);
   expect(entryOn(phone, id)).toMatchObject({ sync: { status: 'pending' }, images: [{ key, status: 'pending' }] });
@@ -46,7 +46,7 @@ test('acceptance 10: an entry and its image wait offline, outlast a restart and 
 test('an upload that breaks off leaves the entry saved, and can be retried after a restart', async () => {
   const { phone, id } = await phoneWithEntry();
   phone.setSignal(false);
-  const key = await phone.app.addImage(id, pickFile(phone));
+  const key = await addPhoto(phone, id);
   await until(() => expect(statusesOn(phone, id)).toEqual(['stalled']));
   await restart(phone);
   expect(entryOn(phone, id)).toMatchObject({ sync: null, images: [{ status: 'stalled' }] });
@@ -61,7 +61,7 @@ test('lost replies add an image once', async () => {
   const keys = [];
   for (const request of [/POST \/api\/media/, /PUT .*images/]) {
     phone.radio.loseNextReply(request);
-    keys.push(await phone.app.addImage(id, pickFile(phone)));
+    keys.push(await addPhoto(phone, id));
     await settle(phone);
   }
   expect(phone.radio.requests.filter((request) => request.startsWith('POST /api/media'))).toHaveLength(4);
@@ -70,8 +70,8 @@ test('lost replies add an image once', async () => {
 
 test("a damaged image fails with the server's reason, and the next goes ahead", async () => {
   const { phone, id } = await phoneWithEntry();
-  const damaged = await phone.app.addImage(id, pickFile(phone, Buffer.from('ffd8ff00', 'hex')));
-  await phone.app.addImage(id, pickFile(phone));
+  const damaged = await addPhoto(phone, id, pickFile(phone, Buffer.from('ffd8ff00', 'hex')));
+  await addPhoto(phone, id);
   await settle(phone);
   expect(entryOn(phone, id).images).toMatchObject([
     { status: 'saved' },
@@ -87,8 +87,8 @@ test('a fifth image fails visibly and stays on its phone until there is room', a
   const mums = await home.phoneOf(home.mum);
   await mums.app.pullChanges();
   mums.setSignal(false);
-  const fifth = await mums.app.addImage(id, pickFile(mums));
-  for (let count = 0; count < 4; count++) await phone.app.addImage(id, pickFile(phone));
+  const fifth = await addPhoto(mums, id);
+  for (let count = 0; count < 4; count++) await addPhoto(phone, id);
   await settle(phone);
   mums.setSignal(true);
   await settle(mums);
@@ -111,7 +111,7 @@ test('a queued image goes with its entry, whoever deletes it', async () => {
   const { phone, id } = await phoneWithEntry();
   phone.setSignal(false);
   const own = await phone.app.createEntry(TRIP);
-  for (const entryId of [id, own]) await phone.app.addImage(entryId, pickFile(phone));
+  for (const entryId of [id, own]) await addPhoto(phone, entryId);
   await phone.app.removeEntry(own);
   await home.mum.api.delete(`/entries/${id}`);
   phone.setSignal(true);
@@ -123,14 +123,14 @@ test('a queued image goes with its entry, whoever deletes it', async () => {
 test("an expired sign-in keeps a queued image for the account's return, and signing out does not", async () => {
   const { phone, id } = await phoneWithEntry();
   await home.kid.api.post('/auth/sign-out', {});
-  const key = await phone.app.addImage(id, pickFile(phone));
+  const key = await addPhoto(phone, id);
   await until(() => expect(phone.app.useSession.getState().status).toBe('signedOut'));
   await phone.signIn(await home.server.signInAgain(home.kid));
   await settle(phone);
   expect(await keysOnServer(id)).toEqual([key]);
 
   phone.setSignal(false);
-  await phone.app.addImage(id, pickFile(phone));
+  await addPhoto(phone, id);
   await phone.app.endSession();
   expect(queuedFiles(phone)).toEqual([]);
 });

@@ -2,7 +2,7 @@ import { addDays, dayIn, startOfDay } from '@family/rules/time/days';
 import { DAY } from '@family/rules/time/durations';
 import { canBeTicked, findCompletion, statusOf } from '@family/rules/entries/occurrenceStatus';
 import { FIRST_DAY, LAST_DAY, repeats } from '@family/rules/entries/recurrence';
-import { dayRangeOf, nextOccurrence, occurrenceOn, occurrencesBetween } from '@family/rules/entries/repeats';
+import { dayRangeOf, isMoved, nextOccurrence, occurrenceOn, occurrencesBetween } from '@family/rules/entries/repeats';
 import { isSeries, someVersion } from '@family/rules/entries/series';
 import { anchorOf, daysCovered } from '@family/rules/entries/times';
 import { iso } from '@family/rules/time/iso';
@@ -41,6 +41,7 @@ export function describer({ completions }, now) {
     const completion = findCompletion(entry, date, completions.get(entry.id));
     return {
       ...{ key: `${entry.id}/${date}`, entryId: entry.id, sync: syncOf(entry, date) },
+      isMoved: isSeries(entry) && isMoved(entry.exceptions[date]),
       wasEverTicked: Boolean(completion),
       isTooEarly: occurrence.entry.type === 'todo' && !canBeTicked(entry, date, now),
       ...occurrence,

@@ -63,10 +63,8 @@ function imagesOf({ imageKeys }, operations) {
   return [...images.values()];
 }
 
-const stateOf = (operation) =>
-  isFailed(operation)
-    ? { status: 'failed', kind: operation.kind, date: operation.payload.date, message: operation.error.message }
-    : { status: 'pending' };
+const stateOf = ({ status, kind, payload: { date, isNew }, error }) =>
+  status === 'failed' ? { status, kind, date, isNew, message: error.message } : { status: 'pending' };
 
 /** The state of the first of some operations that was refused, or else of any that waits. */
 const syncOf = (operations) => (operations.length > 0 ? stateOf(operations.find(isFailed) ?? operations[0]) : null);

@@ -8,6 +8,7 @@ import { Screen } from '../../../components/layout/Screen';
 import { useEntriesQuery } from '../../../hooks/useEntries';
 import { useNow } from '../../../hooks/useNow';
 import { dayOf } from '../../../utils/time';
+import { Unfinished } from '../Unfinished';
 import { useFamilyLegend } from '../useFamilyLegend';
 import { AgendaView } from './AgendaView';
 import { MonthView } from './MonthView';
@@ -51,6 +52,7 @@ export function Calendar({ navigation }) {
       actions={actions}
       fab={<Fab label={t('entries.calendar.add')} onPress={add} />}
     >
+      <Unfinished />
       {legend}
       <PageTurner
         day={day}

@@ -31,18 +31,19 @@ export function groupByDay(occurrences, from, to) {
 
 /**
  * A week's cells, as `{day, occurrences, bars}`. A long plan keeps one lane all week, so that its bar is unbroken:
- * `bars` has the plan in each lane, or undefined. One that finds no free lane has no bar.
+ * `bars` has the plan in each lane, or undefined. One that finds no free lane has no bar, and what is skipped is left out.
  */
 export function layOutWeek(week, byDay) {
+  const heldOn = (day) => byDay.get(day).filter(({ status }) => status !== 'skipped');
   const lanes = [];
-  for (const plan of uniq(week.flatMap((day) => byDay.get(day)))) {
+  for (const plan of uniq(week.flatMap(heldOn))) {
     if (plan.firstDay === plan.lastDay) continue;
     const free = lanes.find((lane) => lane.at(-1).lastDay < plan.firstDay);
     if (free) free.push(plan);
     else if (lanes.length < MOST_LANES) lanes.push([plan]);
   }
   return week.map((day) => {
-    const occurrences = byDay.get(day);
+    const occurrences = heldOn(day);
     const bars = lanes.map((lane) => lane.find((plan) => occurrences.includes(plan)));
     return { day, occurrences, bars: dropRightWhile(bars, (plan) => !plan) };
   });

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import { assignedTo } from '../../../components/entries/assignees';
-import { useOccurrences } from '../../../hooks/useEntries';
+import { useCalendar } from '../../../hooks/useEntries';
 import { groupByDay } from './days';
 
 export function useDays(from, to, memberIds) {
-  const occurrences = useOccurrences(from, to);
+  const occurrences = useCalendar(from, to);
   return useMemo(() => groupByDay(assignedTo(memberIds, occurrences), from, to), [occurrences, memberIds, from, to]);
 }

@@ -33,7 +33,7 @@ export function Assignees({ occurrence, assignees, now }) {
           key={member.id}
           leading={<MemberAvatar member={member} />}
           title={member.nickname}
-          {...(isAttendanceShown(occurrence, now) && whereabouts(member))}
+          {...(!occurrence.isSkipped && isAttendanceShown(occurrence, now) && whereabouts(member))}
         />
       ))}
     </RowGroup>

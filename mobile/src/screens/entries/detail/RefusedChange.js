@@ -5,6 +5,9 @@ import { askToConfirm } from '../../../components/feedback/confirm';
 import { Column } from '../../../components/layout/Layout';
 import { showFailure } from '../../../components/feedback/toast';
 import { discardEntryChanges, retryEntry } from '../../../sync/entries/actions';
+import { DELETE, TICK } from '../../../sync/entries/kinds';
+
+const TITLES = { [TICK]: 'entries.sync.tickFailed', [DELETE]: 'entries.sync.deleteFailed' };
 
 /** Why the server refused a change, with the choice to send it again or give it up. */
 export function RefusedChange({ entry }) {
@@ -24,7 +27,7 @@ export function RefusedChange({ entry }) {
     <Column $gap={0}>
       <Banner
         tone="danger"
-        title={t('entries.sync.failedTitle')}
+        title={t(TITLES[entry.refusal.kind] ?? 'entries.sync.failedTitle')}
         message={entry.refusal.message}
         actionLabel={t('common.retry')}
         onAction={() => retryEntry(entry.id).catch(showFailure)}

@@ -1,17 +1,21 @@
 import { hasAttendance } from '@family/rules/entries/attendance';
 import { deadlineOf } from '@family/rules/entries/occurrenceStatus';
+import { repeats } from '@family/rules/entries/recurrence';
 import { ON_TIME_BONUS } from '@family/rules/entries/scoring';
+import lowerFirst from 'lodash/lowerFirst';
 import { useTranslation } from 'react-i18next';
 import { useMembers } from '../../../api/status';
 import { Pane } from '../../../components/layout/Pane';
 import { ColorBar } from '../../../components/entries/ColorBar';
+import { describeRepeat } from '../../../components/entries/repeatWording';
 import { StateTags } from '../../../components/entries/StateTags';
-import { describeReminder, describeTick, describeWhen } from '../../../components/entries/wording';
+import { describeGrace, describeReminder, describeTick, describeWhen } from '../../../components/entries/wording';
 import { IconLine } from '../../../components/content/IconLine';
 import { Column, Inline } from '../../../components/layout/Layout';
 import { Txt } from '../../../components/content/Txt';
 import { space } from '../../../theme';
 import { joinFacts } from '../../../utils/joinFacts';
+import { formatDay } from '../../../utils/time';
 
 export function Summary({ occurrence, assignees, now }) {
   const { t } = useTranslation();
@@ -22,11 +26,16 @@ export function Summary({ occurrence, assignees, now }) {
   const points = t('entries.points', { count: entry.points });
   const canBeOnTime = status === 'open' && now <= (deadlineOf(occurrence) ?? -Infinity);
   const facts = Object.entries({
-    repeat: entry.repeat !== 'none' && t(`entries.repeats.${entry.repeat}`),
+    repeat: repeats(entry) && describeRepeat(entry, occurrence.date, now),
+    'time-outline':
+      occurrence.day !== occurrence.date && t('entries.detail.movedFrom', { day: formatDay(occurrence.date, now) }),
     'alarm-outline': entry.alertMinutes !== null && !isUndated && describeReminder(entry),
     'star-outline':
       entry.type === 'todo' && (canBeOnTime ? t('entries.detail.bonus', { points, bonus: ON_TIME_BONUS }) : points),
-    'megaphone-outline': entry.lateAlert && hasAttendance(entry) && t('entries.detail.lateAlert'),
+    'megaphone-outline':
+      entry.lateAlert &&
+      hasAttendance(entry) &&
+      t('entries.detail.watch', { when: lowerFirst(describeGrace(entry.lateGraceMinutes)) }),
     'person-outline': author && t('entries.detail.addedBy', { name: author.nickname }),
   }).filter(([, text]) => text);
 

@@ -1,5 +1,4 @@
 import { ENTRY_TYPES, MAX_POINTS } from '@family/rules/entries/entrySchemas';
-import { REPEATS } from '@family/rules/entries/recurrence';
 import { ON_TIME_BONUS } from '@family/rules/entries/scoring';
 import sortBy from 'lodash/sortBy';
 import union from 'lodash/union';
@@ -66,28 +65,20 @@ export function AssigneesField() {
   );
 }
 
-export function RepeatAndAlertFields({ isSeries }) {
+export function ReminderField() {
   const { t } = useTranslation();
   const { draft, errors, change } = useDraft();
   const userId = useSession((session) => session.userId);
   const { allDay } = draft;
   const isDated = (draft.start ?? draft.due) !== null;
-  const alertsThisPhone = isDated && draft.alertMinutes !== null && draft.assigneeIds.includes(userId);
+  const remindsThisPhone = isDated && draft.alertMinutes !== null && draft.assigneeIds.includes(userId);
   // The entry's own offset is always on offer, whatever set it.
   const offsets = union([null, draft.alertMinutes], BY_THE_DAY, allDay ? [] : BY_THE_MINUTE);
   return (
     <>
-      <SelectField
-        label={t('entries.editor.repeat')}
-        options={REPEATS.map((value) => ({ value, label: t(`entries.repeats.${value}`) }))}
-        value={draft.repeat}
-        onChange={(repeat) => change({ repeat })}
-        error={errors.repeat?.message}
-        hint={isSeries && t('entries.editor.wholeSeries')}
-      />
       {isDated && (
         <SelectField
-          label={t('entries.editor.alert')}
+          label={t('entries.editor.reminder')}
           options={sortBy(offsets, (value) => value ?? -1).map((value) => ({
             value,
             label: describeReminder({ alertMinutes: value, allDay }),
@@ -97,7 +88,7 @@ export function RepeatAndAlertFields({ isSeries }) {
           error={errors.alertMinutes?.message}
         />
       )}
-      {alertsThisPhone && <NotificationsBanner />}
+      {remindsThisPhone && <NotificationsBanner />}
     </>
   );
 }

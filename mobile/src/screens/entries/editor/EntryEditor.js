@@ -3,23 +3,30 @@ import { useEntry } from '../../../hooks/useEntries';
 import { useSession } from '../../../stores/session';
 import { serverNow } from '../../../sync/clock';
 import { MissingEntry } from '../MissingEntry';
-import { blankDraft, draftOf } from './draft';
+import { blankDraft } from './draft';
 import { EntryForm } from './EntryForm';
-
-function NewEntry({ type, date, memberId }) {
-  const userId = useSession((session) => session.userId);
-  const [opened] = useState(() => blankDraft({ type, date, assigneeId: memberId ?? userId }, serverNow()));
-  return <EntryForm opened={opened} />;
-}
+import { openDraft, scopeOf } from './scopes';
+import { useUnsaved } from './unsaved';
 
 /** The form starts from the entry as it was first seen, so that a sync never overwrites what is being typed. */
-function ExistingEntry({ entryId }) {
+function Sitting({ params }) {
+  const { entryId, type, date, memberId } = params;
+  const userId = useSession((session) => session.userId);
   const entry = useEntry(entryId);
-  const [opened, setOpened] = useState(null);
-  if (entry && !opened) setOpened(draftOf(entry));
-  return opened ? <EntryForm opened={opened} entry={entry} wasDeleted={!entry} /> : <MissingEntry />;
+  const { draft: unsaved, isLoaded } = useUnsaved(params);
+  const [sitting, setSitting] = useState(null);
+
+  if (!sitting && isLoaded && (entry || !entryId)) {
+    const scope = entry ? scopeOf(entry, params) : 'all';
+    const opened =
+      unsaved?.opened ??
+      (entry ? openDraft(scope, entry, date) : blankDraft({ type, date, assigneeId: memberId ?? userId }, serverNow()));
+    setSitting({ params, scope, opened, resumed: unsaved?.values });
+  }
+  if (sitting) return <EntryForm {...sitting} entry={entry} wasDeleted={Boolean(entryId) && !entry} />;
+  return isLoaded ? <MissingEntry /> : null;
 }
 
 export function EntryEditor({ route: { params = {} } }) {
-  return params.entryId ? <ExistingEntry key={params.entryId} entryId={params.entryId} /> : <NewEntry {...params} />;
+  return <Sitting key={`${params.entryId}/${params.scope}`} params={params} />;
 }

@@ -1,16 +1,18 @@
 import { LIMITS } from '@family/rules/limits';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
+import { keepUpload, releaseUpload } from '../../../api/media';
 import { Banner } from '../../../components/feedback/Banner';
 import { Button } from '../../../components/controls/Button';
-import { PhotoTile, Picture, Thumbnail } from '../../../components/entries/Thumbnail';
+import { Thumbnail } from '../../../components/entries/Thumbnail';
 import { UploadState } from '../../../components/entries/UploadState';
 import { FieldFrame } from '../../../components/forms/FieldFrame';
 import { IconButton } from '../../../components/controls/IconButton';
 import { Inline } from '../../../components/layout/Layout';
 import { showFailure } from '../../../components/feedback/toast';
-import { choosePhotos, photoFromCamera } from '../../../device/photos';
+import { choosePhotos, photoFromCamera, recoverPhotos } from '../../../device/photos';
+import { serverNow } from '../../../sync/clock';
 import { logFailure } from '../../../utils/logFailure';
 import { UploadTrouble } from '../UploadTrouble';
 import { useDraft } from './useDraft';
@@ -21,15 +23,9 @@ const PHOTO_SIZE = { height: 104 };
 function DraftPhoto({ photo, image, removeLabel, onRemove }) {
   return (
     <View style={{ flexBasis: '47%', flexGrow: 1, maxWidth: '49%' }}>
-      {photo.uri ? (
-        <PhotoTile style={PHOTO_SIZE}>
-          <Picture source={photo} />
-        </PhotoTile>
-      ) : (
-        <Thumbnail image={photo} style={PHOTO_SIZE}>
-          {image && <UploadState image={image} />}
-        </Thumbnail>
-      )}
+      <Thumbnail image={photo} style={PHOTO_SIZE}>
+        {image && <UploadState image={image} />}
+      </Thumbnail>
       <IconButton
         icon="close"
         label={removeLabel}
@@ -40,8 +36,8 @@ function DraftPhoto({ photo, image, removeLabel, onRemove }) {
   );
 }
 
-/** `picking` is the source that photos are now coming from, if any: the form must not be saved without them. */
-export function PhotosField({ entry, picking, onPicking }) {
+/** `picking` is the `{source, since}` of photos that are on their way, if any: the form must not be saved without them. */
+export function PhotosField({ entry, isResumed, picking, onPicking }) {
   const { t } = useTranslation();
   const { draft, change, getValues } = useDraft();
   const [trouble, setTrouble] = useState(null);
@@ -57,18 +53,27 @@ export function PhotosField({ entry, picking, onPicking }) {
     return outcome.surplus > 0 ? { message: t('entries.photos.surplus', { limit }) } : null;
   }
 
-  async function add(source, pick) {
-    onPicking(source);
+  async function take(picked) {
     try {
-      const outcome = await pick(room);
-      if (outcome) change({ photos: [...getValues('photos'), ...outcome.uris.map((uri) => ({ uri }))] });
+      const outcome = await picked;
+      // Out of the cache at once, so that they last as long as the draft.
+      const keys = await Promise.all(outcome?.uris.map((uri) => keepUpload(uri)) ?? []);
+      change({ photos: [...getValues('photos'), ...keys.map((key) => ({ key, isNew: true }))] });
       setTrouble(troubleWith(outcome));
     } catch (error) {
       logFailure('pick a photo')(error);
       setTrouble({ message: t('entries.photos.failed') });
     }
+  }
+
+  async function add(source, pick) {
+    onPicking({ source, since: serverNow() });
+    await take(pick(room));
     onPicking(null);
   }
+
+  const recover = useEffectEvent(() => isResumed && recoverPhotos(room).then(take, logFailure('recover a photo')));
+  useEffect(() => void recover(), []);
 
   const addButton = (source, icon, pick) => (
     <Button
@@ -76,7 +81,7 @@ export function PhotosField({ entry, picking, onPicking }) {
       kind="quiet"
       icon={icon}
       label={t(`entries.photos.${source}`)}
-      busy={picking === source}
+      busy={picking?.source === source}
       disabled={Boolean(picking)}
       onPress={() => add(source, pick)}
       style={{ flex: 1 }}
@@ -89,13 +94,14 @@ export function PhotosField({ entry, picking, onPicking }) {
         <Inline $wrap>
           {photos.map((photo, index) => (
             <DraftPhoto
-              key={photo.key ?? photo.uri}
+              key={photo.key}
               photo={photo}
               image={entry?.images.find(({ key }) => key === photo.key)}
               removeLabel={t('entries.photos.remove', { number: index + 1 })}
               onRemove={() => {
                 change({ photos: photos.filter((other) => other !== photo) });
                 setTrouble(null);
+                if (photo.isNew) releaseUpload(photo.key).catch(logFailure('remove a photo'));
               }}
             />
           ))}

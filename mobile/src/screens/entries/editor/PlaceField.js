@@ -1,4 +1,3 @@
-import { hasAttendance } from '@family/rules/entries/attendance';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMembers } from '../../../api/status';
@@ -10,7 +9,6 @@ import { PlacePicker } from '../../../components/map/PlacePicker';
 import { PlacePreview } from '../../../components/map/PlacePreview';
 import { ListRow } from '../../../components/layout/ListRow';
 import { RowGroup } from '../../../components/layout/RowGroup';
-import { SwitchRow } from '../../../components/controls/SwitchRow';
 import { useRecentPlaces } from '../../../hooks/useEntries';
 import { space } from '../../../theme';
 import { useDraft } from './useDraft';
@@ -49,15 +47,6 @@ export function PlaceField() {
           </Inline>
         ) : (
           <ListRow icon="location-outline" title={t('entries.editor.addPlace')} onPress={choose} />
-        )}
-        {hasAttendance(draft) && (
-          <SwitchRow
-            icon="megaphone-outline"
-            title={t('entries.editor.lateAlert')}
-            detail={t('entries.editor.lateAlertDetail')}
-            value={draft.lateAlert}
-            onValueChange={(lateAlert) => change({ lateAlert })}
-          />
         )}
       </RowGroup>
       <PlacePicker

@@ -8,7 +8,8 @@ import { dayOf, localTime } from '../../../utils/time';
 import { toTime, usualTimes, withAllDay, withStart } from './draft';
 import { useDraft } from './useDraft';
 
-export function TimeFields() {
+/** One date of a repeat `staysDated`. */
+export function TimeFields({ staysDated }) {
   const { t } = useTranslation();
   const { draft, errors, change } = useDraft();
   const lastTimed = useRef();
@@ -38,7 +39,7 @@ export function TimeFields() {
   return (
     <>
       <RowGroup>
-        {!isPlan && (
+        {!isPlan && !(staysDated && isDated) && (
           <SwitchRow icon="flag-outline" title={t('entries.editor.hasDue')} value={isDated} onValueChange={switchDue} />
         )}
         {isDated && (

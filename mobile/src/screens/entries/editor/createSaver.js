@@ -1,33 +1,35 @@
 import { changedFields } from '@family/rules/entries/fieldSets';
 import isEmpty from 'lodash/isEmpty';
-import { addImage, createEntry, removeImage, reviseEntry } from '../../../sync/entries/actions';
-import { fieldsOf } from './draft';
+import { addImage, createEntry, removeImage } from '../../../sync/entries/actions';
+import { fieldsOf, newPhotoKeys } from './draft';
+import { saveInScope } from './scopes';
 
 /**
- * Gives `save(draft)` for one sitting in the editor, which queues only what differs from the `opened` draft, so that it
- * undoes nobody else's edits. It remembers each step, so saving again after a failure doubles nothing.
+ * Gives `save(draft, entry)` for one sitting in the editor, which queues only what differs from the `opened` draft, so
+ * that it undoes nobody else's edits. It remembers each step, so saving again after a failure doubles nothing.
  */
-export function createSaver(entryId, opened) {
+export function createSaver({ entryId, scope, date, opened }) {
   let id = entryId;
-  let fields = fieldsOf(opened);
+  let before = fieldsOf(opened);
   const keysLeft = new Set(entryId ? opened.photos.map(({ key }) => key) : []);
-  const addedUris = new Set();
+  const addedKeys = new Set();
 
-  return async function save(draft) {
-    const changes = changedFields(fields, fieldsOf(draft));
-    if (!id) id = await createEntry(fieldsOf(draft));
-    else if (!isEmpty(changes)) await reviseEntry(id, changes, { seen: fields });
-    fields = fieldsOf(draft);
+  return async function save(values, entry = { id }) {
+    const draft = fieldsOf(values);
+    const changes = changedFields(before, draft);
+    if (!id) id = await createEntry(draft);
+    else if (!isEmpty(changes)) await saveInScope(entryId ? scope : 'all', { entry, date, changes, before, draft });
+    before = draft;
 
     for (const key of keysLeft) {
-      if (draft.photos.some((photo) => photo.key === key)) continue;
+      if (values.photos.some((photo) => photo.key === key)) continue;
       await removeImage(id, key);
       keysLeft.delete(key);
     }
-    for (const { uri } of draft.photos) {
-      if (!uri || addedUris.has(uri)) continue;
-      await addImage(id, uri);
-      addedUris.add(uri);
+    for (const key of newPhotoKeys(values)) {
+      if (addedKeys.has(key)) continue;
+      await addImage(id, key);
+      addedKeys.add(key);
     }
   };
 }

@@ -5,7 +5,7 @@ import isMatch from 'lodash/isMatch';
 import pick from 'lodash/pick';
 import { dayOf, localTime } from '../../../utils/time';
 
-// A draft is the form's values: an entry's fields, and `photos`, each with the `key` of an image or the `uri` of a new one.
+// A draft is the form's values: an entry's fields, and `photos`, each with an image's `key` and whether it `isNew`.
 // The functions that change its times give only the fields to change.
 
 const FIELDS = ['type', 'title', 'assigneeIds', ...Object.keys(ENTRY_DEFAULTS)];
@@ -29,10 +29,12 @@ export function usualTimes(kind, day, now) {
   return timesFrom(hasPassed ? localTime(now).startOf('hour').toMillis() + HOUR : usual, kind);
 }
 
-/** `type` and `date` come from a link, so they may be anything. */
+/** A `date` comes from a link, so it may be anything. */
+export const dayOrToday = (date, now) => (isDay(date) && localTime(date).isValid ? date : dayOf(now));
+
 export function blankDraft({ type, date, assigneeId }, now) {
   const kind = { type: type === 'todo' ? type : 'plan' };
-  const day = isDay(date) && localTime(date).isValid ? date : dayOf(now);
+  const day = dayOrToday(date, now);
   return {
     ...ENTRY_DEFAULTS,
     ...kind,
@@ -44,6 +46,8 @@ export function blankDraft({ type, date, assigneeId }, now) {
 }
 
 export const draftOf = (entry) => ({ ...pick(entry, FIELDS), photos: entry.images.map(({ key }) => ({ key })) });
+
+export const newPhotoKeys = ({ photos }) => photos.filter(({ isNew }) => isNew).map(({ key }) => key);
 
 export const fieldsOf = (draft) => pick(draft, FIELDS);
 

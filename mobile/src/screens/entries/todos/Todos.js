@@ -10,6 +10,7 @@ import { Screen } from '../../../components/layout/Screen';
 import { useEntriesQuery, useTodos } from '../../../hooks/useEntries';
 import { useNow } from '../../../hooks/useNow';
 import { EntryList } from '../EntryList';
+import { Unfinished } from '../Unfinished';
 import { useFamilyLegend } from '../useFamilyLegend';
 import { TodoHeading } from './TodoHeading';
 
@@ -45,6 +46,7 @@ export function Todos({ navigation }) {
       scroll={false}
       fab={<Fab label={t('entries.todos.add')} onPress={add} />}
     >
+      <Unfinished />
       {legend}
       <QueryState query={query}>
         <EntryList
