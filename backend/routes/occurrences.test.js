@@ -1,8 +1,13 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { addDays, dayIn, startOfDay } from '@family/rules/time/days';
 import { MINUTE } from '@family/rules/time/durations';
 import { iso } from '@family/rules/time/iso';
+import { findRecord } from '../models/entries/entries.js';
+import { listOccurrences as listByHour } from '../services/entries/occurrences.js';
+import { publish } from '../services/entries/records.js';
+import { inFamilyTransaction } from '../services/transactions.js';
 import { addEntry, putFields, listOccurrences, tick } from '../testing/entries.js';
 import { startTestApp } from '../testing/testApp.js';
 
@@ -95,4 +100,23 @@ test('a query covers at most 400 days', async () => {
   for (const query of [`${from}&to=${addDays('2030-01-01', 400)}`, `${from}&to=2029-12-31`, from, 'from=x&to=y']) {
     assert.deepEqual(await ann.refusal('GET', `/occurrences?${query}`), [400, 'invalid'], query);
   }
+});
+
+test('a long list comes whole and in order, and other work runs while it is made', async () => {
+  const [ann] = await server.family('Ann');
+  const record = await findRecord(
+    server.context.db.read,
+    (await addEntry(ann, { due: '2030-01-01', repeat: 'daily' })).id,
+  );
+  const copies = Array.from({ length: 600 }, () => ({ ...record, id: randomUUID() }));
+  await inFamilyTransaction(server.context, ann.familyId, (transaction) => publish(transaction, copies));
+
+  let turns = 0;
+  const timer = setInterval(() => turns++);
+  await listByHour(server.context, ann, { from: '2030-01-01', to: '2030-01-31' });
+  clearInterval(timer);
+  assert.ok(turns > 0);
+
+  const keys = (await listOccurrences(ann, '2030-01-01', '2030-01-31')).map(({ date, entryId }) => date + entryId);
+  assert.deepEqual([keys.length, keys], [601 * 31, [...new Set(keys)].sort()]);
 });

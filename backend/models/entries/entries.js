@@ -2,12 +2,13 @@ import { withDefaults } from '@family/rules/entries/fieldSets';
 import { dayRangeOf } from '@family/rules/entries/repeats';
 import chunk from 'lodash/chunk.js';
 import { bulkQuery } from '../../database/prepared.js';
-import { inVersions } from './calendars.js';
+import { findCalendar, inVersions } from './calendars.js';
 
 // A record is `{id, familyId, version, entry, history}`. A deleted entry's has no `entry` or `history`.
 
 const IDS_PER_STATEMENT = 500;
 const ROWS_PER_READ = 500;
+const RECORDS_PER_PAGE = 100;
 
 const toEntry = ({ id, familyId, createdBy, fields }) =>
   fields && withDefaults({ id, familyId, createdBy, ...JSON.parse(fields) });
@@ -41,11 +42,22 @@ export const findRecord = async (db, id) => (await fetchRecords(records(db).wher
 export const listRecordsInVersions = (db, familyId, versions) =>
   fetchRecords(inVersions(records(db), familyId, versions));
 
-export const listRecordsMentioning = (db, familyId, id) =>
-  fetchRecords(records(db).where('familyId', '=', familyId).where('fields', 'like', `%"${id}"%`));
+/** Lists of the records that `query` finds, a few at a time. One that is saved meanwhile does not come again. */
+async function* pagesOf(db, familyId, query) {
+  const versions = { after: 0, upTo: (await findCalendar(db, familyId)).version, limit: RECORDS_PER_PAGE };
+  for (;;) {
+    const page = await fetchRecords(inVersions(query, familyId, versions));
+    if (page.length > 0) yield page;
+    if (page.length < RECORDS_PER_PAGE) return;
+    versions.after = page.at(-1).version;
+  }
+}
 
-export const listRecordsCreatedBy = (db, familyId, userId) =>
-  fetchRecords(records(db).where('createdBy', '=', userId).where('familyId', '=', familyId));
+export const recordsMentioning = (db, familyId, id) =>
+  pagesOf(db, familyId, records(db).where('fields', 'like', `%"${id}"%`));
+
+export const recordsCreatedBy = (db, familyId, userId) =>
+  pagesOf(db, familyId, records(db).where('createdBy', '=', userId));
 
 export async function listFamilyIdsWithEntriesBy(db, userId) {
   const rows = await db.selectFrom('entries').select('familyId').distinct().where('createdBy', '=', userId).execute();

@@ -6,14 +6,15 @@ import without from 'lodash/without.js';
 import {
   findRecord,
   listFamilyIdsWithEntriesBy,
-  listRecordsCreatedBy,
-  listRecordsMentioning,
+  recordsCreatedBy,
+  recordsMentioning,
 } from '../../models/entries/entries.js';
 import { deleteUntoldChangesOf } from '../../models/entries/untoldChanges.js';
 import { deleteMediaOf, listImageAttachmentsOf } from '../../models/media/media.js';
 import { eraseAlertsQuoting } from '../alerts/inbox.js';
 import { withFamily } from '../transactions.js';
 import { abandonFolder, removeFilesAfterCommit } from '../media/files.js';
+import { createPacer } from './pacer.js';
 import { markDeleted, publish } from './records.js';
 
 const edited = (record, fields) => ({ ...record, entry: { ...record.entry, ...fields } });
@@ -38,28 +39,32 @@ function withoutAssignee({ entry, history, ...record }, userId) {
 export async function memberLeft(transaction, member, { isLast }) {
   if (isLast) return abandonFolder(transaction);
   await deleteUntoldChangesOf(transaction.tx, member.id);
-  const records = await listRecordsMentioning(transaction.tx, transaction.family.id, member.id);
-  await publish(
-    transaction,
-    records.map((record) => withoutAssignee(record, member.id)),
-  );
+  const pace = createPacer();
+  for await (const records of recordsMentioning(transaction.tx, transaction.family.id, member.id)) {
+    await publish(
+      transaction,
+      records.map((record) => withoutAssignee(record, member.id)),
+    );
+    await pace();
+  }
 }
 
 async function eraseAuthor(transaction, user) {
-  const records = await listRecordsCreatedBy(transaction.tx, transaction.family.id, user.id);
-  const [theirsAlone, shared] = partition(
-    records,
-    ({ entry, history }) => history.isLeftBehind || isOwnAlone(entry, user.id),
-  );
-  await markDeleted(transaction, theirsAlone);
-  await eraseAlertsQuoting(
-    transaction,
-    theirsAlone.map(({ id }) => id),
-  );
-  await publish(
-    transaction,
-    shared.map((record) => edited(record, { createdBy: null })),
-  );
+  const pace = createPacer();
+  const isTheirs = ({ entry, history }) => history.isLeftBehind || isOwnAlone(entry, user.id);
+  for await (const records of recordsCreatedBy(transaction.tx, transaction.family.id, user.id)) {
+    const [theirsAlone, shared] = partition(records, isTheirs);
+    await markDeleted(transaction, theirsAlone);
+    await eraseAlertsQuoting(
+      transaction,
+      theirsAlone.map(({ id }) => id),
+    );
+    await publish(
+      transaction,
+      shared.map((record) => edited(record, { createdBy: null })),
+    );
+    await pace();
+  }
 }
 
 async function eraseImages(transaction, attachments) {

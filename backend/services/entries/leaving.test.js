@@ -1,7 +1,11 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
+import { findRecord } from '../../models/entries/entries.js';
 import { addEntry, filesOf, putFields, readEntry, tick, uploadImage } from '../../testing/entries.js';
 import { startTestApp } from '../../testing/testApp.js';
+import { inFamilyTransaction } from '../transactions.js';
+import { publish } from './records.js';
 
 const server = await startTestApp();
 after(() => server.close());
@@ -59,4 +63,14 @@ test('no inbox names an entry that went with an account', async () => {
   assert.equal(await isNamed(), true);
   await bob.ok('DELETE', '/me');
   assert.equal(await isNamed(), false);
+});
+
+test('a member with more entries than one page holds is taken off them all', async () => {
+  const [ann, bob] = await server.family('Ann', 'Bob');
+  const record = await findRecord(server.context.db.read, (await addEntry(bob, { assigneeIds: [ann.id, bob.id] })).id);
+  const copies = Array.from({ length: 250 }, () => ({ ...record, id: randomUUID() }));
+  await inFamilyTransaction(server.context, ann.familyId, (transaction) => publish(transaction, copies));
+  await bob.ok('DELETE', '/me');
+  const feed = await ann.ok('GET', '/entries/changes');
+  assert.deepEqual([feed.entries.length, JSON.stringify(feed).includes(bob.id)], [251, false]);
 });
