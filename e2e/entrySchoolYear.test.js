@@ -53,7 +53,7 @@ async function moveOneLesson(page) {
   await showDay(page, 12);
   await openEntry(page, 'Swimming');
   await tap(page, 'Edit');
-  await tap(page, 'This date');
+  await tap(page, /^This date/);
   await fill(page, 'Starts: date', '2031-03-13');
   await tap(page, 'Save');
   await see(page, 'Usual day: Wed 12 Mar');

@@ -130,3 +130,13 @@ test("an entry's reminder shows on its assignee's open page, and opens the entry
   await page.getByRole('alert').filter({ hasText: 'Pack your bag' }).getByText('Due 18:00').click();
   await see(page, 'And the recorder');
 });
+
+test('a double tap ticks one to-do, and not the one that takes its place', async (t) => {
+  const [mum] = await server.family('Mum');
+  for (const title of ['Bins', 'Dishes']) await addEntry(mum, { title, due: march(12, '20:00') });
+  const page = await openTab(await open(t, mum), 'To-dos');
+  await page.getByRole('checkbox', { name: 'Bins' }).dblclick({ delay: 60 });
+  await see(page, '1 of 2 done today');
+  await seePoints(mum, 15);
+  assert.equal(await page.getByRole('checkbox', { name: 'Dishes' }).isChecked(), false);
+});

@@ -167,7 +167,7 @@ test('a draft, and the photo that was being taken, outlast a kill behind the cam
 
   await waitFor(() => expect(screen.getByRole('button', { name: 'Take a photo' })).toBeEnabled());
   imagePicker.onCamera = jest.fn(() => new Promise(() => {}));
-  await tap('Take a photo');
+  fireEvent.press(screen.getByRole('button', { name: 'Take a photo' }));
   await waitFor(() => expect(imagePicker.onCamera).toHaveBeenCalled());
   await waitFor(() => expect([...phone.parts.disk.items.values()].join()).toMatch(/pickingSince/));
   unmount();

@@ -86,8 +86,11 @@ export async function changeDate({ entryId, date }, fields) {
   const entry = (await currentView()).entries.get(entryId);
   const changes = exceptionSchema.validateSync(fields, { stripUnknown: true });
   if (!entry || !hasFields(changes)) return;
-  const refused = refusedOnDate(entryId, date, CHANGE_DATE);
-  await enqueue(CHANGE_DATE, { entryId, date, changes, changedAt: timeAfter(entry) });
+  // A refused change to any of the same fields is put right by this one, which keeps the rest of it.
+  const isPutRight = ({ payload }) => hasFields(pickFields(payload.changes, Object.keys(changes)));
+  const refused = refusedOnDate(entryId, date, CHANGE_DATE).filter(isPutRight);
+  const whole = Object.assign({}, ...refused.map(({ payload }) => payload.changes), changes);
+  await enqueue(CHANGE_DATE, { entryId, date, changes: whole, changedAt: timeAfter(entry) });
   await discardAll(refused);
 }
 

@@ -51,7 +51,9 @@ function WeekdaysField({ firstDay }) {
         {weekdaysInOrder().map((weekday) => (
           <Pill
             key={weekday}
-            label={weekdayName(weekday)}
+            label={weekdayName(weekday).slice(0, 2)}
+            aria-label={weekdayName(weekday)}
+            style={{ flexGrow: 1 }}
             selected={chosen.includes(weekday)}
             onPress={() => toggle(weekday)}
           />
