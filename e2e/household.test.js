@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { offsetBy } from '@family/rules/location/geo';
+import { until } from '../backend/testing/until.js';
+import { walk } from '../backend/testing/walking.js';
 import { assertAccessible, fill, moveTo, see, seeNo, tap, tapToLeave } from './testing/page.js';
 import { startWorld } from './testing/world.js';
 
@@ -61,7 +63,7 @@ test('a parent adds two children, gives one a chore and a plan, pairs the other 
   await tap(mia, 'Share my location');
 
   await see(page, 'Mia’s phone is paired');
-  await see(page, 'The phone is ready');
+  await until(async () => (await mum.ok('GET', '/status')).members.some(({ location }) => location), 'a position');
   await moveTo(mia, SCHOOL);
   await see(page.getByRole('alert'), /Mia arrived at School/);
   await see(await open(t, null, { path: link }), 'This code no longer works');
@@ -120,4 +122,35 @@ test('the organiser edits and removes a member with no address, and is told who 
   assert.equal(await mum.cardOf(pip), undefined);
   await confirm(page, 'Delete for good');
   await see(page, 'Know they got there');
+});
+
+test('a new family’s first steps tick themselves off, say whose phone is ready, and go for good', async (t) => {
+  const [mum] = await server.family('Mum');
+  await mum.share(false);
+  const page = await open(t, mum, { at: SCHOOL });
+  const steps = page.getByRole('region', { name: 'First steps' });
+  await see(steps, 'Mum’s phone is not ready. Location sharing is off');
+  await assertAccessible(page);
+  await tap(steps, 'Share your location');
+  await see(steps, 'You share your location');
+
+  const pip = await mum.addMember('Pip');
+  await see(steps, 'Pip has no phone');
+  const phone = await mum.pair(pip);
+  await phone.share(true);
+  await walk(phone, 0);
+  await see(steps, 'Pip’s phone is ready');
+  await tap(steps, 'Add Home');
+  assert.equal(await page.getByLabel('Name', { exact: true }).inputValue(), 'Home');
+  await tapToLeave(page, 'Back');
+  await mum.addSpot({ name: 'Home', ...SCHOOL });
+  await see(steps, 'You have a spot');
+  await tap(steps, 'Send a test alert');
+  await see(page, 'Alerts reach this device');
+  await steps.waitFor({ state: 'detached' });
+
+  await mum.share(false);
+  await page.reload();
+  await see(cardOf(page, 'Mum'), 'Location hidden');
+  assert.equal(await steps.count(), 0);
 });

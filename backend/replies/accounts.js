@@ -28,6 +28,7 @@ const User = Type.Object(
     character: Nullable(Type.Integer()),
     familyId: Nullable(Id),
     shareLocation: Type.Boolean(),
+    deviceName: Nullable(Type.String()),
     reporting: Enum(['here', 'elsewhere', 'nowhere']),
     hiddenUntil: Nullable(Instant),
     resumesHere: Type.Boolean(),

@@ -51,7 +51,7 @@ export default async function meRoutes(api, { context }) {
         response: { 200: Me },
       },
     },
-    ({ user, body }) => addAddress(context, user, body),
+    ({ user, body, ip }) => addAddress(context, user, body, ip),
   );
 
   api.put(

@@ -1,6 +1,7 @@
+import { deviceNameSchema } from '@family/rules/accounts/accountSchemas';
 import { SignInList } from '../replies/accounts.js';
 import { NoContent } from '../replies/common.js';
-import { endSignIn, listSignIns } from '../services/accounts/signIns.js';
+import { endSignIn, listSignIns, nameDevice } from '../services/accounts/signIns.js';
 
 const config = { access: 'user' };
 
@@ -9,6 +10,15 @@ export default async function signInRoutes(api, { context }) {
     '/me/sign-ins',
     { config, schema: { summary: 'List the signed-in devices', response: { 200: SignInList } } },
     ({ user }) => listSignIns(context, user),
+  );
+
+  api.put(
+    '/me/device-name',
+    { config, schema: { summary: "Name this sign-in's device", body: deviceNameSchema, response: { 204: NoContent } } },
+    async ({ user, body }, reply) => {
+      await nameDevice(context, user, body.deviceName);
+      return reply.code(204).send();
+    },
   );
 
   api.delete(

@@ -21,6 +21,7 @@ export const newPassword = password.min(8, 'Use at least 8 characters');
 
 export const deviceName = name('Device name', 60);
 
+export const deviceNameSchema = object({ deviceName: deviceName.required('Device name is required') });
 export const signInSchema = object({ email, password, deviceName });
 export const newCredentialsSchema = object({ email, password: newPassword });
 export const signUpSchema = newCredentialsSchema.shape({ deviceName, ...inviteFields });

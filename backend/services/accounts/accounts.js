@@ -6,7 +6,7 @@ import { findUserByEmail, insertUser, updateUser } from '../../models/accounts/u
 import { inMemberTransaction, inTransaction } from '../transactions.js';
 import { inAccountTransaction } from './accountTransaction.js';
 import { limitGuesses } from './attempts.js';
-import { describeMe } from './me.js';
+import { describeMe, readMe } from './me.js';
 import { hashPassword, isPassword } from './passwords.js';
 import { startSignIn } from './signIns.js';
 import { requireRightToSignUp } from './signUpGate.js';
@@ -36,12 +36,18 @@ export const checkPassword = (context, { email, password }, limits, wayIn) =>
     return (await isPassword(user?.passwordHash, password)) ? user : undefined;
   });
 
+const limitsOn = (email, address) => [
+  { key: `password:${email}:${address}`, max: 10, windowMs: 15 * MINUTE },
+  { key: `password:${email}`, max: 100, windowMs: HOUR },
+];
+
 export async function signIn(context, { email, password, deviceName }, address) {
-  const limits = [
-    { key: `password:${email}:${address}`, max: 10, windowMs: 15 * MINUTE },
-    { key: `password:${email}`, max: 100, windowMs: HOUR },
-  ];
-  const checked = await checkPassword(context, { email, password }, limits, 'sign in by a mailed link');
+  const checked = await checkPassword(
+    context,
+    { email, password },
+    limitsOn(email, address),
+    'sign in by a mailed link',
+  );
   if (!checked) throw wrongCredentials();
   return inAccountTransaction(
     context,
@@ -55,15 +61,18 @@ export async function signIn(context, { email, password, deviceName }, address) 
 }
 
 /** Makes a paired member an ordinary one. A repeat changes nothing. */
-export async function addAddress(context, user, { email, password }) {
+export async function addAddress(context, user, { email, password }, address) {
+  // A repeat tells whether a password is right, so it counts as a guess.
+  if (user.email === email && (await checkPassword(context, { email, password }, limitsOn(email, address)))) {
+    return readMe(context, user);
+  }
   const passwordHash = await hashPassword(password);
   return inMemberTransaction(context, user, async ({ tx, now, member, announce }) => {
-    const reply = (current) => describeMe(tx, { ...current, session: user.session }, now);
-    if (member.email === email && (await isPassword(member.passwordHash, password))) return reply(member);
     if (member.email) throw conflict('has_address', 'This account already has an address');
     if (await findUserByEmail(tx, email)) throw emailTaken('Use another');
     await deletePairingFor(tx, member.id);
     announce('me', 'members');
-    return reply(await updateUser(tx, member.id, { email, passwordHash }));
+    const changed = await updateUser(tx, member.id, { email, passwordHash });
+    return describeMe(tx, { ...changed, session: user.session }, now);
   });
 }

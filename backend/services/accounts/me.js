@@ -36,6 +36,7 @@ export async function describeMe(db, user, now) {
       familyId,
       shareLocation,
       reporting,
+      deviceName: (await findSession(db, user.session.id))?.deviceName ?? null,
       notify,
     },
     family: family ? viewFamily(family, now) : null,

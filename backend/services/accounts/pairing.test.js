@@ -3,6 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { MINUTE } from '@family/rules/time/durations';
 import { Client } from '../../testing/client.js';
+import { fromNow, say } from '../../testing/messages.js';
+import { nameOf } from '../../testing/routeTable.js';
 import { startTestApp } from '../../testing/testApp.js';
 import { HOME, eventTypes, walk } from '../../testing/walking.js';
 
@@ -119,4 +121,32 @@ test('with an address and a password a paired member is an ordinary one', async 
   assert.deepEqual(await mum.refusal('PATCH', `/members/${pip.id}`, { nickname: 'Squeak' }), [403, 'forbidden']);
   await mum.ok('DELETE', `/members/${pip.id}`);
   assert.equal((await (await phone.signInAgain()).ok('GET', '/me')).family, null);
+});
+
+test('no sign-in that a new phone can lead to reads a private message from before it', async () => {
+  const { mum, dad, pip } = await household();
+  const old = await mum.pair(pip);
+  await say(dad, 'Secret received', { recipientId: pip.id });
+  await say(old, 'Secret sent', { recipientId: dad.id });
+  await say(old, 'Secret scheduled', { recipientId: dad.id, sendAt: fromNow(server, 5 * MINUTE) });
+
+  const phone = await mum.pair(pip);
+  const second = await phone.pair(phone);
+  phone.credentials = newCredentials();
+  await phone.ok('PUT', '/me/address', phone.credentials);
+  const readers = [phone, second, await phone.signInAgain()];
+  const heard = await Promise.all(readers.map((reader) => server.listen(reader)));
+
+  const lists = server.app.apiRoutes.map(nameOf).filter((name) => /^GET [^:]+$/.test(name));
+  const paths = [...lists.map((name) => name.slice(4)), `/messages?with=${dad.id}`];
+  async function leaksTo(reader) {
+    const replies = await Promise.all(paths.map(async (path) => (await reader.send('GET', path)).text()));
+    return paths.filter((_, at) => replies[at].includes('Secret'));
+  }
+  for (const moment of ['before the scheduled one is sent', 'after it']) {
+    for (const reader of readers) assert.deepEqual(await leaksTo(reader), [], moment);
+    server.advance(5 * MINUTE);
+  }
+  assert.doesNotMatch(JSON.stringify(heard), /Secret/);
+  assert.ok((await leaksTo(dad)).includes('/threads'));
 });

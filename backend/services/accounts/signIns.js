@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { iso } from '@family/rules/time/iso';
 import { notFound } from '../../errors.js';
-import { deleteSession, findSession, listSessionsOf } from '../../models/accounts/sessions.js';
+import { deleteSession, findSession, listSessionsOf, updateSessions } from '../../models/accounts/sessions.js';
 import { raiseAlert } from '../alerts/raise.js';
-import { announceTo } from '../transactions.js';
+import { announceTo, inTransaction } from '../transactions.js';
 import { inAccountTransaction } from './accountTransaction.js';
 import { describeMe } from './me.js';
 import { disconnectSessions, isLive, startSession } from './sessions.js';
@@ -52,6 +52,12 @@ export async function listSignIns({ db }, user) {
     })),
   };
 }
+
+export const nameDevice = (context, user, deviceName) =>
+  inTransaction(context, async (transaction) => {
+    await updateSessions(transaction.tx, [user.session.id], { deviceName });
+    announceTo(transaction, [user.id], 'signIns');
+  });
 
 export const endSignIn = (context, user, sessionId) =>
   inAccountTransaction(

@@ -37,7 +37,12 @@ test("release 1.0's accounts and sign-ins go on working, beside members with no 
   const mum = new Client(server, { token: 'phone', credentials });
   await mum.ok('POST', '/families', { name: 'Us', timeZone: 'UTC', nickname: 'Mum', character: 0 });
   for (const nickname of ['Pip', 'Squeak']) await mum.addMember(nickname);
-  assert.equal((await (await mum.signInAgain()).ok('GET', '/me/sign-ins')).signIns.length, 3);
+  await mum.ok('PUT', '/me/device-name', { deviceName: 'Pixel 8' });
+  const { signIns } = await (await mum.signInAgain()).ok('GET', '/me/sign-ins');
+  assert.deepEqual(
+    signIns.map(({ deviceName }) => deviceName),
+    [null, 'Pixel 8', null],
+  );
   assert.deepEqual(await server.nobody.refusal('POST', '/auth/sign-up', credentials), [409, 'email_taken']);
   assert.deepEqual(await server.context.db.read.selectFrom('pushTokens').selectAll().execute(), [
     { token: 'in use', userId: 'mum', sessionId: hashToken('phone') },

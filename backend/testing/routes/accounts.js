@@ -46,6 +46,7 @@ export const routes = {
     ({ child }) => ({ params: { id: hashToken(child.token) } }),
   ],
   'PUT /me/address': [{ ...OWN_FAMILY, stranger: 409, third: 409 }, () => ({ body: newCredentials() }), 'paired'],
+  'PUT /me/device-name': [OWN_ACCOUNT, () => ({ body: { deviceName: 'Pixel 8' } })],
   'PUT /me/device': [OWN_FAMILY, () => ({ body: { issue: 'permission' } })],
   'PUT /me/push-token': [OWN_ACCOUNT, () => ({ body: { token: randomUUID() } })],
   'POST /families': [

@@ -1,8 +1,15 @@
+import { deviceName as deviceNameRule } from '@family/rules/accounts/accountSchemas';
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { DEVICE_NAME } from '../device/name';
 import { http } from './client';
 import { queryClient } from './queryClient';
 
 const SIGN_INS_KEY = ['signIns'];
+
+// A device's owner can give it any name, and none may stand in the way of signing in.
+export const deviceName = DEVICE_NAME && deviceNameRule.isValidSync(DEVICE_NAME) ? DEVICE_NAME : undefined;
+
+export const nameThisDevice = async () => deviceName && http.put('/me/device-name', { deviceName });
 
 /** The query for this account's sign-ins, last used first. */
 export const useSignIns = () =>

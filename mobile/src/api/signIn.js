@@ -1,15 +1,11 @@
-import { deviceName as deviceNameRule } from '@family/rules/accounts/accountSchemas';
 import { useQuery } from '@tanstack/react-query';
-import { DEVICE_NAME } from '../device/name';
 import { t } from '../i18n';
 import { holdInvite } from '../stores/pendingInvite';
 import { setServerUrl, startSession, useSession } from '../stores/session';
 import { endOnServer } from './account';
 import { ApiError, http } from './client';
+import { deviceName } from './devices';
 import { storeMe } from './me';
-
-// A device's owner can give it any name, and none may stand in the way of signing in.
-const deviceName = DEVICE_NAME && deviceNameRule.isValidSync(DEVICE_NAME) ? DEVICE_NAME : undefined;
 
 /** A link's secret goes only to the server that the link names. */
 async function postTo(serverUrl, path, body) {

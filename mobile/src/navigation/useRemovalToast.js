@@ -9,7 +9,7 @@ export function useRemovalToast() {
     () =>
       useSession.subscribe(({ userId, familyId }, before) => {
         if (userId !== before.userId || !before.familyId || familyId !== null) return;
-        showToast({ icon: 'exit', title: t('onboarding.farewell.title'), message: t('onboarding.farewell.message') });
+        showToast({ icon: 'exit', title: t('onboarding.removed.title'), message: t('onboarding.removed.message') });
       }),
     [],
   );

@@ -48,7 +48,7 @@ export const household = {
   firstSteps: {
     title: 'First steps',
     hide: 'Hide the first steps',
-    members: { open: 'Invite or add someone', done: 'Someone has joined you' },
+    members: { open: 'Invite or add someone', done: 'Someone else is in the family' },
     sharing: { open: 'Share your location', done: 'You share your location' },
     spot: { open: 'Add Home as a spot', done: 'You have a spot' },
     test: { open: 'Send a test alert', done: 'A test alert was sent' },
@@ -60,7 +60,7 @@ export const household = {
   readiness: {
     ready: 'The phone is ready.',
     noPhone: 'No phone.',
-    notSharing: 'Location sharing is off on the phone.',
-    waiting: 'The phone has sent no position yet.',
+    notSharing: 'Location sharing is off.',
+    waiting: 'No position has come yet.',
   },
 };

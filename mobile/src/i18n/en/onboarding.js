@@ -19,7 +19,7 @@ export const onboarding = {
   password: 'Password',
   passwordHint: 'At least 8 characters',
   inviteWaiting: 'Next you will join your family with the code {{code}}.',
-  farewell: { title: 'You are no longer in the family', message: 'Your location is not shared with anyone.' },
+  removed: { title: 'You are no longer in the family', message: 'Your location is not shared with anyone.' },
   signOut: 'Sign out',
   signedInAs: 'Signed in as {{email}}',
   server: {
@@ -63,7 +63,7 @@ export const onboarding = {
     codeHint: 'The organiser shows it from Family settings. Your own is under Signed-in devices.',
     question: 'Are you {{name}}?',
     replaces:
-      '{{name}}’s old phone is signed out. This one starts with sharing off, and shows no private messages from before.',
+      '{{name}}’s old phone will be signed out. This one starts with sharing off, and shows no private messages from before.',
     confirm: 'Yes, that’s me',
     decline: 'No, that’s not me',
     appFirst: 'The code works once. If the app is installed, open it there: a browser shares only while it is open.',

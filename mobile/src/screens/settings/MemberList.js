@@ -42,8 +42,7 @@ function MemberRow({ member, user, family }) {
     <ListRow
       leading={<MemberAvatar member={member} />}
       title={name}
-      value={roles}
-      detail={isReady ? t('household.readiness.ready') : missing}
+      detail={[roles, isReady ? t('household.readiness.ready') : missing].filter(Boolean).join('\n')}
       {...(family.organiserId === user.id && id !== user.id && controls)}
     />
   );

@@ -79,8 +79,10 @@ export function RedeemForm({ link, invite, preview, isReset, onRedeemed, onExpir
         <RowGroup>
           <SwitchRow
             icon="phone-portrait"
-            title={t('settings.link.keepAsker', { name: preview.askedBy.deviceName ?? t('settings.devices.unnamed') })}
-            detail={t('settings.link.keepAskerDetail')}
+            title={t('settings.link.keepAsker')}
+            detail={t('settings.link.keepAskerDetail', {
+              name: preview.askedBy.deviceName ?? t('settings.devices.unnamed'),
+            })}
             value={keepAsker}
             onValueChange={setKeepAsker}
           />

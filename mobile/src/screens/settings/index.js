@@ -5,6 +5,7 @@ import { FamilySettings } from './FamilySettings';
 import { AddMember } from './household/AddMember';
 import { ManagedMember } from './household/ManagedMember';
 import { PairingCode } from './household/PairingCode';
+import { NameThisDevice } from './NameThisDevice';
 import { Plan } from './Plan';
 import { Preferences } from './Preferences';
 import { Profile } from './Profile';
@@ -26,5 +27,5 @@ export const area = {
     { name: 'Plan', component: Plan, path: 'plan' },
     { name: 'SignInLink', component: SignInLink, path: 'sign-in-link', when: 'any' },
   ],
-  Runtime: [UnfinishedPurchases, TierLapse],
+  Runtime: [UnfinishedPurchases, TierLapse, NameThisDevice],
 };

@@ -17,6 +17,7 @@ import { InboxButton } from '../alerts/InboxButton';
 import { OpenWarnings } from '../alerts/OpenWarnings';
 import { CheckInButtons } from '../checkIns/CheckInButtons';
 import { OpenCheckIns } from '../checkIns/OpenCheckIns';
+import { FirstSteps } from '../onboarding/FirstSteps';
 import { FirstSpotBanner } from './FirstSpotBanner';
 import { MemberCard } from './MemberCard';
 import { useFreshPositions } from './useFreshPositions';
@@ -70,6 +71,7 @@ export function Status({ navigation }) {
       <QueryState query={status}>
         {({ members }) => (
           <Column>
+            <FirstSteps />
             {members.length === 1 && <InviteCard />}
             {/* People come here to see the others, so their own card is the last. */}
             {sortBy(members, ({ id }) => id === userId).map((member) => (

@@ -22,10 +22,10 @@ const FIELDS = Object.keys(spotSchema.fields);
 /** Someone may leave the family while the form is open. */
 export const stillMembers = (ids, members) => ids.filter((id) => members.some((member) => member.id === id));
 
-function startingValues(spot, { lat, lng }) {
+function startingValues(spot, { lat, lng, name = '' }) {
   if (spot) return pick(spot, FIELDS);
   const place = { lat: parseFloat(lat), lng: parseFloat(lng) };
-  return { ...spotSchema.getDefault(), name: '', ...(isOnGlobe(place) && place) };
+  return { ...spotSchema.getDefault(), name, ...(isOnGlobe(place) && place) };
 }
 
 /** The form for `spot`, or for a new one at the `{lat, lng}` in `params`, with all that can be done to it. */
