@@ -1,4 +1,5 @@
 // Run by `npm run test:package`. It is kept out of `npm test` because it installs from the registry.
+// With INSTALL_FROM=git it installs the last commit by its git URL, which takes minutes longer than the tarball.
 import assert from 'node:assert/strict';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
@@ -6,11 +7,12 @@ import { existsSync, mkdirSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
+import { pathToFileURL } from 'node:url';
 import { offsetBy } from '@family/rules/location/geo';
 import { createFamily } from '../backend/testing/client.js';
 import { findFreePort } from '../backend/testing/serverProcess.js';
 import { until } from '../backend/testing/until.js';
-import { readJson } from '../scripts/lib/paths.js';
+import { readJson, ROOT } from '../scripts/lib/paths.js';
 import { runNpm } from '../scripts/lib/run.js';
 import { installCommands, makeTarball } from '../scripts/lib/tarball.js';
 import { see } from './testing/page.js';
@@ -49,7 +51,8 @@ async function startInstalled(t) {
 
 test('installed in an empty folder, the package starts and delivers an arrival alert to a browser', async (t) => {
   mkdirSync(cwd);
-  for (const args of installCommands(await makeTarball(scratch))) await runNpm(args, { cwd, env: NPM_SETTINGS });
+  const source = process.env.INSTALL_FROM === 'git' ? `git+${pathToFileURL(ROOT)}` : await makeTarball(scratch);
+  for (const args of installCommands(source)) await runNpm(args, { cwd, env: NPM_SETTINGS });
   await startInstalled(t);
 
   const [ann, ben] = await createFamily({ url }, ['Ann', 'Ben']);

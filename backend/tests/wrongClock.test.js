@@ -41,3 +41,11 @@ test('a long break that is real is cleaned up after an hour', async (t) => {
   const isClean = ({ points, sessions }) => points + sessions === 0;
   await until(async () => isClean(await withStoredData(server, countRows)), 'the cleanup');
 });
+
+test('a sign-in made while the clock was behind lasts once it is put right', async (t) => {
+  const { server, child } = await startWithHousehold(t);
+  await restartAt(server, -1100 * DAY);
+  const again = await child.signInAgain();
+  await server.advance(1100 * DAY);
+  await again.ok('GET', '/me');
+});
