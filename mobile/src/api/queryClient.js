@@ -6,6 +6,8 @@ import identity from 'lodash/identity';
 import { readStored, removeStored, writeStored } from '../device/storage';
 import { familyKey, familyScope } from '../stores/session';
 import { backoffMs } from '../utils/backoff';
+import { logFailure } from '../utils/logFailure';
+import { withoutExpired } from './savedQueries';
 
 export const ME_KEY = ['me'];
 
@@ -39,19 +41,26 @@ export function dropQueries(session, before) {
   else if (before.familyId) queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== ME_KEY[0] });
 }
 
+async function readSaved(key) {
+  const saved = await readStored(key);
+  const kept = withoutExpired(saved, Date.now());
+  if (kept !== saved) await writeStored(key, kept).catch(logFailure('erase old saved data'));
+  return kept;
+}
+
 const persistence = {
   queryClient,
   persister: createAsyncStoragePersister({
     key: 'queries',
     storage: {
-      getItem: (name) => readStored(familyKey(name)),
+      getItem: (name) => readSaved(familyKey(name)),
       setItem: async (name, cache) => familyScope() && writeStored(familyKey(name), cache),
       removeItem: (name) => removeStored([familyKey(name)]),
     },
     serialize: identity,
     deserialize: identity,
   }),
-  // Old data with its age shown is better than an empty screen.
+  // Old data with its age shown is better than an empty screen. savedQueries.js says what expires.
   maxAge: Infinity,
   dehydrateOptions: {
     // The default would drop a query whose last refetch failed, which is every query while offline.
