@@ -3,7 +3,7 @@ import { authenticate } from '../services/accounts/sessions.js';
 import { hashToken } from '../services/accounts/tokens.js';
 import { createRateLimit } from './rateLimit.js';
 
-const DEFAULT_PER_MINUTE = 600;
+export const DEFAULT_PER_MINUTE = 600;
 const BAD_TOKENS_PER_MINUTE = 100;
 
 export const identifyByToken = async (context, token) =>
