@@ -21,10 +21,16 @@ export const newPassword = password.min(8, 'Use at least 8 characters');
 
 export const deviceName = name('Device name', 60);
 
+/** What every way of signing in may say of the device. With the same `retryKey`, a repeat gets the same sign-in. */
+export const deviceFields = {
+  deviceName,
+  retryKey: text('retryKey', 64).min(32, 'retryKey needs at least 32 random characters'),
+};
+
 export const deviceNameSchema = object({ deviceName: deviceName.required('Device name is required') });
-export const signInSchema = object({ email, password, deviceName });
+export const signInSchema = object({ email, password, ...deviceFields });
 export const newCredentialsSchema = object({ email, password: newPassword });
-export const signUpSchema = newCredentialsSchema.shape({ deviceName, ...inviteFields });
+export const signUpSchema = newCredentialsSchema.shape({ ...deviceFields, ...inviteFields });
 
 export const meChangeSchema = object({
   ...profileFields,

@@ -1,7 +1,6 @@
 import { object } from 'yup';
-import { text } from '../fields.js';
 import { MINUTE } from '../time/durations.js';
-import { deviceName } from './accountSchemas.js';
+import { deviceFields } from './accountSchemas.js';
 import { codeKey, typedCode } from './codes.js';
 
 export const PAIRING_MINUTES = 10;
@@ -12,7 +11,4 @@ export const pairingCodeSchema = object({
   key: codeKey(),
 });
 
-export const pairSchema = pairingCodeSchema.shape({
-  deviceName,
-  retryKey: text('retryKey', 64).min(32, 'retryKey needs at least 32 random characters'),
-});
+export const pairSchema = pairingCodeSchema.shape(deviceFields);

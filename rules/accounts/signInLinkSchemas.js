@@ -1,5 +1,5 @@
 import { object } from 'yup';
-import { deviceName, email, newPassword, password } from './accountSchemas.js';
+import { deviceFields, email, newPassword, password } from './accountSchemas.js';
 import { inviteFields } from './familySchemas.js';
 import { MINUTE } from '../time/durations.js';
 import { flag, text } from '../fields.js';
@@ -23,5 +23,5 @@ export const redeemSchema = linkFormSchema.shape({
   token,
   endPassword: flag('endPassword'),
   keepAsker: flag('keepAsker'),
-  deviceName,
+  ...deviceFields,
 });

@@ -1,7 +1,13 @@
 import { preparedQuery } from '../../database/prepared.js';
 import { toUser } from './users.js';
 
-export const insertSession = (tx, session) => tx.insertInto('sessions').values(session).execute();
+/** Two tries of one sign-in that overlap have the same id. */
+export const insertSession = (tx, session) =>
+  tx
+    .insertInto('sessions')
+    .values(session)
+    .onConflict((conflict) => conflict.column('id').doUpdateSet({ lastUsedAt: session.lastUsedAt }))
+    .execute();
 
 const selectSignIn = preparedQuery((db, { sessionId }) =>
   db

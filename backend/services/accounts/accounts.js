@@ -8,13 +8,13 @@ import { inAccountTransaction } from './accountTransaction.js';
 import { limitGuesses } from './attempts.js';
 import { describeMe, readMe } from './me.js';
 import { hashPassword, isPassword } from './passwords.js';
-import { startSignIn } from './signIns.js';
+import { repeatable, startSignIn } from './signIns.js';
 import { requireRightToSignUp } from './signUpGate.js';
 
 const wrongCredentials = () => new HttpError(401, 'wrong_credentials', 'Wrong e-mail or password');
 const emailTaken = (cure) => conflict('email_taken', `This address already has an account. ${cure}`, 'email');
 
-export async function signUp(context, { email, password, deviceName, ...invite }, address) {
+async function createAccount(context, { email, password, device, ...invite }, address) {
   await requireRightToSignUp(context, invite, address);
   const passwordHash = await hashPassword(password);
   return inTransaction(context, async (transaction) => {
@@ -25,7 +25,7 @@ export async function signUp(context, { email, password, deviceName, ...invite }
       createdAt: transaction.now,
     });
     if (!user) throw emailTaken('Sign in instead');
-    return startSignIn(transaction, user, { deviceName });
+    return startSignIn(transaction, user, device);
   });
 }
 
@@ -41,7 +41,7 @@ const limitsOn = (email, address) => [
   { key: `password:${email}`, max: 100, windowMs: HOUR },
 ];
 
-export async function signIn(context, { email, password, deviceName }, address) {
+async function signInByPassword(context, { email, password, device }, address) {
   const checked = await checkPassword(
     context,
     { email, password },
@@ -55,10 +55,15 @@ export async function signIn(context, { email, password, deviceName }, address) 
     (transaction, user) => {
       // The password may have been ended while it was being checked.
       if (user?.passwordHash !== checked.passwordHash) throw wrongCredentials();
-      return startSignIn(transaction, user, { deviceName });
+      return startSignIn(transaction, user, device);
     },
   );
 }
+
+const credentialsOf = ({ email, password }) => [email, password];
+
+export const signUp = repeatable(credentialsOf, createAccount);
+export const signIn = repeatable(credentialsOf, signInByPassword);
 
 /** Makes a paired member an ordinary one. A repeat changes nothing. */
 export async function addAddress(context, user, { email, password }, address) {

@@ -15,8 +15,7 @@ import { inMemberTransaction } from '../transactions.js';
 import { inAccountTransaction } from './accountTransaction.js';
 import { codeNotFound, lookUpCode, newCode, newCodeKey } from './codes.js';
 import { switchSharing } from '../location/sharing.js';
-import { authenticate } from './sessions.js';
-import { describeSignIn, endSignIns, startSignIn } from './signIns.js';
+import { endSignIns, repeatable, startSignIn } from './signIns.js';
 import { hashToken } from './tokens.js';
 
 /** A code for the caller's own second device, or from the organiser for a member with no address. It replaces the last. */
@@ -76,12 +75,7 @@ async function replacePhone(transaction, member) {
   return updateUser(tx, member.id, { ...sharingOff, pairedAt: now });
 }
 
-export async function pair(context, { code, key, deviceName, retryKey }, address) {
-  // A code works once, and its reply may be lost. The token follows from the phone's secret, so it can be given again.
-  const token = retryKey && hashToken(`${retryKey} ${code}`);
-  const paired = token && (await authenticate(context, hashToken(token)));
-  if (paired) return describeSignIn(context.db.read, paired, token, Date.now());
-
+async function pairDevice(context, { code, key, device }, address) {
   const { member } = await lookUp(context, { code, key }, address);
   return inAccountTransaction(
     context,
@@ -93,7 +87,9 @@ export async function pair(context, { code, key, deviceName, retryKey }, address
       await deletePairingFor(transaction.tx, member.id);
       const user = pairing.isOwn ? pairing.member : await replacePhone(transaction, pairing.member);
       await tellFamily(transaction, 'paired', user);
-      return startSignIn(transaction, user, { deviceName, token });
+      return startSignIn(transaction, user, device);
     },
   );
 }
+
+export const pair = repeatable(({ code }) => code, pairDevice);

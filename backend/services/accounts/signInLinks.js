@@ -10,7 +10,7 @@ import { inAccountTransaction } from './accountTransaction.js';
 import { forgetLinksTo } from './linkMail.js';
 import { hashPassword } from './passwords.js';
 import { isLive } from './sessions.js';
-import { describeSignIn, endSignIns, startSignIn } from './signIns.js';
+import { describeSignIn, endSignIns, repeatable, startSignIn } from './signIns.js';
 import { needsInvite, requireRightToSignUp } from './signUpGate.js';
 import { hashToken } from './tokens.js';
 
@@ -61,8 +61,8 @@ const findOrCreateUser = async ({ tx, now }, email) =>
   (await insertUser(tx, { id: randomUUID(), email, createdAt: now })) ?? findUserByEmail(tx, email);
 
 /** A device whose `heldToken` is of this account keeps that sign-in, and so goes on sharing and hearing alerts. */
-export async function redeemLink(context, fields, { address, heldToken }) {
-  const { token, password, endPassword, newPassword, keepAsker, deviceName } = fields;
+async function signInByLink(context, fields, { address, heldToken }) {
+  const { token, password, endPassword, newPassword, keepAsker, device } = fields;
   const { email, askerId, user: known } = await readLink(context, token);
   if (!known) await requireRightToSignUp(context, fields, address);
   const checked = hasUnprovenPassword(known) && password ? await checkOldPassword(context, email, password) : undefined;
@@ -83,7 +83,9 @@ export async function redeemLink(context, fields, { address, heldToken }) {
 
     const passwordHash = newHash ?? (distrustsPassword ? null : user.passwordHash);
     const changed = await updateUser(tx, user.id, { passwordHash, emailProvenAt: user.emailProvenAt ?? now });
-    return held ? describeSignIn(tx, changed, heldToken, now) : startSignIn(transaction, changed, { deviceName });
+    return held ? describeSignIn(tx, changed, heldToken, now) : startSignIn(transaction, changed, device);
   }
   return inAccountTransaction(context, (transaction) => findOrCreateUser(transaction, email), redeem);
 }
+
+export const redeemLink = repeatable(({ token, newPassword }) => [token, newPassword], signInByLink);

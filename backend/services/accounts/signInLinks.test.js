@@ -143,3 +143,10 @@ test('a link that opens elsewhere keeps the device that asked for it, if the use
   assert.equal(await staysSignedIn(({ password }) => ({ password })), false);
   assert.equal(await staysSignedIn(() => ({ endPassword: true, keepAsker: true })), false);
 });
+
+test('the device whose reply was lost gets its sign-in from a used link, and no other does', async () => {
+  const body = { token: await tokenFor(newAddress()), retryKey: randomUUID() };
+  const first = await redeem(body);
+  assert.deepEqual(await redeem(body), first);
+  assert.deepEqual(await refusalOf({ ...body, retryKey: randomUUID() }), [401, 'link_expired']);
+});

@@ -6,7 +6,7 @@ import { raiseAlert } from '../alerts/raise.js';
 import { announceTo, inTransaction } from '../transactions.js';
 import { inAccountTransaction } from './accountTransaction.js';
 import { describeMe } from './me.js';
-import { disconnectSessions, isLive, startSession } from './sessions.js';
+import { authenticate, disconnectSessions, isLive, startSession } from './sessions.js';
 import { hashToken } from './tokens.js';
 
 const listLive = async (db, userId, now) => (await listSessionsOf(db, userId)).filter((it) => isLive(it, now));
@@ -16,6 +16,20 @@ export const describeSignIn = async (db, user, token, now) => ({
   token,
   ...(await describeMe(db, { ...user, session: { id: hashToken(token) } }, now)),
 });
+
+/**
+ * Wraps `signIn(context, fields, caller)`, whose reply may be lost after its code or link is used up. The token follows
+ * from the device's `retryKey` and the `secretOf(fields)`, so a repeat can be given it again though it is stored hashed.
+ * `signIn` finds the `device` for `startSignIn` among its fields.
+ */
+export const repeatable =
+  (secretOf, signIn) =>
+  async (context, { deviceName, retryKey, ...fields }, caller) => {
+    const token = retryKey && hashToken(JSON.stringify([retryKey, secretOf(fields)]));
+    const user = token && (await authenticate(context, hashToken(token)));
+    if (user) return describeSignIn(context.db.read, user, token, Date.now());
+    return signIn(context, { ...fields, device: { deviceName, token } }, caller);
+  };
 
 /** Starts a sign-in on a `device`, which is `{ deviceName, token }`, and tells the user's others. */
 export async function startSignIn(transaction, user, device) {

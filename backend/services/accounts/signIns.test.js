@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { DAY } from '@family/rules/time/durations';
 import { Client } from '../../testing/client.js';
@@ -51,4 +52,16 @@ test('a sign-in that has lapsed is not listed', async () => {
   const recent = await old.signInAgain();
   await server.advance(31 * DAY);
   assert.equal((await signInsOf(recent)).length, 1);
+});
+
+test('a sign-up or sign-in that is repeated with its retry key makes one sign-in', async () => {
+  const credentials = { email: `${randomUUID()}@example.com`, password: 'a good password' };
+  let reply;
+  for (const path of ['/auth/sign-up', '/auth/sign-in']) {
+    const body = { ...credentials, retryKey: randomUUID() };
+    reply = await server.nobody.ok('POST', path, body);
+    assert.deepEqual(await server.nobody.ok('POST', path, body), reply);
+    assert.ok((await server.nobody.call('POST', path, { ...body, password: 'another password' })).status >= 400);
+  }
+  assert.equal((await signInsOf(new Client(server, reply))).length, 2);
 });

@@ -11,7 +11,12 @@ export async function signOut() {
   await endSession();
 }
 
+/** Returns false if the sign-in had already ended: by a try whose reply was lost, or from another device. */
 export async function deleteAccount() {
-  await http.delete('/me');
+  const isConfirmed = await http.delete('/me').then(
+    () => true,
+    (error) => (error.code === 'signed_out' ? false : Promise.reject(error)),
+  );
   await endSession();
+  return isConfirmed;
 }

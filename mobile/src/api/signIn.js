@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { newId } from '../device/ids';
 import { t } from '../i18n';
 import { holdInvite } from '../stores/pendingInvite';
 import { setServerUrl, startSession, useSession } from '../stores/session';
@@ -14,7 +15,17 @@ async function postTo(serverUrl, path, body) {
   return (await http.post(path, body, { baseURL: `${serverUrl}/api` })).data;
 }
 
-const postHere = (path, body) => postTo(useSession.getState().serverUrl, path, body);
+const currentServer = () => useSession.getState().serverUrl;
+
+// One for each server, kept until a sign-in there succeeds, so that a second try gets the one whose reply was lost.
+const retryKeys = {};
+
+async function postSignIn(serverUrl, path, body) {
+  retryKeys[serverUrl] ??= newId();
+  const signedIn = await postTo(serverUrl, path, { ...body, deviceName, retryKey: retryKeys[serverUrl] });
+  delete retryKeys[serverUrl];
+  return signedIn;
+}
 
 /** An invite, `{code, key}`, as the API takes it. */
 export const inviteFieldsOf = (invite) => ({ inviteCode: invite?.code, inviteKey: invite?.key });
@@ -49,31 +60,34 @@ async function replaceSignIn(serverUrl, signedIn, options) {
 }
 
 export async function signUp({ email, password }, invite) {
-  const signedIn = await postHere('/auth/sign-up', { email, password, deviceName, ...inviteFieldsOf(invite) });
-  if (invite) holdInvite({ ...invite, serverUrl: useSession.getState().serverUrl });
+  const signedIn = await postSignIn(currentServer(), '/auth/sign-up', { email, password, ...inviteFieldsOf(invite) });
+  if (invite) holdInvite({ ...invite, serverUrl: currentServer() });
   await startSession(signedIn);
 }
 
 export const signIn = async ({ email, password }) =>
-  startSession(await postHere('/auth/sign-in', { email, password, deviceName }));
+  startSession(await postSignIn(currentServer(), '/auth/sign-in', { email, password }));
 
 /** Gives how the link travels: "mail", or "operator" on a server that sends none. An `invite` travels with it. */
 export async function requestLink({ email, resetsPassword }, invite) {
-  const { delivery } = await postHere('/auth/link', { email, resetsPassword, ...inviteFieldsOf(invite) });
+  const { delivery } = await postTo(currentServer(), '/auth/link', {
+    email,
+    resetsPassword,
+    ...inviteFieldsOf(invite),
+  });
   if (invite) holdInvite({ ...invite, email });
   return delivery;
 }
 
 export async function redeemLink({ token, serverUrl }, fields, invite) {
-  const body = { ...fields, token, deviceName, ...inviteFieldsOf(invite) };
-  const signedIn = await postTo(serverUrl, '/auth/link/redeem', body);
+  const body = { ...fields, token, ...inviteFieldsOf(invite) };
+  const signedIn = await postSignIn(serverUrl, '/auth/link/redeem', body);
   if (invite) holdInvite({ ...invite, serverUrl, email: signedIn.user.email });
   await replaceSignIn(serverUrl, signedIn);
 }
 
-/** With the same `retryKey`, a second try gets the sign-in whose reply was lost. */
-export async function pair({ code, key, serverUrl }, retryKey) {
-  const signedIn = await postTo(serverUrl, '/auth/pair', { code, key, deviceName, retryKey });
+export async function pair({ code, key, serverUrl }) {
+  const signedIn = await postSignIn(serverUrl, '/auth/pair', { code, key });
   await replaceSignIn(serverUrl, signedIn, { asksConsent: signedIn.user.reporting !== 'elsewhere' });
 }
 

@@ -121,6 +121,8 @@ export const settings = {
     subscription: 'This does not cancel your subscription. Cancel it in the store.',
     confirm: 'Delete for good',
     done: 'Your account is deleted',
+    unsure: 'You are signed out',
+    unsureDetail: 'If you can still sign in, the account was not deleted.',
   },
   credits: {
     title: 'About and credits',

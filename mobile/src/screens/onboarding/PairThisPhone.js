@@ -12,7 +12,6 @@ import { QueryState } from '../../components/feedback/QueryState';
 import { Column } from '../../components/layout/Layout';
 import { Screen } from '../../components/layout/Screen';
 import { MemberAvatar } from '../../components/members/MemberAvatar';
-import { newId } from '../../device/ids';
 import { IS_PHONE } from '../../device/locationAccess';
 import { useSession } from '../../stores/session';
 import { space } from '../../theme';
@@ -37,8 +36,7 @@ function DeadCode({ onOtherCode }) {
 
 function Confirmation({ given, found: { familyName, member, replacesPhone }, navigation, onOtherCode }) {
   const { t } = useTranslation();
-  const [retryKey] = useState(newId);
-  const pairing = useMutation({ mutationFn: () => pair(given, retryKey) });
+  const pairing = useMutation({ mutationFn: () => pair(given) });
   const { code, key, serverUrl } = given;
 
   // The screen beneath exists only once the new session has been rendered.

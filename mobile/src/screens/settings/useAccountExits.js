@@ -35,8 +35,13 @@ export function useAccountExits() {
     return confirmThen(
       { title: t('settings.deletion.question'), confirmLabel: t('settings.deletion.confirm'), sentences },
       async () => {
-        await deleteAccount();
-        showToast({ tone: 'good', title: t('settings.deletion.done') });
+        if (await deleteAccount()) showToast({ tone: 'good', title: t('settings.deletion.done') });
+        else
+          showToast({
+            tone: 'caution',
+            title: t('settings.deletion.unsure'),
+            message: t('settings.deletion.unsureDetail'),
+          });
       },
     );
   }
