@@ -1,17 +1,20 @@
 import { MINUTE, SECOND } from '@family/rules/time/durations';
 import { NAMED_COLORS } from '@family/rules/accounts/palette';
+import { inTown } from './town.js';
 
 export const FAMILY_NAME = 'The Okafors';
 export const PASSWORD = 'demo-family';
 
-// In north London.
+/** `place` is on the town's plan, and `corner` is where its way in meets the streets. */
+const spot = (place, corner, radiusM) => ({ ...inTown(place), radiusM, place, corner });
+
 export const SPOTS = {
-  Home: { lat: 51.5794, lng: -0.1236, radiusM: 120 },
-  School: { lat: 51.5838, lng: -0.1302, radiusM: 150 },
-  Park: { lat: 51.5842, lng: -0.1195, radiusM: 150 },
-  Pool: { lat: 51.5781, lng: -0.1148, radiusM: 100 },
-  Work: { lat: 51.5712, lng: -0.1148, radiusM: 200 },
-  'Nana’s': { lat: 51.5745, lng: -0.1278, radiusM: 100 },
+  Home: spot([2.19, 3.17], [2, 3], 100),
+  School: spot([1, 6.4], [1, 6], 140),
+  Park: spot([5, 6.9], [5, 6], 150),
+  Pool: spot([5.3, 3.25], [5, 3], 100),
+  Work: spot([3.5, 0.3], [3, 0], 130),
+  'Nana’s': spot([2.81, 8.83], [3, 9], 100),
 };
 
 /**
@@ -29,7 +32,7 @@ export const CAST = [
     profile: { nickname: 'Sam', color: NAMED_COLORS.sunflower, character: 4 },
     batteryPct: 47,
     routine: { '08:05': 'School', '15:30': 'Park', '16:50': 'Pool', '18:05': 'Home' },
-    round: { stops: ['School', 'Park', 'Home', 'Pool'], stayMs: 10 * SECOND, walkMs: 35 * SECOND },
+    round: { stops: ['School', 'Park', 'Pool', 'Home'], stayMs: 10 * SECOND, walkMs: 35 * SECOND },
   },
   {
     profile: { nickname: 'Tom', color: NAMED_COLORS.sky, character: 8 },

@@ -4,14 +4,17 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY, MINUTE, SECOND } from '@family/rules/time/durations';
 import lodash from 'lodash';
 import { DateTime } from 'luxon';
+import { importExtract } from '../../backend/adapters/gazetteer/testing/importExtract.js';
 import { Client } from '../../backend/testing/client.js';
 import { findFreePort, startServerProcess } from '../../backend/testing/serverProcess.js';
 import { CAST, FAMILY_NAME, PASSWORD, SPOTS } from './cast.js';
 import { pastUploads } from './history.js';
 import { pastLife } from './life.js';
 import { fixAt, onRound } from './paths.js';
+import { drawTown } from './town.js';
 
 const HISTORY_MS = 2.5 * DAY;
+const MOST_FIXES_AT_ONCE = 100;
 const USUAL_PORT = 3000;
 
 async function choosePort() {
@@ -40,7 +43,8 @@ async function foundFamily(server) {
     members.push(member);
   }
   await members[0].ok('POST', '/billing/purchase', {});
-  for (const [name, spot] of Object.entries(SPOTS)) await members[0].addSpot({ name, ...spot });
+  for (const [name, { lat, lng, radiusM }] of Object.entries(SPOTS))
+    await members[0].addSpot({ name, lat, lng, radiusM });
   return members;
 }
 
@@ -64,15 +68,18 @@ async function livePast(server) {
 /** Refusals are left alone: the user may have removed this member, or be sharing for them from a browser. */
 async function keepWalking(member, signal) {
   const { role } = member;
-  const startedAt = Date.now();
-  for (;;) {
-    const now = Date.now();
-    await member.call('POST', '/locations', { points: [fixAt(onRound(role.round, now - startedAt), now, role)] });
-    await sleep(role.round.walkMs ? 2 * SECOND : MINUTE, undefined, { signal });
+  const [startedAt, everyMs] = [Date.now(), role.round.walkMs ? SECOND : MINUTE];
+  for (let next = startedAt; ; await sleep(2 * everyMs, undefined, { signal })) {
+    // Every step is sent however late the timer is, as long strides would be taken for a ride.
+    const times = lodash.range(next, Date.now() + 1, everyMs).slice(-MOST_FIXES_AT_ONCE);
+    if (times.length === 0) continue;
+    next = times.at(-1) + everyMs;
+    const points = times.map((time) => fixAt(onRound(role.round, time - startedAt), time, role));
+    await member.call('POST', '/locations', { points });
   }
 }
 
-/** A real server on a throw-away folder. `moveIn` gives it a family with a past, and sets them walking. */
+/** A real server on a throw-away folder. `moveIn` gives it a town and a family with a past, and sets them walking. */
 export async function openDemo() {
   // Whatever the shell holds for a real server, the demo sends no mail.
   const server = await startServerProcess({
@@ -90,7 +97,10 @@ export async function openDemo() {
   return {
     url: server.url,
     async moveIn() {
-      const members = await livePast(server);
+      const [members] = await Promise.all([
+        livePast(server),
+        importExtract(drawTown(), server.env.DATA_DIR, 'thistlebury'),
+      ]);
       for (const member of members) keepWalking(member, closing.signal).catch(reportStop);
       return members;
     },
