@@ -116,7 +116,7 @@ test('a place comes from search, which also names the spot, or from pasted coord
   await see(page, 'Place names © GeoNames');
   await assertAccessible(page);
   await fill(page, 'Search places', 'MÜNCHEN');
-  await tap(page, /^Munich Munchen · Bavaria/);
+  await tap(page, /^Munich Munchen · Town · Bavaria/);
   await seeNo(page, 'Pick a place');
 
   await tap(page, 'Search');

@@ -39,7 +39,7 @@ function believable(points) {
 }
 
 /**
- * Turns recorded points, oldest first, into legs: unbroken runs of `{lat, lng, at, until}` with a gap in the record
+ * Turns recorded points, oldest first, into legs: unbroken runs of `{lat, lng, errorM, at, until}` with a gap in the record
  * between each and the next. The wobble of a phone that is lying still becomes one step that lasts from `at` to `until`.
  */
 export function traceRoute(points) {
@@ -57,7 +57,7 @@ export function traceRoute(points) {
       last.until = point.at - MINUTE;
     }
     stretch = point.stretch;
-    last = { lat: point.lat, lng: point.lng, at: point.at, until: point.at };
+    last = { lat: point.lat, lng: point.lng, errorM: point.errorM, at: point.at, until: point.at };
     legs.at(-1).push(last);
   }
   return legs;

@@ -13,26 +13,34 @@ function lookUp(path, params) {
   };
 }
 
-// A hundred metres is close enough for towns, and a member who moves a little asks nothing new.
-const roughly = (point) => point && { lat: round(point.lat, 3), lng: round(point.lng, 3) };
+const rounded = (point, decimals) => point && { lat: round(point.lat, decimals), lng: round(point.lng, decimals) };
 
-/** Gives `{places}`, best first. The last results stay while the next ones load. */
+/** Gives `{places, hasStreets}`, best first. The last results stay while the next ones load. */
 export const usePlaceSearch = (text, near) =>
   useQuery({
-    ...lookUp('/places', { q: text, ...roughly(near) }),
+    // A hundred metres is close enough to rank by, and a member who moves a little asks nothing new.
+    ...lookUp('/places', { q: text, ...rounded(near, 3) }),
     enabled: text !== '',
     placeholderData: keepPreviousData,
     retry: false,
     meta: { topics: ['spots'] },
   });
 
-/** The name of the town nearest to a point, if there is a point, a town and a network. */
-export const useNearestTown = (point) =>
-  useQuery({ ...lookUp('/places/nearest', roughly(point)), enabled: Boolean(point) }).data?.name;
+/** The grounds, street or town of a `{lat, lng, accuracyM}`, if there is a point, a name and a network. */
+export function usePositionName(point) {
+  const params = point && { ...rounded(point, 5), accuracyM: point.accuracyM };
+  return useQuery({ ...lookUp('/places/nearest', params), enabled: Boolean(point) }).data?.name;
+}
 
 /** Gives `{towns, nearestTown}` for a map that has no names of its own. */
 export const useMapLabels = (bounds) =>
   useQuery({ ...lookUp('/map/labels', bounds), placeholderData: keepPreviousData }).data;
 
-/** The operator's `{url, credit}` for map tiles, or nothing. */
-export const useMapTiles = () => useQuery(lookUp('/map/tiles')).data?.tiles;
+/** Gives `{tiles, hasStreets}`: the operator's `{url, credit}` for outside tiles, and whether the server has its own. */
+export const useMapSource = () => useQuery({ ...lookUp('/map/tiles'), staleTime: 0 }).data ?? {};
+
+/** A vector tile's bytes, or null where no imported region reaches. */
+export async function fetchStreetTile({ z, x, y }, signal) {
+  const { status, data } = await http.get(`/map/tiles/${z}/${x}/${y}`, { responseType: 'arraybuffer', signal });
+  return status === 204 ? null : data;
+}

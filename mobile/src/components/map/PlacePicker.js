@@ -16,8 +16,8 @@ function OpenPicker({ recent = [], searchOnly, onPick, onClose }) {
   const [text, setText] = useState('');
   const [pinning, setPinning] = useState(null);
 
-  function pick({ name, lat, lng }) {
-    onPick({ name, lat, lng });
+  function pick({ name, lat, lng, radiusM }) {
+    onPick({ name, lat, lng, radiusM });
     onClose();
   }
   function point(start) {
@@ -34,7 +34,7 @@ function OpenPicker({ recent = [], searchOnly, onPick, onClose }) {
         icon="search"
         aria-label={t('map.picker.search')}
         placeholder={t('map.picker.search')}
-        hint={typed ? undefined : t('map.picker.searchHint')}
+        hint={typed ? undefined : t('places.searchHint')}
         value={text}
         autoFocus={searchOnly}
         autoCorrect={false}
@@ -68,8 +68,8 @@ function OpenPicker({ recent = [], searchOnly, onPick, onClose }) {
 
 /**
  * Chooses a place from the family's spots, `recent` places, search, pasted coordinates, the map or where the phone is.
- * It calls `onPick({name, lat, lng})` and then `onClose`. A screen with a map of its own asks for `searchOnly`, and
- * gets pasted coordinates with an empty name.
+ * It calls `onPick({name, lat, lng, radiusM?})`, whose radius would cover the place's grounds, and then `onClose`.
+ * A screen with a map of its own asks for `searchOnly`, and gets pasted coordinates with an empty name.
  */
 export function PlacePicker({ visible, ...props }) {
   return visible ? <OpenPicker {...props} /> : null;

@@ -8,6 +8,7 @@ import { household } from './household';
 import { map } from './map';
 import { messages } from './messages';
 import { onboarding } from './onboarding';
+import { places } from './places';
 import { plan } from './plan';
 import { route } from './route';
 import { settings } from './settings';
@@ -26,6 +27,7 @@ export const en = {
   map,
   messages,
   onboarding,
+  places,
   plan,
   route,
   settings,

@@ -3,7 +3,6 @@ export const map = {
   familyMap: 'Map of the family',
   previewOf: 'Map of {{name}}',
   near: 'Near {{town}}',
-  credit: '© GeoNames',
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
   fit: 'Show the whole family',
@@ -34,7 +33,6 @@ export const map = {
   picker: {
     title: 'Choose a place',
     search: 'Search places',
-    searchHint: 'Type a town or a spot, or paste coordinates or a map link.',
     onMap: 'Pick on the map',
     spots: 'Family spots',
     recent: 'Recent',
@@ -43,9 +41,7 @@ export const map = {
     useCoordinates: 'Use these coordinates',
     unreachable: 'Search is not available',
     nothingFound: 'No place by that name',
-    nothingFoundHint: 'Search knows towns, not street addresses. Try the town, paste coordinates, or pick on the map.',
     bareLink: 'This link holds no position',
     bareLinkHint: 'Open it in your maps app, press and hold the place, and copy its coordinates.',
-    credit: 'Place names © GeoNames, CC BY 4.0',
   },
 };

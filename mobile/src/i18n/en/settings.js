@@ -129,6 +129,10 @@ export const settings = {
     version: 'Version {{version}}',
     server: 'Your family’s server',
     thanks: 'Made with',
+    openStreetMap: {
+      title: 'OpenStreetMap',
+      detail: 'Streets, addresses and places, © OpenStreetMap contributors. Open Database License.',
+    },
     geonames: { title: 'GeoNames', detail: 'Place names, merged and indexed for this app. Licensed under CC BY 4.0.' },
     licence: { title: 'Creative Commons Attribution 4.0', detail: 'The licence of the GeoNames data.' },
     naturalEarth: { title: 'Natural Earth', detail: 'Coastlines and borders on the browser’s map. Public domain.' },

@@ -9,6 +9,7 @@ import { Screen } from '../../components/layout/Screen';
 import { useSession } from '../../stores/session';
 
 const SOURCES = {
+  openStreetMap: 'https://www.openstreetmap.org/copyright',
   geonames: 'https://www.geonames.org',
   licence: 'https://creativecommons.org/licenses/by/4.0/',
   naturalEarth: 'https://www.naturalearthdata.com',

@@ -1,2 +1,1 @@
-export { MapCircle, MapLine, MapMarker } from './leaflet/shapes';
-export { MapSurface } from './leaflet/MapSurface';
+export { MapCircle, MapLine, MapMarker, MapSurface } from './leaflet/lazy';

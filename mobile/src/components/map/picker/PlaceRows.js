@@ -1,4 +1,5 @@
 import { metresBetween } from '@family/rules/location/geo';
+import { useTranslation } from 'react-i18next';
 import { useTextScale } from '../../../theme';
 import { formatDistance } from '../../../utils/distance';
 import { joinFacts } from '../../../utils/joinFacts';
@@ -9,13 +10,30 @@ const ICONS = {
   spot: 'flag',
   recent: 'time',
   town: 'business',
+  district: 'business',
   school: 'school',
+  college: 'school',
+  nursery: 'happy',
   station: 'train',
+  stop: 'bus',
   hospital: 'medkit',
+  doctor: 'medkit',
+  pharmacy: 'medkit',
   park: 'leaf',
+  nature: 'leaf',
+  pool: 'water',
+  sports: 'football',
+  library: 'book',
+  food: 'restaurant',
+  shop: 'bag-handle',
+  supermarket: 'cart',
+  street: 'trail-sign',
+  address: 'home',
 };
 
 function PlaceRow({ place, kind = place.kind, here, onPress }) {
+  const { t } = useTranslation();
+  const kindName = place.kind && t(`places.kinds.${place.kind}`, '');
   const distance = here && formatDistance(metresBetween(here, place));
   // Beside large text, the distance would leave no room for the name.
   const isCramped = useTextScale() > 1;
@@ -24,7 +42,7 @@ function PlaceRow({ place, kind = place.kind, here, onPress }) {
       icon={ICONS[kind] ?? 'location'}
       tone={kind === 'spot' ? 'accent' : 'neutral'}
       title={place.name}
-      detail={joinFacts(isCramped && distance, place.otherName, place.area)}
+      detail={joinFacts(isCramped && distance, place.otherName, kindName, place.street, place.town ?? place.area)}
       value={isCramped ? undefined : distance}
       trailing={null}
       onPress={onPress}

@@ -1,7 +1,7 @@
 import { formatCoordinates } from '@family/rules/location/coordinates';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useNearestTown } from '../../../api/places';
+import { usePositionName } from '../../../api/places';
 import { useSpots } from '../../../api/spots';
 import { space } from '../../../theme';
 import { Button } from '../../controls/Button';
@@ -22,8 +22,9 @@ export function PointPicker({ start, onPick, onBack }) {
   const [opening] = useState(start ? [start] : area.places);
   const [point, setPoint] = useState(start);
   const [name, setName] = useState('');
-  const town = useNearestTown(point);
-  const defaultName = point && (town ? t('map.near', { town }) : formatCoordinates(point));
+  const nearby = usePositionName(point && { ...point, accuracyM: 0 });
+  const defaultName =
+    point && (nearby ? t('map.near', { town: nearby }).slice(0, LONGEST_NAME) : formatCoordinates(point));
   const pick = () => point && onPick({ ...point, name: name.trim() || defaultName });
 
   const footer = (
@@ -44,7 +45,7 @@ export function PointPicker({ start, onPick, onBack }) {
 
   return (
     <Screen title={t('map.picker.onMap')} subtitle={subtitle} onBack={onBack} scroll={false} footer={footer}>
-      <MapCanvas label={subtitle} places={opening} maxZoom={15} onPress={setPoint} style={{ flex: 1 }}>
+      <MapCanvas label={subtitle} places={opening} maxZoom={16} onPress={setPoint} style={{ flex: 1 }}>
         <FaintSpots spots={spots} />
         {point && <PlacePin place={point} icon="location" label={formatCoordinates(point)} />}
       </MapCanvas>

@@ -8,6 +8,7 @@ import { Spinner } from '../../feedback/QueryState';
 import { ListRow } from '../../layout/ListRow';
 import { RowGroup } from '../../layout/RowGroup';
 import { useFamilyArea } from '../useFamilyArea';
+import { NothingFound } from './NothingFound';
 import { PlaceChoices } from './PlaceChoices';
 import { PlaceRows } from './PlaceRows';
 
@@ -23,21 +24,22 @@ function useAfterPause(text) {
   return settled;
 }
 
-function NamedPlaces({ text, recent, onPick, onPoint }) {
+function Results({ places, hasStreets, onPick }) {
   const { t } = useTranslation();
   const { here, near } = useFamilyArea();
+  // For a member who shares no position, `near` may be a spot.
+  const spot = !here && near?.name ? near : null;
+  const credit = t(hasStreets ? 'places.credit.searchWithStreets' : 'places.credit.search');
+  const note = spot ? `${t('places.distancesFrom', { spot: spot.name })}\n${credit}` : credit;
+  return <PlaceRows places={places} here={here ?? spot} onPick={onPick} note={note} />;
+}
+
+function NamedPlaces({ text, recent, onPick, onPoint }) {
+  const { t } = useTranslation();
+  const { near } = useFamilyArea();
   const searched = useAfterPause(text);
   const search = usePlaceSearch([...searched].slice(0, LONGEST_SEARCH).join(''), near);
 
-  const nothingFound = (
-    <EmptyState
-      icon="search"
-      title={t('map.picker.nothingFound')}
-      message={t('map.picker.nothingFoundHint')}
-      actionLabel={t('map.picker.onMap')}
-      onAction={() => onPoint(null)}
-    />
-  );
   if (search.isError) {
     return (
       <>
@@ -51,9 +53,10 @@ function NamedPlaces({ text, recent, onPick, onPoint }) {
       </>
     );
   }
-  const places = search.data?.places ?? [];
-  if (places.length > 0) return <PlaceRows places={places} here={here} onPick={onPick} note={t('map.picker.credit')} />;
-  return searched === text && search.isSuccess && !search.isPlaceholderData ? nothingFound : <Spinner />;
+  const { places = [], hasStreets } = search.data ?? {};
+  if (places.length > 0) return <Results {...{ places, hasStreets, onPick }} />;
+  const isFinal = searched === text && search.isSuccess && !search.isPlaceholderData;
+  return isFinal ? <NothingFound hasStreets={hasStreets} onPickOnMap={() => onPoint(null)} /> : <Spinner />;
 }
 
 /** What typed or pasted text leads to. A named place goes to `onPick`, and bare coordinates to `onPoint`. */

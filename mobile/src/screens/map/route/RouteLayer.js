@@ -15,7 +15,8 @@ const MOST_STAMPS = 20;
 const LINE_WIDTH = 4;
 
 const END_SIZE = { width: 110, height: 76, top: -76 };
-const stampSize = (stamp) => ({ width: isStay(stamp) ? 140 : 80, height: 48, top: -42 });
+const stampSize = (stamp) =>
+  isStay(stamp) ? { width: 140, height: 70, top: -62 } : { width: 80, height: 48, top: -42 };
 
 function Lines({ lines, membersById }) {
   const { memberShades, isDark } = useTheme();

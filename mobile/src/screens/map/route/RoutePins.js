@@ -9,6 +9,7 @@ import { LAYER } from '../../../components/map/mapView';
 import { Tag, TagText, Tip, Upright } from '../../../components/map/pins/parts';
 import { MemberAvatar } from '../../../components/members/MemberAvatar';
 import { formatClock } from '../../../utils/time';
+import { StayName, useStayName } from './StayName';
 
 const MOST_FACES = 4;
 const FACE_SIZE = 38;
@@ -27,21 +28,23 @@ const timeOf = ({ at, until }, t) =>
   isStay({ at, until }) ? t('route.span', { from: formatClock(at), to: formatClock(until) }) : formatClock(at);
 
 /** A time on a member's line, or the hours of a stay. */
-export const Stamp = memo(function Stamp({ lat, lng, at, until, member }) {
+export const Stamp = memo(function Stamp({ lat, lng, errorM, at, until, member }) {
   const { t } = useTranslation();
   const shades = useTheme().memberShades(member.color);
   const time = timeOf({ at, until }, t);
+  const stay = useStayName({ lat, lng, errorM, at, until });
   return (
     <MapMarker
       testID="route-stamp"
       place={{ lat, lng }}
-      label={t('route.stampLabel', { names: member.nickname, time })}
-      look={member.color}
+      label={stay.addTo(t('route.stampLabel', { names: member.nickname, time }))}
+      look={`${member.color} ${stay.name}`}
       // The middle of the dot, not its foot, is on the line.
-      anchorY={0.85}
+      anchorY={stay.name ? 0.9 : 0.85}
       layer={LAYER.stamp}
     >
       <Upright>
+        <StayName name={stay.name} />
         <Tag $ground={shades.wash} $edge={shades.edge}>
           <TagText color={shades.ink}>{time}</TagText>
         </Tag>
@@ -71,15 +74,17 @@ export function RouteEnd({ place, steps, membersById }) {
   const isAlone = members.length === 1;
   const shades = useTheme().memberShades(isAlone ? members[0].color : null);
   const time = isAlone ? timeOf(steps[0], t) : formatClock(maxBy(steps, 'until').until);
+  const stay = useStayName(isAlone ? steps[0] : {});
   return (
     <MapMarker
       testID="route-end"
       place={place}
-      label={t('route.stampLabel', { names: members.map(({ nickname }) => nickname).join(', '), time })}
-      look={members.map(({ color, character }) => [color, character]).join()}
+      label={stay.addTo(t('route.stampLabel', { names: members.map(({ nickname }) => nickname).join(', '), time }))}
+      look={`${members.map(({ color, character }) => [color, character])} ${stay.name}`}
       layer={LAYER.member}
     >
       <Upright>
+        <StayName name={stay.name} />
         <Tag $ground={shades.wash} $edge={shades.edge} style={{ marginBottom: 3 }}>
           <TagText color={shades.ink}>{time}</TagText>
           {members.length > MOST_FACES && <TagText>{t('map.more', { count: members.length - MOST_FACES })}</TagText>}

@@ -76,10 +76,11 @@ export function useSpotForm(spot, params) {
     deleting.mutate(opened.id, { onSuccess: leaveIfOpen, onError: showFailure });
   }
 
-  function setPlace({ name, lat, lng }) {
+  function setPlace({ name, lat, lng, radiusM }) {
     const options = { shouldDirty: true, shouldValidate: form.formState.isSubmitted };
     form.setValue('lat', lat, options);
     form.setValue('lng', lng, options);
+    if (radiusM) form.setValue('radiusM', radiusM, options);
     if (name && !values.name.trim()) form.setValue('name', name, options);
   }
 

@@ -1,12 +1,14 @@
 import L from 'leaflet';
 import clamp from 'lodash/clamp';
-import { memo } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from 'styled-components/native';
-import { useMapLabels, useMapTiles } from '../../../../api/places';
+import { useMapLabels, useMapSource } from '../../../../api/places';
+import { useConnection } from '../../../../stores/connection';
 import { mapColorsIn } from '../../../../theme/mapColors';
 import { useMapView } from '../../mapView';
 import { groundTiles } from './groundTiles';
+import { streetTiles } from './streetTiles';
 import { Towns } from './Towns';
 import { useLayer } from './useLayer';
 
@@ -29,20 +31,34 @@ function TileLayer({ create }) {
   return null;
 }
 
-function OwnMap({ still }) {
+/** Tiles that failed while there was no network are asked for again once there is. */
+function Streets({ theme }) {
+  const [reconnections, setReconnections] = useState(0);
+  useEffect(
+    () =>
+      useConnection.subscribe(
+        (now, before) => before.offline && !now.offline && setReconnections((count) => count + 1),
+      ),
+    [],
+  );
+  return <TileLayer key={`${theme.isDark} ${reconnections}`} create={() => streetTiles(mapColorsIn(theme))} />;
+}
+
+function OwnMap({ still, hasStreets }) {
   const { t } = useTranslation();
   const theme = useTheme();
   const view = useMapView();
   const { towns = [], nearestTown } = useMapLabels(snappedBounds(view)) ?? {};
   // Close up there may be no name in sight.
-  const isNamed = nearestTown && !still && view.zoom >= TOWN_SIZED_FROM_ZOOM;
+  const isNamed = nearestTown && !still && !hasStreets && view.zoom >= TOWN_SIZED_FROM_ZOOM;
   return (
     <>
       <TileLayer key={theme.isDark} create={() => groundTiles(mapColorsIn(theme))} />
+      {hasStreets && <Streets theme={theme} />}
       <Towns towns={towns} />
       <div className="map-credit">
         {isNamed && `${t('map.near', { town: nearestTown })} · `}
-        {t('map.credit')}
+        {t(hasStreets ? 'places.credit.mapWithStreets' : 'places.credit.map')}
       </div>
     </>
   );
@@ -50,8 +66,8 @@ function OwnMap({ still }) {
 
 /** What lies under everything else: the operator's tiles if there are any, else a map that needs no outside host. */
 export const Basemap = memo(function Basemap({ still }) {
-  const tiles = useMapTiles();
-  if (!tiles) return <OwnMap still={still} />;
+  const { tiles, hasStreets } = useMapSource();
+  if (!tiles) return <OwnMap still={still} hasStreets={hasStreets} />;
   return (
     <>
       {/* Public tile servers refuse requests that do not say which site they come from. */}

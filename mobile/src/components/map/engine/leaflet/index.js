@@ -1,0 +1,2 @@
+export { MapSurface } from './MapSurface';
+export { MapCircle, MapLine, MapMarker } from './shapes';
