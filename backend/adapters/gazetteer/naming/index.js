@@ -29,8 +29,7 @@ export function createNamer({ shapesIn, listedTownsNear, listedPlacesNear }) {
   const localityAt = localityFinder({ shapesIn, listedTownsNear });
   const blockAt = byCell(BLOCK, (box) => {
     const [padded, nearby] = [widen(box, 10), widen(box, NEXT_TO_M)];
-    // A school says more than "Block B" within it.
-    const smallestFirst = lodash.sortBy(shapesIn('grounds', box), [({ kind }) => kind === 'building', 'size']);
+    const smallestFirst = lodash.sortBy(shapesIn('grounds', box), 'size');
     return {
       grounds: smallestFirst.map((grounds) => ({ ...grounds, lines: clipToBox(grounds.lines, padded) })),
       streets: shapesIn('streets', nearby).flatMap(({ name, lines }) =>

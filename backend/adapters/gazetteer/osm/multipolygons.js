@@ -10,9 +10,9 @@ export function assemblePolygons(outerLines, innerLines) {
   const smallestFirst = lodash.sortBy(outers, ({ box }) => diagonalOf(box));
   for (const hole of ringsOf(innerLines)) {
     const [corner] = hole;
-    const holder = smallestFirst.find(
-      ({ ring, box }) => overlap(box, [...corner, ...corner]) && contains([ring], corner),
-    );
+    const around = smallestFirst.filter(({ box }) => overlap(box, [...corner, ...corner]));
+    // A great lake has thousands of islands, and its shore is too long to test each against.
+    const holder = around.slice(0, -1).find(({ ring }) => contains([ring], corner)) ?? around.at(-1);
     holder?.holes.push(hole);
   }
   return outers.map(({ ring, holes }) => [ring, ...holes]);

@@ -71,7 +71,9 @@ export function featureCollector({ saveShape, saveForLater, streetNames, streets
       saveShape('settlements', { kind, name, size: REACH_M[tags.place], lines: [[position]] });
     } else if (kind && polygons) {
       place.radiusM = radiusAround(position, outline);
-      if (!isUnderground(tags)) saveArea('grounds', { kind, name, size: Math.round(diagonalOf(box)) }, polygons);
+      // A street says more than "Block B" does.
+      if (kind !== 'building' && !isUnderground(tags))
+        saveArea('grounds', { kind, name, size: Math.round(diagonalOf(box)) }, polygons);
     }
     saveForLater(place);
   }

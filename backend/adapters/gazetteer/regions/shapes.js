@@ -7,7 +7,7 @@ import { boxOf, cellKeyOf, extendBox } from '../geometry.js';
 import { readShapes, writeShape } from './shapeFormat.js';
 
 const FULL_ROW_BYTES = 16_000;
-const MOST_WAITING = { rows: 20_000, shapes: 200_000 };
+const MOST_WAITING = { rows: 20_000, bytes: 16_000_000 };
 
 export const zoomShelf = (zoom) => `zoom${zoom}`;
 
@@ -35,15 +35,19 @@ function shelfWriter(db, shelf) {
   }
 
   return {
+    /** Gives how many bytes it took. */
     add(shape, box) {
       const key = rowKeyOf(box, SHELVES[shelf]);
       if (!waiting.has(key)) waiting.set(key, { pbf: new PbfWriter(), box: [...box] });
       const row = waiting.get(key);
+      const before = row.pbf.pos;
       writeShape(shape, box, row.pbf);
+      const added = row.pbf.pos - before;
       extendBox(row.box, box[0], box[1]);
       extendBox(row.box, box[2], box[3]);
       if (row.pbf.pos > FULL_ROW_BYTES) write(row, key);
       if (waiting.size > MOST_WAITING.rows) waiting.forEach(write);
+      return added;
     },
     flush: () => waiting.forEach(write),
   };
@@ -56,12 +60,15 @@ function shelfWriter(db, shelf) {
 export function shapeWriter(db) {
   db.exec('CREATE TABLE shapes (id INTEGER PRIMARY KEY, bytes BLOB)');
   const writers = lodash.mapValues(SHELVES, (_, shelf) => shelfWriter(db, shelf));
-  const flush = () => Object.values(writers).forEach((writer) => writer.flush());
-  let count = 0;
+  let waitingBytes = 0;
+  function flush() {
+    for (const writer of Object.values(writers)) writer.flush();
+    waitingBytes = 0;
+  }
   return {
     save(shelf, shape) {
-      writers[shelf].add(shape, boxOf(shape.lines[0]));
-      if ((count += 1) % MOST_WAITING.shapes === 0) flush();
+      waitingBytes += writers[shelf].add(shape, boxOf(shape.lines[0]));
+      if (waitingBytes > MOST_WAITING.bytes) flush();
     },
     flush,
   };
