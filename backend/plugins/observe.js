@@ -11,8 +11,10 @@ export function observeRequests(app, { log }) {
 
   // The route's pattern, not the URL: a query can hold coordinates or a token.
   app.addHook('onSend', (request, reply, payload, done) => {
-    const route = `${request.method} ${request.routeOptions.url ?? '(no route)'}`;
-    log.info({ route, status: reply.statusCode, ms: Date.now() - request.receivedAt });
+    const { url = '(no route)', config } = request.routeOptions;
+    // Uploads outnumber all other requests, and their lines would say when each family is on the move.
+    const level = config.isQuiet && reply.statusCode < 400 ? 'debug' : 'info';
+    log[level]({ route: `${request.method} ${url}`, status: reply.statusCode, ms: Date.now() - request.receivedAt });
     done(null, payload);
   });
 }

@@ -17,6 +17,7 @@ import * as messages from '../messages/leaving.js';
 import { inAccountTransaction } from '../accounts/accountTransaction.js';
 import { endSignIns } from '../accounts/signIns.js';
 import { forgetLinksTo } from '../accounts/linkMail.js';
+import { UNFINISHED, inSteps, shedHistory } from '../location/shedding.js';
 import { stopWatching } from '../location/spots.js';
 
 const NO_FAMILY = { familyId: null, joinedAt: null, shareLocation: false, sharingSessionId: null, hiddenUntil: null };
@@ -73,28 +74,29 @@ async function releaseOrganiser(transaction, member) {
   for (const other of others) await eraseAccount(transaction, other);
 }
 
-export const removeMember = (context, user, memberId) =>
-  inMemberTransaction(context, user, async (transaction) => {
-    const member = await requireMember(transaction.tx, transaction.family.id, memberId);
-    const isLeaving = member.id === user.id;
-    if (!isLeaving) requireOrganiser(transaction, 'remove a member');
-    await releaseOrganiser(transaction, member);
-    // With no address there is no way back into an account outside the family.
-    if (!member.email) {
-      await eraseAccount(transaction, member);
-      await tellFamily(transaction, 'deleted', member);
-    } else if (await takeOutOfFamily(transaction, member)) {
-      await tellFamily(transaction, isLeaving ? 'left' : 'removed', member);
-    }
-  });
+async function remove(transaction, memberId) {
+  const member = await requireMember(transaction.tx, transaction.family.id, memberId);
+  const isLeaving = member.id === transaction.member.id;
+  if (!isLeaving) requireOrganiser(transaction, 'remove a member');
+  await releaseOrganiser(transaction, member);
+  if (await shedHistory(transaction, member.id)) return UNFINISHED;
+  // With no address there is no way back into an account outside the family.
+  if (!member.email) {
+    await eraseAccount(transaction, member);
+    await tellFamily(transaction, 'deleted', member);
+  } else if (await takeOutOfFamily(transaction, member)) {
+    await tellFamily(transaction, isLeaving ? 'left' : 'removed', member);
+  }
+}
 
-export const deleteAccount = (context, user) =>
-  inAccountTransaction(
-    context,
-    () => user,
-    async (transaction, member) => {
-      if (!member) throw notFound();
-      await releaseOrganiser(transaction, member);
-      if (await eraseAccount(transaction, member)) await tellFamily(transaction, 'deleted', member);
-    },
-  );
+export const removeMember = (context, user, memberId) =>
+  inSteps(() => inMemberTransaction(context, user, (transaction) => remove(transaction, memberId)));
+
+async function deleteOwn(transaction, member) {
+  if (!member) throw notFound();
+  await releaseOrganiser(transaction, member);
+  if (await shedHistory(transaction, member.id)) return UNFINISHED;
+  if (await eraseAccount(transaction, member)) await tellFamily(transaction, 'deleted', member);
+}
+
+export const deleteAccount = (context, user) => inSteps(() => inAccountTransaction(context, () => user, deleteOwn));

@@ -3,7 +3,7 @@ import { LIMITS } from '@family/rules/limits';
 import { SECOND } from '@family/rules/time/durations';
 import { listSpots } from '../../models/location/spots.js';
 import { findTrack, saveTracks } from '../../models/location/tracks.js';
-import { setTimer } from '../timers/timers.js';
+import { cancelTimer, setTimer } from '../timers/timers.js';
 import { listDowntime } from '../upkeep/serverRuns.js';
 import { announceEvents, announceMove, recordEvents } from './events.js';
 import { currentTrack, whereaboutsOf } from './tracks.js';
@@ -13,11 +13,15 @@ const NEXT_UPLOAD_MS = 3 * SECOND;
 const settleAt = (transaction, userId, dueAt) => setTimer(transaction, { kind: 'settle', key: userId, userId, dueAt });
 
 /** Has the server settle what a track holds back if no further point comes. */
-export async function settleAfterSilence(transaction, userId, track, pointCount) {
+export async function settleAfterSilence(transaction, userId, { before, track, points }) {
   const dueAt = settlesAt(track);
-  if (dueAt === null) return;
+  if (dueAt === null) {
+    // Left to run, it would find nothing to do, in a transaction of its own.
+    if (settlesAt(before) !== null) await cancelTimer(transaction, { kind: 'settle', key: userId });
+    return;
+  }
   // A backlog may come in several uploads, and the break between two of them is no silence.
-  const waitMs = pointCount === LIMITS.pointsPerUpload ? SILENCE_SETTLES_MS : NEXT_UPLOAD_MS;
+  const waitMs = points.length === LIMITS.pointsPerUpload ? SILENCE_SETTLES_MS : NEXT_UPLOAD_MS;
   await settleAt(transaction, userId, Math.max(dueAt, transaction.now + waitMs));
 }
 

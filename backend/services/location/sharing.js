@@ -41,7 +41,7 @@ function turnOff(member, sessionId, { changedAt, hiddenUntil = null }, { lastAt,
 function checkPause({ shareLocation, changedAt, hiddenUntil }, now) {
   if (hiddenUntil == null) return;
   if (shareLocation !== false) throw invalid('A pause needs sharing to be switched off', 'hiddenUntil');
-  const from = Math.min(changedAt ?? now, now + CLOCK_TOLERANCE_MS);
+  const from = changedAt ?? now;
   if (hiddenUntil <= from || hiddenUntil > from + DAY) throw invalid('A pause can last up to 24 hours', 'hiddenUntil');
 }
 

@@ -26,7 +26,7 @@ async function advance(transaction, { userId, track, spots, hasWarnings }, point
   track.state = state;
   const hasFound = found.events.length + found.confirmations.length > 0;
   const logged = hasFound ? await recordEvents(transaction, userId, found) : undefined;
-  await settleAfterSilence(transaction, userId, state, points.length);
+  await settleAfterSilence(transaction, userId, { before, track: state, points });
   state.warnings = await afterUpload(transaction, { userId, hasWarnings, before, track: state, points, spots });
   return { userId, familyId: transaction.family.id, whereabouts: whereaboutsOf(state, spots), logged };
 }
