@@ -28,7 +28,7 @@ const USUAL = {
 
 const WARNING = { toggle: 'warnings', urgency: 'warning', channel: 'warnings', place: 'cause', opens: toStatus };
 // Whoever was woken by a warning is waiting for this.
-const ALL_CLEAR = { urgency: 'prompt', icon: 'checkmark-circle', isAllClear: true };
+const ALL_CLEAR = { urgency: 'prompt', icon: 'checkmark-circle' };
 
 /** Every kind of alert, by its `data.kind`. `types` holds what differs by `data.type`. Its words are in wording.js. */
 export const ALERT_KINDS = {
@@ -61,7 +61,13 @@ export const ALERT_KINDS = {
     opens: toMember,
     types: { organiser: { audience: 'everyone', toggle: null } },
   },
-  late: { ...WARNING, icon: 'time', quotes: 'entryId', opens: toEntry, types: { arrived: ALL_CLEAR } },
+  late: {
+    ...WARNING,
+    icon: 'time',
+    quotes: 'entryId',
+    opens: toEntry,
+    types: { notArrived: { opens: toStatus }, noSign: { opens: toStatus }, arrived: ALL_CLEAR },
+  },
   silence: { ...WARNING, icon: 'cloud-offline', types: { back: ALL_CLEAR } },
   battery: {
     ...WARNING,

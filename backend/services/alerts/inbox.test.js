@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
+import { syncBuiltinESMExports } from 'node:module';
 import { after, test } from 'node:test';
+import timers from 'node:timers/promises';
 import { startTestApp } from '../../testing/testApp.js';
 import { until } from '../../testing/until.js';
 import { eventTypes, familyWithHome, walk } from '../../testing/walking.js';
@@ -36,6 +38,13 @@ test('acknowledging an id that does not exist yet silences nothing later', async
 test('a failing push is retried three times and dropped, and the log and inbox keep it', async (t) => {
   const { parent, child } = await familyWithHome(server);
   const send = t.mock.method(server.context.pushSender, 'send', () => Promise.reject(new Error('unreachable')));
+  const { setTimeout: sleep } = timers;
+  const hurried = t.mock.method(timers, 'setTimeout', () => sleep(1));
+  syncBuiltinESMExports();
+  t.after(() => {
+    hurried.mock.restore();
+    syncBuiltinESMExports();
+  });
   const warn = t.mock.method(server.context.log, 'warn', () => undefined);
   await walk(child, 900, 0);
   await until(

@@ -2,14 +2,13 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { MINUTE } from '@family/rules/time/durations';
 import { iso } from '@family/rules/time/iso';
+import { checkIn } from '../../testing/checkIns.js';
 import { addEntry } from '../../testing/entries.js';
 import { linkIn, startMailbox } from '../../testing/mailbox.js';
 import { startTestApp } from '../../testing/testApp.js';
 import { until } from '../../testing/until.js';
 import { HOME } from '../../testing/walking.js';
 import { pass, report } from '../../testing/warnings.js';
-import { inFamilyTransaction } from '../transactions.js';
-import { raiseAlert } from './raise.js';
 
 const mailbox = await startMailbox();
 const server = await startTestApp(mailbox.env);
@@ -58,13 +57,14 @@ test('a warning that has been cleared meanwhile is not mailed', async (t) => {
   assert.deepEqual(sent(), []);
 });
 
-test('a call for help is mailed at once', async (t) => {
+test('a call for help is mailed at once, and not again as it repeats', async (t) => {
   const { kid, sent } = await startFamily(t);
-  const data = { kind: 'checkIn', type: 'help', userId: kid.id, placeName: 'Near the Pool' };
-  await inFamilyTransaction(server.context, kid.familyId, (transaction) => raiseAlert(transaction, { key: 'a', data }));
+  await checkIn(kid, 'help');
   await pass(server, 0);
   assert.deepEqual(sent().sort(), [
     ['Dad', 'Kid needs help'],
     ['Mum', 'Kid needs help'],
   ]);
+  await pass(server, 10 * MINUTE);
+  assert.equal(sent().length, 2);
 });

@@ -1,5 +1,6 @@
 import { isStale } from '@family/rules/location/position';
 import { currentSpot } from '@family/rules/location/track';
+import { MINUTE } from '@family/rules/time/durations';
 import { iso } from '@family/rules/time/iso';
 import { LOW_BATTERY_PCT, RECHARGED_PCT } from '@family/rules/warnings/battery';
 import { FIX_ASKED_BEFORE_MS, SILENT_AFTER_MS, lastTravelAt, wasTravelling } from '@family/rules/warnings/silence';
@@ -32,13 +33,16 @@ async function checkBattery(transaction, { userId, track, points, spots }, warni
 async function watchForSilence(transaction, { userId, before, track, points }) {
   const { now } = transaction;
   const travelledAt = lastTravelAt(before.marker, points) ?? before.warnings?.travelledAt;
+  // The track is written with every upload, so it keeps only what a check would need.
+  const heardAt = Math.abs(now - track.newestAt) > MINUTE ? now : undefined;
+  if (!wasTravelling(track.newestAt, travelledAt)) return heardAt && { heardAt };
+
   let checkAt = before.warnings?.checkAt;
-  const isSet = checkAt > now && checkAt <= now + SILENT_AFTER_MS;
-  if (!isSet && wasTravelling(track.newestAt, travelledAt)) {
+  if (!(checkAt > now && checkAt <= now + SILENT_AFTER_MS)) {
     checkAt = now + SILENT_AFTER_MS - FIX_ASKED_BEFORE_MS;
     await setTimer(transaction, { kind: 'silence', key: userId, userId, dueAt: checkAt });
   }
-  return { heardAt: now, travelledAt, checkAt };
+  return { heardAt, travelledAt, checkAt };
 }
 
 /**

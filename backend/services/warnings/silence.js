@@ -16,8 +16,8 @@ async function findSilence(transaction, userId) {
   const sighting = await findSighting(transaction, userId);
   const { newestAt, warnings } = sighting.track;
   // A backlog's points are old, but the phone that sent them was alive just now. A fast clock's times count for nothing.
-  const times = [newestAt, warnings?.heardAt, member.sharingChangedAt].filter((time) => time <= now);
-  const since = Math.max(member.joinedAt, ...times);
+  const times = [newestAt, warnings?.heardAt, member.sharingChangedAt].filter((time) => time > 0 && time <= now);
+  const since = times.length > 0 ? Math.max(...times) : now;
   return { ...sighting, userId, since, lastedMs: now - since - (await downtimeBetween(tx, since, now)) };
 }
 

@@ -1,4 +1,5 @@
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import { newId } from '../device/ids';
 import { http } from './client';
 import { keepFirstPage } from './pages';
@@ -37,4 +38,8 @@ export const fetchUnacknowledged = async () => (await http.get('/notifications/u
 
 export const acknowledgeAlerts = (throughId) => http.post('/notifications/acknowledge', { throughId });
 
-export const useTestAlert = () => useMutation({ mutationFn: () => http.post('/notifications/test', { id: newId() }) });
+/** A second try after a lost reply sends the same id, and so no second alert. */
+export function useTestAlert() {
+  const [id, setId] = useState(newId);
+  return useMutation({ mutationFn: () => http.post('/notifications/test', { id }), onSuccess: () => setId(newId()) });
+}

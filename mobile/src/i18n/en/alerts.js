@@ -66,7 +66,7 @@ export const alerts = {
     heading: 'Warn me if there is no sign for',
     never: 'Never',
     after: 'Warn after {{count}} h with no sign',
-    note: 'You are warned anyway if {{nickname}} goes silent for 30 minutes on the way somewhere. This also covers a phone at rest. An iPhone that lies still can send nothing all night.',
+    note: 'This counts time at rest too, and an iPhone that lies still may send nothing all night. Whatever you choose, you are warned if {{nickname}} goes silent for 30 minutes on the way somewhere.',
   },
   quiet: {
     title: 'Quiet hours',

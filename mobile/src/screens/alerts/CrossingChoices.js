@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useChangeChoices } from '../../api/alertChoices';
 import { useMe } from '../../api/me';
-import { IconTile } from '../../components/content/IconTile';
 import { Txt } from '../../components/content/Txt';
 import { Pill } from '../../components/controls/Pill';
 import { Banner } from '../../components/feedback/Banner';
@@ -20,7 +19,7 @@ function PairRow({ pair: { member, spot, crossings }, isBySpot, choose }) {
   return (
     <Inline $wrap style={{ minHeight: 56, paddingHorizontal: space.large, paddingVertical: 6 }}>
       <Inline $gap={space.medium} style={{ flexGrow: 1, flexBasis: 120 }}>
-        {isBySpot ? <IconTile icon="flag" /> : <MemberAvatar member={member} size={36} />}
+        {!isBySpot && <MemberAvatar member={member} size={36} />}
         <Txt weight="medium" style={{ flex: 1 }}>
           {isBySpot ? spot.name : member.nickname}
         </Txt>

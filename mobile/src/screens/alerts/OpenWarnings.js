@@ -20,10 +20,9 @@ import { space } from '../../theme';
 import { joinFacts } from '../../utils/joinFacts';
 import { formatMoment, formatMomentInSentence } from '../../utils/time';
 
-function Answer({ answeredBy, answeredAt, now }) {
+function Answer({ answeredBy, answeredAt, isMe, now }) {
   const { t } = useTranslation();
   const member = useMember(answeredBy);
-  const isMe = useSession(({ userId }) => userId === answeredBy);
   const words = isMe ? t('alerts.warning.youAreOnIt') : t('alerts.warning.isOnIt', { nickname: member?.nickname });
   return (
     <Pill
@@ -40,6 +39,7 @@ function WarningCard({ warning }) {
   const now = useNow();
   const answer = useAnswerWarning();
   const { id, notification, answeredBy } = warning;
+  const isMine = useSession(({ userId }) => userId === answeredBy);
   const member = useMember(notification.data.userId);
   const { fill, ink } = useTheme().memberShades(member?.color);
   const { title, body } = wordsOf(notification, (moment) => formatMomentInSentence(moment, now), member);
@@ -56,20 +56,22 @@ function WarningCard({ warning }) {
         </Column>
         <Icon name={answeredBy ? kindOf(notification.data).icon : 'warning'} tone={answeredBy ? 'soft' : 'caution'} />
       </Inline>
-      {answeredBy && <Answer {...warning} now={now} />}
-      <Inline $wrap>
-        {!answeredBy && (
-          <Button
-            compact
-            label={t('alerts.warning.onIt')}
-            busy={answer.isPending}
-            onPress={() => answer.mutate(id, { onError: showFailure })}
-            style={{ flexGrow: 1 }}
-          />
-        )}
-        <CallButton member={member} />
-        <DirectionsButton to={member?.location} />
-      </Inline>
+      {answeredBy && <Answer {...warning} isMe={isMine} now={now} />}
+      {(isMine || !answeredBy) && (
+        <Inline $wrap>
+          {!answeredBy && (
+            <Button
+              compact
+              label={t('alerts.warning.onIt')}
+              busy={answer.isPending}
+              onPress={() => answer.mutate(id, { onError: showFailure })}
+              style={{ flexGrow: 1 }}
+            />
+          )}
+          <CallButton member={member} />
+          <DirectionsButton to={member?.location} />
+        </Inline>
+      )}
     </Pane>
   );
 }
