@@ -20,8 +20,8 @@ async function browserTest(files) {
 }
 
 async function lint() {
-  await runTool('eslint', ['.', '--max-warnings', '0']);
-  await runTool('prettier', ['--check', '--log-level', 'warn', '--end-of-line', 'auto', '.']);
+  await runTool('eslint', ['.', '--max-warnings', '0'], { quiet: true });
+  await runTool('prettier', ['--check', '--log-level', 'warn', '--end-of-line', 'auto', '.'], { quiet: true });
 }
 
 const SUITES = [
@@ -30,28 +30,29 @@ const SUITES = [
   { title: 'App, in a browser', holds: (file) => file.startsWith('e2e/'), runner: browserTest },
 ];
 
-function plan(filters) {
+function chooseSuites(filters) {
   const files = chooseFiles(sourceFiles('.').filter(isTest), filters);
-  const suites = SUITES.filter(({ holds }) => files.some(holds)).map(({ title, holds, runner }) => ({
+  return SUITES.filter(({ holds }) => files.some(holds)).map(({ title, holds, runner }) => ({
     title,
     work: () => runner(files.filter(holds)),
   }));
-  return filters.length === 0 ? [{ title: 'Lint', work: lint }, ...suites] : suites;
 }
 
 await main(async () => {
-  const steps = plan(process.argv.slice(2));
+  const filters = process.argv.slice(2);
+  const suites = chooseSuites(filters);
   await ensureInstalled();
   await ensureGazetteer();
   const failures = [];
-  for (const { title, work } of steps) {
-    try {
-      await step(title, work);
-    } catch (error) {
+  const attempt = (title, work) =>
+    step(title, work).catch((error) => {
       if (!(error instanceof StepFailed)) throw error;
       failures.push(error.message);
-    }
-  }
+    });
+
+  const linting = filters.length === 0 && attempt('Lint', lint);
+  for (const { title, work } of suites) await attempt(title, work);
+  await linting;
   if (failures.length > 0) throw new StepFailed(failures.join('\n'));
   console.log('\nEverything passed.');
 });

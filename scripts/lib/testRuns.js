@@ -2,8 +2,8 @@ import { availableParallelism } from 'node:os';
 import { posix } from 'node:path';
 import { runNode, StepFailed } from './run.js';
 
-// Most tests keep a server busy as well as themselves, and some a browser too.
-export const WORKERS = Number(process.env.TEST_WORKERS) || Math.max(1, Math.floor(availableParallelism() / 2));
+// A test mostly waits for its server or its browser, so each needs about one core.
+export const WORKERS = Number(process.env.TEST_WORKERS) || availableParallelism();
 const HUNG_AFTER_MS = 15 * 60_000;
 
 export const runNodeTests = (files, env) =>
