@@ -1,6 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { DAY, HOUR } from '@family/rules/time/durations';
+import { runDueTimers } from '../timers/runner.js';
+import { inFamilyTransaction } from '../transactions.js';
+import { setPlan } from './tiers.js';
 import { startTestApp } from '../../testing/testApp.js';
 import { eventTypes, familyWithHome, routePath, walk } from '../../testing/walking.js';
 
@@ -20,4 +23,17 @@ test('a late renewal keeps the history from before the lapse and from during it'
   assert.deepEqual(await eventTypes(parent, child), ['arrive', 'depart']);
   assert.equal((await parent.inbox('spot')).length, 2);
   assert.equal((await parent.ok('GET', routePath(child))).points.length, 3);
+});
+
+test('an upgrade whose server stopped just after the commit still extends the history', async () => {
+  const { parent, child } = await familyWithHome(server);
+  await walk(child, 900, 0);
+  const plan = { subscriberId: parent.id, expiresAt: server.now() + 30 * DAY };
+  await inFamilyTransaction(server.context, parent.familyId, (transaction) =>
+    setPlan({ ...transaction, afterCommit: () => {} }, plan),
+  );
+  server.advance(10 * DAY);
+  await runDueTimers(server.context);
+  assert.deepEqual(await eventTypes(parent, child), ['arrive']);
+  assert.equal((await parent.ok('GET', routePath(child))).points.length, 2);
 });

@@ -1,3 +1,4 @@
+import { resumeAligning } from '../billing/tiers.js';
 import { repeatCallForHelp } from '../checkIns/repeating.js';
 import { tellOfChanges } from '../entries/changeAlerts.js';
 import { settleSilence } from '../location/settling.js';
@@ -12,6 +13,7 @@ import { WARNING_TIMERS } from '../warnings/timers.js';
  * time out afresh. `isFixed` is for a time that a person chose, which stands whatever the clock said.
  */
 export const TIMER_KINDS = {
+  alignHistory: { run: resumeAligning },
   entryChanges: { run: tellOfChanges },
   settle: { run: settleSilence },
   message: { run: releaseScheduled, isFixed: true },
