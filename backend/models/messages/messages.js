@@ -89,4 +89,9 @@ export async function listVoiceMessageIdsTo(db, recipientId) {
   return (await received.where('kind', '=', 'voice').execute()).map(({ id }) => id);
 }
 
+export const listMessagesInvolving = (db, userId, limit) =>
+  db.selectFrom('messages').select(['id', 'kind', 'recipientId']).where(involving(userId)).limit(limit).execute();
+
+export const deleteMessages = (tx, ids) => tx.deleteFrom('messages').where('id', 'in', ids).execute();
+
 export const deleteMessagesInvolving = (tx, userId) => tx.deleteFrom('messages').where(involving(userId)).execute();

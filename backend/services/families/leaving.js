@@ -17,7 +17,7 @@ import * as messages from '../messages/leaving.js';
 import { inAccountTransaction } from '../accounts/accountTransaction.js';
 import { endSignIns } from '../accounts/signIns.js';
 import { forgetLinksTo } from '../accounts/linkMail.js';
-import { UNFINISHED, inSteps, shedHistory } from '../location/shedding.js';
+import { ROWS_PER_BATCH, UNFINISHED, inSteps, shedHistory } from '../location/shedding.js';
 import { stopWatching } from '../location/spots.js';
 
 const NO_FAMILY = { familyId: null, joinedAt: null, shareLocation: false, sharingSessionId: null, hiddenUntil: null };
@@ -82,6 +82,7 @@ async function remove(transaction, memberId) {
   if (await shedHistory(transaction, member.id)) return UNFINISHED;
   // With no address there is no way back into an account outside the family.
   if (!member.email) {
+    if (await messages.shedMessages(transaction, member, ROWS_PER_BATCH)) return UNFINISHED;
     await eraseAccount(transaction, member);
     await tellFamily(transaction, 'deleted', member);
   } else if (await takeOutOfFamily(transaction, member)) {
@@ -96,6 +97,7 @@ async function deleteOwn(transaction, member) {
   if (!member) throw notFound();
   await releaseOrganiser(transaction, member);
   if (await shedHistory(transaction, member.id)) return UNFINISHED;
+  if (await messages.shedMessages(transaction, member, ROWS_PER_BATCH)) return UNFINISHED;
   if (await eraseAccount(transaction, member)) await tellFamily(transaction, 'deleted', member);
 }
 

@@ -1,3 +1,4 @@
+import { setImmediate as letRequestsIn } from 'node:timers/promises';
 import { planAt } from '@family/rules/billing/tiers';
 import { needsPlan, tooLarge } from '../../errors.js';
 import { findFamily } from '../../models/families/families.js';
@@ -10,6 +11,7 @@ import { viewPoint, viewSpotEvent } from './views.js';
 // More than a family's spots, so a page always gets past the events of one instant.
 const PAGE_SIZE = 100;
 const MAX_ROUTE_POINTS = 50_000;
+const POINTS_PER_READ = 2000;
 
 const isHiddenFrom = (user, member) => !member.shareLocation && member.id !== user.id;
 
@@ -26,15 +28,25 @@ export async function readSpotEvents({ db: { read } }, user, memberId, cursor = 
   return { events: rows.filter(({ at }) => at !== next).map(viewSpotEvent), nextCursor: next ? String(next) : null };
 }
 
+/** A page at a time, so that a long route holds up nobody's alert. */
+async function readPoints(db, trackId, { from, to, now }) {
+  const points = [];
+  for (let next = from; ; await letRequestsIn()) {
+    const page = await listPoints(db, trackId, { from: next, to, now, limit: POINTS_PER_READ });
+    points.push(...page.map(viewPoint));
+    if (points.length > MAX_ROUTE_POINTS) {
+      throw tooLarge(`A route can have at most ${MAX_ROUTE_POINTS} points. Ask for a shorter time`);
+    }
+    if (page.length < POINTS_PER_READ) return points;
+    next = page.at(-1).recordedAt + 1;
+  }
+}
+
 export async function readRoute({ db: { read } }, user, memberId, { from, to }) {
   const now = Date.now();
   const member = await requireMember(read, user.familyId, memberId);
   const family = await findFamily(read, user.familyId);
   if (!family || !planAt(family, now).hasRoute) throw needsPlan('route_needs_plan', 'Routes need the regular plan');
   const track = isHiddenFrom(user, member) ? undefined : await findTrack(read, member.id);
-  const points = track ? await listPoints(read, track.id, { from, to, now, limit: MAX_ROUTE_POINTS + 1 }) : [];
-  if (points.length > MAX_ROUTE_POINTS) {
-    throw tooLarge(`A route can have at most ${MAX_ROUTE_POINTS} points. Ask for a shorter time`);
-  }
-  return points.map(viewPoint);
+  return track ? readPoints(read, track.id, { from, to, now }) : [];
 }

@@ -3,7 +3,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { deleteHistoryOf } from '../../models/location/history.js';
 
-const ROWS_PER_BATCH = 500;
+export const ROWS_PER_BATCH = 250;
 
 /** What a step returns to be run again. */
 export const UNFINISHED = Symbol('unfinished');

@@ -1,10 +1,13 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { HOUR, SECOND } from '@family/rules/time/durations';
 import lodash from 'lodash';
+import { say } from '../../testing/messages.js';
 import { startTestApp } from '../../testing/testApp.js';
 import { until } from '../../testing/until.js';
-import { familyWithHome, fixAt, walk } from '../../testing/walking.js';
+import { familyWithHome, fixAt, routePath, walk } from '../../testing/walking.js';
+import { ROWS_PER_BATCH } from './shedding.js';
 
 const POINTS = 20_000;
 
@@ -23,6 +26,9 @@ test("removing a member with a long history lets another family's alert through,
   const points = lodash.times(POINTS, (index) => fixAt(5000, server.now() - (POINTS - index) * SECOND));
   for (const chunk of lodash.chunk(points, 500)) await heavy.upload(chunk);
   await walk(child, 900);
+  await other.ok('POST', '/billing/purchase', {});
+  const route = await other.ok('GET', routePath(heavy));
+  assert.deepEqual(lodash.map(route.points, 'recordedAt'), lodash.map(points, 'recordedAt'));
 
   assert.deepEqual(await heavy.refusal('DELETE', '/me'), [409, 'organiser_stays']);
   assert.deepEqual(await other.refusal('DELETE', `/members/${heavy.id}`), [403, 'forbidden']);
@@ -36,4 +42,21 @@ test("removing a member with a long history lets another family's alert through,
   assert.equal((await parent.inbox('spot')).length, 1);
   await removal;
   assert.deepEqual([await countPoints(heavy), await other.cardOf(heavy)], [0, undefined]);
+});
+
+test('an account with more messages than one batch loses them all, and nobody else loses any', async () => {
+  const [stayer, talker] = await server.family('Stayer', 'Talker');
+  const kept = await say(stayer, 'Mine');
+  const { id } = await say(talker, 'Again');
+  const { read, write } = server.context.db;
+  const row = await read.selectFrom('messages').selectAll().where('id', '=', id).executeTakeFirst();
+  const copies = lodash.times(ROWS_PER_BATCH + 10, (index) => ({
+    ...row,
+    id: randomUUID(),
+    position: row.position + index + 1,
+  }));
+  await write((tx) => tx.insertInto('messages').values(copies).execute());
+
+  await talker.ok('DELETE', '/me');
+  assert.deepEqual(lodash.map((await stayer.ok('GET', '/messages?with=everyone')).messages, 'id'), [kept.id]);
 });

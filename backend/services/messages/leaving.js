@@ -1,5 +1,7 @@
 import {
+  deleteMessages,
   deleteMessagesInvolving,
+  listMessagesInvolving,
   listScheduledInvolving,
   listVoiceMessageIdsTo,
 } from '../../models/messages/messages.js';
@@ -15,6 +17,17 @@ export async function memberLeft(transaction, member) {
   for (const message of await listScheduledInvolving(tx, member)) await withdraw(transaction, message);
   await deleteMarksOf(tx, member.id);
   for (const other of await listMembers(tx, family.id)) await deleteMark(tx, other.id, threadKey(other.id, member.id));
+}
+
+/** Deletes `count` of the messages that will go with an account, if it has that many. Returns whether it did. */
+export async function shedMessages(transaction, user, count) {
+  const batch = await listMessagesInvolving(transaction.tx, user.id, count);
+  if (batch.length < count) return false;
+  const idsOf = (messages) => messages.map(({ id }) => id);
+  const heard = batch.filter(({ kind, recipientId }) => kind === 'voice' && recipientId === user.id);
+  await detachClips(transaction, idsOf(heard));
+  await deleteMessages(transaction.tx, idsOf(batch));
+  return true;
 }
 
 /** Both sides of their direct threads go, in every family that they have been in. Their own clips go with their media. */
