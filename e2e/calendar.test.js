@@ -161,6 +161,7 @@ test('a long list draws only the rows in view, and keeps its place under an entr
     });
   await (await page.waitForFunction(rowInView, 'Round')).click();
   await tap(page, 'Edit');
+  await tap(page, 'All dates');
   await fill(page, 'Title', 'Tea');
   assert.ok((await list.evaluate((node) => node.clientHeight)) > 0, 'a covered list keeps its size');
   await tap(page, 'Save');

@@ -75,7 +75,9 @@ function looseIn(entry, from, to) {
   const dates = isSeries(entry)
     ? Object.keys(entry.exceptions).filter((key) => isMoved(entry.exceptions[key]))
     : [null];
-  return dates.map((date) => occurrenceOn(entry, date)).filter((it) => it && it.day <= to && lastDayOf(it) >= from);
+  return dates
+    .map((date) => occurrenceOn(entry, date))
+    .filter((it) => it && it.day <= to && (it.day >= from || lastDayOf(it) >= from));
 }
 
 const positionOf = ({ day, start, due }) => `${day} ${start ?? due}`;

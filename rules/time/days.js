@@ -3,8 +3,17 @@ import { DAY, MINUTE } from './durations.js';
 
 // A day is 'YYYY-MM-DD', so days compare as text. A wall time is what a zone's clocks show, read as if it were UTC.
 
-const KNOWN_OFFSETS_LIMIT = 50_000;
-const knownOffsets = new Map();
+const MOST_REMEMBERED = 10_000;
+
+/** A calendar asks the same few hundred questions thousands of times. */
+function remembering(lookUp) {
+  const known = new Map();
+  return (key) => {
+    if (known.size > MOST_REMEMBERED) known.clear();
+    if (!known.has(key)) known.set(key, lookUp(key));
+    return known.get(key);
+  };
+}
 
 /** An older phone may not know a zone's newer name, such as Europe/Kyiv. Its own zone is the family's most likely one. */
 function lookUpOffset(name, time) {
@@ -12,18 +21,13 @@ function lookUpOffset(name, time) {
   return Math.round((zone.isValid ? zone : SystemZone.instance).offset(time) * MINUTE);
 }
 
-function offsetAtMidnight(zone, dayNumber) {
-  const key = `${dayNumber}${zone}`;
-  if (knownOffsets.size > KNOWN_OFFSETS_LIMIT) knownOffsets.clear();
-  if (!knownOffsets.has(key)) knownOffsets.set(key, lookUpOffset(zone, dayNumber * DAY));
-  return knownOffsets.get(key);
-}
+const midnightOffsetsIn = remembering((zone) => remembering((dayNumber) => lookUpOffset(zone, dayNumber * DAY)));
 
 /** Each look-up goes through Intl, which is too slow for a calendar. Only a day on which the clocks change needs one. */
 function offsetAt(zone, time) {
-  const dayNumber = Math.floor(time / DAY);
-  const offset = offsetAtMidnight(zone, dayNumber);
-  return offset === offsetAtMidnight(zone, dayNumber + 1) ? offset : lookUpOffset(zone, time);
+  const [dayNumber, offsetAtMidnight] = [Math.floor(time / DAY), midnightOffsetsIn(zone)];
+  const offset = offsetAtMidnight(dayNumber);
+  return offset === offsetAtMidnight(dayNumber + 1) ? offset : lookUpOffset(zone, time);
 }
 
 export const toWallTime = (time, zone) => time + offsetAt(zone, time);
@@ -36,11 +40,13 @@ export function fromWallTime(wallTime, zone) {
 
 export const isDay = (text) => /^\d{4}-\d\d-\d\d$/.test(text);
 
-export const dayIn = (zone, time) => new Date(toWallTime(time, zone)).toISOString().slice(0, 10);
+const dayNumbered = remembering((dayNumber) => new Date(dayNumber * DAY).toISOString().slice(0, 10));
+
+export const dayIn = (zone, time) => dayNumbered(Math.floor(toWallTime(time, zone) / DAY));
 
 export const startOfDay = (day, zone) => fromWallTime(Date.parse(day), zone);
 
-export const addDays = (day, count) => new Date(Date.parse(day) + count * DAY).toISOString().slice(0, 10);
+export const addDays = (day, count) => dayNumbered(Math.floor(Date.parse(day) / DAY + count));
 
 export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY;
 

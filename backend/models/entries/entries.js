@@ -7,11 +7,11 @@ import { findCalendar, inVersions } from './calendars.js';
 // A record is `{id, familyId, version, entry, history}`. A deleted entry's has no `entry` or `history`.
 
 const IDS_PER_STATEMENT = 500;
-const ROWS_PER_READ = 500;
+const ROWS_PER_READ = 250;
 const RECORDS_PER_PAGE = 100;
 
 const toEntry = ({ id, familyId, createdBy, fields }) =>
-  fields && withDefaults({ id, familyId, createdBy, ...JSON.parse(fields) });
+  fields && withDefaults(Object.assign(JSON.parse(fields), { id, familyId, createdBy }));
 
 function toRecord(row) {
   const { id, familyId, version, history } = row;
@@ -64,7 +64,7 @@ export async function listFamilyIdsWithEntriesBy(db, userId) {
   return rows.map(({ familyId }) => familyId);
 }
 
-/** The entries that may have an occurrence between two days, a few at a time. */
+/** Lists of the entries that may have an occurrence between two days, a few at a time. */
 export async function* entriesAround(db, familyId, { from, to }) {
   let after = [from, ''];
   for (;;) {
@@ -78,7 +78,7 @@ export async function* entriesAround(db, familyId, { from, to }) {
       .orderBy('id')
       .limit(ROWS_PER_READ)
       .execute();
-    for (const row of rows) yield toEntry(row);
+    yield rows.map(toEntry);
     if (rows.length < ROWS_PER_READ) return;
     after = [rows.at(-1).lastDay, rows.at(-1).id];
   }

@@ -3,6 +3,7 @@ import sortBy from 'lodash/sortBy.js';
 import { findCalendar } from '../../models/entries/calendars.js';
 import { listRecordsInVersions } from '../../models/entries/entries.js';
 import { listCompletionsInVersions } from '../../models/entries/completions.js';
+import { createPacer } from './pacer.js';
 
 const PAGE_SIZE = 500;
 
@@ -23,10 +24,11 @@ export async function readChanges({ db: { read } }, { familyId }, cursor = 0) {
   // Read first: whatever changes during the next two queries moves past it, and comes with the next page.
   const { version: upTo, floor } = await findCalendar(read, familyId);
   const versions = { after: cursor > upTo || cursor < floor ? 0 : cursor, upTo, limit: PAGE_SIZE + 1 };
-  const [records, completions] = await Promise.all([
-    listRecordsInVersions(read, familyId, versions),
-    listCompletionsInVersions(read, familyId, versions),
-  ]);
+  const pace = createPacer();
+  const records = await listRecordsInVersions(read, familyId, versions);
+  await pace();
+  const completions = await listCompletionsInVersions(read, familyId, versions);
+  await pace();
 
   const hasMore = records.length + completions.length > PAGE_SIZE;
   const last = hasMore ? sortBy([...records, ...completions], 'version')[PAGE_SIZE - 1].version : upTo;

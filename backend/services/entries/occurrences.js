@@ -1,5 +1,6 @@
 import { findCompletion, statusOf } from '@family/rules/entries/occurrenceStatus';
 import { occurrencesBetween } from '@family/rules/entries/repeats';
+import { isSeries } from '@family/rules/entries/series';
 import { anchorOf } from '@family/rules/entries/times';
 import { earlierOf, laterOf, startOfDay } from '@family/rules/time/days';
 import { HOUR } from '@family/rules/time/durations';
@@ -28,18 +29,22 @@ function timeOf({ entry: { type, allDay, timeZone }, day, start, end, due }) {
 }
 
 /** Lists of `{entry, occurrences}`, each with few enough occurrences that their completions are quick to read. */
-async function* batchesOf(entries, { from, to }, pace) {
+async function* batchesOf(pages, { from, to }, pace) {
   let [batch, size, total] = [[], 0, 0];
-  for await (const entry of entries) {
+  for await (const entries of pages) {
     await pace();
-    const occurrences = occurrencesBetween(entry, from, to);
-    if (occurrences.length > 0) batch.push({ entry, occurrences });
-    size += occurrences.length;
-    total += occurrences.length;
-    if (total > MAX_OCCURRENCES) throw invalid('There is too much in these days. Ask for fewer', 'to');
-    if (size < OCCURRENCES_PER_BATCH) continue;
-    yield batch;
-    [batch, size] = [[], 0];
+    for (const entry of entries) {
+      const occurrences = occurrencesBetween(entry, from, to);
+      if (occurrences.length > 0) batch.push({ entry, occurrences });
+      size += occurrences.length;
+      total += occurrences.length;
+      if (total > MAX_OCCURRENCES) throw invalid('There is too much in these days. Ask for fewer', 'to');
+      if (isSeries(entry)) await pace();
+      if (size < OCCURRENCES_PER_BATCH) continue;
+      yield batch;
+      [batch, size] = [[], 0];
+      await pace();
+    }
   }
   yield batch;
 }
@@ -64,8 +69,9 @@ export async function listOccurrences({ db }, user, days) {
   const byHour = new Map();
   for await (const batch of batchesOf(entriesAround(db.read, user.familyId, days), days, pace)) {
     const stored = await completionsByEntry(db.read, batch);
+    await pace();
     for (const { entry, occurrences } of batch) {
-      const completions = keyBy(stored[entry.id], 'occurrenceKey');
+      const completions = stored[entry.id] && keyBy(stored[entry.id], 'occurrenceKey');
       for (const occurrence of occurrences) {
         const view = viewOccurrence(occurrence, findCompletion(entry, occurrence.date, completions), now);
         const time = timeOf(occurrence);

@@ -53,7 +53,7 @@ export const putOccurrence = (context, user, entryId, { status, date, changedAt,
     if (status === 'done') requireNotSkipped(record, found, { at, now });
     const isTick = status === 'done' || (status === 'open' && found.occurrence.entry.type === 'todo');
     const completion = isTick
-      ? await applyTick(transaction, record.entry, found, { status, at, changeId })
+      ? await applyTick(transaction, record.entry, found, { status, at, changeId, changedAt })
       : found.completion;
     return viewOccurrence(found.occurrence, completion, now);
   });

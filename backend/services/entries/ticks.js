@@ -13,9 +13,12 @@ const isResent = (tick, earlier) =>
     ? earlier.changeId === tick.changeId
     : earlier.userId === tick.userId && earlier.status === tick.status && earlier.at === tick.at;
 
-function requireTickable(entry, occurrence, now) {
+function requireTickable({ context, now }, entry, occurrence, changedAt) {
   if (occurrence.entry.type !== 'todo') throw invalid('Only a to-do can be ticked', 'status');
-  if (!canBeTicked(entry, occurrence.date, now)) throw invalid('It is too early to tick this date', 'date');
+  if (canBeTicked(entry, occurrence.date, now)) return;
+  // By a clock that is behind, today's date is early too, and the phone should try again.
+  context.clock.refuseIfBehind(changedAt);
+  throw invalid('It is too early to tick this date', 'date');
 }
 
 async function tellFamily(transaction, { title }, view) {
@@ -52,12 +55,17 @@ async function addTick(transaction, occurrence, ticks, tick) {
 }
 
 /** Ticks or un-ticks an occurrence for the transaction's member, and gives its completion. */
-export async function applyTick(transaction, entry, { occurrence, occurrenceKey, completion: before }, change) {
+export async function applyTick(
+  transaction,
+  entry,
+  { occurrence, occurrenceKey, completion: before },
+  { changedAt, ...change },
+) {
   const { tx, now, family, member } = transaction;
   const ticks = await listTicks(tx, entry.id, occurrenceKey);
   const tick = { ...change, entryId: entry.id, occurrenceKey, userId: member.id };
   if (ticks.some((earlier) => isResent(tick, earlier))) return before;
-  if (tick.status === 'done') requireTickable(entry, occurrence, now);
+  if (tick.status === 'done') requireTickable(transaction, entry, occurrence, changedAt);
 
   const completion = await addTick(transaction, occurrence, ticks, {
     ...tick,
