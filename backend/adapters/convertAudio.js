@@ -13,15 +13,19 @@ class OpusToMono extends media.CustomAudioDecoder {
   static supports = (codec, { numberOfChannels }) => codec === 'opus' && numberOfChannels <= 2;
 
   opus = new OpusDecoder({ channels: 1 });
+  samplesSoFar = 0;
 
   init() {
     return this.opus.ready;
   }
 
-  decode({ data, timestamp }) {
+  decode({ data }) {
     const [samples] = this.opus.decodeFrame(data).channelData;
     if (!samples?.length) return;
     const shape = { format: 'f32', numberOfChannels: 1, sampleRate: OPUS_RATE };
+    // A recorder's own times jitter, and each gap that they left would be heard as a click.
+    const timestamp = this.samplesSoFar / OPUS_RATE;
+    this.samplesSoFar += samples.length;
     this.onSample(new media.AudioSample({ ...shape, data: samples, timestamp }));
   }
 

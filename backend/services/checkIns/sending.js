@@ -36,13 +36,13 @@ async function endReplaced({ tx, now, family }, { id, kind, userId, askedId }) {
 
 function alertFamily(transaction, { id, kind, userId, askedId, placeName, pressedAt }) {
   const { now } = transaction;
-  const late = now - pressedAt > DELAYED_AFTER_MS;
+  const isDelayed = now - pressedAt > DELAYED_AFTER_MS;
   return raiseAlert(transaction, {
     key: id,
     to: askedId ? [askedId] : undefined,
     // However long it waited, it must not be expired on arrival.
     at: Math.max(pressedAt, now - DAY),
-    data: { kind: 'checkIn', type: kind, checkInId: id, userId, placeName, at: iso(pressedAt), late },
+    data: { kind: 'checkIn', type: kind, checkInId: id, userId, placeName, at: iso(pressedAt), late: isDelayed },
   });
 }
 

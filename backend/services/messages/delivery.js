@@ -12,7 +12,7 @@ function previewOf({ kind, text }) {
   return characters.length > PREVIEW_LENGTH ? `${characters.slice(0, PREVIEW_LENGTH - 1).join('')}…` : text;
 }
 
-/** Puts a stored message at the end of its thread, and tells those who may see it by `event` and a push. */
+/** Puts a stored message at the end of its thread, and tells those who may see it by `event` and an alert. */
 export async function deliverMessage(transaction, { id, thread }, event) {
   const { context, tx, now, family, afterCommit } = transaction;
   const last = await findLastSent(tx, { familyId: family.id, thread });

@@ -16,7 +16,7 @@ async function scheduleMany(server) {
   return ben;
 }
 
-const pushesTo = async (member) => (await member.inbox('message')).map(({ body }) => body);
+const alertsTo = async (member) => (await member.inbox('message')).map(({ body }) => body);
 
 test('messages that fall due while the server is down go out once, though it is killed as it starts', async (t) => {
   const server = await startServerProcess();
@@ -29,8 +29,8 @@ test('messages that fall due while the server is down go out once, though it is 
   await server.stop();
   await server.start();
 
-  await until(async () => (await pushesTo(ben)).length >= TEXTS.length, 'the pushes');
-  assert.deepEqual(await pushesTo(ben), TEXTS);
+  await until(async () => (await alertsTo(ben)).length >= TEXTS.length, 'the alerts');
+  assert.deepEqual(await alertsTo(ben), TEXTS);
 });
 
 test('two processes that both find messages due release each once', async (t) => {
@@ -42,5 +42,5 @@ test('two processes that both find messages due release each once', async (t) =>
   await Promise.all([first, second].map((server) => server.advance(2 * HOUR)));
   await Promise.all([first, second].map((server) => threadOf(new Client(server, { token: ben.token }))));
 
-  assert.deepEqual(await pushesTo(ben), TEXTS);
+  assert.deepEqual(await alertsTo(ben), TEXTS);
 });

@@ -32,7 +32,7 @@ export const checkIns = {
   youAnswered: 'You are on it',
   textAnyone: 'Send a text instead',
   progress: {
-    noNetwork: 'Not sent: no connection. It goes as soon as there is one.',
+    noNetwork: 'Not sent: no connection. Keep the app open, and it goes as soon as there is one.',
     sent: 'Sent',
     nobodyYet: 'Sent, but nobody has received it yet',
     received: 'Received by {{names}}',
