@@ -2,6 +2,7 @@ import { removeStored, storedKeys } from '../device/storage';
 import { createListeners } from '../utils/listeners';
 
 export const QUEUE_FOLDER = 'queue/';
+export const DRAFTS_FOLDER = 'drafts/';
 
 const forgetting = createListeners('leaving a family');
 
@@ -18,7 +19,8 @@ export const onFamilyForgotten = forgetting.add;
 
 export async function forgetFamily(prefix, { userId, keepsQueue = false }) {
   await forgetting.notify({ userId, keepsQueue });
-  await removeKeys(prefix, (key) => keepsQueue && key.includes(`/${QUEUE_FOLDER}`));
+  const isUnsent = (key) => [QUEUE_FOLDER, DRAFTS_FOLDER].some((folder) => key.includes(`/${folder}`));
+  await removeKeys(prefix, (key) => keepsQueue && isUnsent(key));
 }
 
 /** An account that comes back may have changed family since it left a queue here. */

@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { create } from 'zustand';
 import { releaseUpload } from '../api/media';
 import { readManyStored, removeStored, storedKeys, writeStored } from '../device/storage';
+import { DRAFTS_FOLDER } from '../stores/familyStorage';
 import { familyKey, familyScope, isInFamily, useSession } from '../stores/session';
 import { logFailure } from '../utils/logFailure';
 import { withLock } from '../utils/withLock';
@@ -17,7 +18,7 @@ const EMPTY = { loadedFor: null, drafts: {} };
 /** A mirror of the disk, by storage key. */
 const useDraftStore = create(() => EMPTY);
 
-const keyOf = (name) => familyKey(`drafts/${name}`);
+const keyOf = (name) => familyKey(`${DRAFTS_FOLDER}${name}`);
 
 /** Files from `keepUpload` that a draft lists in `uploadKeys` expire with it. */
 async function expire([key, { draft }]) {

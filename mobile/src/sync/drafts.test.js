@@ -37,3 +37,12 @@ test('drafts go on sign-out, even one that is still being saved', async () => {
   await phone.app.loadDrafts();
   expect([draftsOnDisk(phone), phone.app.getDraft('first')]).toEqual([[], null]);
 });
+
+test("a sign-in that merely expired keeps its drafts for that account's return", async () => {
+  const phone = await home.phoneOf(home.kid);
+  await phone.app.saveDraft('kept', { text: 'Half a thought' });
+  await phone.app.expireSession(home.kid.token);
+  await phone.signIn(await home.server.signInAgain(home.kid));
+  await phone.app.loadDrafts();
+  expect(phone.app.getDraft('kept')).toEqual({ text: 'Half a thought' });
+});
