@@ -49,7 +49,7 @@ export default async function notificationRoutes(api, { context }) {
 
   api.get(
     '/notifications/unread',
-    { config, schema: { summary: 'Count unread alerts, and list the newest 200', response: { 200: Unread } } },
+    { config, schema: { summary: 'Count and list unread alerts, up to the newest 200', response: { 200: Unread } } },
     ({ user }) => readUnread(context, user),
   );
 

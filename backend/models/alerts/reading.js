@@ -3,11 +3,6 @@ import { preparedQuery } from '../../database/prepared.js';
 const unreadOf = (db, userId, now) =>
   db.selectFrom('notifications').where('userId', '=', userId).where('readAt', 'is', null).where('expiresAt', '>', now);
 
-export async function countUnread(db, userId, now) {
-  const counted = unreadOf(db, userId, now).select(({ fn }) => fn.countAll().as('count'));
-  return Number((await counted.executeTakeFirst()).count);
-}
-
 export const listUnreadIds = async (db, userId, now, limit) =>
   (await unreadOf(db, userId, now).select('id').orderBy('id', 'desc').limit(limit).execute()).map(({ id }) => id);
 

@@ -1,3 +1,4 @@
+import keyBy from 'lodash/keyBy.js';
 import { toNotification } from '../alerts/notifications.js';
 
 export const insertWarning = (tx, warning) =>
@@ -17,22 +18,25 @@ export const findWarningByKey = (db, key, now) => openAt(db, now).where('key', '
 
 /** The open warnings that a reader was told of, newest first, each with its inbox row as `notification`. */
 export async function listWarningsFor(db, { id: readerId, familyId }, now) {
-  const rows = await db
+  const warnings = await db
     .selectFrom('warnings')
-    .innerJoin('notifications', 'notifications.key', 'warnings.key')
     .innerJoin('users', 'users.id', 'warnings.userId')
-    .selectAll('notifications')
-    .select(['warnings.id as warningId', 'answeredBy', 'answeredAt', 'shareLocation'])
+    .select(['warnings.id', 'key', 'answeredBy', 'answeredAt', 'shareLocation'])
     .where('warnings.familyId', '=', familyId)
-    .where('notifications.userId', '=', readerId)
-    .where('warnings.expiresAt', '>', now)
-    .where('notifications.expiresAt', '>', now)
-    .orderBy('notifications.id', 'desc')
+    .where('expiresAt', '>', now)
     .execute();
-  return rows.map(({ warningId, answeredBy, answeredAt, shareLocation, ...row }) => ({
-    ...{ id: warningId, answeredBy, answeredAt, isHidden: !shareLocation },
-    notification: toNotification(row),
-  }));
+  if (warnings.length === 0) return [];
+
+  // By key alone: given the reader too, SQLite goes through their whole inbox.
+  const byKey = keyBy(warnings, 'key');
+  const rows = await db.selectFrom('notifications').selectAll().where('key', 'in', Object.keys(byKey)).execute();
+  return rows
+    .filter(({ userId, expiresAt }) => userId === readerId && expiresAt > now)
+    .sort((a, b) => b.id - a.id)
+    .map((row) => {
+      const { id, answeredBy, answeredAt, shareLocation } = byKey[row.key];
+      return { id, answeredBy, answeredAt, isHidden: !shareLocation, notification: toNotification(row) };
+    });
 }
 
 /** The first answer stands. */

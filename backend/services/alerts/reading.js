@@ -1,14 +1,13 @@
-import { countUnread, listUnreadIds, markRead } from '../../models/alerts/reading.js';
+import { listUnreadIds, markRead } from '../../models/alerts/reading.js';
 import { announceTo, inTransaction } from '../transactions.js';
 import { announceReceipt } from './receipts.js';
 
-// More than any tray holds.
+// More than any tray holds, or the bell shows.
 const MOST_UNREAD_IDS = 200;
 
 async function describeUnread(db, userId, now) {
   const ids = await listUnreadIds(db, userId, now, MOST_UNREAD_IDS);
-  const count = ids.length < MOST_UNREAD_IDS ? ids.length : await countUnread(db, userId, now);
-  return { count, ids: ids.map(String) };
+  return { count: ids.length, ids: ids.map(String) };
 }
 
 export const readUnread = ({ db }, user) => describeUnread(db.read, user.id, Date.now());

@@ -19,7 +19,7 @@ export const alerts = {
   },
   inbox: {
     title: 'Inbox',
-    withUnread: 'Inbox, {{count}} new',
+    withUnread: 'Inbox, {{number}} new',
     new: 'New',
     delayed: 'Came late, at {{time}}',
     more: '{{count}} more in the log',

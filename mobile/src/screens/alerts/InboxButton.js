@@ -13,7 +13,7 @@ export function InboxButton() {
     <View>
       <IconButton
         icon="notifications-outline"
-        label={count ? t('alerts.inbox.withUnread', { count }) : t('alerts.inbox.title')}
+        label={count ? t('alerts.inbox.withUnread', { number: count > 99 ? '99+' : count }) : t('alerts.inbox.title')}
         onPress={() => navigation.navigate('Inbox')}
       />
       <CountBadge count={count} style={{ position: 'absolute', top: -2, right: -2, pointerEvents: 'none' }} />
