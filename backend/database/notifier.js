@@ -1,9 +1,8 @@
 const MOST_UNSENT = 10_000;
 
 /**
- * Sends NOTIFYs in order, those that gather during one statement all in the next. Each statement is a commit of its
- * own under a lock that the whole database shares, so one for each event falls behind a busy server, and a socket hears
- * nothing until its event has been through.
+ * Sends NOTIFYs in order, those that gather during one statement all in the next. Each statement is a round trip and a
+ * commit, which cost both ends more than the event itself does.
  */
 export function createNotifier(query) {
   let gathering;
