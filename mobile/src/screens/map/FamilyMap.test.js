@@ -97,6 +97,21 @@ test('a member has a marker and an accuracy circle that move live, and go when t
   expect(screen.queryByTestId('member-pin', { hidden: true })).toBeNull();
 });
 
+test('"Update now" waits for the phone to answer, and gives way to the end of a pause', async () => {
+  await report(kid, SCHOOL);
+  await openMap();
+  fireEvent.press(await screen.findByLabelText(/^Kid on the map/));
+
+  await tap('Update now');
+  await screen.findByText('Asking Kid’s phone…');
+  await report(kid, SCHOOL);
+  await screen.findByText(/^Kid’s phone answered at /);
+
+  await kid.api.patch('/me', { shareLocation: false, hiddenUntil: new Date(Date.now() + 60 * MINUTE).toISOString() });
+  await screen.findAllByText(/^Location hidden until /);
+  expect(screen.queryByRole('button', { name: 'Update now' })).toBeNull();
+});
+
 test('members cluster when the user zooms out, and the camera then stays where they left it', async () => {
   const dad = await server.signUp();
   await dad.api.post('/families/join', { inviteCode: mum.family.inviteCode, nickname: 'Dad', character: 1 });
