@@ -1,6 +1,6 @@
 import { conflict, noFamily, signedOut } from '../errors.js';
 import { authenticate } from '../services/accounts/sessions.js';
-import { hashToken } from '../services/accounts/tokens.js';
+import { bearerToken, hashToken } from '../services/accounts/tokens.js';
 import { createRateLimit } from './rateLimit.js';
 
 export const DEFAULT_PER_MINUTE = 600;
@@ -10,7 +10,7 @@ export const identifyByToken = async (context, token) =>
   typeof token === 'string' ? authenticate(context, hashToken(token)) : undefined;
 
 function readSessionId(request, _reply, done) {
-  const [, token] = /^Bearer +(\S+)/i.exec(request.headers.authorization) ?? [];
+  const token = bearerToken(request.headers);
   if (!token) return done(signedOut());
   request.sessionId = hashToken(token);
   return done();

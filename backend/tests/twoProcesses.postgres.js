@@ -101,6 +101,13 @@ test('a socket on one process joins the family that its member joins on the othe
   await until(() => payloadsOf(heard, 'location:update').length === 1, 'the update');
 });
 
+test('of two phones that race for one pairing code through different processes, one gets in', async () => {
+  const [parent] = await first.family('Mum');
+  const { code } = await parent.ok('POST', `/members/${(await parent.addMember('Pip')).id}/pairing`, {});
+  const replies = await Promise.all([first, second].map(({ nobody }) => nobody.call('POST', '/auth/pair', { code })));
+  assert.deepEqual(lodash.map(replies, 'status').sort(), [200, 404]);
+});
+
 test('a removal takes effect on both by the time that it is answered', async () => {
   const [parent, child, aunt] = await first.family('Mum', 'Kid', 'Aunt');
   const [removed, staying] = [await listenOnBoth(aunt), await listenOnBoth(child)];

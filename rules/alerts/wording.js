@@ -30,6 +30,7 @@ const FAMILY = {
   left: (name) => `${name} left the family`,
   removed: (name) => `${name} was removed from the family`,
   deleted: () => 'A member deleted their account and left the family',
+  erased: () => 'A member with no e-mail address was removed, and their account deleted',
   organiser: (name, { isOwn }) => `${isOwn ? 'You are' : `${name} is`} now the organiser`,
   renamed: (name, voice, { familyName }) => `${name} renamed the family to ${familyName}`,
   timeZone: (name, voice, { timeZone }) => `${name} set the family's time zone to ${timeZone}`,

@@ -44,7 +44,10 @@ test('removal and leaving delete an account that has no address, and nothing lef
   assert.deepEqual([await exists(removed), await exists(leaver)], [false, false]);
   assert.deepEqual(await leaver.refusal('GET', '/me'), [401, 'signed_out']);
   const told = await dad.inbox('family');
-  assert.equal(told.length, 2);
+  assert.deepEqual(
+    told.map(({ data }) => data.type),
+    ['erased', 'deleted'],
+  );
   assert.doesNotMatch(JSON.stringify(told), /Pip|Squeak/);
 });
 

@@ -84,7 +84,7 @@ async function remove(transaction, memberId) {
   if (!member.email) {
     if (await messages.shedMessages(transaction, member, ROWS_PER_BATCH)) return UNFINISHED;
     await eraseAccount(transaction, member);
-    await tellFamily(transaction, 'deleted', member);
+    await tellFamily(transaction, isLeaving ? 'deleted' : 'erased', member);
   } else if (await takeOutOfFamily(transaction, member)) {
     await tellFamily(transaction, isLeaving ? 'left' : 'removed', member);
   }

@@ -7,7 +7,7 @@ export async function tellFamily(transaction, type, about) {
   const { tx, family, member: actor } = transaction;
   const memberIds = (await listMembers(tx, family.id)).map(({ id }) => id);
   // Nothing that stays may name a deleted account, so such an alert belongs to the organiser.
-  const { id, nickname } = type === 'deleted' ? { id: family.organiserId, nickname: null } : about;
+  const { id, nickname } = ['deleted', 'erased'].includes(type) ? { id: family.organiserId, nickname: null } : about;
   await raiseAlert(transaction, {
     key: randomUUID(),
     to: memberIds.filter((readerId) => readerId !== actor?.id),
