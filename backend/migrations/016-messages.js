@@ -15,6 +15,11 @@ async function changeMessages(db) {
       .addColumn(side, 'integer', (column) => column.notNull().defaultTo(0))
       .execute();
   }
+
+  // Counts a sender's unread messages without reading their rows. PostgreSQL would cut a longer name short.
+  const columns = ['senderId', 'thread', 'familyId', 'position', 'hiddenFromRecipient'];
+  await db.schema.createIndex('messages_unread').on('messages').columns(columns).execute();
+  await db.schema.dropIndex('messages_senderId').execute();
 }
 
 async function addCheckIns(db) {

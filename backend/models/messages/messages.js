@@ -41,25 +41,33 @@ const unread = (db, { familyId, thread, position, readerId }) =>
     .where('senderId', '!=', readerId)
     .where('hiddenFromRecipient', '=', 0);
 
-/** Gives `{senderId, count}` for the others' messages that follow `position` in a thread. */
-export const countUnread = (db, where) =>
-  unread(db, where)
-    .select(({ fn }) => ['senderId', fn.countAll().as('count')])
-    .groupBy('senderId')
-    .execute();
+/** Counts, up to `limit`, the others' messages that follow `position` in a thread, or those of one `senderId`. */
+export async function countUnread(db, { senderId, limit, ...where }) {
+  const counted = unread(db, where)
+    .$if(Boolean(senderId), (query) => query.where('senderId', '=', senderId))
+    .select('position')
+    .limit(limit);
+  const total = db.selectFrom(counted.as('counted')).select(({ fn }) => fn.countAll().as('count'));
+  return (await total.executeTakeFirst()).count;
+}
 
 export const findFirstUnread = (db, where) =>
   unread(db, where).select('id').orderBy('position').limit(1).executeTakeFirst();
 
-/** The messages up to this one in its thread whose alerts a reader has not read. */
-export async function listIdsWithUnreadAlert(db, readerId, { familyId, thread, position }) {
-  const quoted = db
+/** Up to `limit` of the messages, as far as this one in its thread, whose alerts a reader has not read. */
+export async function listIdsWithUnreadAlert(db, readerId, { familyId, thread, position }, limit) {
+  const quoted = ({ selectFrom }) =>
+    selectFrom('messages')
+      .select('position')
+      .whereRef('messages.id', '=', 'quotedId')
+      .where('familyId', '=', familyId)
+      .where('thread', '=', thread);
+  const alerts = db
     .selectFrom('notifications')
     .select('quotedId')
     .where('userId', '=', readerId)
     .where('readAt', 'is', null);
-  const rows = inThread(db, familyId, thread).select('id').where('position', '<=', position).where('id', 'in', quoted);
-  return (await rows.execute()).map(({ id }) => id);
+  return (await alerts.where(quoted, '<=', position).limit(limit).execute()).map(({ quotedId }) => quotedId);
 }
 
 /** All that a member has scheduled, latest first. */

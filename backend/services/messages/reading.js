@@ -1,6 +1,5 @@
+import { setImmediate as letRequestsIn } from 'node:timers/promises';
 import { EVERYONE } from '@family/rules/messages/messageSchemas';
-import chunk from 'lodash/chunk.js';
-import sumBy from 'lodash/sumBy.js';
 import { notFound } from '../../errors.js';
 import {
   countUnread,
@@ -14,13 +13,15 @@ import {
 import { listMarksIn, listMarksOf, raiseMark } from '../../models/messages/readMarks.js';
 import { listMembers } from '../../models/accounts/users.js';
 import { markAlertsRead } from '../alerts/reading.js';
-import { announceTo, inMemberTransaction } from '../transactions.js';
+import { announceTo, inMemberTransaction, inTransaction } from '../transactions.js';
 import { requireMember } from '../families/members.js';
 import { releaseInFamily } from './release.js';
 import { maySee, threadKey, viewMessage } from './threads.js';
 
 const PAGE_SIZE = 50;
-const IDS_PER_STATEMENT = 500;
+// Counting further would cost more the longer a member stayed away.
+const MOST_UNREAD = 1000;
+const ALERTS_PER_BATCH = 300;
 
 /** The first page starts with what the reader has scheduled in the thread. */
 export async function readThread(context, user, { with: otherId, cursor }) {
@@ -48,12 +49,21 @@ export async function readThread(context, user, { with: otherId, cursor }) {
   };
 }
 
+/** Each is counted apart, so that one member's flood hides no other's message. */
+async function countBySender(db, query, senders) {
+  const counts = await Promise.all(
+    senders.map(async ({ id }) => [id, await countUnread(db, { ...query, senderId: id })]),
+  );
+  return Object.fromEntries(counts.filter(([, count]) => count > 0));
+}
+
 export async function readThreads(context, user) {
   const { read } = context.db;
   const { familyId } = user;
   await releaseInFamily(context, familyId);
   const [members, ownMarks] = await Promise.all([listMembers(read, familyId), listMarksOf(read, user.id)]);
   const reader = members.find(({ id }) => id === user.id) ?? user;
+  const others = members.filter(({ id, hasPhone }) => id !== user.id && hasPhone);
 
   async function summarise(other) {
     const thread = threadKey(user.id, other.id);
@@ -61,32 +71,47 @@ export async function readThreads(context, user) {
     // What was said before a member joined is there to read, but is not unread.
     const start = Math.max(reader.joinedAt, other.joinedAt ?? 0) - 1;
     const position = Math.max(start, ownMarks.find((mark) => mark.thread === thread)?.position ?? 0);
-    const query = { familyId, thread, position, readerId: user.id };
-    const unread = last?.position > position ? await countUnread(read, query) : [];
+    const query = { familyId, thread, position, readerId: user.id, limit: MOST_UNREAD };
+    const unread = last?.position > position ? await countUnread(read, query) : 0;
     return {
       with: other.id,
       lastMessage: last ? viewMessage(last, await listMarksIn(read, familyId, thread)) : null,
-      unread: sumBy(unread, 'count'),
-      unreadBySender: Object.fromEntries(unread.map(({ senderId, count }) => [senderId, count])),
-      firstUnreadId: (unread.length > 0 && (await findFirstUnread(read, query))?.id) || null,
+      unread,
+      unreadBySender: unread > 0 ? await countBySender(read, query, other.id === EVERYONE ? others : [other]) : {},
+      firstUnreadId: (unread > 0 && (await findFirstUnread(read, query))?.id) || null,
     };
   }
-  const others = members.filter(({ id, hasPhone }) => id !== user.id && hasPhone);
-  return { threads: await Promise.all([{ id: EVERYONE }, ...others].map(summarise)) };
+  const threads = [];
+  for (const other of [{ id: EVERYONE }, ...others]) {
+    threads.push(await summarise(other));
+    if (threads.at(-1).unread > PAGE_SIZE) await letRequestsIn();
+  }
+  return { threads };
 }
 
-/** Marks a message as read, and all before it in its thread. */
-export const markReadThrough = (context, user, id) =>
-  inMemberTransaction(context, user, async (transaction) => {
-    const message = await findMessage(transaction.tx, id);
-    if (message?.status !== 'sent' || !maySee(message, transaction.member)) throw notFound('Message not found');
+/** In batches, since someone who has been away may have thousands. */
+async function readAlertsThrough(context, user, message) {
+  for (;;) {
+    const quotedIds = await listIdsWithUnreadAlert(context.db.read, user.id, message, ALERTS_PER_BATCH);
+    if (quotedIds.length > 0)
+      await inTransaction(context, (transaction) => markAlertsRead(transaction, user, { quotedIds }));
+    if (quotedIds.length < ALERTS_PER_BATCH) return;
+    await letRequestsIn();
+  }
+}
+
+/** Marks a message as read, and all before it in its thread, with their alerts. */
+export async function markReadThrough(context, user, id) {
+  const message = await inMemberTransaction(context, user, async (transaction) => {
+    const found = await findMessage(transaction.tx, id);
+    if (found?.status !== 'sent' || !maySee(found, transaction.member)) throw notFound('Message not found');
     const hasMoved = await raiseMark(transaction.tx, {
       userId: user.id,
-      thread: message.thread,
-      position: message.position,
+      thread: found.thread,
+      position: found.position,
     });
     if (hasMoved) announceTo(transaction, [user.id], 'unread');
-    for (const quotedIds of chunk(await listIdsWithUnreadAlert(transaction.tx, user.id, message), IDS_PER_STATEMENT)) {
-      await markAlertsRead(transaction, transaction.member, { quotedIds });
-    }
+    return found;
   });
+  await readAlertsThrough(context, user, message);
+}
