@@ -14,7 +14,7 @@ const READS = ['POST /auth/link/preview', 'POST /auth/invite', 'POST /auth/pair/
 const NOT_CALLED_BY_THE_APP = ['PUT /me/push-token', 'POST /health/upload'];
 
 // Bookkeeping that any request, or none, moves.
-const RESTLESS_TABLES = ['serverRuns', 'attempts', 'timers'];
+const RESTLESS_TABLES = ['serverRuns', 'attempts', 'timers', 'sqlite_sequence'];
 const RESTLESS_COLUMNS = ['spotsVersion'];
 
 // Someone who asks again for a mail is sent another, as the first may have gone astray.
