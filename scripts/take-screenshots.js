@@ -27,6 +27,7 @@ async function takeShots(page, { credentials }) {
   await fill(page, 'E-mail', credentials.email);
   await fill(page, 'Password', credentials.password);
   await tap(page, /^Sign in$/);
+  await tap(page, 'Hide the first steps');
   const shots = [];
   for (const show of SCREENS) {
     await show(page);
