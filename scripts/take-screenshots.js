@@ -17,7 +17,7 @@ const SETTLE_MS = 2000;
 
 const SCREENS = [
   (page) => page.getByText('At Park since').waitFor({ timeout: 2 * MINUTE }),
-  (page) => tap(page, 'Map', 'tab'),
+  (page) => tap(page, 'Map', 'tab').then(() => page.locator('.street-tiles .leaflet-tile-loaded').first().waitFor()),
   (page) => tap(page, 'Calendar', 'tab').then(() => see(page, 'Swimming')),
   (page) => tap(page, 'Messages', 'tab').then(() => tap(page, /^Everyone/)),
 ];
@@ -57,6 +57,8 @@ try {
   const [you] = await demo.moveIn();
   // An alert would cover whichever screen it came on.
   await you.ok('PATCH', '/me', { notify: { arrivals: false, departures: false } });
+  const [newest] = (await you.ok('GET', '/notifications')).notifications;
+  await you.ok('POST', '/notifications/read', { throughId: newest.id });
   const device = { viewport: SIZES.phone, deviceScaleFactor: SCALE, hasTouch: true, locale: 'en-GB' };
   await saveSideBySide(await takeShots(await browser.newPage({ baseURL: demo.url, ...device }), you));
   console.log(`Wrote ${FILE}`);

@@ -89,7 +89,7 @@ export function pastLife([maya, sam, tom, nana], now) {
     say(21 * HOUR, sam, 'The goldfish needed them'),
     say(21 * HOUR - 10 * MINUTE, maya, 'Rinsed, and back in the blue bag.'),
     say(3 * HOUR, nana, 'Who wants lemon cake for the picnic?'),
-    say(170 * MINUTE, sam, 'ME 🍋'),
+    say(170 * MINUTE, sam, 'ME!!!'),
     say(160 * MINUTE, maya, 'Yes please! We will bring sandwiches.'),
     say(90 * MINUTE, tom, 'I’ll bring the kite.'),
     say(30 * MINUTE, tom, 'I can take Sam swimming. Do we need milk?', maya),

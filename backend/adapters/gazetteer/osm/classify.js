@@ -26,14 +26,14 @@ export const lineKindOf = tagLookup({
   coast: 'natural=coastline',
 });
 
-const LINE_ZOOMS = { motorway: 11, major: 11, river: 11, rail: 12, middle: 12, minor: 13, stream: 14, service: 15 };
+const LINE_ZOOMS = { motorway: 11, major: 11, river: 11, rail: 13, middle: 13, minor: 13, stream: 14, service: 15 };
 
 /** The first zoom whose tiles show a line, or null if none does. */
 export function lineZoomOf(kind, tags) {
   if (kind === 'coast' || (tags.tunnel && isUnderground(tags))) return null;
   // Pavements, crossings and sidings would double every street and railway.
   if (tags.footway || (kind === 'rail' && tags.service)) return LAST_ZOOM;
-  return LINE_ZOOMS[kind] ?? 15;
+  return tags.highway === 'secondary' ? 12 : (LINE_ZOOMS[kind] ?? 15);
 }
 
 export const areaKindOf = tagLookup({

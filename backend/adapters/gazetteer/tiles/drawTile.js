@@ -11,15 +11,29 @@ const EXTENT = 4096;
 const BUFFER = 64;
 // A tile is enlarged only from the last zoom. Before it, half a point on the screen is 4 of its units.
 const toleranceAt = (zoom) => (zoom === LAST_ZOOM ? 1 : 4);
+const THINNED_BELOW_ZOOM = 14;
 const STREETS_NAMED_FROM_ZOOM = 13;
 const GEOMETRIES = { ground: 'MultiPolygon', areas: 'MultiPolygon', lines: 'MultiLineString' };
+
+/** Leaves out positions within `degrees` of the one before, which the slicer would carry through every zoom above. */
+function thinned(line, degrees) {
+  let [last] = line;
+  return line.filter((position, index) => {
+    const isEnd = index === 0 || index === line.length - 1;
+    if (!isEnd && Math.abs(position[0] - last[0]) + Math.abs(position[1] - last[1]) < degrees) return false;
+    last = position;
+    return true;
+  });
+}
 
 /** Shapes that look alike become one feature, which costs far less to cut, to send and to draw. Labels stay single. */
 function featuresOf(shapes, zoom) {
   const features = [];
   const alike = new Map();
+  const pointDegrees = 360 / 2 ** zoom / 512;
   for (const shape of shapes) {
-    const { layer, kind, lines } = shape;
+    const { layer, kind } = shape;
+    const lines = zoom < THINNED_BELOW_ZOOM ? shape.lines.map((line) => thinned(line, pointDegrees)) : shape.lines;
     const name = (zoom >= STREETS_NAMED_FROM_ZOOM && shape.name) || null;
     const type = GEOMETRIES[layer];
     const key = type && `${layer} ${kind} ${name}`;
