@@ -10,7 +10,7 @@ import { closeRegions, openRegions, regionFile } from './folder.js';
 // With the caches outside it, this keeps the whole process under 512 MB.
 const HEAP = { maxYoungGenerationSizeMb: 32, maxOldGenerationSizeMb: 240 };
 // The region's file and the working files together, for each byte of an extract.
-const ROOM_NEEDED = { pbf: 8, xml: 1 };
+const ROOM_NEEDED = { pbf: 10, xml: 1 };
 
 /** "finland" for finland-latest.osm.pbf, finland-260114.osm.pbf, and a browser's "finland-latest.osm (1).pbf". */
 function regionNameOf(source) {
