@@ -21,8 +21,13 @@ const zones = [
   ...oneWay('mobile/src', [
     ['navigation'],
     ['screens'],
-    ['components', 'hooks'],
-    ['api', 'stores', 'sync'],
+    ['components'],
+    ['hooks'],
+    ['app'],
+    ['alerts'],
+    ['sync'],
+    ['api'],
+    ['stores'],
     ['device'],
     ['theme', 'i18n', 'utils'],
   ]),
@@ -93,6 +98,19 @@ export default defineConfig([
         {
           selector: 'MemberExpression[property.name=/^(selectFrom|insertInto|updateTable|deleteFrom)$/]',
           message: 'Queries live in models/.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['mobile/src/**'],
+    ignores: [...TESTS, 'mobile/src/api/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "ImportSpecifier[imported.name='http'], ImportDefaultSpecifier[local.name='axios']",
+          message: 'Calls to the server live in api/.',
         },
       ],
     },

@@ -61,7 +61,7 @@ test('a browser shares while it is open, says so calmly, and keeps its points th
   assert.deepEqual([...places], [0, 1, 2]);
 });
 
-test('switching off while offline discards the unsent points, in every tab', async (t) => {
+test('switching off while offline discards the unsent points, in every tab, and says so', async (t) => {
   const [mum, kid] = await server.family('Mum', 'Kid');
   const page = await open(t, kid, { at: north(0), path: '/settings' });
   await seenAt(mum, kid, north(0));
@@ -70,8 +70,11 @@ test('switching off while offline discards the unsent points, in every tab', asy
   await see(second, 'Your family can see where you are');
 
   await goOffline(page);
+  await see(page, 'Showing what was last loaded');
   await moveUnsent(page, north(500));
+  await moveUnsent(page, north(900));
   await tap(page, 'Share my location', 'switch');
+  await see(page, 'An unsent journey was erased');
   await see(second, /Stopped\./);
   await until(async () => (await pointsQueued(page)).length === 0, 'an empty buffer');
 
@@ -79,6 +82,22 @@ test('switching off while offline discards the unsent points, in every tab', asy
   await see(page, 'Hidden from your family');
   await see(second, 'Hidden from your family');
   assert.equal((await mum.cardOf(kid)).shareLocation, false);
+});
+
+test('a pause hides a member until a time that the family sees, and can be made to last', async (t) => {
+  const [mum, kid] = await server.family('Mum', 'Kid');
+  const page = await open(t, kid, { at: north(0) });
+  await seenAt(mum, kid, north(0));
+  await tap(page, 'Pause sharing');
+  await see(page, 'Until the morning');
+  await assertAccessible(page);
+  await tap(page, /For an hour/);
+  await see(page, 'Stay hidden after that');
+  await until(async () => (await mum.cardOf(kid)).hiddenUntil, 'the pause');
+
+  await tap(page, 'Stay hidden after that');
+  await see(page, 'Hidden from your family');
+  assert.equal((await mum.cardOf(kid)).hiddenUntil, null);
 });
 
 test('a blocked location gets a banner, and the family is told why', async (t) => {

@@ -5,6 +5,7 @@ const { withBackgroundLaunch } = require('./plugins/withBackgroundLaunch');
 const APP_ID = process.env.APP_ID || 'org.familyplanner.app';
 const GOOGLE_MAPS_ANDROID_KEY = process.env.GOOGLE_MAPS_ANDROID_KEY;
 const GOOGLE_MAPS_IOS_KEY = process.env.GOOGLE_MAPS_IOS_KEY;
+const HAS_FREE_APPLE_ACCOUNT = process.env.APPLE_ACCOUNT === 'free';
 
 const NAVY = '#0F172A';
 const PURPLE = '#7C3AED';
@@ -29,9 +30,18 @@ module.exports = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APP_ID,
+    // Without it, Focus holds alerts back. A free Apple account cannot sign it.
+    entitlements: HAS_FREE_APPLE_ACCOUNT ? {} : { 'com.apple.developer.usernotifications.time-sensitive': true },
     infoPlist: {
+      // react-native-background-fetch's app-refresh task.
+      BGTaskSchedulerPermittedIdentifiers: ['com.transistorsoft.fetch'],
       // Plain HTTP reaches a server at home and nothing else.
-      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoads: false,
+        NSAllowsLocalNetworking: true,
+        // From iOS 17, the range that VPNs use does not count as local.
+        NSExceptionDomains: { '100.64.0.0/10': { NSExceptionAllowsInsecureHTTPLoads: true } },
+      },
       NSLocalNetworkUsageDescription: "Reach your family's server when it is on your home network.",
     },
   },
@@ -40,8 +50,9 @@ module.exports = {
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: NAVY },
     // A backup would copy unsent positions and the family's cached data to a cloud account.
     allowBackup: false,
-    // Without it, Android 12 and later may show an entry alert up to an hour late.
-    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    // Without them, a reminder may come up to an hour late. Android 12 grants the first on installing, and later
+    // versions the second.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM', 'android.permission.USE_EXACT_ALARM'],
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
   web: { output: 'single', favicon: './assets/favicon.png', themeColor: NAVY },

@@ -3,6 +3,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { Platform } from 'react-native';
 import { dependencies } from './package.json';
+import { dependencies as linking } from './react-native.config';
 import { addBackgroundLaunch } from './plugins/withBackgroundLaunch';
 
 const SETTINGS = { SERVER_URL: 'https://family.example.org', GOOGLE_MAPS_ANDROID_KEY: 'android-key' };
@@ -14,6 +15,7 @@ function introspect() {
     EXPO_NO_TELEMETRY: '1',
     EXPO_NO_DOTENV: '1',
     GOOGLE_MAPS_IOS_KEY: '',
+    APPLE_ACCOUNT: '',
   };
   const command = [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'];
   const output = execFileSync(process.execPath, command, {
@@ -27,6 +29,7 @@ function introspect() {
 /** Gradle merges each library's own manifest into the app's. */
 function permissionsOfLibraries() {
   return Object.keys(dependencies)
+    .filter((name) => linking[name]?.platforms.android !== null)
     .flatMap((name) => ['node_modules', '../node_modules'].map((folder) => path.join(__dirname, folder, name)))
     .map((folder) => path.join(folder, 'android/src/main/AndroidManifest.xml'))
     .filter((file) => existsSync(file))
@@ -60,6 +63,7 @@ function checkAndroid({ android: { manifest } }) {
     'RECEIVE_BOOT_COMPLETED',
     'RECORD_AUDIO',
     'SCHEDULE_EXACT_ALARM',
+    'USE_EXACT_ALARM',
     'VIBRATE',
     'WRITE_EXTERNAL_STORAGE',
   ]);
@@ -88,11 +92,18 @@ function checkIos({ ios: { infoPlist, entitlements } }) {
   expect(usageTexts.filter(([, text]) => text.includes('PRODUCT_NAME'))).toEqual([]);
   // expo-task-manager needs "fetch", and the periodic check "processing".
   expect(infoPlist.UIBackgroundModes.sort()).toEqual(['fetch', 'location', 'processing']);
-  expect(infoPlist.BGTaskSchedulerPermittedIdentifiers).toEqual(['com.expo.modules.backgroundtask.processing']);
-  expect(infoPlist.NSAppTransportSecurity).toEqual({ NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true });
+  expect(infoPlist.BGTaskSchedulerPermittedIdentifiers).toEqual([
+    'com.transistorsoft.fetch',
+    'com.expo.modules.backgroundtask.processing',
+  ]);
+  expect(infoPlist.NSAppTransportSecurity).toEqual({
+    NSAllowsArbitraryLoads: false,
+    NSAllowsLocalNetworking: true,
+    NSExceptionDomains: { '100.64.0.0/10': { NSExceptionAllowsInsecureHTTPLoads: true } },
+  });
   expect(infoPlist.UIApplicationSceneManifest).toBeDefined();
   expect(infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes).toContain('familyplanner');
-  expect(entitlements).toEqual({});
+  expect(entitlements).toEqual({ 'com.apple.developer.usernotifications.time-sensitive': true });
 }
 
 test(`the ${Platform.OS} build asks for every permission, usage text and background mode it needs, and no others`, () => {

@@ -1,5 +1,5 @@
 // Kept on the global object, as each launch of the app loads this module afresh.
-globalThis.bench ??= { phone: { parts: {} }, run: { isKilled: false } };
+globalThis.bench ??= { phone: { parts: {} }, run: { isKilled: false }, callsUnderWay: 0 };
 
 /** The phone and the run of the app that modules being loaded now belong to. */
 export const { bench } = globalThis;
@@ -14,7 +14,9 @@ export function nativeCalls() {
   return (call) =>
     async (...details) => {
       // Native calls answer on a later turn of the event loop, which is where races come from.
+      bench.callsUnderWay += 1;
       await new Promise(require('node:timers').setImmediate);
+      bench.callsUnderWay -= 1;
       return run.isKilled ? never : call(...details);
     };
 }

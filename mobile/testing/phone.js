@@ -1,10 +1,13 @@
 import { bench } from './hardware';
 import { startRadio } from './radio';
 
-function loadCore() {
+function pinNativeParts() {
   const reactNative = require('react-native');
   // React Native loads its parts on first use, which could be after another phone has launched.
   for (const part of ['AppState', 'Linking']) Object.defineProperty(reactNative, part, { value: reactNative[part] });
+}
+
+function loadCore() {
   require('../src/app/tasks');
   const { queryClient, ME_KEY } = require('../src/api/queryClient');
   return {
@@ -14,12 +17,15 @@ function loadCore() {
     ...require('../src/api/queryClient'),
     ...require('../src/app/running'),
     ...require('../src/app/start'),
+    ...require('../src/device/backgroundTasks'),
     ...require('../src/stores/connection'),
     ...require('../src/stores/session'),
     ...require('../src/stores/sharing'),
     ...require('../src/sync/clock'),
+    ...require('../src/sync/location/pause'),
     ...require('../src/sync/location/sharingSwitch'),
     ...require('../src/sync/queue'),
+    ...require('../src/api/signOut'),
   };
 }
 
@@ -48,6 +54,7 @@ async function control(hardware, server) {
     },
     setSignal(hasSignal) {
       radio.hasSignal = hasSignal;
+      hardware.parts.network.isConnected = hasSignal;
       if (!hasSignal) radio.dropConnections();
       hardware.parts.networkListeners.forEach((listener) => listener({ isConnected: hasSignal }));
     },
@@ -65,6 +72,7 @@ async function control(hardware, server) {
 
 /** The phone that a test file's own imports run on. Use it to render screens. */
 export async function thisPhone(server) {
+  pinNativeParts();
   const phone = Object.assign(await control(bench.phone, server), { app: loadCore() });
   await phone.app.startApp();
   return phone;
@@ -72,10 +80,10 @@ export async function thisPhone(server) {
 
 /**
  * Another phone, with its own storage and its own copy of every module. `load` requires what the test needs beyond the
- * core, and its result joins `phone.app`. `launch` after `kill` starts the app again from what reached the disk.
+ * `core`, and its result joins `phone.app`. `launch` after `kill` starts the app again from what reached the disk.
  */
-export async function createPhone(server, load = () => ({})) {
-  const hardware = { parts: {} };
+export async function createPhone(server, load = () => ({}), core = loadCore) {
+  const hardware = { parts: { network: { isConnected: true } } };
   const phone = await control(hardware, server);
   const { close } = phone;
   let run;
@@ -83,11 +91,14 @@ export async function createPhone(server, load = () => ({})) {
   Object.assign(phone, {
     /** A phone that wakes the app for a background task only loads it, and leaves the restoring to the task. */
     load() {
-      const outer = { ...bench };
+      const outer = { phone: bench.phone, run: bench.run };
       run = { isKilled: false };
       Object.assign(bench, { phone: hardware, run });
       try {
-        jest.isolateModules(() => void (phone.app = { ...loadCore(), ...load() }));
+        jest.isolateModules(() => {
+          pinNativeParts();
+          phone.app = { ...core(), ...load() };
+        });
       } finally {
         Object.assign(bench, outer);
       }
@@ -100,6 +111,8 @@ export async function createPhone(server, load = () => ({})) {
       run.isKilled = true;
       phone.stopLive();
       phone.app.http.interceptors.request.use(() => new Promise(() => {}));
+      // A socket that the dead app still held must not come back.
+      phone.app.useSession.setState({ status: 'signedOut', userId: null, token: null });
       phone.radio.dropConnections();
     },
     close() {

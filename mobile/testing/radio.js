@@ -4,7 +4,7 @@ import { connect, createServer } from 'node:net';
 /** One phone's link to the server: a TCP relay that can lose its signal, or lose a reply after the server has acted. */
 export async function startRadio(serverPort) {
   const sockets = new Set();
-  const radio = { hasSignal: true, requests: [] };
+  const radio = { hasSignal: true, requests: [], bytes: 0 };
   let doomed;
 
   const relay = createServer((phone) => {
@@ -16,6 +16,7 @@ export async function startRadio(serverPort) {
       [server, phone],
     ]) {
       sockets.add(socket);
+      socket.on('data', ({ length }) => (radio.bytes += length));
       socket.on('error', () => other.destroy());
       socket.on('close', () => sockets.delete(socket) && other.end());
     }

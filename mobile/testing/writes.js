@@ -5,7 +5,7 @@ import { iso } from '@family/rules/time/iso';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { renderHook } from '@testing-library/react-native';
 import * as fileSystem from 'expo-file-system';
-import { deleteAccount, signOut } from '../src/api/account';
+import { deleteAccount } from '../src/api/account';
 import { useChangeChoices } from '../src/api/alertChoices';
 import { buyPlan, restorePlan } from '../src/api/billing';
 import { nameThisDevice, useEndSignIn, usePairingCode } from '../src/api/devices';
@@ -17,6 +17,7 @@ import { acknowledgeAlerts, markAlertsRead, useTestAlert } from '../src/api/noti
 import { queryClient } from '../src/api/queryClient';
 import { postPoints, putDeviceIssue } from '../src/api/sharing';
 import * as signIn from '../src/api/signIn';
+import { finishSignOuts, signOut } from '../src/api/signOut';
 import { useDeleteSpot, useSaveSpot } from '../src/api/spots';
 import { requestFixes } from '../src/api/status';
 import { useAnswerWarning } from '../src/api/warnings';
@@ -104,7 +105,7 @@ export const WRITES = {
     const code = await codeFor(mum, await newMember(mum));
     return () => signIn.pair({ code, serverUrl: phone.radio.url });
   }),
-  'POST /auth/sign-out': () => signOut,
+  'POST /auth/sign-out': () => () => signOut().then(finishSignOuts),
   'PATCH /me, the profile': () => () => updateMe({ nickname: 'Mother' }),
   'PATCH /me, sharing on': () => () => setSharing(true),
   'PATCH /me, sharing off': async ({ mum }) => {

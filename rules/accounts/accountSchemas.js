@@ -2,7 +2,7 @@ import { object } from 'yup';
 import { flag, instant, name, text, verbatim } from '../fields.js';
 import { inviteFields, profileFields } from './familySchemas.js';
 
-export const DEVICE_ISSUES = ['permission', 'foregroundOnly', 'approximate', 'servicesOff'];
+export const DEVICE_ISSUES = ['permission', 'foregroundOnly', 'approximate', 'servicesOff', 'notRunning'];
 export const ALERT_TOGGLES = ['arrivals', 'departures', 'entries', 'todos', 'messages', 'family', 'warnings'];
 
 const NOT_AN_ADDRESS = 'That does not look like an e-mail address';

@@ -7,6 +7,10 @@ export const CLOCK_SLACK_MS = 30 * SECOND;
 const USUAL_GAP_MS = 10 * MINUTE;
 const LONGEST_SURE_GAP_MS = HOUR;
 
+// No server has run this app before then.
+const EARLIEST_TIME = Date.UTC(2025, 0, 1);
+const MOST_SET_BACK_MS = 5 * MINUTE;
+
 const stepsOf = (times) => times.slice(1).map((time, index) => time - times[index]);
 
 /** The index of the shortest step that can hold a forward change of `size`, or -1. Time itself never runs backwards. */
@@ -22,6 +26,15 @@ const shiftBetween = (times, start, end, by) =>
 export function correctFixTime(stamp, phoneNow, offset) {
   const isNear = (time) => Math.abs(stamp - time) < CLOCK_SLACK_MS;
   return Math.round(isNear(phoneNow + offset) && !isNear(phoneNow) ? stamp : stamp + offset);
+}
+
+/**
+ * Whether a server's clock has fallen behind, as on a computer with no battery. `offset` and `checkedAt` are from its
+ * last good reply. One that goes back towards the phone's own time was fast, and has been put right.
+ */
+export function isServerBehind(serverTime, phoneNow, { offset, checkedAt }) {
+  if (serverTime < EARLIEST_TIME) return true;
+  return serverTime < checkedAt - MOST_SET_BACK_MS && Math.abs(serverTime - phoneNow) > Math.abs(offset);
 }
 
 export const runsBackwards = (times) => stepsOf(times).some((step) => step < -CLOCK_SLACK_MS);

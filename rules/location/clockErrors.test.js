@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { correctFixTime, countExpired, mendTimes, runsBackwards } from './clockErrors.js';
+import { correctFixTime, countExpired, isServerBehind, mendTimes, runsBackwards } from './clockErrors.js';
 import { DAY, HOUR, MINUTE } from '../time/durations.js';
 
 const START = Date.UTC(2030, 0, 1);
@@ -51,4 +51,13 @@ test('times expire after a day of recording, and never because of one leap', () 
   const hourly = Array.from({ length: 28 }, (_, hour) => START + hour * HOUR);
   assert.equal(countExpired(hourly), 3);
   assert.equal(countExpired(outBy(400 * DAY, 2)), 0);
+});
+
+test("a server's clock is behind if it goes back away from the phone's, and not if it was fast and is put right", () => {
+  const now = Date.UTC(2030, 0, 1);
+  assert.equal(isServerBehind(0, now, { offset: 0, checkedAt: null }), true);
+  assert.equal(isServerBehind(now - DAY, now, { offset: 0, checkedAt: now - HOUR }), true);
+  assert.equal(isServerBehind(now, now, { offset: 35 * DAY, checkedAt: now + 35 * DAY }), false);
+  // Here it is the phone that has been set forward.
+  assert.equal(isServerBehind(now, now + DAY, { offset: 0, checkedAt: now - HOUR }), false);
 });

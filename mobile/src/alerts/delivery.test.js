@@ -7,7 +7,6 @@ import { carryTo, runTask } from '../../testing/system';
 import { until } from '../../testing/until';
 
 const home = setUpHousehold(() => ({
-  ...require('../device/background'),
   ...require('../device/notifications'),
   ...require('./delivery'),
   ...require('./lastCheck'),

@@ -35,8 +35,8 @@ async function prepare(config) {
   config.baseURL ??= apiUrl();
   // Each platform labels an empty body differently, and the server takes only JSON.
   if (config.method === 'post') config.data ??= {};
-  // A call to another server, as when trying an address, carries nothing of this one's.
-  if (config.baseURL !== apiUrl()) return config;
+  // A call to another server, as when trying an address, or for an earlier sign-in carries nothing of this one's.
+  if (config.baseURL !== apiUrl() || config.headers.has('Authorization')) return config;
   config.headers.set(await authHeaders());
   return Object.assign(config, { sent: { at: Date.now(), token: useSession.getState().token } });
 }

@@ -3,10 +3,10 @@ import { newId } from '../device/ids';
 import { t } from '../i18n';
 import { holdInvite } from '../stores/pendingInvite';
 import { setServerUrl, startSession, useSession } from '../stores/session';
-import { endOnServer } from './account';
 import { ApiError, http } from './client';
 import { deviceName } from './devices';
 import { storeMe } from './me';
+import { finishSignOuts, retireSignIn } from './signOut';
 
 /** A link's secret goes only to the server that the link names. */
 async function postTo(serverUrl, path, body) {
@@ -52,11 +52,11 @@ export const usePairingPreview = ({ code, key, serverUrl }) =>
   usePreview(serverUrl, '/auth/pair/preview', { code, key }, Boolean(code));
 
 async function replaceSignIn(serverUrl, signedIn, options) {
-  const { userId, token } = useSession.getState();
-  if (signedIn.token === token) return storeMe(signedIn);
-  if (userId) await endOnServer();
+  if (signedIn.token === useSession.getState().token) return storeMe(signedIn);
+  await retireSignIn();
   await setServerUrl(serverUrl);
-  return startSession(signedIn, options);
+  await startSession(signedIn, options);
+  await finishSignOuts();
 }
 
 export async function signUp({ email, password }, invite) {

@@ -1,4 +1,4 @@
-import { SECOND } from '@family/rules/time/durations';
+import { MINUTE } from '@family/rules/time/durations';
 import { io } from 'socket.io-client';
 import { expireSession, sessionToken, useSession } from '../stores/session';
 import { logFailure } from '../utils/logFailure';
@@ -13,7 +13,8 @@ export function openSocket({ onEvent, onConnect, onLost }) {
     path: `${basePath}/socket.io`,
     transports: ['websocket'],
     forceNew: true,
-    reconnectionDelayMax: 15 * SECOND,
+    // A phone in a pocket would keep its radio awake for a server that is down.
+    reconnectionDelayMax: MINUTE,
     // A locked keychain leaves the handshake unanswered, so the server drops it and it is tried again.
     auth: (answer) => sessionToken().then((read) => answer({ token: (token = read) }), logFailure('read the keychain')),
   });

@@ -14,17 +14,19 @@ const WRITERS = {
   'sync/entries/journal.js': 'an entry, when it is deleted',
   'sync/location/captureState.js': 'the last fix, at the next one',
   'sync/location/fences.js': "the spots' circles, when they change",
+  'sync/location/jobBudget.js': 'times only',
   'alerts/delivery.js': 'ids only',
   'alerts/lastCheck.js': 'a time only',
   'stores/sharing.js': 'a switch only',
   'screens/onboarding/useFirstSteps.js': 'switches only',
   // These belong to the phone, and stay.
   'stores/session.js': 'ids only',
+  'api/signOut.js': 'an old token, once its server has heard of the sign-out',
   'stores/appearance.js': 'a choice only',
   'stores/pendingInvite.js': 'a code only',
   'sync/clock.js': 'a time only',
 };
-const WRITES = /\b(writeStored|writeText|copyFile|createJSONStorage)\(/;
+const WRITES = /\b(writeStored|writeToken|writeText|copyFile|createJSONStorage)\(/;
 
 const HOME = { lat: 35.0123456, lng: 135.7654321 };
 const WORDS = ['Feed the axolotl', 'I broke the vase', 'Half a thought'];

@@ -30,7 +30,7 @@ export function stayInSync() {
     },
     onLost() {
       useConnection.setState({ isLive: false });
-      checkServer();
+      if (!nextCheck.isWaiting()) checkServer();
     },
   });
 

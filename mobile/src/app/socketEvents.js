@@ -6,6 +6,7 @@ import { followRoute } from '../api/route';
 import { patchMember, refetchMember } from '../api/status';
 import { refreshEntries } from '../sync/entries';
 import { refreshFences } from '../sync/location/arming';
+import { sendFreshFix } from '../sync/location/recorder';
 import { flushQueue } from '../sync/queue';
 import { callAll } from '../utils/listeners';
 
@@ -24,6 +25,7 @@ const HANDLERS = {
   ],
   push: [deliverPush, () => refetchTopics(['inbox'])],
   'location:update': [({ userId, ...whereabouts }) => patchMember(userId, whereabouts), followRoute],
+  'location:request': [sendFreshFix],
   // An event can be confirmed after a later one, so the server says which is the last.
   'spot:event': [({ userId }) => refetchMember(userId)],
   'message:new': [storeMessage],

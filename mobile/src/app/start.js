@@ -1,7 +1,9 @@
 import once from 'lodash/once';
+import { deliverUnacknowledged } from '../alerts/delivery';
 import { onFamilyMismatch, onServerTime } from '../api/client';
 import { onMe, refreshMe } from '../api/me';
 import { releaseDroppedSources } from '../api/media';
+import { findUnsentOffWith } from '../api/signOut';
 import { prepareNotifications } from '../device/notifications';
 import { onOtherTabWrite } from '../device/tabs';
 import { onFamilyForgotten } from '../stores/familyStorage';
@@ -11,8 +13,10 @@ import { CHECK_IN_OPERATIONS } from '../sync/checkIns/operations';
 import { noteServerTime, restoreClock } from '../sync/clock';
 import { discardMootOperations, ENTRY_OPERATIONS } from '../sync/entries';
 import { onEntriesDeleted } from '../sync/entries/replica';
+import { unsentOff } from '../sync/location/choice';
 import { LOCATION_OPERATIONS } from '../sync/location/operations';
 import { adoptSharing } from '../sync/location/sharingSwitch';
+import { onAlertsInReply } from '../sync/location/upload';
 import { MESSAGE_OPERATIONS } from '../sync/messages';
 import { followQueueWrite, loadOperations } from '../sync/operations';
 import { defineOperation } from '../sync/queue';
@@ -35,6 +39,8 @@ const connectParts = once(() => {
   onFamilyMismatch(refreshMe);
   onMe(({ family }) => setFamilyId(family?.id ?? null));
   onMe(adoptSharing);
+  onAlertsInReply(deliverUnacknowledged);
+  findUnsentOffWith(unsentOff);
   onEntriesDeleted(discardMootOperations);
   [followSessionWrite, followSharingWrite, followQueueWrite].forEach(onOtherTabWrite);
 

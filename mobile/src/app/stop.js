@@ -1,8 +1,7 @@
 import { forgetMedia } from '../api/media';
 import { dropQueries } from '../api/queryClient';
-import { stopPeriodicCheck } from '../device/background';
+import { stopCheckIfIdle } from '../api/signOut';
 import { clearNotifications } from '../device/notifications';
-import { isInFamily } from '../stores/session';
 import { resetSharing } from '../stores/sharing';
 import { forgetDrafts } from '../sync/drafts';
 import { eraseOtherReplicas, resetReplica } from '../sync/entries/replica';
@@ -16,13 +15,7 @@ import { callAll } from '../utils/listeners';
 
 const MEMORY = [dropQueries, resetSharing, resetOperations, resetReplica, forgetDrafts, forgetUnsavedFixes];
 
-const SYSTEM_AND_FILES = [
-  armCapture,
-  () => isInFamily() || stopPeriodicCheck(),
-  clearNotifications,
-  forgetMedia,
-  eraseOtherReplicas,
-];
+const SYSTEM_AND_FILES = [armCapture, stopCheckIfIdle, clearNotifications, forgetMedia, eraseOtherReplicas];
 
 /** Nothing of one account or family is ever shown to, or saved under, the next. */
 export const resetMemory = (session, before) => MEMORY.forEach((reset) => reset(session, before));

@@ -1,53 +1,55 @@
 import { STILL_FIX_EVERY_MS } from '@family/rules/location/capture';
-import { SECOND } from '@family/rules/time/durations';
-import * as BackgroundTask from 'expo-background-task';
+import { MINUTE, SECOND } from '@family/rules/time/durations';
 import * as Location from 'expo-location';
+import { getNetworkStateAsync } from 'expo-network';
 import * as TaskManager from 'expo-task-manager';
 import isMatch from 'lodash/isMatch';
 import { Platform } from 'react-native';
 import { t } from '../i18n';
-import { logFailure } from '../utils/logFailure';
-import { withDeadline } from '../utils/withDeadline';
 import { isInForeground } from './appState';
-import { toFix } from './fixes';
+import { FENCES, TRACKING } from './backgroundTasks';
+import { showsService } from './notifications';
 
-// The system keeps these names, so a renamed task would be left running with nothing behind it.
-const TRACKING = 'track-location';
-const FENCES = 'wake-at-spots';
-const CHECK = 'check-for-alerts';
+const IS_ANDROID = Platform.OS === 'android';
+const { High: SATELLITES, Balanced: WIFI_AND_MASTS } = Location.Accuracy;
 
-// Android gives a job about 15 s. Whatever is unsent by then is on disk for the next run.
-const TIME_ALLOWED_MS = 12 * SECOND;
-const CHECK_EVERY_MINUTES = 15;
+// `deferredUpdatesInterval` gathers fixes into one run. Android pays for each run out of a quota, so it gathers three
+// or more. iOS ignores `timeInterval`, and without the other would run us every second.
+const PACES = IS_ANDROID
+  ? {
+      moving: { accuracy: SATELLITES, timeInterval: 10 * SECOND, deferredUpdatesInterval: 25 * SECOND },
+      sparing: { accuracy: SATELLITES, timeInterval: 30 * SECOND, deferredUpdatesInterval: 80 * SECOND },
+      still: { accuracy: WIFI_AND_MASTS, timeInterval: STILL_FIX_EVERY_MS },
+      stillOffline: { accuracy: SATELLITES, timeInterval: 3 * MINUTE },
+    }
+  : {
+      moving: { accuracy: SATELLITES, deferredUpdatesInterval: 5 * SECOND },
+      still: { accuracy: WIFI_AND_MASTS, deferredUpdatesInterval: 30 * SECOND },
+    };
 
-const PACES = {
-  moving: { accuracy: Location.Accuracy.High, timeInterval: 10 * SECOND },
-  // Wi-Fi and masts instead of the satellite receiver.
-  still: { accuracy: Location.Accuracy.Balanced, timeInterval: STILL_FIX_EVERY_MS },
-};
+let hasStartedService = false;
 
-function define(name, work) {
-  TaskManager.defineTask(name, async ({ data, error }) => {
-    await withDeadline(work(error ? null : data), TIME_ALLOWED_MS).catch(logFailure(`finish ${name}`));
-    return BackgroundTask.BackgroundTaskResult.Success;
-  });
+/** Whether this copy of the app's code lives on between tasks, while it tracks. Android ends one that a task loaded. */
+export const isKeptAlive = () => !IS_ANDROID || hasStartedService;
+
+/** True after a restart or an update of Android, which then gives a few fixes an hour until the app is opened. */
+export async function lacksService() {
+  if (isKeptAlive() || isInForeground() || !(await TaskManager.isTaskRegisteredAsync(TRACKING))) return false;
+  // The system may have started the service again by itself, after ending its process.
+  return !(await showsService(t('sharing.service.title')));
 }
 
-/** Must run as the app's code loads. A task that the system reports as failing comes as `onFixes([])`. */
-export function defineBackgroundTasks({ onFixes, onFence, onCheck }) {
-  define(TRACKING, (data) => onFixes(data?.locations.map(toFix) ?? []));
-  define(FENCES, onFence);
-  define(CHECK, onCheck);
-}
+/** Android looks up Wi-Fi and masts on the internet, so without it a still phone would never notice that it has left. */
+export const needsSatellites = async () => IS_ANDROID && !(await getNetworkStateAsync()).isInternetReachable;
 
-// Android loads the app's code afresh for each task run that has no screen, so only the system knows what it was asked.
-// Asking again brings a fix at once and fires every geofence, each of which would wake the app to ask once more.
+// Android may load the app's code afresh for each run, so only the system knows what it was asked. Asking again brings
+// a fix at once and fires every geofence, each of which would wake the app to ask once more.
 
 async function isTrackingAt(pace) {
   const options = await TaskManager.getTaskOptionsAsync(TRACKING);
   // A new Android process reads the interval back as an Int, which expo-location ignores, giving a fix every 2 or 3 s.
   // The Long that it does use never shows in these options.
-  const hasLostInterval = Platform.OS === 'android' && Boolean(options?.timeInterval);
+  const hasLostInterval = IS_ANDROID && Boolean(options?.timeInterval);
   return options?.accuracy === PACES[pace].accuracy && !hasLostInterval;
 }
 
@@ -56,10 +58,11 @@ async function isWatching(regions) {
   return watched.length === regions.length && isMatch(watched, regions);
 }
 
-/** Starts the location task, or changes its pace. With `afresh`, it asks even if nothing seems to have changed. */
+/** Starts the location task, or changes its accuracy. With `afresh`, it asks even if nothing seems to have changed. */
 export async function startTracking(pace, { afresh }) {
   if (!afresh && (await isTrackingAt(pace))) return;
-  const foregroundService = {
+  // From the background Android refuses a service, and leaves a running one alone when the option is missing.
+  const foregroundService = isInForeground() && {
     notificationTitle: t('sharing.service.title'),
     notificationBody: t('sharing.service.body'),
   };
@@ -67,14 +70,12 @@ export async function startTracking(pace, { afresh }) {
     ...PACES[pace],
     // A distance filter would silence a still phone, which must report every 10 minutes.
     distanceInterval: 0,
-    // iOS ignores timeInterval and would wake us every second.
-    deferredUpdatesInterval: PACES[pace].timeInterval / 2,
     // Once iOS has paused updates, they stay paused until the app is opened.
     pausesUpdatesAutomatically: false,
     showsBackgroundLocationIndicator: true,
-    // From the background Android refuses this option, and leaves a running service alone when it is missing.
-    ...(isInForeground() && { foregroundService }),
+    ...(foregroundService && { foregroundService }),
   });
+  if (foregroundService) hasStartedService = true;
 }
 
 // Stopping a task that is not registered throws, and so does Android's hasStartedGeofencingAsync with no permission.
@@ -82,7 +83,10 @@ async function stop(name) {
   if (await TaskManager.isTaskRegisteredAsync(name)) await TaskManager.unregisterTaskAsync(name);
 }
 
-export const stopTracking = () => stop(TRACKING);
+export function stopTracking() {
+  hasStartedService = false;
+  return stop(TRACKING);
+}
 
 /** Wakes the app on crossing any of up to 20 circles `{id, lat, lng, radiusM}`. */
 export async function setFences(circles, { afresh }) {
@@ -95,7 +99,3 @@ export async function setFences(circles, { afresh }) {
   }));
   if (afresh || !(await isWatching(regions))) await Location.startGeofencingAsync(FENCES, regions);
 }
-
-export const startPeriodicCheck = () =>
-  BackgroundTask.registerTaskAsync(CHECK, { minimumInterval: CHECK_EVERY_MINUTES });
-export const stopPeriodicCheck = () => BackgroundTask.unregisterTaskAsync(CHECK);

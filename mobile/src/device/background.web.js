@@ -1,9 +1,9 @@
-// A browser runs nothing once its page is closed.
+// A browser gives positions only to a page that is open.
 const nothing = async () => {};
 
-export const defineBackgroundTasks = nothing;
 export const startTracking = nothing;
 export const stopTracking = nothing;
 export const setFences = nothing;
-export const startPeriodicCheck = nothing;
-export const stopPeriodicCheck = nothing;
+export const lacksService = async () => false;
+export const needsSatellites = async () => false;
+export const isKeptAlive = () => false;

@@ -130,7 +130,9 @@ export async function clearNotifications() {
 export function onNotificationTapped(listener) {
   function report(response) {
     Notifications.clearLastNotificationResponse();
-    listener(response.notification.request.content.data);
+    const { identifier, content } = response.notification.request;
+    // A single one asks only for the app to be opened.
+    if (!identifier?.startsWith(SINGLE_PREFIX)) listener(content.data);
   }
   const launching = Notifications.getLastNotificationResponse();
   if (launching) report(launching);

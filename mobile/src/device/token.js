@@ -5,6 +5,6 @@ const KEY = 'token';
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 /** Rejects between a restart of an iPhone and its first unlock. */
-export const readToken = () => SecureStore.getItemAsync(KEY, OPTIONS);
-export const writeToken = (token) => SecureStore.setItemAsync(KEY, token, OPTIONS);
-export const removeToken = () => SecureStore.deleteItemAsync(KEY, OPTIONS);
+export const readToken = (key = KEY) => SecureStore.getItemAsync(key, OPTIONS);
+export const writeToken = (token, key = KEY) => SecureStore.setItemAsync(key, token, OPTIONS);
+export const removeToken = (key = KEY) => SecureStore.deleteItemAsync(key, OPTIONS);

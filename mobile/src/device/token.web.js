@@ -1,5 +1,5 @@
 const KEY = 'token';
 
-export const readToken = async () => localStorage.getItem(KEY);
-export const writeToken = async (token) => localStorage.setItem(KEY, token);
-export const removeToken = async () => localStorage.removeItem(KEY);
+export const readToken = async (key = KEY) => localStorage.getItem(key);
+export const writeToken = async (token, key = KEY) => localStorage.setItem(key, token);
+export const removeToken = async (key = KEY) => localStorage.removeItem(key);

@@ -6,6 +6,7 @@ import { styled } from 'styled-components/native';
 import { Icon } from '../components/content/Icon';
 import { Txt } from '../components/content/Txt';
 import { useKeyboardOpen } from '../hooks/useKeyboardOpen';
+import { useUnsentCount } from '../hooks/useUnsentCount';
 import { useConnection } from '../stores/connection';
 import { useSession } from '../stores/session';
 import { space } from '../theme';
@@ -19,8 +20,10 @@ const Strip = styled.View`
   background-color: ${({ theme }) => theme.tones.caution.wash};
 `;
 
+/** It promises a later sync only of what is in the queue, as some forms need the server at once. */
 function OfflineBanner({ top }) {
   const { t } = useTranslation();
+  const count = useUnsentCount();
   return (
     <Strip $top={top} role="status" aria-live="polite">
       <Icon name="cloud-offline" size={15} tone="caution" />
@@ -28,7 +31,7 @@ function OfflineBanner({ top }) {
         {t('common.offline')}
       </Txt>
       <Txt variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.3} style={{ flexShrink: 1 }}>
-        {t('common.offlineDetail')}
+        {count > 0 ? t('sharing.offline.waiting', { count }) : t('sharing.offline.nothingWaiting')}
       </Txt>
     </Strip>
   );

@@ -9,6 +9,8 @@ const NOTHING_KNOWN = {
   // As the server last said them, and saved for background tasks.
   shareLocation: false,
   reporting: 'nowhere',
+  hiddenUntil: null,
+  resumesHere: false,
   // As the device last said them.
   access: null,
   notifications: null,
@@ -28,11 +30,12 @@ export async function restoreSharing() {
   useSharingState.setState(stored ?? {});
 }
 
-export async function saveSharing({ shareLocation, reporting }) {
+export async function saveSharing({ shareLocation, reporting, hiddenUntil, resumesHere }) {
   if (!isInFamily()) return;
+  const sharing = { shareLocation, reporting, hiddenUntil, resumesHere };
   loadedScope = familyScope();
-  useSharingState.setState({ shareLocation, reporting });
-  await writeStored(familyKey(KEY), { shareLocation, reporting });
+  useSharingState.setState(sharing);
+  await writeStored(familyKey(KEY), sharing);
 }
 
 export function followSharingWrite(key) {

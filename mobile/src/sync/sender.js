@@ -1,6 +1,6 @@
 import memoize from 'lodash/memoize';
 import { exclusively } from '../device/tabs';
-import { useConnection } from '../stores/connection';
+import { isServerAnswering } from '../stores/connection';
 import { coalesce } from '../utils/coalesce';
 import { logFailure } from '../utils/logFailure';
 import { createRetryTimer } from '../utils/retryTimer';
@@ -24,7 +24,7 @@ function nextIn(name) {
 async function attempt(operation) {
   const { id, kind, payload } = operation;
   const { send, stepsAside } = definitions.get(kind);
-  const wasOnline = !useConnection.getState().offline;
+  const wasOnline = isServerAnswering();
   const canceller = new AbortController();
   const onProgress = (progress) => markOperation(id, { progress });
   cancellers.set(id, canceller);

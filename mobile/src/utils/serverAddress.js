@@ -3,7 +3,7 @@ import { string } from 'yup';
 
 const ADDRESS = /^(?:(https?):\/\/)?([a-z\d-]+(?:\.[a-z\d-]+)*|\[[\da-f:]+\])(:\d{1,5})?(\/[^\s?#]*)?$/i;
 
-// The hosts that iOS counts as local: private and VPN address ranges, `.local` names and names with no dot.
+// The hosts that iOS lets this app reach by plain HTTP: private and VPN address ranges, `.local` names and names with no dot.
 const HOME_HOSTS = [
   /^(10|127)(\.\d+){3}$/,
   /^(192\.168|169\.254|172\.(1[6-9]|2\d|3[01])|100\.(6[4-9]|[7-9]\d|1[01]\d|12[0-7]))(\.\d+){2}$/,

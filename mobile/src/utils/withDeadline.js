@@ -6,3 +6,10 @@ export function withDeadline(work, ms) {
   });
   return Promise.race([work, deadline]).finally(() => clearTimeout(timer));
 }
+
+/** Resolves with whether `work` succeeded in time. */
+export const endsWithin = (work, ms) =>
+  withDeadline(work, ms).then(
+    () => true,
+    () => false,
+  );

@@ -2,10 +2,12 @@ import { Platform } from 'react-native';
 import { nativeCalls, nativeListeners, phonePart } from '../hardware';
 
 export const Accuracy = { Balanced: 3, High: 4 };
+export const GeofencingEventType = { Enter: 1, Exit: 2 };
 
 const IOS_REGION_LIMIT = 20;
 
-// `answers` are what the user says to each prompt. `place` is null where the phone can find no position.
+// `answers` are what the user says to each prompt. `place` is null where the phone can find no position, and a fix
+// that is asked for takes `fixTakesMs`. `foregroundService` is the options of Android's, while it runs.
 const location = phonePart('location', () => ({
   hasServices: true,
   foreground: 'granted',
@@ -14,7 +16,8 @@ const location = phonePart('location', () => ({
   answers: { foreground: 'granted', background: 'granted' },
   place: null,
   watchers: new Set(),
-  hasForegroundService: false,
+  fixTakesMs: 0,
+  foregroundService: null,
   registrations: 0,
 }));
 const tasks = phonePart('tasks', () => ({ registered: new Map() }));
@@ -23,11 +26,13 @@ const native = nativeCalls();
 const watch = nativeListeners(location.watchers);
 const isAndroid = Platform.OS === 'android';
 
+location.pause ??= (ms) => new Promise((resolve) => setTimeout(resolve, ms));
+
 location.position = () => {
-  const { lat, lng, accuracyM = 10 } = location.place;
+  const { lat, lng, accuracyM = 10, speedMps = isAndroid ? 0 : -1 } = location.place;
   // iOS gives fractions of a millisecond.
   return {
-    coords: { latitude: lat, longitude: lng, accuracy: accuracyM },
+    coords: { latitude: lat, longitude: lng, accuracy: accuracyM, speed: speedMps },
     timestamp: Date.now() + (isAndroid ? 0 : 0.25),
   };
 };
@@ -61,8 +66,9 @@ export const getBackgroundPermissionsAsync = native(() => permission('background
 export const requestForegroundPermissionsAsync = native(() => request('foreground'));
 export const requestBackgroundPermissionsAsync = native(() => request('background'));
 
-export const getCurrentPositionAsync = native(() => {
+export const getCurrentPositionAsync = native(async () => {
   need('foreground');
+  if (location.fixTakesMs > 0) await location.pause(location.fixTakesMs);
   if (!location.hasServices || !location.place) throw new Error('Current location is unavailable');
   return location.position();
 });
@@ -80,9 +86,17 @@ export const startLocationUpdatesAsync = native((name, options) => {
     throw new Error('Foreground service cannot be started when the application is in the background');
   }
   // From the background, Android leaves the service as it is.
-  if (isAndroid && app.state === 'active') location.hasForegroundService = Boolean(options.foregroundService);
+  if (isAndroid && app.state === 'active') location.foregroundService = options.foregroundService ?? null;
   location.registrations += 1;
-  tasks.registered.set(name, { type: 'location', pausesUpdatesAutomatically: true, ...options });
+  // What Android has gathered, and when it last handed any over, outlast a change of options.
+  const { gathered = [], handedOverAt } = tasks.registered.get(name) ?? {};
+  tasks.registered.set(name, {
+    type: 'location',
+    gathered,
+    handedOverAt,
+    pausesUpdatesAutomatically: true,
+    ...options,
+  });
 });
 
 export const startGeofencingAsync = native((name, regions) => {

@@ -11,13 +11,15 @@ Object.assign(tasks, { defined, run: bench.run });
 export const defineTask = (name, executor) => void defined.set(name, executor);
 export const isTaskRegisteredAsync = native((name) => tasks.registered.has(name));
 
-// Android leaves out a Long, which the interval is until the task has been read back from disk.
+// Android leaves out a Long and a Float, which the intervals are until the task has been read back from disk.
 export const getTaskOptionsAsync = native((name) => {
-  const { type, timeInterval, isRestored, ...options } = tasks.registered.get(name) ?? {};
-  return type ? { ...options, ...((Platform.OS === 'ios' || isRestored) && { timeInterval }) } : null;
+  const { type, timeInterval, deferredUpdatesInterval, isRestored, ...options } = tasks.registered.get(name) ?? {};
+  return type
+    ? { ...options, ...((Platform.OS === 'ios' || isRestored) && { timeInterval, deferredUpdatesInterval }) }
+    : null;
 });
 
 export const unregisterTaskAsync = native((name) => {
-  if (tasks.registered.get(name)?.type === 'location') parts.location.hasForegroundService = false;
+  if (tasks.registered.get(name)?.type === 'location') parts.location.foregroundService = null;
   if (!tasks.registered.delete(name)) throw new Error(`Task '${name}' not found`);
 });

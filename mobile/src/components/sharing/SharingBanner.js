@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { cureLocationAccess, DEVICE_KIND, IS_PHONE, openAppSettings } from '../../device/locationAccess';
 import { BATTERY_SAVER } from '../../device/maker';
+import { useConnection } from '../../stores/connection';
 import { useSharingState } from '../../stores/sharing';
 import { serverNow } from '../../sync/clock';
 import { rearmCapture } from '../../sync/location/arming';
@@ -26,6 +27,7 @@ function accessProblem(access) {
 function useLocationProblem() {
   const { isOn, reporting } = useSharingChoice();
   const { access, quietSince } = useSharingState();
+  const isServerClockBehind = useConnection((connection) => connection.isServerClockBehind);
   if (!isOn) return null;
   // A browser beside a reporting phone is the usual case, which the switch's own row explains.
   if (reporting === 'elsewhere' && !IS_PHONE) return null;
@@ -38,6 +40,7 @@ function useLocationProblem() {
       cure: shareFromHere,
     };
   }
+  if (isServerClockBehind) return { name: 'serverClock' };
   if (access?.issue) return accessProblem(access);
   if (!quietSince) return null;
   const time = formatMoment(quietSince, serverNow());

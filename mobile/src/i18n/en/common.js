@@ -19,7 +19,6 @@ export const common = {
   withUnread: '{{label}}, {{count}} unread',
   memberFilter: 'Filter by member',
   offline: 'Offline',
-  offlineDetail: 'Changes will sync later',
   loadFailed: 'This did not load',
   loadOffline: 'It will load when you are back online.',
   crash: { title: 'Something went wrong', message: 'Nothing that you saved is lost.' },

@@ -44,6 +44,37 @@ export const sharing = {
     onUnsent: 'Recording. Your family sees it once you are online',
     offSending: 'Hiding your position…',
     offUnsent: 'Stopped. Your last position is hidden once you are online',
+    paused: 'Hidden until {{time}}',
+    onRefused: 'The server did not turn it on. {{reason}}',
+    offRefused: 'Stopped here, but your last position still shows. {{reason}}',
+  },
+  delayedAlerts_ios: 'With sharing off and the app closed, alerts about others can be hours late.',
+  delayedAlerts_android: 'With sharing off and the app closed, alerts about others can be 15 minutes late or more.',
+  lostJourney: {
+    title: 'An unsent journey was erased',
+    message: 'Where you went from {{time}} had not reached your family, and now will not.',
+    onSignOut: 'A journey has not reached your family yet, and will be erased.',
+  },
+  pause: {
+    action: 'Pause sharing',
+    lead: 'Your family sees that you are hidden, and until when. Nothing from that time is kept.',
+    hour: 'For an hour',
+    morning: 'Until the morning',
+    after: 'Sharing then resumes on the device that shares now.',
+    after_ios: 'Sharing then resumes. If the app is closed, a notification asks you for a tap.',
+    after_android: 'Sharing then resumes. If the app is closed, a notification asks you for a tap.',
+    after_browser: 'Sharing then resumes, once this page is open.',
+    stayHidden: 'Stay hidden after that',
+  },
+  resume: {
+    title: 'Tap to resume sharing',
+    pauseEnded: 'Your pause has ended. Your family sees where you are once you open the app.',
+    notRunning: 'Until you open the app, your family gets few positions and may miss your arrivals.',
+  },
+  offline: {
+    nothingWaiting: 'Showing what was last loaded',
+    waiting_one: '1 change will sync later',
+    waiting_other: '{{count}} changes will sync later',
   },
   openSettings: 'Open settings',
   allowLocation: 'Allow location',
@@ -86,6 +117,10 @@ export const sharing = {
     nowhere: {
       title: 'No device is sharing your location',
       message: 'The one that did has signed out.',
+    },
+    serverClock: {
+      title: "The server's clock is wrong",
+      message: 'Your positions wait on this device, for up to a day. Tell whoever runs the server.',
     },
     quiet: {
       title: 'Sharing went quiet, and has been restarted',

@@ -19,7 +19,7 @@ export const status = {
     servicesOff: 'Location is switched off on the phone.',
     approximate: 'The phone gives only an approximate location.',
     foregroundOnly: 'The phone shares only while the app is open.',
-    notRunning: 'The phone restarted or the app was updated. The app must be opened to share again.',
+    notRunning: 'The app must be opened to share again, as after a restart, an update or a pause.',
     battery: 'The battery was low, so the phone may be off.',
     silent: 'The phone has gone quiet. It may have no signal.',
     unreachable: 'You are offline, so there may be newer news.',

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { signOut } from '../../api/account';
+import { signOut } from '../../api/signOut';
 import { useMe } from '../../api/me';
 import { Button } from '../../components/controls/Button';
 import { QueryState } from '../../components/feedback/QueryState';

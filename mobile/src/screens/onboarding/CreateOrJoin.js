@@ -2,7 +2,7 @@ import { NAMED_COLORS } from '@family/rules/accounts/palette';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { signOut } from '../../api/account';
+import { signOut } from '../../api/signOut';
 import { useMe } from '../../api/me';
 import { Button } from '../../components/controls/Button';
 import { Pane } from '../../components/layout/Pane';

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { deleteAccount, signOut } from '../../api/account';
+import { deleteAccount } from '../../api/account';
 import { useMe } from '../../api/me';
+import { signOut } from '../../api/signOut';
 import { confirmThen } from '../../components/feedback/confirm';
 import { showToast } from '../../components/feedback/toast';
+import { unsentJourneyStart } from '../../sync/location/buffer';
 import { getOperations } from '../../sync/queue';
 
 const countUnsent = () => getOperations().filter(({ kind }) => !kind.startsWith('sharing.')).length;
@@ -19,6 +21,7 @@ export function useAccountExits() {
       user?.email === null && t('settings.signOut.needsPairing'),
       user?.reporting === 'here' && t('settings.signOut.stopsSharing'),
       unsent > 0 && t('settings.signOut.unsent', { count: unsent }),
+      unsentJourneyStart() && t('sharing.lostJourney.onSignOut'),
     ];
     return confirmThen(
       { title: t('settings.signOut.question'), confirmLabel: t('settings.signOut.action'), sentences },

@@ -48,6 +48,11 @@ export function ConsentScreen() {
         onPress={() => mutate(true)}
       />
       <Button kind="link" label={t('sharing.consent.decline')} onPress={() => mutate(false)} />
+      {IS_PHONE && (
+        <Txt variant="caption" tone="soft" align="center" maxFontSizeMultiplier={1.3}>
+          {t('sharing.delayedAlerts', { context: DEVICE_KIND })}
+        </Txt>
+      )}
     </>
   );
   return (

@@ -73,6 +73,7 @@ test('"Not now" leaves sharing off, even after an agreement whose prompt was nev
   await joinAsNewcomer();
   await phone.app.setSharing(true);
   await until(async () => expect((await kidsCard()).shareLocation).toBe(true));
+  expect(screen.getByText(/alerts about others can be/)).toBeTruthy();
   await tap('Not now');
   await until(async () => expect((await kidsCard()).shareLocation).toBe(false));
   await screen.findByRole('tab', { name: 'Status' });
@@ -132,6 +133,20 @@ test('a second phone says that another reports, and can take over', async () => 
   await tap('Share from this phone');
   await gone('Another device shares your location');
   await until(async () => expect((await kid.api.get('/me')).data.user.reporting).toBe('elsewhere'));
+});
+
+test('a pause works offline, says that alerts will be late, and is ended by the switch', async () => {
+  await openSharing();
+  await tap('Pause sharing');
+  phone.setSignal(false);
+  await tap(/For an hour/);
+  await screen.findByText(/Stopped\. Your last position/);
+  expect(screen.getByText(Platform.OS === 'android' ? /15 minutes late or more/ : /hours late/)).toBeTruthy();
+
+  phone.setSignal(true);
+  await until(async () => expect((await kidsCard()).hiddenUntil).toBeTruthy());
+  await tap(/Share my location/, 'switch');
+  await until(async () => expect(await kidsCard()).toMatchObject({ shareLocation: true, hiddenUntil: null }));
 });
 
 test('a task that went quiet is reported on opening', async () => {

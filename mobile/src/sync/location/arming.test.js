@@ -6,7 +6,6 @@ import { carryTo, runTask, taskOf } from '../../../testing/system';
 import { until } from '../../../testing/until';
 
 const home = setUpHousehold(() => ({
-  ...require('../../device/background'),
   ...require('./arming'),
   ...require('./fences'),
 }));
@@ -76,7 +75,7 @@ test('sharing resumes with the location services, without the app being opened',
   phone.parts.location.hasServices = true;
   await after(2 * HOUR, north(900));
   await until(async () => expect(metresBetween(await seenAt(), north(900))).toBeLessThan(2));
-  expect(phone.parts.location.hasForegroundService).toBe(Platform.OS === 'android');
+  expect(Boolean(phone.parts.location.foregroundService)).toBe(Platform.OS === 'android');
   await phone.app.rearmCapture();
   expect(phone.app.useSharingState.getState().quietSince).toBeNull();
 });
@@ -100,14 +99,14 @@ test('opening the app restarts a task that has gone quiet, and says since when',
   await after(SECOND, north(0));
   phone.kill();
   taskOf(phone, 'location').isDead = true;
-  phone.parts.location.hasForegroundService = false;
+  phone.parts.location.foregroundService = null;
   await home.time.pass(3 * HOUR);
 
   phone.setAppState('active');
   await phone.launch();
   await phone.app.rearmCapture();
   expect(taskOf(phone, 'location').isDead).toBeUndefined();
-  expect(phone.parts.location.hasForegroundService).toBe(Platform.OS === 'android');
+  expect(Boolean(phone.parts.location.foregroundService)).toBe(Platform.OS === 'android');
   expect(phone.app.useSharingState.getState().quietSince).toBe(Date.parse((await seenAt()).recordedAt));
 });
 
@@ -118,7 +117,7 @@ test('the periodic check revives a dead task and takes the point that is due', a
   taskOf(phone, 'location').isDead = true;
   await after(2 * HOUR, north(30));
   await runTask(phone, 'periodic');
-  expect(phone.parts.location.hasForegroundService).toBe(Platform.OS === 'android');
+  expect(Boolean(phone.parts.location.foregroundService)).toBe(Platform.OS === 'android');
   expect(taskOf(phone, 'location').isDead).toBeUndefined();
   await until(async () => expect(metresBetween(await seenAt(), north(30))).toBeLessThan(2));
 });

@@ -1,3 +1,4 @@
+import { journeyStart } from '@family/rules/location/capture';
 import { CLOCK_SLACK_MS, countExpired, mendTimes, runsBackwards } from '@family/rules/location/clockErrors';
 import { LIMITS } from '@family/rules/limits';
 import { iso } from '@family/rules/time/iso';
@@ -13,23 +14,25 @@ import { discardOperation, getOperations, saveOperation } from '../queue';
 // The buffer is the queue's operations of this kind, each one upload: `{rows, clock}`, with the clock that stamped them.
 export const POINTS = 'sharing.points';
 
-// 60,000 points, a day at 125 km/h, in 2.5 of the 6 MB that AsyncStorage has on Android.
+// 60,000 points, a day at 125 km/h, in 3 of the 6 MB that AsyncStorage has on Android.
 const MOST_BATCHES = 120;
 
-const toRow = ({ recordedAt, lat, lng, accuracyM, batteryPct }) => [
+const toRow = ({ recordedAt, lat, lng, accuracyM, batteryPct, speedMps }) => [
   recordedAt,
   round(lat, 5),
   round(lng, 5),
   accuracyM && Math.ceil(accuracyM),
   batteryPct,
+  ...(speedMps ? [round(speedMps, 1)] : []),
 ];
 
-export const toPoint = ([time, lat, lng, accuracyM, batteryPct]) => ({
+export const toPoint = ([time, lat, lng, accuracyM, batteryPct, speedMps]) => ({
   lat,
   lng,
   accuracyM,
   recordedAt: iso(time),
   batteryPct: batteryPct ?? undefined,
+  speedMps,
 });
 
 const timeOf = ([time]) => time;
@@ -91,5 +94,9 @@ export function restampBuffer() {
   const possible = rows.filter((row) => timeOf(row) <= serverNow() + CLOCK_SLACK_MS);
   return replaceBatches(batches, sortBy(possible, timeOf));
 }
+
+/** When the journey began that waits to be sent, or null if the buffer holds none. */
+export const unsentJourneyStart = () =>
+  journeyStart(rowsOf(getOperations(POINTS)).map((row) => ({ ...toPoint(row), recordedAt: timeOf(row) })));
 
 export const discardBuffer = () => Promise.all(getOperations(POINTS).map(({ id }) => discardOperation(id)));

@@ -140,6 +140,27 @@ test('fixes that meet a full disk are saved by the next run', async () => {
   await until(async () => expect(await timesOnServer()).toEqual([1, 2, 3]));
 });
 
+test.each([
+  ['1970', () => 0],
+  ['last week', () => home.time.now() - 7 * DAY],
+])(
+  "a server's clock that falls back to %s is not believed, and the points wait until it is put right",
+  async (_, wrong) => {
+    await walk(1);
+    await home.time.setServerClockOutBy(wrong() - home.time.now());
+    await phone.app.pingServer();
+    await walk(2);
+    await phone.app.flushQueue();
+    expect(Math.abs(phone.app.serverNow() - Date.now())).toBeLessThan(MINUTE);
+    expect(phone.app.useConnection.getState().isServerClockBehind).toBe(true);
+    expect(buffered(phone)).toHaveLength(2);
+
+    await home.time.setServerClockOutBy(0);
+    await reconnect();
+    expect(await timesOnServer()).toEqual([1, 2, 3]);
+  },
+);
+
 describe.each([
   ['3 hours fast', 3 * HOUR],
   ['3 hours slow', -3 * HOUR],

@@ -5,7 +5,7 @@ import { familyKey, isInFamily } from '../../stores/session';
 // The name that release 1.0 stored it under.
 const KEY = 'track';
 
-/** What the capture rule remembers between fixes, and the device's issue as last reported. */
+/** What the capture rule remembers between fixes, the device's issue as last reported, and what was last `armed`. */
 export const readCaptureState = async () => (await readStored(familyKey(KEY))) ?? {};
 
 /** The screen, the background task and other tabs all record, so they take turns to change the state and the buffer. */

@@ -7,10 +7,10 @@ import { useSharingState } from '../../stores/sharing';
 import { stopAll } from '../../utils/listeners';
 import { logFailure } from '../../utils/logFailure';
 import { serverNow } from '../clock';
-import { nudgeQueue, onOperationsChange } from '../queue';
+import { nudgeQueue } from '../queue';
 import { rearmCapture, refreshFences } from './arming';
-import { isSharingHere } from './choice';
-import { recordFixes, recordFreshFix } from './recorder';
+import { isSharingHere, onSharingChange } from './choice';
+import { recordFixes, sendFreshFix } from './recorder';
 import { readCaptureState } from './captureState';
 
 const LOOK_EVERY_MS = 5 * SECOND;
@@ -18,7 +18,7 @@ const LOOK_EVERY_MS = 5 * SECOND;
 const sendAfter = (recording) => recording.then(nudgeQueue).catch(logFailure('record a point'));
 
 async function recordIfDue() {
-  if (isInForeground() && isPointDue(await readCaptureState(), serverNow())) await recordFreshFix();
+  if (isInForeground() && isPointDue(await readCaptureState(), serverNow())) await sendFreshFix();
 }
 
 /** With `watches`, there is no background task. */
@@ -54,15 +54,10 @@ export function captureWhileOpen() {
     capture = wantedCapture();
     stopCapture?.();
     stopCapture = capture === 'none' ? undefined : captureInFront({ watches: capture === 'alone' });
-    if (capture === 'besideTask') refreshFences().catch(logFailure('set geofences'));
+    if (stopCapture) refreshFences().catch(logFailure('fetch the spots'));
   }
 
   rearm();
   adjust();
-  return stopAll([
-    () => stopCapture?.(),
-    onAccessChange(rearm),
-    useSharingState.subscribe(adjust),
-    onOperationsChange(adjust),
-  ]);
+  return stopAll([() => stopCapture?.(), onAccessChange(rearm), onSharingChange(adjust)]);
 }

@@ -3,14 +3,17 @@ import { correctFixTime } from '@family/rules/location/clockErrors';
 import { readBatteryPct } from '../../device/battery';
 import { takeFix } from '../../device/location';
 import { logFailure } from '../../utils/logFailure';
-import { readClock, serverNow } from '../clock';
+import { noteClockRunning, readClock, serverNow } from '../clock';
 import { loadOperations } from '../operations';
+import { nudgeQueue } from '../queue';
 import { bufferPoints } from './buffer';
-import { isSharingHere } from './choice';
 import { changeCaptureState } from './captureState';
+import { isSharingHere } from './choice';
+import { readSpotCircles } from './fences';
 
 /** Passes the device's fixes through the capture rule, and resolves once the points that it keeps are on disk. */
 export async function recordFixes(fixes, options) {
+  noteClockRunning();
   const timed = fixes.map(({ stamp, ...place }) => ({
     ...place,
     recordedAt: correctFixTime(stamp, Date.now(), readClock().offset),
@@ -19,7 +22,7 @@ export async function recordFixes(fixes, options) {
     // Another tab may have just changed the switch or the buffer.
     await loadOperations();
     if (!isSharingHere()) return;
-    const { points, state } = filterFixes(before, timed, serverNow(), options);
+    const { points, state } = filterFixes(before, timed, serverNow(), { ...options, spots: await readSpotCircles() });
     if (points.length > 0) {
       const batteryPct = await readBatteryPct().catch(logFailure('read the battery'));
       await bufferPoints(points.map((point) => ({ ...point, batteryPct })));
@@ -49,8 +52,10 @@ export async function recordOrHold(fixes, started) {
 
 let taking;
 
-/** Takes a sharp fix and records it. Callers that arrive meanwhile, as geofences do in bursts, share it. */
-export function recordFreshFix(options) {
+/** Takes a sharp fix and sends it, however near the last point. Callers that arrive meanwhile share it. Never rejects. */
+export async function sendFreshFix() {
+  if (!isSharingHere()) return;
   taking ??= takeFix().finally(() => (taking = undefined));
-  return taking.then((fix) => recordFixes([fix], options)).catch(logFailure('take a fix'));
+  await taking.then((fix) => recordFixes([fix], { keepAll: true })).catch(logFailure('take a fix'));
+  await nudgeQueue();
 }

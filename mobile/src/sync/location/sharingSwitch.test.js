@@ -4,7 +4,7 @@ import { setUpHousehold } from '../../../testing/household';
 import { carryTo, runTask, taskOf } from '../../../testing/system';
 import { until } from '../../../testing/until';
 
-const home = setUpHousehold(() => require('../../device/background'));
+const home = setUpHousehold(() => ({ ...require('../../api/signIn'), ...require('./recorder') }));
 const uploadsOf = (phone) => phone.radio.requests.filter((request) => request.endsWith('/locations'));
 
 let metres = 0;
@@ -49,6 +49,54 @@ test('"off" stops capture at once while offline, discards the buffer, and holds 
   expect(uploadsOf(phone)).toEqual([]);
 });
 
+test('"off" reports an unsent journey that it erases, and says nothing of a phone that stayed put', async () => {
+  const phone = await sharingPhoneOf(home.kid);
+  phone.setSignal(false);
+  await move(phone);
+  expect(await phone.app.setSharing(false)).toEqual({ lostJourneyFrom: null });
+
+  await phone.app.setSharing(true);
+  await move(phone);
+  const setOutAt = home.time.now();
+  await move(phone);
+  const { lostJourneyFrom } = await phone.app.setSharing(false);
+  expect(Math.abs(lostJourneyFrom - setOutAt)).toBeLessThan(MINUTE);
+});
+
+test('an "on" that was delayed on its way does not undo a later "off", though the clock was set back between', async () => {
+  const phone = await home.phoneOf(home.kid);
+  phone.setSignal(false);
+  await phone.app.setSharing(true);
+  const [{ payload: delayed }] = phone.app.getOperations('sharing.switch');
+  home.time.setPhoneClockOutBy(-MINUTE);
+  await phone.app.setSharing(false);
+  await home.time.pass(MINUTE);
+  phone.setSignal(true);
+  await phone.app.flushQueue();
+  await home.kid.api.patch('/me', delayed);
+  expect((await home.statusOf(home.kid)).shareLocation).toBe(false);
+});
+
+test('a newly paired phone begins at the permission step, with sharing off', async () => {
+  const { member } = (await home.mum.api.post('/members', { nickname: 'Pip', character: 1 })).data;
+  async function pair() {
+    const { code } = (await home.mum.api.post(`/members/${member.id}/pairing`, {})).data;
+    const phone = await home.phoneOf(await home.server.signUp());
+    await phone.app.pair({ code, serverUrl: phone.radio.url });
+    await phone.app.refreshMe();
+    return phone;
+  }
+  const lost = await pair();
+  await lost.app.setSharing(true);
+  await lost.app.flushQueue();
+
+  const phone = await pair();
+  expect(phone.app.useSession.getState()).toMatchObject({ consentDue: true, familyId: home.mum.family.id });
+  await move(phone);
+  expect([taskOf(phone, 'location'), uploadsOf(phone)]).toEqual([undefined, []]);
+  expect((await home.statusOf(member)).shareLocation).toBe(false);
+});
+
 test('points recorded after turning sharing on offline count', async () => {
   const phone = await home.phoneOf(home.kid);
   phone.setSignal(false);
@@ -64,7 +112,9 @@ test('one device reports: the other is refused once, keeps quiet, and can take o
   const old = await sharingPhoneOf(home.kid);
   await home.time.pass(MINUTE);
   await sharingPhoneOf(await home.server.signInAgain(home.kid));
-  await move(old);
+  // Not by a task, whose socket could hear of it first.
+  await old.app.recordFixes([{ lat: 35, lng: 135, accuracyM: 10, stamp: Date.now() }]);
+  await old.app.flushQueue();
   await until(() => expect(taskOf(old, 'location')).toBeUndefined());
   expect(old.app.useSharingState.getState().reporting).toBe('elsewhere');
   expect(old.app.getOperations()).toEqual([]);

@@ -9,6 +9,7 @@ import { mapColorsIn } from '../../../../theme/mapColors';
 import { Icon } from '../../../content/Icon';
 import { Txt } from '../../../content/Txt';
 import { panDown, worldSize, ZOOM } from '../../camera';
+import { TimesReady } from './shapes';
 
 const MOVE_MS = 450;
 
@@ -45,7 +46,8 @@ function cameraOver({ latitude, longitude, longitudeDelta }, { width, inset }) {
 function GoogleMap({ label, camera, frame, still, onPress, onGesture, onRest, children }) {
   const theme = useTheme();
   const map = useRef(null);
-  const [isReady, setReady] = useState(false);
+  const [timesReady, setTimesReady] = useState(0);
+  const isReady = timesReady > 0;
   const { top, bottom } = frame.inset;
   const [firstCamera] = useState(() => toGoogleCamera(camera, frame.inset));
 
@@ -77,13 +79,13 @@ function GoogleMap({ label, camera, frame, still, onPress, onGesture, onRest, ch
       pitchEnabled={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
-      onMapReady={() => setReady(true)}
+      onMapReady={() => setTimesReady((times) => times + 1)}
       onPress={({ nativeEvent }) => press(nativeEvent)}
       onPoiClick={({ nativeEvent }) => press(nativeEvent)}
       onRegionChangeStart={(_, { isGesture }) => isGesture && onGesture()}
       onRegionChangeComplete={(region) => region.longitudeDelta !== 0 && onRest(cameraOver(region, frame))}
     >
-      {children}
+      <TimesReady value={timesReady}>{children}</TimesReady>
     </MapView>
   );
 }

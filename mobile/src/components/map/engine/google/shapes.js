@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef, useState } from 'react';
+import { createContext, memo, useContext, useEffect, useRef, useState } from 'react';
 import { PixelRatio, Platform, View } from 'react-native';
 import { Circle, Marker, Polyline } from 'react-native-maps';
 import { useTheme } from 'styled-components/native';
@@ -6,6 +6,12 @@ import { useTheme } from 'styled-components/native';
 const SETTLE_MS = 400;
 // Android takes a circle's outline in pixels, though it takes a line's width in points.
 const OUTLINE_SCALE = Platform.OS === 'android' ? PixelRatio.get() : 1;
+
+/**
+ * How many times the map has become ready. Android does so again on each return to view, and then redraws every circle
+ * and line from its first options. So each is made anew, with this as its key.
+ */
+export const TimesReady = createContext(0);
 
 const toCoordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
 
@@ -51,6 +57,7 @@ export function MapMarker({ place, label, look, anchorY = 1, layer, onPress, tes
 export function MapCircle({ place, radiusM, fill, outline, outlineWidth = 1, testID }) {
   return (
     <Circle
+      key={useContext(TimesReady)}
       testID={testID}
       center={toCoordinate(place)}
       radius={radiusM}
@@ -65,6 +72,7 @@ export function MapCircle({ place, radiusM, fill, outline, outlineWidth = 1, tes
 export const MapLine = memo(function MapLine({ points, color, width, isBeneath, testID }) {
   return (
     <Polyline
+      key={useContext(TimesReady)}
       testID={testID}
       coordinates={points.map(toCoordinate)}
       strokeColor={color}

@@ -1,0 +1,2 @@
+/** Only iOS has an app-refresh task. */
+export function defineRefreshTask() {}
