@@ -21,10 +21,10 @@ export const answerFrameworkError = (error, _request, reply) => sendHttpError(re
 
 export function answerErrors(app, { log }) {
   app.setErrorHandler((error, request, reply) => {
-    const refusal = toHttpError(error);
-    if (refusal !== error && refusal.status >= 500) {
+    const answer = toHttpError(error);
+    if (answer !== error && answer.status >= 500) {
       log.error({ err: error, route: request.routeOptions.url }, 'a request failed');
     }
-    return sendHttpError(reply, refusal);
+    return sendHttpError(reply, answer);
   });
 }

@@ -4,11 +4,18 @@ import { linkProcesses } from './processLink.js';
 import { familyRoom, roomsOf, sessionRoom, userRoom } from './rooms.js';
 
 const SOCKETS_PER_SESSION = 20;
+// Each ping wakes a pocketed phone's radio. Proxies commonly close a connection after a minute's silence.
+const PING_EVERY_MS = 50_000;
 
 /** Realtime over Socket.IO. The server alone picks rooms, and listens to nothing that a client sends. */
 export function createSockets({ db, log }) {
   // Without long polling, any process can take any connection: no sticky sessions.
-  const io = new Server({ transports: ['websocket'], serveClient: false, maxHttpBufferSize: 4096 });
+  const io = new Server({
+    transports: ['websocket'],
+    serveClient: false,
+    maxHttpBufferSize: 4096,
+    pingInterval: PING_EVERY_MS,
+  });
   // With no goodbye, which is what makes clients reconnect and catch up.
   const dropAll = () => Object.values(io.engine?.clients ?? {}).forEach((connection) => connection.close(true));
   const link = db.relay && linkProcesses(io, { relay: db.relay, log, onBreak: dropAll });
@@ -19,7 +26,7 @@ export function createSockets({ db, log }) {
   /** `identify(token)` gives the signed-in user, or undefined. */
   function attach(httpServer, identify) {
     /** Returns why the socket is refused, if it is. */
-    async function admit(socket) {
+    async function checkHandshake(socket) {
       await link?.whenUp();
       const user = await identify(socket.handshake.auth.token);
       if (!user) return 'signed_out';
@@ -30,7 +37,7 @@ export function createSockets({ db, log }) {
     io.attach(httpServer);
     io.use((socket, next) => {
       const answer = (refusal) => next(refusal && new Error(refusal));
-      admit(socket).then(answer, () => answer('unavailable'));
+      checkHandshake(socket).then(answer, () => answer('unavailable'));
     });
     io.on('connection', (socket) => {
       socket.join(roomsOf(socket.data));

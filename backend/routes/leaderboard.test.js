@@ -25,8 +25,8 @@ test('acceptance 7: a tick before the due time pays 15 points and tells the rest
 
   assert.deepEqual([occurrence.status, occurrence.doneBy], ['done', kid.id]);
   assert.deepEqual(await totals(mum, kid), [0, 15]);
-  const [notice, ...more] = await mum.inbox('todo');
-  assert.deepEqual([notice.body, notice.data.entryId, more], ['Kid completed Homework', entry.id, []]);
+  const [alert, ...more] = await mum.inbox('todo');
+  assert.deepEqual([alert.body, alert.data.entryId, more], ['Kid completed Homework', entry.id, []]);
   assert.deepEqual(await kid.inbox('todo'), []);
   assert.deepEqual(
     heard.filter(({ event }) => event === 'todo:done').map(({ payload }) => payload),

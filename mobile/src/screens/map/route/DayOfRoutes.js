@@ -26,7 +26,7 @@ const WHOLE_DAY = [0, Infinity];
 /** The first and last instant of a date, which a change of clocks makes 23 or 25 hours long. */
 const instantsOf = (date) => ({ from: +localTime(date).startOf('day'), to: +localTime(date).endOf('day') });
 
-function useRouteNotice({ members, query: { error, isLoading, refetch }, hasRecord, isSpanEmpty }) {
+function useRouteBanner({ members, query: { error, isLoading, refetch }, hasRecord, isSpanEmpty }) {
   const { t } = useTranslation();
   if (error) return { tone: 'danger', message: error.message, actionLabel: t('common.retry'), onAction: refetch };
   if (members.length === 0) return { message: t('route.noneChosen') };
@@ -56,7 +56,7 @@ export function DayOfRoutes({ members, date, fitKey, children }) {
   const [from, to] = range.map(momentAt);
   const ends = endsDuring(prepared, { from, to });
   const hasRecord = corners.length > 0;
-  const notice = useRouteNotice({ members, query, hasRecord, isSpanEmpty: ends.length === 0 });
+  const banner = useRouteBanner({ members, query, hasRecord, isSpanEmpty: ends.length === 0 });
 
   return (
     <>
@@ -76,10 +76,10 @@ export function DayOfRoutes({ members, date, fitKey, children }) {
             membersById={membersById}
           />
         </MapCanvas>
-        {notice && (
+        {banner && (
           <Banner
             tone="accent"
-            {...notice}
+            {...banner}
             style={{ position: 'absolute', bottom: 36, left: space.large, right: space.large }}
           />
         )}
