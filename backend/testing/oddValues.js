@@ -28,7 +28,7 @@ export function oddValues(known) {
   const anything = fc.oneof(text, number, fc.constantFrom(...SHAPES), fc.jsonValue({ maxDepth: 2 }));
 
   /** Mostly of the type that a yup description asks for, so that it gets past the first check. */
-  function like({ type, oneOf = [], fields, innerType }) {
+  function like({ type, oneOf = [], fields, innerType = { type: 'number' } }) {
     const fitting = {
       string: () => text,
       number: () => fc.oneof(number, time),

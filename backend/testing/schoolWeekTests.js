@@ -128,7 +128,7 @@ const BAD_DAYS = {
   },
 };
 
-/** All that a reader has been told, oldest first, apart from arrivals, departures and joins. */
+/** All that a reader has been told, oldest first, apart from arrivals, departures, joins and changes to their plans. */
 async function warningsTo({ member }) {
   const alerts = [];
   let cursor = '';
@@ -137,7 +137,7 @@ async function warningsTo({ member }) {
     alerts.unshift(...page.notifications.reverse());
     cursor = page.nextCursor;
   } while (cursor);
-  return alerts.filter(({ data }) => !['spot', 'family'].includes(data.kind)).map(({ body }) => body);
+  return alerts.filter(({ data }) => !['spot', 'family', 'entry'].includes(data.kind)).map(({ body }) => body);
 }
 
 /** Lives a good week and then a bad one, as subtests of `t`, on server processes that share one database. */

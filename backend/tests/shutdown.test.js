@@ -9,7 +9,8 @@ import { familyWithHome, fixAt } from '../testing/walking.js';
 import { startWorkload } from '../testing/workload.js';
 
 const skip = process.platform === 'win32' && 'Windows has no signal that a process can handle';
-const server = await startServerProcess();
+// A stored upload is logged only at this level.
+const server = await startServerProcess({ LOG_LEVEL: 'debug' });
 after(() => server.close());
 
 /** Resolves once the server has begun on the request and waits for its body. */
