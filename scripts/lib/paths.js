@@ -8,7 +8,8 @@ export const MOBILE = join(ROOT, 'mobile');
 export const WEB_BUILD = join(MOBILE, 'dist');
 export const CACHE = join(ROOT, '.cache');
 
-const GENERATED = /(^|\/)(node_modules|\.[^/]+)$|^(data|backups|deploy|dist|mobile\/(dist|android|ios)|e2e\/screenshots)$/;
+const GENERATED =
+  /(^|\/)(node_modules|\.[^/]+)$|^(data|backups|deploy|dist|mobile\/(dist|android|ios)|e2e\/screenshots)$/;
 
 /** The project's own files under a folder, as sorted paths from the root with forward slashes. */
 export function sourceFiles(folder) {

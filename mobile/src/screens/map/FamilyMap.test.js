@@ -76,19 +76,20 @@ test('a member has a marker and an accuracy circle that move live, and go when t
   await report(kid, SCHOOL);
   await openMap();
 
-  const marker = await screen.findByLabelText(/^Kid on the map, (Just now|\d min ago)$/);
+  const marker = () => screen.getByLabelText(/^Kid on the map, (Just now|\d min ago)$/);
+  await waitFor(marker);
   expect(googleMap().props.provider).toBe('google');
-  expect(metresBetween(pointOf(marker.props.coordinate), SCHOOL)).toBeLessThan(1);
+  expect(metresBetween(pointOf(marker().props.coordinate), SCHOOL)).toBeLessThan(1);
   expect(screen.getByTestId('accuracy-circle').props.radius).toBe(30);
   expect((await screen.findByTestId('spot-circle')).props.radius).toBe(300);
-  await waitFor(() => expect(marker.props.tracksViewChanges).toBe(false));
+  await waitFor(() => expect(marker().props.tracksViewChanges).toBe(false));
 
   await report(kid, HOME);
-  await waitFor(() => expect(metresBetween(pointOf(marker.props.coordinate), HOME)).toBeLessThan(1));
+  await waitFor(() => expect(metresBetween(pointOf(marker().props.coordinate), HOME)).toBeLessThan(1));
   await waitFor(() => expect(metresBetween(pointOf(googleMap().props.camera.center), HOME)).toBeLessThan(100));
 
-  const { zIndex } = marker.props;
-  fireEvent.press(marker);
+  const { zIndex } = marker().props;
+  fireEvent.press(marker());
   await screen.findByRole('button', { name: 'Details' });
   expect(screen.getByTestId('member-pin', { hidden: true }).props.zIndex).toBeGreaterThan(zIndex);
 

@@ -70,9 +70,10 @@ test('a change never flickers back while it is being sent', async () => {
   const id = await putOnServer(BINS);
   const phone = await syncedPhone();
   const titles = new Set();
-  phone.app.onEntriesChange(() => titles.add(entryOn(phone, id).title));
+  const stop = phone.app.onEntriesChange(() => titles.add(entryOn(phone, id).title));
   await phone.app.reviseEntry(id, { title: 'Recycling' });
   await settle(phone);
+  stop();
   expect([...titles]).toEqual(['Recycling']);
 });
 

@@ -52,7 +52,7 @@ test('a pause stops capture, and a closed app asks for a tap at its end', async 
   phone.app.runWithScreens();
   await until(async () => expect(await card()).toMatchObject({ shareLocation: true, hiddenUntil: null }));
   await until(() => expect(notifications.tray.size).toBe(0));
-  expect(taskOf(phone, 'location')).toBeDefined();
+  await until(() => expect(taskOf(phone, 'location')).toBeDefined());
 });
 
 test('a pause that begins and ends offline resumes from the periodic check, and the server hears of both', async () => {
