@@ -49,7 +49,6 @@ export async function refuseDamagedData({ databaseUrl, dataDir }) {
 
 /** A lock of the system's own, so it ends with its process, however that ends. */
 function lockFolder(dataDir) {
-  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const lock = new Sqlite(join(dataDir, 'server.lock'), { timeout: 0 });
   try {
     lock.exec('pragma journal_mode = memory; begin exclusive');
@@ -66,6 +65,7 @@ function lockFolder(dataDir) {
 /** Checks the folder and keeps other servers out of it. Returns a function that lets it go. */
 export async function claimDataFolder(config) {
   await refuseDamagedData(config);
+  mkdirSync(config.dataDir, { recursive: true, mode: 0o700 });
   // On SQLite a process tells only its own sockets of a removal.
   return config.databaseUrl ? () => {} : lockFolder(config.dataDir);
 }

@@ -1,0 +1,3 @@
+import { fuzzRoutes } from '../../testing/fuzz.js';
+
+fuzzRoutes((name) => name.startsWith('GET'));
