@@ -1,13 +1,15 @@
 import pg from 'pg';
-import { createNotifier } from './notifier.js';
+
+const MOST_UNSENT = 10_000;
 
 /**
- * The connections on which server processes talk to each other. Statements share one connection, so they
- * arrive in the order in which they were sent, which a pool would not keep.
+ * The connections on which server processes talk to each other. Statements share one pipelined connection, so they
+ * arrive in the order in which they were sent, which a pool would not keep, and none waits for a round trip.
  */
 export function openRelay(settings, report) {
   const newClient = (options) => new pg.Client({ ...settings, ...options }).on('error', report);
   let sender;
+  let unsent = 0;
   let isClosed = false;
 
   function openSender() {
@@ -19,17 +21,18 @@ export function openRelay(settings, report) {
     return opened;
   }
 
-  async function query(text, values) {
-    if (isClosed) throw new Error('The relay is closed');
-    sender ??= openSender();
-    return (await sender).query(text, values);
-  }
-
-  const { notify, drained } = createNotifier(query);
   return {
-    query,
-    notify,
-    drained,
+    async query(text, values) {
+      if (isClosed) throw new Error('The relay is closed');
+      if (unsent >= MOST_UNSENT) throw new Error('The other processes are too far behind');
+      unsent += 1;
+      try {
+        sender ??= openSender();
+        return await (await sender).query(text, values);
+      } finally {
+        unsent -= 1;
+      }
+    },
 
     /** A connection of its own that already listens. The caller ends it. */
     async listen(channel) {
@@ -46,7 +49,6 @@ export function openRelay(settings, report) {
 
     /** Sends what is left first. */
     async close() {
-      await drained();
       isClosed = true;
       await sender?.then((client) => client.end(), report);
     },

@@ -34,14 +34,12 @@ export function linkProcesses(io, { relay, log, onBreak }) {
   // its own connection, and leaves any later attempt unanswered.
   const connect = () => (isClosed ? new Promise(() => {}) : (listening = listen()));
 
-  const query = (text, values) => (text.includes('pg_notify') ? relay.notify(...values) : relay.query(text, values));
-
-  io.adapter(createAdapter({ connect, query }, { errorHandler, payloadThreshold: LONGEST_NOTIFY_BYTES }));
+  io.adapter(createAdapter({ connect, query: relay.query }, { errorHandler, payloadThreshold: LONGEST_NOTIFY_BYTES }));
   return {
     /** Rejects if this process does not hear the others soon. */
     whenUp: async () => isUp || once(link, 'up', { signal: AbortSignal.timeout(WAIT_FOR_LINK_MS) }),
     /** Resolves once all that was sent so far has reached PostgreSQL, or has failed to. */
-    flush: relay.drained,
+    flush: () => relay.query('select').catch(errorHandler),
     async close() {
       isClosed = true;
       await listening.then((client) => client.removeAllListeners('end').end(), errorHandler);
