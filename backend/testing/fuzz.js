@@ -1,6 +1,5 @@
 // Sends odd requests to a server of its own. The routes are shared among test files, which then run side by side.
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
 import { subscribe } from 'node:diagnostics_channel';
 import { after, test } from 'node:test';
 import fc from 'fast-check';
