@@ -6,7 +6,7 @@ import { acknowledgeAlerts, fetchUnacknowledged } from '../api/notifications';
 import { readStored, writeStored } from '../device/storage';
 import { exclusively } from '../device/tabs';
 import { familyKey, familyScope, isInFamily } from '../stores/session';
-import { refreshReminders } from '../sync/entries/reminders';
+import { refreshReminders } from './reminders';
 import { noteCheck } from './lastCheck';
 import { placeOf, showInTray } from './tray';
 

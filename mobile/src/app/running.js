@@ -9,7 +9,7 @@ import { onNetworkChange } from '../device/network';
 import { isInFamily, onFamilyChange, useSession } from '../stores/session';
 import { useSharingState } from '../stores/sharing';
 import { loadDrafts } from '../sync/drafts';
-import { keepRemindersCurrent } from '../sync/entries/reminders';
+import { keepRemindersCurrent } from '../alerts/reminders';
 import { armCapture } from '../sync/location/arming';
 import { isSharingHere, onSharingChange } from '../sync/location/choice';
 import { captureWhileOpen } from '../sync/location/foreground';

@@ -7,7 +7,7 @@ import { defineBackgroundTasks } from '../device/backgroundTasks';
 import { useConnection } from '../stores/connection';
 import { isInFamily } from '../stores/session';
 import { serverNow } from '../sync/clock';
-import { refreshReminders } from '../sync/entries/reminders';
+import { refreshReminders } from '../alerts/reminders';
 import { armCapture, rearmCapture, refreshFences } from '../sync/location/arming';
 import { POINTS } from '../sync/location/buffer';
 import { readCaptureState } from '../sync/location/captureState';

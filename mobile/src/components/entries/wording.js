@@ -1,7 +1,7 @@
 import { daysBetween } from '@family/rules/time/days';
 import { MINUTE } from '@family/rules/time/durations';
 import { t } from '../../i18n';
-import { allDayReminderTime } from '../../sync/entries/reminders';
+import { allDayReminderTime } from '../../alerts/reminders';
 import { joinFacts } from '../../utils/joinFacts';
 import { dayOf, formatClock, formatDay, formatMoment, formatSpan } from '../../utils/time';
 

@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { HOUR, MINUTE } from '@family/rules/time/durations';
 import { offsetBy } from '@family/rules/location/geo';
 import { DateTime } from 'luxon';
-import { loadEntries, restart } from '../../../testing/entries';
-import { setUpHousehold } from '../../../testing/household';
-import { carryTo } from '../../../testing/system';
-import { until } from '../../../testing/until';
+import { loadEntries, restart } from '../../testing/entries';
+import { setUpHousehold } from '../../testing/household';
+import { carryTo } from '../../testing/system';
+import { until } from '../../testing/until';
 
 const home = setUpHousehold(() => ({ ...loadEntries(), ...require('./reminders') }));
 
