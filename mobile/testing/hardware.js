@@ -1,3 +1,5 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
 // Kept on the global object, as each launch of the app loads this module afresh.
 globalThis.bench ??= { phone: { parts: {} }, run: { isKilled: false }, callsUnderWay: 0 };
 
@@ -15,10 +17,16 @@ export function nativeCalls() {
     async (...details) => {
       // Native calls answer on a later turn of the event loop, which is where races come from.
       bench.callsUnderWay += 1;
-      await new Promise(require('node:timers').setImmediate);
+      await nextTurn();
       bench.callsUnderWay -= 1;
       return run.isKilled ? never : call(...details);
     };
+}
+
+/** Resolves once no app is waiting for a native call. */
+export async function nativeCallsEnded() {
+  do await nextTurn();
+  while (bench.callsUnderWay > 0);
 }
 
 /** For a fake to call as it loads: subscribes to a part's events as native modules do, until removed or killed. */

@@ -1,3 +1,5 @@
+import { nativeCallsEnded } from './hardware';
+
 const machineNow = Date.now;
 
 /** Moves the server's clock and the phones' together. Either can also be set wrong. */
@@ -10,6 +12,8 @@ export function controlTime(server) {
   const time = {
     now: () => machineNow() + ahead,
     async pass(ms) {
+      // On a phone they take moments, so minutes must not go by in the middle of one.
+      await nativeCallsEnded();
       await server.shiftClock(ahead + ms + serverError);
       ahead += ms;
     },

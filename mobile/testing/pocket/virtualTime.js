@@ -1,7 +1,6 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import sortBy from 'lodash/sortBy';
-import { bench } from '../hardware';
+import { nativeCallsEnded } from '../hardware';
 
 /**
  * A clock that stands still while anything real is under way, and otherwise leaps to the next timer. A timer that is set
@@ -21,8 +20,8 @@ export function startVirtualTime(startAt) {
   }
 
   async function settle() {
-    do await nextTurn();
-    while (underWay > 0 || bench.callsUnderWay > 0);
+    do await nativeCallsEnded();
+    while (underWay > 0);
   }
 
   Date.now = () => now;
