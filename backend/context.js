@@ -9,7 +9,6 @@ import { migrate } from './database/migrate.js';
 import { createLog } from './log.js';
 import { createSockets } from './realtime/sockets.js';
 import { openClock } from './services/upkeep/clock.js';
-import { createBatcher } from './services/uploads/batcher.js';
 import { startWriterThread } from './services/uploads/writerThread.js';
 
 /** Opens all that the services work with. A test may pass its own `parts`, such as the in-memory realtime. */
@@ -21,7 +20,7 @@ export async function openContext(config, parts = {}) {
   await db.startUpkeep?.();
   const clock = await openClock({ db, log });
   const realtime = parts.realtime ?? createSockets({ db, log });
-  const uploads = createBatcher(startWriterThread({ config, db, clock, log }));
+  const uploads = startWriterThread({ config, db, clock, log });
   const gazetteer = await openGazetteer(config, log);
   const shutdown = new AbortController();
 

@@ -1,60 +1,71 @@
-// Both ends of a worker thread that takes one call at a time.
+// Both ends of a worker thread that answers calls.
 import { once } from 'node:events';
 import { parentPort, Worker } from 'node:worker_threads';
 
 // A call's garbage is small, and the default nursery would hold three times this.
 const HEAP = { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 256 };
 
-/** Starts a module that uses `answerCalls`. If its thread dies, the call under way fails and the next starts another. */
+// JSON crosses between threads faster than objects do.
+const send = (port, message) => port.postMessage(JSON.stringify(message));
+
+/** An error as it crosses between threads, and back. */
+export const packError = ({ name, code, message, stack }) => ({ name, code, message, stack });
+export const unpackError = (packed) => Object.assign(new Error(packed.message), packed);
+
+/** Starts a module that uses `answerCalls`. If its thread dies, the calls under way fail and the next starts another. */
 export function startThread(module, workerData, log) {
+  const underWay = new Map();
+  let lastId = 0;
   let worker;
-  let waiting;
+
+  function onMessage(text) {
+    const { id, answer, error, warning } = JSON.parse(text);
+    if (warning) return log.warn({ err: error }, warning);
+    const call = underWay.get(id);
+    underWay.delete(id);
+    return error ? call?.reject(unpackError(error)) : call?.resolve(answer);
+  }
+
+  function onDeath(error) {
+    log.error({ err: error }, 'a thread stopped');
+    worker = undefined;
+    for (const { reject } of underWay.values()) reject(error);
+    underWay.clear();
+  }
 
   const start = () =>
-    new Worker(module, { workerData, resourceLimits: HEAP })
-      .on('message', (message) => {
-        if (typeof message === 'string') waiting.resolve(JSON.parse(message));
-        else if (message.warning) log.warn({ err: message.error }, message.warning);
-        else waiting.reject(Object.assign(new Error(message.error.message), message.error));
-      })
-      .on('error', (error) => {
-        log.error({ err: error }, 'a thread stopped');
-        worker = undefined;
-        waiting?.reject(error);
-      });
+    new Worker(module, { workerData, resourceLimits: HEAP }).on('message', onMessage).on('error', onDeath);
 
   worker = start();
   return {
-    call: (question = {}) =>
+    call: (question) =>
       new Promise((resolve, reject) => {
-        waiting = { resolve, reject };
-        // JSON crosses between threads faster than objects do.
-        (worker ??= start()).postMessage(JSON.stringify(question));
+        underWay.set(++lastId, { resolve, reject });
+        send((worker ??= start()), { id: lastId, question });
       }),
     async close() {
       if (!worker) return;
-      worker.postMessage({ close: true });
+      send(worker, { close: true });
       await once(worker, 'exit');
     },
   };
 }
 
-const describe = ({ name, code, message, stack }) => ({ name, code, message, stack });
-
 /** A log for a worker thread, whose warnings go to the main one's. */
-export const threadLog = { warn: ({ err }, warning) => parentPort.postMessage({ warning, error: describe(err) }) };
+export const threadLog = { warn: ({ err }, warning) => send(parentPort, { warning, error: packError(err) }) };
 
 export function answerCalls(answer, close) {
-  parentPort.on('message', async (message) => {
-    if (message.close) {
+  parentPort.on('message', async (text) => {
+    const { id, question, close: isLast } = JSON.parse(text);
+    if (isLast) {
       await close();
       parentPort.close();
       return;
     }
     try {
-      parentPort.postMessage(JSON.stringify(await answer(JSON.parse(message))));
+      send(parentPort, { id, answer: await answer(question) });
     } catch (error) {
-      parentPort.postMessage({ error: describe(error) });
+      send(parentPort, { id, error: packError(error) });
     }
   });
 }

@@ -31,7 +31,7 @@ export function openPostgres(connectionString, log) {
   return {
     read: kysely,
     write: (work) => kysely.transaction().execute(work),
-    takeWriteTurn: (work) => work(),
+    lendWriteTurn: (work) => work(),
     schemaOwner,
     relay,
     close: () => Promise.all([kysely.destroy(), schemaOwner.destroy(), relay.close()]),

@@ -4,11 +4,12 @@ import Sqlite from 'better-sqlite3';
 import { CompiledQuery, Kysely, SqliteDialect, SqliteDriver } from 'kysely';
 import { LruMap } from 'toad-cache';
 import { startCheckpoints } from './checkpoints.js';
+import { createWriteTurns } from './writeTurns.js';
 
 export const sqliteFile = (dataDir) => join(dataDir, 'family.db');
 
 const PRAGMAS = [
-  // A commit writes each page that it touched, and an upload touches a few bytes on each of two.
+  // A commit writes each page that it touched, and an upload changes a few hundred bytes.
   'page_size = 2048',
   'journal_mode = WAL',
   // Not stored in the file, and better-sqlite3 lowers it in WAL mode. Without it a commit is not yet on disk.
@@ -82,17 +83,16 @@ export function openSqlite(dataDir, log) {
   const file = sqliteFile(dataDir);
   const connections = [connect(file), connect(file)];
   const [writer, reader] = connections.map(toKysely);
-  // SQLite has one writer at a time. Queueing for it here keeps the main thread from blocking on another thread.
-  const takeWriteTurn = (work) => writer.connection().execute(() => work());
+  const turns = createWriteTurns();
   const closeConnections = async () => connections.forEach((connection) => connection.close());
   let checkpoints;
   return {
     read: reader,
-    write: (work) => writer.transaction().execute(work),
-    takeWriteTurn,
+    write: (work) => turns.take(() => writer.transaction().execute(work)),
+    lendWriteTurn: turns.lend,
     schemaOwner: writer,
     async startUpkeep() {
-      checkpoints = await startCheckpoints({ file, takeWriteTurn, log });
+      checkpoints = await startCheckpoints({ file, takeWriteTurn: turns.take, log });
     },
     close: () => (checkpoints ? checkpoints.stop(closeConnections) : closeConnections()),
   };

@@ -1,9 +1,20 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { listTables } from '../database/catalog.js';
+import { rowsInTail } from '../models/location/tails.js';
+import { findTrack } from '../models/location/tracks.js';
 import { listFiles } from '../operations/files.js';
 
-export const readTable = ({ db }, table) => db.read.selectFrom(table).selectAll().execute();
+/** The rows of `points` include those that still wait in a track's tail. */
+export async function readTable(context, table) {
+  const waiting = table === 'points' ? (await readTable(context, 'tracks')).flatMap(rowsInTail) : [];
+  return [...(await context.db.read.selectFrom(table).selectAll().execute()), ...waiting];
+}
+
+export async function readPointsOf(context, { id: userId }) {
+  const track = await findTrack(context.db.read, userId);
+  return (await readTable(context, 'points')).filter(({ trackId }) => trackId === track?.id);
+}
 
 /** The text of every table, and of every file in the data folder other than the database's own. */
 export async function readEverything(context) {

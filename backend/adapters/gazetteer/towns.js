@@ -2,10 +2,12 @@ import Database from 'better-sqlite3';
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
 import lodash from 'lodash';
+import { LruMap } from 'toad-cache';
 import { placeIndex } from './search/placeIndex.js';
 
 const NEAR = { count: 8, km: 50 };
 const LABEL_GRID = 10;
+const REMEMBERED_TOWNS = 20_000;
 
 /** The bundled towns, from the file that `ensureTownsFile` has built. */
 export function openTowns(file) {
@@ -13,10 +15,18 @@ export function openTowns(file) {
   const byId = db.prepare('SELECT name, lat, lng, kind, population, area FROM places WHERE id = ?');
   const tree = KDBush.from(new Uint8Array(db.prepare('SELECT data FROM tree').pluck().get()).buffer);
 
+  // Every upload is named by the towns around it, and neighbours share them.
+  const remembered = new LruMap(REMEMBERED_TOWNS);
+  function townOf(id) {
+    let town = remembered.get(id);
+    if (!town) remembered.set(id, (town = byId.get(id)));
+    return town;
+  }
+
   return {
     ...placeIndex(db, { idsGoBySize: true }),
 
-    near: ([lng, lat]) => around(tree, lng, lat, NEAR.count, NEAR.km).map((id) => byId.get(id)),
+    near: ([lng, lat]) => around(tree, lng, lat, NEAR.count, NEAR.km).map(townOf),
 
     /** The largest town in each cell of a grid, so that a map's labels are spread over it. */
     largestIn({ south, west, north, east }) {

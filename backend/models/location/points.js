@@ -1,4 +1,6 @@
-import { bulkQuery } from '../../database/prepared.js';
+import lodash from 'lodash';
+import { bulkQuery, preparedQuery } from '../../database/prepared.js';
+import { rowsInTail } from './tails.js';
 
 // Seven decimals of a degree are about a centimetre.
 const E7 = 10_000_000;
@@ -24,8 +26,26 @@ const insert = bulkQuery((db, rows) =>
 /** Skips repeats, and returns how many rows were new. */
 export const insertPoints = async (tx, rows) => (await insert(tx, rows)).count;
 
+const selectTail = preparedQuery((db, { trackId }) =>
+  db.selectFrom('tracks').select(['id', 'tail']).where('id', '=', trackId),
+);
+
+const readTail = async (db, trackId) => (await selectTail(db, { trackId })).flatMap(rowsInTail);
+
+/** Moves a track's tail to the table. Whatever changes or deletes points does this first. */
+export async function flushTail(tx, trackId) {
+  const rows = await readTail(tx, trackId);
+  if (rows.length === 0) return;
+  await insertPoints(tx, rows);
+  await tx.updateTable('tracks').set({ tail: '' }).where('id', '=', trackId).execute();
+}
+
 export async function listPoints(db, trackId, { from, to, now, limit }) {
-  const rows = await db
+  // The tail first: a point that moves meanwhile is then read twice, rather than missed.
+  const newest = (await readTail(db, trackId)).filter(
+    ({ recordedAt, expiresAt }) => recordedAt >= from && recordedAt <= to && expiresAt > now,
+  );
+  const older = await db
     .selectFrom('points')
     .select(['latE7', 'lngE7', 'accuracyM', 'speedCmps', 'afterHidden', 'recordedAt'])
     .where('trackId', '=', trackId)
@@ -35,6 +55,8 @@ export async function listPoints(db, trackId, { from, to, now, limit }) {
     .orderBy('recordedAt')
     .limit(limit)
     .execute();
+  const merged = [...older, ...newest].sort((a, b) => a.recordedAt - b.recordedAt);
+  const rows = lodash.sortedUniqBy(merged, 'recordedAt').slice(0, limit);
   return rows.map(({ latE7, lngE7, accuracyM, speedCmps, afterHidden, recordedAt }) => ({
     lat: latE7 / E7,
     lng: lngE7 / E7,
@@ -47,6 +69,7 @@ export async function listPoints(db, trackId, { from, to, now, limit }) {
 
 /** Deletes up to `limit` of a track's points recorded by `time`, and returns how many went. */
 export async function deletePointsUntil(tx, trackId, time, limit) {
+  await flushTail(tx, trackId);
   const oldest = tx
     .selectFrom('points')
     .select('recordedAt')

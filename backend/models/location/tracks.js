@@ -31,18 +31,23 @@ export async function listTracks(db, familyId) {
   return rows.map(toTrack);
 }
 
-const upsert = bulkQuery((db, rows) =>
-  db
-    .insertInto('tracks')
-    .values(rows)
-    .onConflict((conflict) => conflict.column('id').doUpdateSet((row) => ({ state: row.ref('excluded.state') }))),
-);
-
-export const saveTracks = (tx, tracks) =>
-  upsert(
-    tx,
-    tracks.map(({ id, userId, state }) => ({ id, userId, state: encodeState(state) })),
+function saving(...columns) {
+  const given = (row) => Object.fromEntries(columns.map((column) => [column, row.ref(`excluded.${column}`)]));
+  const upsert = bulkQuery((db, rows) =>
+    db
+      .insertInto('tracks')
+      .values(rows)
+      .onConflict((conflict) => conflict.column('id').doUpdateSet(given)),
   );
+  return (tx, tracks) =>
+    upsert(
+      tx,
+      tracks.map(({ id, userId, state, tail }) => ({ id, userId, state: encodeState(state), tail })),
+    );
+}
+
+export const saveTracks = saving('state');
+export const saveTracksWithTails = saving('state', 'tail');
 
 /** The member's points go with it. */
 export const deleteTrack = (tx, userId) => tx.deleteFrom('tracks').where('userId', '=', userId).execute();

@@ -32,6 +32,7 @@ const select = bulkQuery((db, sessionIds) =>
       'spotsVersion',
       'tracks.id as trackId',
       'tracks.state as trackState',
+      'tail',
       row
         .exists(
           row

@@ -1,4 +1,5 @@
 import { DAY } from '@family/rules/time/durations';
+import { flushTail } from '../location/points.js';
 
 const KEYS = { attempts: 'key', checkIns: 'id', pairings: 'id', spotEvents: 'id', notifications: 'id', warnings: 'id' };
 
@@ -29,6 +30,7 @@ async function findInboxIdBefore(tx, userId, since) {
 
 /** Gives a new retention to a member's unexpired history, from the time `since` on. */
 export async function restampHistory(tx, { trackId, userId }, retentionMs, now, since) {
+  await flushTail(tx, trackId);
   const inboxId = await findInboxIdBefore(tx, userId, since);
   for (const { table, owner, time } of HISTORY) {
     const isSince = (row) => row(owner, '=', { trackId, userId }[owner]).and(time, '>=', since);

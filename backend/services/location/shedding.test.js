@@ -5,6 +5,7 @@ import { HOUR, SECOND } from '@family/rules/time/durations';
 import lodash from 'lodash';
 import { say } from '../../testing/messages.js';
 import { startTestApp } from '../../testing/testApp.js';
+import { readPointsOf } from '../../testing/traces.js';
 import { until } from '../../testing/until.js';
 import { familyWithHome, fixAt, routePath, walk } from '../../testing/walking.js';
 import { ROWS_PER_BATCH } from './shedding.js';
@@ -14,10 +15,7 @@ const POINTS = 20_000;
 const server = await startTestApp();
 after(() => server.close());
 
-async function countPoints({ id }) {
-  const points = server.context.db.read.selectFrom('points').innerJoin('tracks', 'tracks.id', 'trackId');
-  return (await points.select('recordedAt').where('userId', '=', id).execute()).length;
-}
+const countPoints = async (member) => (await readPointsOf(server.context, member)).length;
 
 test("removing a member with a long history lets another family's alert through, and a refusal deletes none", async () => {
   const [heavy, other] = await server.family('Heavy', 'Other');

@@ -3,6 +3,7 @@ import { after, test } from 'node:test';
 import { DAY, HOUR, SECOND } from '@family/rules/time/durations';
 import lodash from 'lodash';
 import { startTestApp } from '../../testing/testApp.js';
+import { readPointsOf } from '../../testing/traces.js';
 import { eventTypes, familyWithHome, fixAt, routePath, walk } from '../../testing/walking.js';
 import { cleanUp } from './cleanup.js';
 
@@ -13,12 +14,7 @@ after(() => server.close());
 async function stored({ id }) {
   const { read } = server.context.db;
   const rows = await Promise.all([
-    read
-      .selectFrom('points')
-      .innerJoin('tracks', 'tracks.id', 'trackId')
-      .selectAll()
-      .where('userId', '=', id)
-      .execute(),
+    readPointsOf(server.context, { id }),
     read.selectFrom('spotEvents').selectAll().where('userId', '=', id).execute(),
     read.selectFrom('notifications').selectAll().where('aboutUserId', '=', id).where('title', '=', 'Home').execute(),
   ]);

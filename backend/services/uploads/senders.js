@@ -26,9 +26,10 @@ export async function loadSenders(tx, sessionIds, { now, earliest }) {
   const reporters = senders.filter(({ shareLocation, isReporting }) => shareLocation && isReporting);
   await loadSpots(tx, reporters);
   for (const reporter of reporters) {
-    const { userId, familyId, planExpiresAt, historyDays, trackId, trackState } = reporter;
+    const { userId, familyId, planExpiresAt, historyDays, trackId, trackState, tail } = reporter;
     reporter.family = { id: familyId, planExpiresAt, historyDays };
-    reporter.track = { id: trackId, userId, state: currentTrack(decodeState(trackState), reporter.family, now) };
+    const state = currentTrack(decodeState(trackState), reporter.family, now);
+    reporter.track = { id: trackId, userId, state, tail };
   }
   return new Map(senders.map((sender) => [sender.sessionId, sender]));
 }

@@ -1,6 +1,6 @@
 import { insertPoints } from '../../models/location/points.js';
 import { updateSessions } from '../../models/accounts/sessions.js';
-import { saveTracks } from '../../models/location/tracks.js';
+import { saveTracksWithTails } from '../../models/location/tracks.js';
 import { listUnacknowledged } from '../alerts/inbox.js';
 import { isDueForTouch } from '../accounts/sessions.js';
 import { applyUpload } from './applyUpload.js';
@@ -33,7 +33,7 @@ export async function storeUploads(tx, { uploads, now, earliest }) {
     outcomes.push(await answer(tx, batch, senders.get(sessionId), points, now));
 
   await insertPoints(tx, batch.points);
-  await saveTracks(tx, [...batch.tracks]);
+  await saveTracksWithTails(tx, [...batch.tracks]);
   const used = [...senders.values()].filter((sender) => isDueForTouch(sender, now)).map(({ sessionId }) => sessionId);
   if (used.length > 0) await updateSessions(tx, used, { lastUsedAt: now });
   return outcomes;

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { HOUR, MINUTE, SECOND } from '@family/rules/time/durations';
+import { DAY, HOUR, MINUTE, SECOND } from '@family/rules/time/durations';
 import { offsetBy } from '@family/rules/location/geo';
 import fc from 'fast-check';
 import lodash from 'lodash';
@@ -77,6 +77,32 @@ test('an overtaken point joins the route once, and changes nothing else', async 
   assert.deepEqual(await eventLog(parent, child), []);
   const { points } = await parent.ok('GET', routePath(child));
   assert.deepEqual([points.length, points[1]], [3, { ...overtaken, ...HOME }]);
+});
+
+test('every point is on the route once, as soon as it is acknowledged, however the uploads were cut', async () => {
+  const { parent, child } = await familyWithHome(server);
+  await parent.ok('POST', '/billing/purchase', {});
+  const sent = [];
+  for (const count of [1, 1, 1, 1, 1, 1, 1, 1, 1, 3, 2, 20, 1, 5, 5]) {
+    server.advance(MINUTE);
+    const points = lodash.times(count, (index) => fixAt(900 + index, server.now() - count + index));
+    // Every third comes with a repeat of the last point, as after a lost reply.
+    const repeats = sent.length % 3 === 0 ? sent.slice(-1) : [];
+    assert.equal((await child.upload([...repeats, ...points])).accepted, count);
+    sent.push(...points);
+    const route = await parent.ok('GET', routePath(child));
+    assert.deepEqual(lodash.map(route.points, 'recordedAt'), lodash.map(sent, 'recordedAt'));
+  }
+});
+
+test("an upgrade extends a member's newest points too, and without one they expire", async () => {
+  const [upgraded, late] = [await familyWithHome(server), await familyWithHome(server)];
+  for (const { child } of [upgraded, late]) await walk(child, 900, 1000);
+  await upgraded.parent.ok('POST', '/billing/purchase', {});
+  server.advance(4 * DAY);
+  await late.parent.ok('POST', '/billing/purchase', {});
+  const countOf = async ({ parent, child }) => (await parent.ok('GET', routePath(child))).points.length;
+  assert.deepEqual([await countOf(upgraded), await countOf(late)], [2, 0]);
 });
 
 test('a wrong upload is refused, and a wrong point only dropped', async () => {
