@@ -1,8 +1,9 @@
-// Run by `audio.js` as `node convertAudio.js <from> <to>`. Writes a clip as AAC in MP4, and prints whether it could.
+// A decoder that `audio.js` runs. It writes a clip as AAC in MP4, and says whether it could.
 import { readFile, writeFile } from 'node:fs/promises';
 import { registerAacEncoder } from '@mediabunny/aac-encoder';
 import * as media from 'mediabunny';
 import { OpusDecoder } from 'opus-decoder';
+import { answerJobs } from './decoder.js';
 
 const OPUS_RATE = 48_000;
 // As the phones record.
@@ -50,9 +51,9 @@ async function convert(bytes) {
 media.Logging.level = media.LogLevel.Silent;
 media.registerDecoder(OpusToMono);
 registerAacEncoder();
-const [from, to] = process.argv.slice(2);
 const undecodable = () => null;
-const converted = await convert(await readFile(from)).catch(undecodable);
-if (converted) await writeFile(to, converted, { mode: 0o600 });
-// The encoder's worker would keep the process alive.
-process.stdout.write(JSON.stringify(Boolean(converted)), () => process.exit());
+answerJobs(async ([from, to]) => {
+  const converted = await convert(await readFile(from)).catch(undecodable);
+  if (converted) await writeFile(to, converted, { mode: 0o600 });
+  return Boolean(converted);
+});

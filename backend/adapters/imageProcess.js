@@ -1,8 +1,9 @@
-// Run by `images.js` as `node imageProcess.js <path> <thumbnail path> <format>`. Prints `{ bytes }` or `{ failure }`.
+// The decoder that `images.js` runs.
 import { writeFile } from 'node:fs/promises';
 import { LIMITS } from '@family/rules/limits';
 import sharp from 'sharp';
 import { invalid, tooLarge } from '../errors.js';
+import { answerJobs } from './decoder.js';
 
 const LONGEST_SIDE = 2048;
 const THUMBNAIL_SIDE = 360;
@@ -33,7 +34,7 @@ const shrink = (image, side, format) =>
     .toBuffer()
     .catch(refuseAsDamaged);
 
-async function clean(path, thumbnailPath, format) {
+async function clean({ path, thumbnailPath, format }) {
   // The limit on pixels is checked apart, where it can be told from damage.
   const original = sharp(path, { failOn: 'error', limitInputPixels: false });
   await requireDecodable(original);
@@ -41,13 +42,10 @@ async function clean(path, thumbnailPath, format) {
   const thumbnail = await shrink(sharp(image), THUMBNAIL_SIDE, format);
   await writeFile(path, image);
   await writeFile(thumbnailPath, thumbnail, { mode: 0o600 });
-  return { bytes: image.length + thumbnail.length };
+  return image.length + thumbnail.length;
 }
 
 // The cache would keep the original open while it is replaced. One thread leaves the other cores to the server.
 sharp.cache(false);
 sharp.concurrency(1);
-const outcome = await clean(...process.argv.slice(2)).catch((error) => ({
-  failure: { ...error, message: error.message },
-}));
-console.log(JSON.stringify(outcome));
+answerJobs(clean);

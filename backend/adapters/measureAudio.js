@@ -1,6 +1,7 @@
-// Run by `audio.js` as `node measureAudio.js <path>`. Prints `{contentType, seconds}` as JSON, or null.
+// A decoder that `audio.js` runs. It gives a clip's `{contentType, seconds}`, or null.
 import { readFile } from 'node:fs/promises';
 import { ADTS, BufferSource, Input, Logging, LogLevel, MP3, MP4, OGG, WAVE, WEBM } from 'mediabunny';
+import { answerJobs } from './decoder.js';
 
 const CONTENT_TYPES = new Map([
   [MP4, 'audio/mp4'],
@@ -21,6 +22,5 @@ async function measure(bytes) {
 }
 
 Logging.level = LogLevel.Silent;
-const bytes = await readFile(process.argv[2]);
 const unreadable = () => null;
-process.stdout.write(JSON.stringify(await measure(bytes).catch(unreadable)));
+answerJobs(async ([path]) => measure(await readFile(path)).catch(unreadable));
