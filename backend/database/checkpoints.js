@@ -4,8 +4,8 @@ import { open } from 'node:fs/promises';
 import { pause } from '../pause.js';
 import { startThread } from '../thread.js';
 
-// A commit's own sync waits behind whatever the disk is writing, but a page that changes twice between is copied once.
-const EVERY_MS = 400;
+// Often, since a commit's own sync waits behind whatever the disk is already writing.
+const EVERY_MS = 100;
 const LONG_LOG_PAGES = 16_000;
 const FEW_PAGES = 200;
 const MOST_PASSES = 5;

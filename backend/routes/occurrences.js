@@ -1,12 +1,10 @@
-import { Readable } from 'node:stream';
 import { day, dayRangeSchema, exceptionSchema } from '@family/rules/entries/entrySchemas';
 import { verbatim } from '@family/rules/fields';
+import { sendLongList } from '../plugins/longReplies.js';
 import { OccurrenceList, OneOccurrence } from '../replies/entries.js';
 import { listOccurrences } from '../services/entries/occurrences.js';
 import { putOccurrence } from '../services/entries/putOccurrence.js';
 import { stamped } from './entries.js';
-
-const CHARACTERS_PER_WRITE = 64 * 1024;
 
 const saysWhat = (body) => ['status', ...Object.keys(exceptionSchema.fields)].some((field) => field in body);
 
@@ -17,19 +15,6 @@ const change = exceptionSchema
     (body, { createError }) =>
       saysWhat(body) || createError({ path: 'status', message: 'Send a status, or a field to change' }),
   );
-
-/** Writing a year of a full calendar at once would hold up every other request. */
-async function* asJson(lists) {
-  let [text, separator] = ['{"occurrences":[', ''];
-  for await (const list of lists) {
-    text += separator + JSON.stringify(list).slice(1, -1);
-    separator = ',';
-    if (text.length < CHARACTERS_PER_WRITE) continue;
-    yield text;
-    text = '';
-  }
-  yield `${text}]}`;
-}
 
 export default async function occurrenceRoutes(api, { context }) {
   api.get(
@@ -42,10 +27,7 @@ export default async function occurrenceRoutes(api, { context }) {
         response: { 200: OccurrenceList },
       },
     },
-    async ({ user, query }, reply) => {
-      const lists = await listOccurrences(context, user, query);
-      return reply.type('application/json; charset=utf-8').send(Readable.from(asJson(lists), { objectMode: false }));
-    },
+    async ({ user, query }, reply) => sendLongList(reply, 'occurrences', await listOccurrences(context, user, query)),
   );
 
   api.put(

@@ -1,6 +1,7 @@
 import { cursor, idList, instant } from '@family/rules/fields';
 import { LIMITS } from '@family/rules/limits';
 import { object, ref } from 'yup';
+import { sendLongList } from '../plugins/longReplies.js';
 import { FixRequests, Route, SpotEventPage, Status } from '../replies/location.js';
 import { askForFixes } from '../services/location/fixRequests.js';
 import { readRoute, readSpotEvents } from '../services/location/history.js';
@@ -39,8 +40,7 @@ export default async function whereaboutsRoutes(api, { context }) {
   api.get(
     '/members/:id/route',
     { schema: { summary: "Read a member's route", querystring: span, response: { 200: Route } } },
-    async ({ user, params, query }) => ({
-      points: await readRoute(context, user, params.id, query),
-    }),
+    async ({ user, params, query }, reply) =>
+      sendLongList(reply, 'points', await readRoute(context, user, params.id, query)),
   );
 }

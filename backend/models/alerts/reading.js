@@ -6,20 +6,20 @@ const unreadOf = (db, userId, now) =>
 export const listUnreadIds = async (db, userId, now, limit) =>
   (await unreadOf(db, userId, now).select('id').orderBy('id', 'desc').limit(limit).execute()).map(({ id }) => id);
 
-/** Marks a reader's alerts with these `ids`, or all up to `throughId`, or those that quote one of `quotedIds`. */
-export const markRead = (tx, userId, { ids = [], throughId = 0, quotedIds = [] }, now) =>
+/** The ids of the oldest `limit` unread alerts up to `throughId`, expired or not. */
+export async function listUnreadIdsThrough(db, userId, throughId, limit) {
+  const unread = db.selectFrom('notifications').select('id').where('userId', '=', userId).where('readAt', 'is', null);
+  return (await unread.where('id', '<=', throughId).orderBy('id').limit(limit).execute()).map(({ id }) => id);
+}
+
+/** Marks a reader's alerts with these `ids`, or else those that quote one of `quotedIds`. */
+export const markRead = (tx, userId, { ids, quotedIds }, now) =>
   tx
     .updateTable('notifications')
     .set({ readAt: now })
     .where('userId', '=', userId)
     .where('readAt', 'is', null)
-    .where((row) =>
-      row.or([
-        row('id', '<=', throughId),
-        ...(ids.length > 0 ? [row('id', 'in', ids)] : []),
-        ...(quotedIds.length > 0 ? [row('quotedId', 'in', quotedIds)] : []),
-      ]),
-    )
+    .where(ids ? 'id' : 'quotedId', 'in', ids ?? quotedIds)
     .returning('wantsReceipt')
     .execute();
 

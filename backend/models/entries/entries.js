@@ -2,13 +2,12 @@ import { withDefaults } from '@family/rules/entries/fieldSets';
 import { dayRangeOf } from '@family/rules/entries/repeats';
 import chunk from 'lodash/chunk.js';
 import { bulkQuery } from '../../database/prepared.js';
-import { findCalendar, inVersions } from './calendars.js';
+import { inVersions } from './calendars.js';
 
 // A record is `{id, familyId, version, entry, history}`. A deleted entry's has no `entry` or `history`.
 
 const IDS_PER_STATEMENT = 500;
 const ROWS_PER_READ = 250;
-const RECORDS_PER_PAGE = 100;
 
 const toEntry = ({ id, familyId, createdBy, fields }) =>
   fields && withDefaults(Object.assign(JSON.parse(fields), { id, familyId, createdBy }));
@@ -42,22 +41,18 @@ export const findRecord = async (db, id) => (await fetchRecords(records(db).wher
 export const listRecordsInVersions = (db, familyId, versions) =>
   fetchRecords(inVersions(records(db), familyId, versions));
 
-/** Lists of the records that `query` finds, a few at a time. One that is saved meanwhile does not come again. */
-async function* pagesOf(db, familyId, query) {
-  const versions = { after: 0, upTo: (await findCalendar(db, familyId)).version, limit: RECORDS_PER_PAGE };
-  for (;;) {
-    const page = await fetchRecords(inVersions(query, familyId, versions));
-    if (page.length > 0) yield page;
-    if (page.length < RECORDS_PER_PAGE) return;
-    versions.after = page.at(-1).version;
-  }
+/** Searches `limit` records past a version. Gives those `found`, `upTo` which version it came, and if that `isLast`. */
+export async function searchForMentions(db, familyId, id, { after, limit }) {
+  const versions = { after, upTo: Number.MAX_SAFE_INTEGER, limit };
+  const searched = await inVersions(db.selectFrom('entries').select('version'), familyId, versions).execute();
+  const upTo = searched.at(-1)?.version ?? after;
+  const mentioning = records(db).where('fields', 'like', `%"${id}"%`);
+  const found = await fetchRecords(inVersions(mentioning, familyId, { ...versions, upTo }));
+  return { found, upTo, isLast: searched.length < limit };
 }
 
-export const recordsMentioning = (db, familyId, id) =>
-  pagesOf(db, familyId, records(db).where('fields', 'like', `%"${id}"%`));
-
-export const recordsCreatedBy = (db, familyId, userId) =>
-  pagesOf(db, familyId, records(db).where('createdBy', '=', userId));
+export const listRecordsCreatedBy = (db, familyId, userId, limit) =>
+  fetchRecords(records(db).where('createdBy', '=', userId).where('familyId', '=', familyId).limit(limit));
 
 export async function listFamilyIdsWithEntriesBy(db, userId) {
   const rows = await db.selectFrom('entries').select('familyId').distinct().where('createdBy', '=', userId).execute();

@@ -1,4 +1,5 @@
-import { listUnreadIds, markRead } from '../../models/alerts/reading.js';
+import { listUnreadIds, listUnreadIdsThrough, markRead } from '../../models/alerts/reading.js';
+import { inBatches } from '../steps.js';
 import { announceTo, inTransaction } from '../transactions.js';
 import { announceReceipt } from './receipts.js';
 
@@ -19,8 +20,13 @@ export async function markAlertsRead(transaction, member, which) {
   if (marked.some(({ wantsReceipt }) => wantsReceipt)) announceReceipt(transaction, member.familyId);
 }
 
-export const readAlerts = (context, user, { ids, throughId }) =>
-  inTransaction(context, async (transaction) => {
-    await markAlertsRead(transaction, user, { ids, throughId });
-    return describeUnread(transaction.tx, user.id, transaction.now);
-  });
+export async function readAlerts(context, user, { ids = [], throughId = 0 }) {
+  async function mark(some) {
+    if (some.length > 0)
+      await inTransaction(context, (transaction) => markAlertsRead(transaction, user, { ids: some }));
+    return some.length;
+  }
+  await mark(ids);
+  await inBatches(async (limit) => mark(await listUnreadIdsThrough(context.db.read, user.id, throughId, limit)));
+  return readUnread(context, user);
+}

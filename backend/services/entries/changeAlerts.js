@@ -15,7 +15,7 @@ import {
 } from '../../models/entries/untoldChanges.js';
 import { raiseAlerts } from '../alerts/raise.js';
 import { setTimer } from '../timers/timers.js';
-import { createPacer } from './pacer.js';
+import { createPacer } from '../pacer.js';
 
 // Several quick edits give one alert, about what they add up to.
 const SETTLE_MS = MINUTE;

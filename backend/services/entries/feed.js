@@ -3,7 +3,7 @@ import sortBy from 'lodash/sortBy.js';
 import { findCalendar } from '../../models/entries/calendars.js';
 import { listRecordsInVersions } from '../../models/entries/entries.js';
 import { listCompletionsInVersions } from '../../models/entries/completions.js';
-import { createPacer } from './pacer.js';
+import { createPacer } from '../pacer.js';
 
 const PAGE_SIZE = 500;
 

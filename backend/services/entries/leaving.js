@@ -1,21 +1,24 @@
 import { mapVersions, someVersion } from '@family/rules/entries/series';
 import difference from 'lodash/difference.js';
 import partition from 'lodash/partition.js';
-import union from 'lodash/union.js';
+import uniq from 'lodash/uniq.js';
 import without from 'lodash/without.js';
 import {
   findRecord,
   listFamilyIdsWithEntriesBy,
-  recordsCreatedBy,
-  recordsMentioning,
+  listRecordsCreatedBy,
+  searchForMentions,
 } from '../../models/entries/entries.js';
 import { deleteUntoldChangesOf } from '../../models/entries/untoldChanges.js';
 import { deleteMediaOf, listImageAttachmentsOf } from '../../models/media/media.js';
 import { eraseAlertsQuoting } from '../alerts/inbox.js';
 import { withFamily } from '../transactions.js';
 import { abandonFolder, removeFilesAfterCommit } from '../media/files.js';
-import { createPacer } from './pacer.js';
+import { ROWS_PER_BATCH } from '../steps.js';
 import { markDeleted, publish } from './records.js';
+
+// Each has rows of its own under it, and a repeat may have hundreds.
+const ERASED_PER_BATCH = 25;
 
 const edited = (record, fields) => ({ ...record, entry: { ...record.entry, ...fields } });
 
@@ -35,36 +38,51 @@ function withoutAssignee({ entry, history, ...record }, userId) {
   };
 }
 
-/** Takes the member off the family's entries. Their points and badges go with them. */
-export async function memberLeft(transaction, member, { isLast }) {
-  if (isLast) return abandonFolder(transaction);
-  await deleteUntoldChangesOf(transaction.tx, member.id);
-  const pace = createPacer();
-  for await (const records of recordsMentioning(transaction.tx, transaction.family.id, member.id)) {
-    await publish(
-      transaction,
-      records.map((record) => withoutAssignee(record, member.id)),
-    );
-    await pace();
-  }
+/**
+ * Takes the member off the next batch of the family's entries, and returns whether more may be left.
+ * `transaction.searched` remembers from step to step how far it has come. An entry that is saved meanwhile comes again.
+ */
+export async function shedAssignments(transaction, member) {
+  const { tx, family, searched } = transaction;
+  const key = `${family.id} ${member.id}`;
+  const after = searched.get(key) ?? 0;
+  const { found, upTo, isLast } = await searchForMentions(tx, family.id, member.id, { after, limit: ROWS_PER_BATCH });
+  await publish(
+    transaction,
+    found.map((record) => withoutAssignee(record, member.id)),
+  );
+  searched.set(key, upTo);
+  return !isLast;
 }
 
-async function eraseAuthor(transaction, user) {
-  const pace = createPacer();
+/** Their points and badges go with them. */
+export const memberLeft = (transaction, member, { isLast }) =>
+  isLast ? abandonFolder(transaction) : deleteUntoldChangesOf(transaction.tx, member.id);
+
+/** Returns whether more may be left. */
+async function eraseAuthorOfSome(transaction, user) {
+  const records = await listRecordsCreatedBy(transaction.tx, transaction.family.id, user.id, ERASED_PER_BATCH);
   const isTheirs = ({ entry, history }) => history.isLeftBehind || isOwnAlone(entry, user.id);
-  for await (const records of recordsCreatedBy(transaction.tx, transaction.family.id, user.id)) {
-    const [theirsAlone, shared] = partition(records, isTheirs);
-    await markDeleted(transaction, theirsAlone);
-    await eraseAlertsQuoting(
-      transaction,
-      theirsAlone.map(({ id }) => id),
-    );
-    await publish(
-      transaction,
-      shared.map((record) => edited(record, { createdBy: null })),
-    );
-    await pace();
+  const [theirsAlone, shared] = partition(records, isTheirs);
+  await markDeleted(transaction, theirsAlone);
+  await eraseAlertsQuoting(
+    transaction,
+    theirsAlone.map(({ id }) => id),
+  );
+  await publish(
+    transaction,
+    shared.map((record) => edited(record, { createdBy: null })),
+  );
+  return records.length === ERASED_PER_BATCH;
+}
+
+/** Erases or disowns a batch of what the user wrote, in whichever family. Returns whether more may be left. */
+export async function shedAuthorship(transaction, user) {
+  for (const id of (await listFamilyIdsWithEntriesBy(transaction.tx, user.id)).sort()) {
+    const locked = await withFamily(transaction, id);
+    if (locked.family && (await eraseAuthorOfSome(locked, user))) return true;
   }
+  return false;
 }
 
 async function eraseImages(transaction, attachments) {
@@ -77,18 +95,13 @@ async function eraseImages(transaction, attachments) {
   await publish(transaction, records);
 }
 
-/** Covers the families that the user has left, too. Points, badges and praise go with the user's row. */
+/** Their images go, in families that they have left too. Points, badges and praise go with the user's row. */
 export async function accountDeleted(transaction, user) {
   const { tx } = transaction;
   const attachments = await listImageAttachmentsOf(tx, user.id);
-  const familyIds = union(
-    await listFamilyIdsWithEntriesBy(tx, user.id),
-    attachments.map(({ familyId }) => familyId),
-  );
-  for (const id of familyIds.sort()) {
+  for (const id of uniq(attachments.map(({ familyId }) => familyId)).sort()) {
     const locked = await withFamily(transaction, id);
     if (!locked.family) continue;
-    await eraseAuthor(locked, user);
     await eraseImages(
       locked,
       attachments.filter(({ familyId }) => familyId === id),

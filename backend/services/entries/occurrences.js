@@ -10,7 +10,7 @@ import keyBy from 'lodash/keyBy.js';
 import { invalid } from '../../errors.js';
 import { listCompletions } from '../../models/entries/completions.js';
 import { entriesAround } from '../../models/entries/entries.js';
-import { createPacer } from './pacer.js';
+import { createPacer } from '../pacer.js';
 
 // A few hundred daily repeats over the longest span. Any more would not fit the server's memory.
 const MAX_OCCURRENCES = 100_000;
@@ -81,9 +81,8 @@ export async function listOccurrences({ db }, user, days) {
       }
     }
   }
-  return (async function* hourByHour() {
+  return (function* hourByHour() {
     for (const hour of Int32Array.from(byHour.keys()).sort()) {
-      await pace();
       yield byHour
         .get(hour)
         .sort(inOrder)

@@ -12,12 +12,13 @@ import * as checkIns from '../checkIns/leaving.js';
 import * as entries from '../entries/leaving.js';
 import { replaceInvite } from './invites.js';
 import { requireMember, requireOrganiser } from './members.js';
+import { shed } from './shedding.js';
 import { tellFamily } from './tellFamily.js';
 import * as messages from '../messages/leaving.js';
 import { inAccountTransaction } from '../accounts/accountTransaction.js';
 import { endSignIns } from '../accounts/signIns.js';
 import { forgetLinksTo } from '../accounts/linkMail.js';
-import { ROWS_PER_BATCH, UNFINISHED, inSteps, shedHistory } from '../location/shedding.js';
+import { UNFINISHED, inSteps } from '../steps.js';
 import { stopWatching } from '../location/spots.js';
 
 const NO_FAMILY = { familyId: null, joinedAt: null, shareLocation: false, sharingSessionId: null, hiddenUntil: null };
@@ -52,7 +53,6 @@ async function takeOutOfFamily(transaction, member) {
 
 /** Returns whether they leave a family that goes on. */
 async function eraseAccount(transaction, user) {
-  // First, while the member is still on their entries and it shows which are theirs alone.
   await messages.accountDeleted(transaction, user);
   await entries.accountDeleted(transaction, user);
   const goesOn = user.familyId && (await takeOutOfFamily(transaction, user));
@@ -64,25 +64,33 @@ async function eraseAccount(transaction, user) {
   return goesOn;
 }
 
-/** An organiser hands the role over before going. If nobody left could take it, the family ends with its accounts. */
-async function releaseOrganiser(transaction, member) {
-  if (transaction.family?.organiserId !== member.id) return;
+/** An organiser hands the role over before going. If nobody left could take it, these accounts end with the family. */
+async function listEndingWith(transaction, member) {
+  if (transaction.family?.organiserId !== member.id) return [];
   const others = (await listMembers(transaction.tx, member.familyId)).filter(({ id }) => id !== member.id);
   if (others.some(({ email }) => email)) {
     throw conflict('organiser_stays', 'Hand the organiser role to another member first');
   }
-  for (const other of others) await eraseAccount(transaction, other);
+  return others;
+}
+
+/** Does a batch of what must go before the member can. Returns whether more may be left. */
+async function clearWay(transaction, member, { isErased }) {
+  for (const other of await listEndingWith(transaction, member)) {
+    if (await shed(transaction, other, { isErased: true })) return true;
+    await eraseAccount(transaction, other);
+  }
+  return shed(transaction, member, { isErased });
 }
 
 async function remove(transaction, memberId) {
   const member = await requireMember(transaction.tx, transaction.family.id, memberId);
   const isLeaving = member.id === transaction.member.id;
   if (!isLeaving) requireOrganiser(transaction, 'remove a member');
-  await releaseOrganiser(transaction, member);
-  if (await shedHistory(transaction, member.id)) return UNFINISHED;
   // With no address there is no way back into an account outside the family.
-  if (!member.email) {
-    if (await messages.shedMessages(transaction, member, ROWS_PER_BATCH)) return UNFINISHED;
+  const isErased = !member.email;
+  if (await clearWay(transaction, member, { isErased })) return UNFINISHED;
+  if (isErased) {
     await eraseAccount(transaction, member);
     await tellFamily(transaction, isLeaving ? 'deleted' : 'erased', member);
   } else if (await takeOutOfFamily(transaction, member)) {
@@ -90,15 +98,20 @@ async function remove(transaction, memberId) {
   }
 }
 
-export const removeMember = (context, user, memberId) =>
-  inSteps(() => inMemberTransaction(context, user, (transaction) => remove(transaction, memberId)));
+export function removeMember(context, user, memberId) {
+  const searched = new Map();
+  const step = (transaction) => remove({ ...transaction, searched }, memberId);
+  return inSteps(() => inMemberTransaction(context, user, step));
+}
 
 async function deleteOwn(transaction, member) {
   if (!member) throw notFound();
-  await releaseOrganiser(transaction, member);
-  if (await shedHistory(transaction, member.id)) return UNFINISHED;
-  if (await messages.shedMessages(transaction, member, ROWS_PER_BATCH)) return UNFINISHED;
+  if (await clearWay(transaction, member, { isErased: true })) return UNFINISHED;
   if (await eraseAccount(transaction, member)) await tellFamily(transaction, 'deleted', member);
 }
 
-export const deleteAccount = (context, user) => inSteps(() => inAccountTransaction(context, () => user, deleteOwn));
+export function deleteAccount(context, user) {
+  const searched = new Map();
+  const step = (transaction, member) => deleteOwn({ ...transaction, searched }, member);
+  return inSteps(() => inAccountTransaction(context, () => user, step));
+}

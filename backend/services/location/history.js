@@ -11,7 +11,7 @@ import { viewPoint, viewSpotEvent } from './views.js';
 // More than a family's spots, so a page always gets past the events of one instant.
 const PAGE_SIZE = 100;
 const MAX_ROUTE_POINTS = 50_000;
-const POINTS_PER_READ = 2000;
+const POINTS_PER_READ = 500;
 
 const isHiddenFrom = (user, member) => !member.shareLocation && member.id !== user.id;
 
@@ -28,16 +28,16 @@ export async function readSpotEvents({ db: { read } }, user, memberId, cursor = 
   return { events: rows.filter(({ at }) => at !== next).map(viewSpotEvent), nextCursor: next ? String(next) : null };
 }
 
-/** A page at a time, so that a long route holds up nobody's alert. */
+/** Gives the points in pages, read one at a time so that a long route holds up nobody's alert. */
 async function readPoints(db, trackId, { from, to, now }) {
-  const points = [];
+  const pages = [];
   for (let next = from; ; await letRequestsIn()) {
     const page = await listPoints(db, trackId, { from: next, to, now, limit: POINTS_PER_READ });
-    points.push(...page.map(viewPoint));
-    if (points.length > MAX_ROUTE_POINTS) {
+    if (pages.length * POINTS_PER_READ + page.length > MAX_ROUTE_POINTS) {
       throw tooLarge(`A route can have at most ${MAX_ROUTE_POINTS} points. Ask for a shorter time`);
     }
-    if (page.length < POINTS_PER_READ) return points;
+    pages.push(page.map(viewPoint));
+    if (page.length < POINTS_PER_READ) return pages;
     next = page.at(-1).recordedAt + 1;
   }
 }

@@ -1,16 +1,16 @@
 import { HOUR } from '@family/rules/time/durations';
 import { findFamily } from '../../models/families/families.js';
 import { deleteExpiredMedia, listAbandonedFolders, listMediaFiles } from '../../models/media/media.js';
+import { inBatches } from '../steps.js';
 import { inTransaction } from '../transactions.js';
 import { removeAbandonedFolder, removeFilesAfterCommit } from './files.js';
 
-const ROWS_PER_BATCH = 200;
 // A file is on disk a moment before its row is.
 const UPLOAD_GRACE_MS = HOUR;
 
-const deleteSomeExpired = (context) =>
+const deleteSomeExpired = (context, limit) =>
   inTransaction(context, async (transaction) => {
-    const rows = await deleteExpiredMedia(transaction.tx, transaction.now, ROWS_PER_BATCH);
+    const rows = await deleteExpiredMedia(transaction.tx, transaction.now, limit);
     removeFilesAfterCommit(transaction, rows);
     return rows.length;
   });
@@ -24,9 +24,7 @@ async function removeStrayFiles({ db, media }, familyId) {
 /** Removes uploads that were never attached, and files that a crash left with no row. */
 export async function sweepMedia(context) {
   const { db, media, stopping } = context;
-  let count;
-  do count = await deleteSomeExpired(context);
-  while (count === ROWS_PER_BATCH && !stopping.aborted);
+  await inBatches((limit) => deleteSomeExpired(context, limit), stopping);
 
   for (const { familyId } of await listAbandonedFolders(db.read)) await removeAbandonedFolder(context, familyId);
 

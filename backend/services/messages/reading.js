@@ -1,4 +1,3 @@
-import { setImmediate as letRequestsIn } from 'node:timers/promises';
 import { EVERYONE } from '@family/rules/messages/messageSchemas';
 import { notFound } from '../../errors.js';
 import {
@@ -13,6 +12,8 @@ import {
 import { listMarksIn, listMarksOf, raiseMark } from '../../models/messages/readMarks.js';
 import { listMembers } from '../../models/accounts/users.js';
 import { markAlertsRead } from '../alerts/reading.js';
+import { createPacer } from '../pacer.js';
+import { inBatches } from '../steps.js';
 import { announceTo, inMemberTransaction, inTransaction } from '../transactions.js';
 import { requireMember } from '../families/members.js';
 import { releaseInFamily } from './release.js';
@@ -21,7 +22,6 @@ import { maySee, threadKey, viewMessage } from './threads.js';
 const PAGE_SIZE = 50;
 // Counting further would cost more the longer a member stayed away.
 const MOST_UNREAD = 1000;
-const ALERTS_PER_BATCH = 300;
 
 /** The first page starts with what the reader has scheduled in the thread. */
 export async function readThread(context, user, { with: otherId, cursor }) {
@@ -50,11 +50,14 @@ export async function readThread(context, user, { with: otherId, cursor }) {
 }
 
 /** Each is counted apart, so that one member's flood hides no other's message. */
-async function countBySender(db, query, senders) {
-  const counts = await Promise.all(
-    senders.map(async ({ id }) => [id, await countUnread(db, { ...query, senderId: id })]),
-  );
-  return Object.fromEntries(counts.filter(([, count]) => count > 0));
+async function countBySender(db, query, senders, pace) {
+  const counts = {};
+  for (const { id } of senders) {
+    const count = await countUnread(db, { ...query, senderId: id });
+    if (count > 0) counts[id] = count;
+    await pace();
+  }
+  return counts;
 }
 
 export async function readThreads(context, user) {
@@ -64,6 +67,7 @@ export async function readThreads(context, user) {
   const [members, ownMarks] = await Promise.all([listMembers(read, familyId), listMarksOf(read, user.id)]);
   const reader = members.find(({ id }) => id === user.id) ?? user;
   const others = members.filter(({ id, hasPhone }) => id !== user.id && hasPhone);
+  const pace = createPacer();
 
   async function summarise(other) {
     const thread = threadKey(user.id, other.id);
@@ -73,32 +77,31 @@ export async function readThreads(context, user) {
     const position = Math.max(start, ownMarks.find((mark) => mark.thread === thread)?.position ?? 0);
     const query = { familyId, thread, position, readerId: user.id, limit: MOST_UNREAD };
     const unread = last?.position > position ? await countUnread(read, query) : 0;
+    const senders = other.id === EVERYONE ? others : [other];
     return {
       with: other.id,
       lastMessage: last ? viewMessage(last, await listMarksIn(read, familyId, thread)) : null,
       unread,
-      unreadBySender: unread > 0 ? await countBySender(read, query, other.id === EVERYONE ? others : [other]) : {},
+      unreadBySender: unread > 0 ? await countBySender(read, query, senders, pace) : {},
       firstUnreadId: (unread > 0 && (await findFirstUnread(read, query))?.id) || null,
     };
   }
   const threads = [];
   for (const other of [{ id: EVERYONE }, ...others]) {
     threads.push(await summarise(other));
-    if (threads.at(-1).unread > PAGE_SIZE) await letRequestsIn();
+    await pace();
   }
   return { threads };
 }
 
 /** In batches, since someone who has been away may have thousands. */
-async function readAlertsThrough(context, user, message) {
-  for (;;) {
-    const quotedIds = await listIdsWithUnreadAlert(context.db.read, user.id, message, ALERTS_PER_BATCH);
+const readAlertsThrough = (context, user, message) =>
+  inBatches(async (limit) => {
+    const quotedIds = await listIdsWithUnreadAlert(context.db.read, user.id, message, limit);
     if (quotedIds.length > 0)
       await inTransaction(context, (transaction) => markAlertsRead(transaction, user, { quotedIds }));
-    if (quotedIds.length < ALERTS_PER_BATCH) return;
-    await letRequestsIn();
-  }
-}
+    return quotedIds.length;
+  });
 
 /** Marks a message as read, and all before it in its thread, with their alerts. */
 export async function markReadThrough(context, user, id) {

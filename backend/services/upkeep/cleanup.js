@@ -1,4 +1,4 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate as letRequestsIn } from 'node:timers/promises';
 import { DAY } from '@family/rules/time/durations';
 import { planAt, retentionMsAt } from '@family/rules/billing/tiers';
 import { forgetUntil } from '@family/rules/location/track';
@@ -9,24 +9,13 @@ import { deletePointsUntil } from '../../models/location/points.js';
 import { deleteSessionsUnusedSince } from '../../models/accounts/sessions.js';
 import { listTracks, saveTracks } from '../../models/location/tracks.js';
 import { checkForRenewal } from '../billing/billing.js';
+import { POINTS_PER_BATCH, inBatches } from '../steps.js';
 import { inFamilyTransaction, inTransaction } from '../transactions.js';
 import { alignHistory } from '../billing/tiers.js';
 import { SESSION_LIFE_MS, disconnectSessions } from '../accounts/sessions.js';
 
-// Small enough that an upload waiting behind one batch does not notice.
-const ROWS_PER_BATCH = 1000;
 const FAMILIES_PER_PAGE = 200;
 const RUNS_KEPT_MS = 90 * DAY;
-
-/** Rests for as long as each batch took, so that a busy server gives the cleanup at most half its time. */
-async function inBatches({ stopping }, deleteSome) {
-  let count = ROWS_PER_BATCH;
-  while (count === ROWS_PER_BATCH && !stopping.aborted) {
-    const startedAt = performance.now();
-    count = await deleteSome(ROWS_PER_BATCH);
-    await sleep(performance.now() - startedAt);
-  }
-}
 
 const hasLapsed = (family, now) => planAt(family, now).retentionDays < family.historyDays;
 
@@ -47,9 +36,8 @@ async function shortenHistory(context, family) {
     );
   const cutoff = Date.now() - retentionMsAt(family, Date.now());
   for (const table of LOG_TABLES) {
-    await inBatches(context, (limit) =>
-      whileLapsed(({ tx }) => deleteLoggedBefore(tx, table, family.id, cutoff, limit)),
-    );
+    const deleteSome = (limit) => whileLapsed(({ tx }) => deleteLoggedBefore(tx, table, family.id, cutoff, limit));
+    await inBatches(deleteSome, context.stopping);
   }
   if (!context.stopping.aborted)
     await whileLapsed((transaction) => alignHistory(transaction, transaction.family, cutoff));
@@ -77,7 +65,8 @@ const deleteOldSessions = (context, limit) =>
 
 async function cleanUpFamily(context, family) {
   if (hasLapsed(family, Date.now())) await shortenHistory(context, family);
-  await inBatches(context, (limit) => deleteOldPoints(context, family.id, limit));
+  await inBatches((limit) => deleteOldPoints(context, family.id, limit), context.stopping, POINTS_PER_BATCH);
+  await letRequestsIn();
 }
 
 /** Shortens the history of families whose plan has lapsed, and deletes all that has expired. */
@@ -92,8 +81,8 @@ export async function cleanUp(context) {
   }
   for (const table of EXPIRING_TABLES) {
     const deleteSome = (limit) => db.write((tx) => deleteExpired(tx, table, Date.now(), limit));
-    await inBatches(context, deleteSome).catch(report({ table }));
+    await inBatches(deleteSome, stopping).catch(report({ table }));
   }
-  await inBatches(context, (limit) => deleteOldSessions(context, limit));
+  await inBatches((limit) => deleteOldSessions(context, limit), stopping);
   await db.write((tx) => forgetRunsBefore(tx, Date.now() - RUNS_KEPT_MS));
 }

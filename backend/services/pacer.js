@@ -1,6 +1,6 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 
-const TURN_MS = 4;
+const TURN_MS = 2;
 
 /** Gives a function to await between the steps of a long piece of work, so that it holds up no alert. */
 export function createPacer() {

@@ -5,10 +5,11 @@ import { HOUR, SECOND } from '@family/rules/time/durations';
 import lodash from 'lodash';
 import { say } from '../../testing/messages.js';
 import { startTestApp } from '../../testing/testApp.js';
-import { readPointsOf } from '../../testing/traces.js';
 import { until } from '../../testing/until.js';
 import { familyWithHome, fixAt, routePath, walk } from '../../testing/walking.js';
-import { ROWS_PER_BATCH } from './shedding.js';
+import { addEntry } from '../../testing/entries.js';
+import { readPointsOf, readTable } from '../../testing/traces.js';
+import { ROWS_PER_BATCH } from '../steps.js';
 
 const POINTS = 20_000;
 
@@ -57,4 +58,32 @@ test('an account with more messages than one batch loses them all, and nobody el
 
   await talker.ok('DELETE', '/me');
   assert.deepEqual(lodash.map((await stayer.ok('GET', '/messages?with=everyone')).messages, 'id'), [kept.id]);
+});
+
+test('on a calendar of several batches, an account loses its own entries and is taken off all the others', async () => {
+  const [stayer, goer] = await server.family('Stayer', 'Goer');
+  const kinds = [
+    [goer, 'Own', [goer.id]],
+    [goer, 'Shared', [goer.id, stayer.id]],
+    [stayer, 'Given', [goer.id, stayer.id]],
+  ];
+  for (let round = 0; round < ROWS_PER_BATCH * 0.6; round++) {
+    await Promise.all(kinds.map(([author, title, assigneeIds]) => addEntry(author, { title, assigneeIds })));
+  }
+
+  await goer.ok('DELETE', '/me');
+  const { entries } = await stayer.ok('GET', '/entries/changes');
+  const left = lodash.countBy(entries, ({ title, assigneeIds, createdBy }) => [title, assigneeIds, createdBy].join());
+  assert.deepEqual(left, { [`Shared,${stayer.id},`]: 120, [`Given,${stayer.id},${stayer.id}`]: 120 });
+
+  await stayer.ok('DELETE', `/members/${stayer.id}`);
+  assert.deepEqual(lodash.filter(await readTable(server.context, 'entries'), { familyId: stayer.familyId }), []);
+});
+
+test('more alerts than one batch are all marked read, and no later one', async () => {
+  const [reader, talker] = await server.family('Reader', 'Talker');
+  for (let count = 0; count <= ROWS_PER_BATCH + 10; count++) await say(talker, 'Again');
+  const [last, lastButOne] = (await reader.ok('GET', '/notifications')).notifications;
+  const unread = await reader.ok('POST', '/notifications/read', { throughId: lastButOne.id });
+  assert.deepEqual(unread, { count: 1, ids: [last.id] });
 });
