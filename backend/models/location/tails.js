@@ -21,16 +21,10 @@ export const rowsInTail = ({ id, tail }) =>
     expiresAt,
   }));
 
-/** Empties a track's tail, and returns its rows. */
-export function takeTail(track) {
-  const rows = rowsInTail(track);
-  track.tail = '';
-  return rows;
-}
-
-/** Adds new rows to a track's tail if there is room. Returns the rows that must go to the table now. */
+/** Adds new rows to a track's tail, or empties it if they do not fit. Returns the rows that must go to the table now. */
 export function addToTail(track, rows) {
-  if (track.tail.length + rows.length * POINT_BYTES > MOST_BYTES) return [...takeTail(track), ...rows];
-  for (const row of rows) track.tail += (track.tail && ',') + pack(row);
-  return [];
+  const fits = track.tail.length + rows.length * POINT_BYTES <= MOST_BYTES;
+  const moving = fits ? [] : [...rowsInTail(track), ...rows];
+  track.tail = fits ? [track.tail, ...rows.map(pack)].filter(Boolean).join() : '';
+  return moving;
 }

@@ -2,9 +2,10 @@ import { retentionMsAt } from '@family/rules/billing/tiers';
 import { advanceTrack } from '@family/rules/location/advance';
 import { watches } from '@family/rules/location/spots';
 import { isPending } from '@family/rules/location/track';
+import differenceBy from 'lodash/differenceBy.js';
 import { updateUser } from '../../models/accounts/users.js';
 import { insertPoints, toPointRow } from '../../models/location/points.js';
-import { addToTail, takeTail } from '../../models/location/tails.js';
+import { addToTail, rowsInTail } from '../../models/location/tails.js';
 import { recordEvents } from '../location/events.js';
 import { settleAfterSilence } from '../location/settling.js';
 import { isSwitchedInFuture } from '../location/sharing.js';
@@ -46,16 +47,17 @@ export async function applyUpload({ tx, now }, batch, sender, points) {
   const toRow = (point) => toPointRow(track.id, point, retentionMs);
   outcome.accepted = fresh.length;
 
-  if (shared.length > 0) batch.tracks.add(track);
   if (overtaken.length > 0) {
-    // Only the table knows which of these are repeats, so it must first hold all the earlier points.
-    await insertPoints(tx, [...batch.points.splice(0), ...takeTail(track)]);
-    outcome.accepted += await insertPoints(tx, overtaken.map(toRow));
+    // The table knows which of the others are repeats, once it holds the batch's earlier points.
+    const others = differenceBy(overtaken, rowsInTail(track), 'recordedAt');
+    await insertPoints(tx, batch.points.splice(0));
+    outcome.accepted += await insertPoints(tx, others.map(toRow));
   }
   if (fresh.length > 0) {
     const rows = fresh.map(toRow);
     if (track.state.newestAt > 0 && !track.state.marker) rows[0].afterHidden = true;
     batch.points.push(...addToTail(track, rows));
+    batch.tracks.add(track);
     outcome.moved = await advance(transaction, sender, fresh);
   }
   if (transaction.raised.length > 0) outcome.raised = transaction.raised;
