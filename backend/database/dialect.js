@@ -15,3 +15,6 @@ export const withCountedId = (db, table) =>
 
 /** Stores a table in the order of its primary key, with no second copy of the key. */
 export const clustered = (db, table) => (isPostgres(db) ? table : table.modifyEnd(sql`without rowid`));
+
+/** Whether a write failed on a column that must be unique. */
+export const isDuplicate = ({ code }) => code === '23505' || code === 'SQLITE_CONSTRAINT_UNIQUE';

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR, MINUTE } from '@family/rules/time/durations';
+import { isDuplicate } from '../../database/dialect.js';
 import { HttpError, conflict } from '../../errors.js';
 import { deletePairingFor } from '../../models/accounts/pairings.js';
 import { findUserByEmail, insertUser, updateUser } from '../../models/accounts/users.js';
@@ -74,10 +75,11 @@ export async function addAddress(context, user, { email, password }, address) {
   const passwordHash = await hashPassword(password);
   return inMemberTransaction(context, user, async ({ tx, now, member, announce }) => {
     if (member.email) throw conflict('has_address', 'This account already has an address');
-    if (await findUserByEmail(tx, email)) throw emailTaken('Use another');
     await deletePairingFor(tx, member.id);
     announce('me', 'members');
-    const changed = await updateUser(tx, member.id, { email, passwordHash });
+    const changed = await updateUser(tx, member.id, { email, passwordHash }).catch((error) => {
+      throw isDuplicate(error) ? emailTaken('Use another') : error;
+    });
     return describeMe(tx, { ...changed, session: user.session }, now);
   });
 }

@@ -76,13 +76,16 @@ export async function readThreads(context, user) {
     const start = Math.max(reader.joinedAt, other.joinedAt ?? 0) - 1;
     const position = Math.max(start, ownMarks.find((mark) => mark.thread === thread)?.position ?? 0);
     const query = { familyId, thread, position, readerId: user.id, limit: MOST_UNREAD };
-    const unread = last?.position > position ? await countUnread(read, query) : 0;
-    const senders = other.id === EVERYONE ? others : [other];
+    const isDirect = other.id !== EVERYONE;
+    const hasNews = last?.position > position;
+    const unreadBySender = hasNews ? await countBySender(read, query, isDirect ? [other] : others, pace) : {};
+    // The family's thread also holds the messages of members who have left.
+    const unread = hasNews && !isDirect ? await countUnread(read, query) : (unreadBySender[other.id] ?? 0);
     return {
       with: other.id,
       lastMessage: last ? viewMessage(last, await listMarksIn(read, familyId, thread)) : null,
       unread,
-      unreadBySender: unread > 0 ? await countBySender(read, query, senders, pace) : {},
+      unreadBySender,
       firstUnreadId: (unread > 0 && (await findFirstUnread(read, query))?.id) || null,
     };
   }
