@@ -89,6 +89,7 @@ export function InboxScreen({ navigation }) {
             data={underDays(alerts)}
             keyExtractor={({ id }) => id}
             renderItem={renderItem}
+            windowSize={5}
             ListEmptyComponent={empty}
             ListFooterComponent={more}
             contentContainerStyle={{ paddingHorizontal: space.large, paddingBottom }}
