@@ -5,9 +5,10 @@ import { DateTime } from 'luxon';
 import { say, textsOf, threadOf } from '../backend/testing/messages.js';
 import { until } from '../backend/testing/until.js';
 import { assertAccessible, fill, goOffline, goOnline, see, seeNo, shown, tap } from './testing/page.js';
-import { startWorld } from './testing/world.js';
+import { startBrowser, startWorld } from './testing/world.js';
 
 const { server, open } = await startWorld();
+const openDenying = await startBrowser(server.url, { deniesMicrophone: true });
 
 const EVERYONE = { path: '/messages/everyone' };
 const button = (page, name) => page.getByRole('button', { name, exact: true });
@@ -198,7 +199,7 @@ test('on a touch screen, a hold records and lifting the finger sends', async (t)
 
 test('a denied microphone says how to allow it', async (t) => {
   const [ann] = await server.family('Ann');
-  const page = await open(t, ann, EVERYONE);
+  const page = await openDenying(t, ann, EVERYONE);
 
   await tap(page, 'Record a voice message');
 

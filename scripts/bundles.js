@@ -10,9 +10,7 @@ const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no
 
 await main(async () => {
   await ensureInstalled();
-  for (const platform of ['ios', 'android']) {
-    await step(`Bundling for ${platform}`, () =>
-      exportApp(['--platform', platform, '--output-dir', join(CACHE, 'bundles', platform), ...bytecode]),
-    );
-  }
+  await step('Bundling for iOS and Android', () =>
+    exportApp(['--platform', 'ios', '--platform', 'android', '--output-dir', join(CACHE, 'bundles'), ...bytecode]),
+  );
 });

@@ -9,8 +9,12 @@ import { main, step, StepFailed } from './lib/run.js';
 import { chooseFiles, runNodeTests } from './lib/testRuns.js';
 
 const isOutside = (path) => relative(ROOT, path).startsWith('..');
+// These start a server, but are about map files, SQLite's own file, decoders or HTTP, which no database changes.
+const SAME_ON_BOTH =
+  /gazetteer|importPlaces\.test|routes\/places|dataFolder|portableClip|fuzz\/media|crossOrigin|proxy/;
 const usesDatabase = (file) =>
-  file.endsWith('.postgres.js') || (isTest(file) && importsFile(file, 'backend/testing/storage.js'));
+  file.endsWith('.postgres.js') ||
+  (isTest(file) && !SAME_ON_BOTH.test(file) && importsFile(file, 'backend/testing/storage.js'));
 
 await main(async () => {
   const given = process.argv.slice(2);

@@ -9,6 +9,8 @@ const WAITS_FOR_MORE_MS = 10 * SECOND;
 const MOST_KEPT_BYTES = 150 * 2 ** 20;
 // How Windows reports a process that ran out of memory. Elsewhere it ends by a signal.
 const ABORTED_EXIT_CODE = 134;
+// Stopping the server may send these to its children too, which is no fault of the file's.
+const STOP_SIGNALS = ['SIGINT', 'SIGTERM'];
 
 /** The file took more time or memory than a decoder may use, or crashed it. It would do the same again. */
 export class DecoderDied extends Error {}
@@ -18,7 +20,8 @@ const toError = ({ status, code, message, fields, ...rest }) =>
 
 async function failAtExit(child, listening) {
   const [code, signal] = await once(child, 'exit', listening);
-  throw new (signal || code === ABORTED_EXIT_CODE ? DecoderDied : Error)(`A decoder ended with ${signal ?? code}`);
+  const hasDied = signal ? !STOP_SIGNALS.includes(signal) : code === ABORTED_EXIT_CODE;
+  throw new (hasDied ? DecoderDied : Error)(`A decoder ended with ${signal ?? code}`);
 }
 
 async function ask(child, job, timeLimitMs) {
@@ -54,7 +57,9 @@ export function createDecoder(module, { timeLimitMs, execArgv = [] }) {
   }
 
   function start() {
-    const child = fork(module, { execArgv, stdio: ['ignore', 'ignore', 'ignore', 'ipc'] });
+    // A module that the server preloads could take the first job for its own message.
+    const env = { ...process.env, NODE_OPTIONS: '' };
+    const child = fork(module, { execArgv, env, stdio: ['ignore', 'ignore', 'ignore', 'ipc'] });
     return child.on('disconnect', () => wake(child));
   }
 

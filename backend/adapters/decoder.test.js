@@ -23,3 +23,7 @@ test('a crash fails only its own file', async () => {
 test('a file that takes too long is given up', async () => {
   await assert.rejects(open(500)('stuck'), DecoderDied);
 });
+
+test('a file is not blamed when the server is being stopped', async () => {
+  await assert.rejects(open()('stopped'), (error) => !(error instanceof DecoderDied));
+});

@@ -7,6 +7,7 @@ const MOODS = {
   calm: () => process.pid,
   refusing: () => Promise.reject(invalid('Not an image', 'file')),
   crashing: () => process.kill(process.pid, 'SIGKILL'),
+  stopped: () => process.kill(process.pid, 'SIGTERM') && MOODS.stuck(),
   stuck: () => new Promise(() => {}),
   greedy: () => hoard.push(Buffer.alloc(200 * 2 ** 20, 1)) && process.pid,
 };

@@ -46,10 +46,11 @@ test('after the move, the same sign-ins see the same things, and ids and spot st
   assert.deepEqual(await household.read(child), beforeTheMove);
   await child.upload([fixAt(900, onPostgres.now() + 4 * MINUTE)]);
   assert.deepEqual(await eventTypes(organiser, child), ['arrive', 'depart']);
-  await createHousehold(onPostgres);
+  const { child: stayer } = await createHousehold(onPostgres);
+  await stayer.upload(Array.from({ length: 10 }, (_, index) => fixAt(10, onPostgres.now() + 3 * MINUTE + index)));
 
   await child.ok('DELETE', '/me');
-  assert.equal((await withStoredData({ env }, countRows)).points, 2, 'the references still cascade');
+  assert.equal((await withStoredData({ env }, countRows)).points, 12, 'the references still cascade');
   assert.match((await command('moveToPostgres', env)).output, /not empty/);
 });
 

@@ -29,10 +29,12 @@ async function setTextSize(page, scale) {
 }
 
 /** Chromium for the rest of this test file. Returns `open`, which gives a page on the server at `url`. */
-export async function startBrowser(url) {
+export async function startBrowser(url, { deniesMicrophone = false } = {}) {
   const executablePath = await findChromium();
   assert.ok(executablePath, 'Chromium was not found. Run `npm test`, which installs it, or set CHROMIUM_PATH.');
-  const browser = await chromium.launch({ executablePath, args: FAKE_MICROPHONE });
+  // The headless shell takes the user's answer only from here, and not from a page's permissions.
+  const answer = `--use-fake-ui-for-media-stream${deniesMicrophone ? '=deny' : ''}`;
+  const browser = await chromium.launch({ executablePath, args: [...FAKE_MICROPHONE, answer] });
   after(() => browser.close());
 
   /**

@@ -90,7 +90,7 @@ async function eraseImages(transaction, attachments) {
   const records = [];
   for (const id of new Set(attachments.map(({ holderId }) => holderId))) {
     const record = await findRecord(transaction.tx, id);
-    if (record.entry) records.push(edited(record, { imageKeys: difference(record.entry.imageKeys, keys) }));
+    if (record?.entry) records.push(edited(record, { imageKeys: difference(record.entry.imageKeys, keys) }));
   }
   await publish(transaction, records);
 }

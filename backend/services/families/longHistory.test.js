@@ -7,7 +7,7 @@ import { say } from '../../testing/messages.js';
 import { startTestApp } from '../../testing/testApp.js';
 import { until } from '../../testing/until.js';
 import { familyWithHome, fixAt, routePath, walk } from '../../testing/walking.js';
-import { addEntry } from '../../testing/entries.js';
+import { addEntry, uploadImage } from '../../testing/entries.js';
 import { readPointsOf, readTable } from '../../testing/traces.js';
 import { ROWS_PER_BATCH } from '../steps.js';
 
@@ -78,6 +78,13 @@ test('on a calendar of several batches, an account loses its own entries and is 
 
   await stayer.ok('DELETE', `/members/${stayer.id}`);
   assert.deepEqual(lodash.filter(await readTable(server.context, 'entries'), { familyId: stayer.familyId }), []);
+});
+
+test('the last one out can delete an account whose photo is on an entry for anyone', async () => {
+  const [last] = await server.family('Last');
+  await addEntry(last, { assigneeIds: [], imageKeys: [await uploadImage(last)] });
+  await last.ok('DELETE', '/me');
+  assert.deepEqual(lodash.filter(await readTable(server.context, 'media'), { familyId: last.familyId }), []);
 });
 
 test('more alerts than one batch are all marked read, and no later one', async () => {
