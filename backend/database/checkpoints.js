@@ -4,8 +4,8 @@ import { open } from 'node:fs/promises';
 import { pause } from '../pause.js';
 import { startThread } from '../thread.js';
 
-// Often, since a commit's own sync waits behind whatever the disk is already writing.
-const EVERY_MS = 100;
+// Little and often, since a commit's own sync waits behind whatever the disk is already writing.
+const EVERY_MS = { busy: 10, idle: 100 };
 const LONG_LOG_PAGES = 16_000;
 const FEW_PAGES = 200;
 const MOST_PASSES = 5;
@@ -37,9 +37,12 @@ export async function startCheckpoints({ file, takeWriteTurn, log }) {
 
   async function repeat() {
     let failure;
-    while (await pause(EVERY_MS, stopping.signal)) {
-      const isFirstFailure = !failure;
+    let changedAt = -Infinity;
+    const isBusy = () => performance.now() - changedAt < EVERY_MS.idle;
+    while (await pause(isBusy() ? EVERY_MS.busy : EVERY_MS.idle, stopping.signal)) {
+      const [isFirstFailure, before] = [!failure, pages];
       failure = await checkpoint().catch((error) => error);
+      if (pages !== before) changedAt = performance.now();
       if (failure && isFirstFailure) log.warn({ err: failure }, 'could not checkpoint the database');
     }
   }
