@@ -69,18 +69,20 @@ export async function listPoints(db, trackId, { from, to, now, limit }) {
 
 /** Deletes up to `limit` of a track's points recorded by `time`, and returns how many went. */
 export async function deletePointsUntil(tx, trackId, time, limit) {
+  if (limit === 0) return 0;
   await flushTail(tx, trackId);
-  const oldest = tx
+  const lastOfBatch = tx
     .selectFrom('points')
     .select('recordedAt')
     .where('trackId', '=', trackId)
     .where('recordedAt', '<=', time)
     .orderBy('recordedAt')
-    .limit(limit);
+    .offset(limit - 1)
+    .limit(1);
   const { numDeletedRows } = await tx
     .deleteFrom('points')
     .where('trackId', '=', trackId)
-    .where('recordedAt', 'in', oldest)
+    .where('recordedAt', '<=', ({ fn, val }) => fn.coalesce(lastOfBatch, val(time)))
     .executeTakeFirst();
   return Number(numDeletedRows);
 }
