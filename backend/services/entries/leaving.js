@@ -47,9 +47,11 @@ export async function shedAssignments(transaction, member) {
   const key = `${family.id} ${member.id}`;
   const after = searched.get(key) ?? 0;
   const { found, upTo, isLast } = await searchForMentions(tx, family.id, member.id, { after, limit: ROWS_PER_BATCH });
+  // One that holds the id as text would be found again under each new version, for ever.
+  const assigned = found.filter(({ entry }) => someVersion(entry, ({ assigneeIds: ids }) => ids?.includes(member.id)));
   await publish(
     transaction,
-    found.map((record) => withoutAssignee(record, member.id)),
+    assigned.map((record) => withoutAssignee(record, member.id)),
   );
   searched.set(key, upTo);
   return !isLast;

@@ -80,6 +80,13 @@ test('on a calendar of several batches, an account loses its own entries and is 
   assert.deepEqual(lodash.filter(await readTable(server.context, 'entries'), { familyId: stayer.familyId }), []);
 });
 
+test('a member cannot hold off removal with entries that have their id as a title', { timeout: 120_000 }, async () => {
+  const [organiser, clinger] = await server.family('Organiser', 'Clinger');
+  for (let count = 0; count < ROWS_PER_BATCH; count++) await addEntry(clinger, { title: clinger.id, assigneeIds: [] });
+  await organiser.ok('DELETE', `/members/${clinger.id}`);
+  assert.equal(await organiser.cardOf(clinger), undefined);
+});
+
 test('the last one out can delete an account whose photo is on an entry for anyone', async () => {
   const [last] = await server.family('Last');
   await addEntry(last, { assigneeIds: [], imageKeys: [await uploadImage(last)] });
