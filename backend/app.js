@@ -6,7 +6,7 @@ import { guardRoutes, identifyByToken } from './plugins/access.js';
 import { allowOtherOrigins } from './plugins/crossOrigin.js';
 import { answerErrors, answerFrameworkError } from './plugins/errors.js';
 import { observeRequests } from './plugins/observe.js';
-import { validateWithYup } from './plugins/validation.js';
+import { compilersFactory, readInput } from './plugins/validation.js';
 import { serveWebApp } from './plugins/web.js';
 import { startScheduler } from './scheduler.js';
 
@@ -16,6 +16,7 @@ export async function buildApp(context) {
     bodyLimit: LIMITS.jsonBytes,
     trustProxy: context.config.trustedProxies,
     requestTimeout: 120_000,
+    schemaController: { compilersFactory },
     frameworkErrors: answerFrameworkError,
     // Requests on kept connections are served until the listener has closed, in the API's own error format.
     return503OnClosing: false,
@@ -24,7 +25,7 @@ export async function buildApp(context) {
   // The OpenAPI document and the tests that call every route start from this list.
   app.decorate('apiRoutes', []);
   answerErrors(app, context);
-  validateWithYup(app);
+  readInput(app);
   observeRequests(app, context);
   await app.register(
     async (api) => {

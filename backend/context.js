@@ -15,7 +15,7 @@ import { startWriterThread } from './services/uploads/writerThread.js';
 export async function openContext(config, parts = {}) {
   const log = parts.log ?? createLog(config);
   const releaseDataFolder = await claimDataFolder(config);
-  const db = openDatabase(config, log);
+  const db = await openDatabase(config, log);
   await migrate(db);
   await db.startUpkeep?.();
   const clock = await openClock({ db, log });

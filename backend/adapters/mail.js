@@ -2,18 +2,21 @@ import { hash } from 'node:crypto';
 import { chmod, mkdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { SECOND } from '@family/rules/time/durations';
-import nodemailer from 'nodemailer';
+import lodash from 'lodash';
 
 // A phone waits 20 seconds for the server, and nodemailer's own limits run to minutes.
 const TIMEOUTS = { connectionTimeout: 8 * SECOND, greetingTimeout: 8 * SECOND, socketTimeout: 12 * SECOND };
 
 function smtpMailer({ smtpUrl, from }) {
-  const transport = nodemailer.createTransport({ url: smtpUrl, ...TIMEOUTS }, { from });
+  const transport = lodash.once(async () => {
+    const { createTransport } = await import('nodemailer');
+    return createTransport({ url: smtpUrl, ...TIMEOUTS }, { from });
+  });
   return {
     delivery: 'mail',
     // As an object, the address is never parsed as a list.
-    send: ({ to, subject, text }) => transport.sendMail({ to: { address: to }, subject, text }),
-    verify: () => transport.verify(),
+    send: async ({ to, subject, text }) => (await transport()).sendMail({ to: { address: to }, subject, text }),
+    verify: async () => (await transport()).verify(),
     // What was sent is out of reach.
     withdraw: async () => {},
   };

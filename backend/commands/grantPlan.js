@@ -21,7 +21,7 @@ await runCommand({ usage, argumentCount: 2 }, async (address, days) => {
   const given = [email.validateSync(address), wholeBetween('Days', 0, 36_500).validateSync(days)];
   const config = readConfig();
   await refuseDamagedData(config);
-  const db = openDatabase(config, createLog(config));
+  const db = await openDatabase(config, createLog(config));
   try {
     await migrate(db);
     const family = await grantPlan({ db, realtime: createMemoryRealtime() }, ...given);

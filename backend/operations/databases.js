@@ -11,7 +11,7 @@ const quiet = { warn: () => {} };
 
 /** Runs `work` on the database that these settings name, creating a SQLite file if need be. */
 export async function withDatabase(settings, work) {
-  const db = openDatabase(settings, quiet);
+  const db = await openDatabase(settings, quiet);
   try {
     return await work(db.schemaOwner);
   } finally {

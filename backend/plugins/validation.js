@@ -31,15 +31,19 @@ function check(schema, value) {
   }
 }
 
+const compileValidator =
+  ({ schema }) =>
+  (value) =>
+    check(schema, value);
+
 /** A route's `schema.body`, `querystring` and `params` are yup schemas: the same ones that the app's forms use. */
-export function validateWithYup(app) {
-  app.setValidatorCompiler(
-    ({ schema }) =>
-      (value) =>
-        check(schema, value),
-  );
+export const compilersFactory = {
+  buildValidator: () => compileValidator,
   // Fastify's own serialiser would turn a null that a reply's schema forbids into 0 or "". Tests check the replies.
-  app.setSerializerCompiler(() => JSON.stringify);
+  buildSerializer: () => () => JSON.stringify,
+};
+
+export function readInput(app) {
   app.addHook('onRoute', (route) => {
     if (!route.url.includes(':')) return;
     // No id holds NUL, and PostgreSQL would refuse even to look for one.

@@ -21,7 +21,7 @@ requirePostgres();
 async function linkTwo(t) {
   const storage = await createStorage();
   const log = pino({ level: 'warn' }, process.stderr);
-  const db = openDatabase({ databaseUrl: storage.env.DATABASE_URL }, log);
+  const db = await openDatabase({ databaseUrl: storage.env.DATABASE_URL }, log);
   await migrate(db);
   // No account stands behind the client, which the periodic audit would notice.
   t.mock.timers.enable({ apis: ['setInterval'] });
@@ -68,7 +68,7 @@ test('a link that is closed before it is up leaves nothing running, whether or n
     import { openDatabase } from './database/index.js';
     import { createSockets } from './realtime/sockets.js';
     const log = { warn() {} };
-    const db = openDatabase({ databaseUrl: process.argv[1] }, log);
+    const db = await openDatabase({ databaseUrl: process.argv[1] }, log);
     await createSockets({ db, log }).close();
     await db.close();
     await db.relay.query('select').catch(({ message }) => console.log(message));

@@ -1,5 +1,5 @@
 import { MINUTE, SECOND } from '@family/rules/time/durations';
-import { SignJWT } from 'jose';
+import { SignJWT } from 'jose/jwt/sign';
 import { callStore, PurchaseRefused } from './storeCall.js';
 
 const SCOPE = 'https://www.googleapis.com/auth/androidpublisher';

@@ -1,4 +1,4 @@
-import chunk from 'lodash/chunk.js';
+import lodash from 'lodash';
 import { bulkQuery, preparedQuery } from '../../database/prepared.js';
 
 export const toNotification = (row) => ({ ...row, data: JSON.parse(row.data) });
@@ -38,7 +38,7 @@ const IDS_PER_STATEMENT = 1000;
 /** Returns the ids of the readers who lost one. */
 export async function deleteNotificationsQuoting(tx, ids) {
   const deleted = [];
-  for (const some of chunk(ids, IDS_PER_STATEMENT)) {
+  for (const some of lodash.chunk(ids, IDS_PER_STATEMENT)) {
     deleted.push(...(await tx.deleteFrom('notifications').where('quotedId', 'in', some).returning('userId').execute()));
   }
   return [...new Set(deleted.map(({ userId }) => userId))];

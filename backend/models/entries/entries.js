@@ -1,6 +1,6 @@
 import { withDefaults } from '@family/rules/entries/fieldSets';
 import { dayRangeOf } from '@family/rules/entries/repeats';
-import chunk from 'lodash/chunk.js';
+import lodash from 'lodash';
 import { bulkQuery } from '../../database/prepared.js';
 import { inVersions } from './calendars.js';
 
@@ -99,7 +99,7 @@ export const saveRecords = async (tx, changed) => (await upsert(tx, changed.map(
 
 /** For entries that are deleted, whose rows stay. */
 export async function deleteRowsUnder(tx, entryIds) {
-  for (const ids of chunk(entryIds, IDS_PER_STATEMENT)) {
+  for (const ids of lodash.chunk(entryIds, IDS_PER_STATEMENT)) {
     for (const table of ['ticks', 'marks', 'lateNotices'])
       await tx.deleteFrom(table).where('entryId', 'in', ids).execute();
   }

@@ -1,4 +1,4 @@
-import chunk from 'lodash/chunk.js';
+import lodash from 'lodash';
 
 const IDS_PER_STATEMENT = 500;
 
@@ -56,7 +56,7 @@ const deleteMedia = (tx) => tx.deleteFrom('media').returning(['familyId', 'file'
 /** Takes media of one `kind` off its holders, all of it or only one `key`, and deletes what no other holds. */
 export async function deleteAttachments(tx, { kind, holderIds, key }) {
   const deleted = [];
-  for (const ids of chunk(holderIds, IDS_PER_STATEMENT)) {
+  for (const ids of lodash.chunk(holderIds, IDS_PER_STATEMENT)) {
     const detached = await tx
       .deleteFrom('attachments')
       .where('holderId', 'in', ids)

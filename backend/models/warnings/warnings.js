@@ -1,4 +1,4 @@
-import keyBy from 'lodash/keyBy.js';
+import lodash from 'lodash';
 import { toNotification } from '../alerts/notifications.js';
 
 export const insertWarning = (tx, warning) =>
@@ -28,7 +28,7 @@ export async function listWarningsFor(db, { id: readerId, familyId }, now) {
   if (warnings.length === 0) return [];
 
   // By key alone: given the reader too, SQLite goes through their whole inbox.
-  const byKey = keyBy(warnings, 'key');
+  const byKey = lodash.keyBy(warnings, 'key');
   const rows = await db.selectFrom('notifications').selectAll().where('key', 'in', Object.keys(byKey)).execute();
   return rows
     .filter(({ userId, expiresAt }) => userId === readerId && expiresAt > now)

@@ -1,5 +1,5 @@
 import { pruneChoices } from '@family/rules/alerts/choices';
-import isEqual from 'lodash/isEqual.js';
+import lodash from 'lodash';
 import { listMembers } from '../../models/accounts/users.js';
 import { deleteChoices, findChoices, saveChoices } from '../../models/alerts/choices.js';
 import { deleteNotificationsInvolving } from '../../models/alerts/notifications.js';
@@ -13,6 +13,6 @@ export async function memberLeft({ tx, family }, member) {
   for (const { id } of await listMembers(tx, family.id)) {
     const before = await findChoices(tx, id);
     const choices = pruneChoices(before, (named) => named === member.id);
-    if (!isEqual(choices, before)) await saveChoices(tx, id, choices);
+    if (!lodash.isEqual(choices, before)) await saveChoices(tx, id, choices);
   }
 }

@@ -1,4 +1,4 @@
-import sortBy from 'lodash/sortBy.js';
+import lodash from 'lodash';
 import { acknowledgeThrough } from '../../models/accounts/sessions.js';
 import { listNotificationsByKey } from '../../models/alerts/notifications.js';
 import { markReceived } from '../../models/alerts/reading.js';
@@ -24,7 +24,8 @@ function openGroup(context) {
   group.written = inTransaction(context, async (transaction) => {
     close();
     // In a fixed order, so that two processes cannot deadlock.
-    for (const one of sortBy(group.acknowledgements, 'user.id', 'user.session.id')) await record(transaction, one);
+    for (const one of lodash.sortBy(group.acknowledgements, 'user.id', 'user.session.id'))
+      await record(transaction, one);
   }).finally(close);
   openGroups.set(context, group);
   return group;

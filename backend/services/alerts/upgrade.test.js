@@ -32,7 +32,7 @@ const STORED = {
 
 test("release 1.0's alerts know what they quote and what was shown, and its late checks become timers", async (t) => {
   const { env, remove } = await createStorage();
-  const db = openDatabase({ dataDir: env.DATA_DIR, databaseUrl: env.DATABASE_URL }, pino({ level: 'silent' }));
+  const db = await openDatabase({ dataDir: env.DATA_DIR, databaseUrl: env.DATABASE_URL }, pino({ level: 'silent' }));
   t.after(() => db.close().then(remove));
   await migrate(db, '010-socket-attachments');
   for (const [table, rows] of Object.entries(STORED))

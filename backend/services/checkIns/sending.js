@@ -1,7 +1,7 @@
 import { CHECK_IN_LIFE_MS } from '@family/rules/checkIns/kinds';
 import { iso } from '@family/rules/time/iso';
 import { DAY, MINUTE } from '@family/rules/time/durations';
-import clamp from 'lodash/clamp.js';
+import lodash from 'lodash';
 import { invalid, notFound } from '../../errors.js';
 import { findUser } from '../../models/accounts/users.js';
 import { findCheckIn, insertCheckIn, listOpenCheckIns, updateCheckIn } from '../../models/checkIns/checkIns.js';
@@ -51,7 +51,7 @@ async function create(transaction, id, { kind, point, pressedAt, askedId = null 
   if (askedId !== null) await requireAskable(transaction, askedId);
   const inserted = await insertCheckIn(tx, {
     ...{ id, familyId: family.id, userId: member.id, kind, askedId },
-    ...{ pressedAt: clamp(pressedAt ?? now, 0, now), createdAt: now, expiresAt: now + CHECK_IN_LIFE_MS },
+    ...{ pressedAt: lodash.clamp(pressedAt ?? now, 0, now), createdAt: now, expiresAt: now + CHECK_IN_LIFE_MS },
     ...(kind !== 'request' && (await locate(transaction, point))),
   });
   // Another family, under another lock, may have just taken the id.

@@ -3,7 +3,7 @@ import { SCHEDULE_FIELDS, differs, pickFields } from '@family/rules/entries/fiel
 import { ONLY_KEY } from '@family/rules/entries/repeats';
 import { isSeries, someVersion } from '@family/rules/entries/series';
 import { MINUTE } from '@family/rules/time/durations';
-import groupBy from 'lodash/groupBy.js';
+import lodash from 'lodash';
 import { listMembers } from '../../models/accounts/users.js';
 import { listLastTicked } from '../../models/entries/completions.js';
 import { findRecord } from '../../models/entries/entries.js';
@@ -78,7 +78,7 @@ export async function tellOfChanges(transaction, { userId }) {
     if (change) changes.push(dataOf(untold, change));
     await pace();
   }
-  const told = Object.values(groupBy(changes, 'userId')).flatMap(together);
+  const told = Object.values(lodash.groupBy(changes, 'userId')).flatMap(together);
   await raiseAlerts(
     transaction,
     told.map((data) => ({ key: [data.entryId ?? data.userId, now].join(), to: [userId], data })),

@@ -1,5 +1,5 @@
 import { iso } from '@family/rules/time/iso';
-import sortBy from 'lodash/sortBy.js';
+import lodash from 'lodash';
 import { findCalendar } from '../../models/entries/calendars.js';
 import { listRecordsInVersions } from '../../models/entries/entries.js';
 import { listCompletionsInVersions } from '../../models/entries/completions.js';
@@ -31,7 +31,7 @@ export async function readChanges({ db: { read } }, { familyId }, cursor = 0) {
   await pace();
 
   const hasMore = records.length + completions.length > PAGE_SIZE;
-  const last = hasMore ? sortBy([...records, ...completions], 'version')[PAGE_SIZE - 1].version : upTo;
+  const last = hasMore ? lodash.sortBy([...records, ...completions], 'version')[PAGE_SIZE - 1].version : upTo;
   const onPage = ({ version }) => version <= last;
   const changed = records.filter(onPage);
   return {

@@ -1,8 +1,5 @@
 import { mapVersions, someVersion } from '@family/rules/entries/series';
-import difference from 'lodash/difference.js';
-import partition from 'lodash/partition.js';
-import uniq from 'lodash/uniq.js';
-import without from 'lodash/without.js';
+import lodash from 'lodash';
 import {
   findRecord,
   listFamilyIdsWithEntriesBy,
@@ -30,7 +27,7 @@ const isOwnAlone = (entry, userId) =>
 /** An entry that was its author's alone now looks like one for anyone. It stays theirs until somebody changes it. */
 function withoutAssignee({ entry, history, ...record }, userId) {
   const dropAssignee = (fields) =>
-    fields.assigneeIds ? { ...fields, assigneeIds: without(fields.assigneeIds, userId) } : fields;
+    fields.assigneeIds ? { ...fields, assigneeIds: lodash.without(fields.assigneeIds, userId) } : fields;
   return {
     ...record,
     entry: mapVersions(entry, dropAssignee),
@@ -65,7 +62,7 @@ export const memberLeft = (transaction, member, { isLast }) =>
 async function eraseAuthorOfSome(transaction, user) {
   const records = await listRecordsCreatedBy(transaction.tx, transaction.family.id, user.id, ERASED_PER_BATCH);
   const isTheirs = ({ entry, history }) => history.isLeftBehind || isOwnAlone(entry, user.id);
-  const [theirsAlone, shared] = partition(records, isTheirs);
+  const [theirsAlone, shared] = lodash.partition(records, isTheirs);
   await markDeleted(transaction, theirsAlone);
   await eraseAlertsQuoting(
     transaction,
@@ -92,7 +89,7 @@ async function eraseImages(transaction, attachments) {
   const records = [];
   for (const id of new Set(attachments.map(({ holderId }) => holderId))) {
     const record = await findRecord(transaction.tx, id);
-    if (record?.entry) records.push(edited(record, { imageKeys: difference(record.entry.imageKeys, keys) }));
+    if (record?.entry) records.push(edited(record, { imageKeys: lodash.difference(record.entry.imageKeys, keys) }));
   }
   await publish(transaction, records);
 }
@@ -101,7 +98,7 @@ async function eraseImages(transaction, attachments) {
 export async function accountDeleted(transaction, user) {
   const { tx } = transaction;
   const attachments = await listImageAttachmentsOf(tx, user.id);
-  for (const id of uniq(attachments.map(({ familyId }) => familyId)).sort()) {
+  for (const id of lodash.uniq(attachments.map(({ familyId }) => familyId)).sort()) {
     const locked = await withFamily(transaction, id);
     if (!locked.family) continue;
     await eraseImages(

@@ -5,8 +5,7 @@ import { anchorOf } from '@family/rules/entries/times';
 import { earlierOf, laterOf, startOfDay } from '@family/rules/time/days';
 import { HOUR } from '@family/rules/time/durations';
 import { iso } from '@family/rules/time/iso';
-import groupBy from 'lodash/groupBy.js';
-import keyBy from 'lodash/keyBy.js';
+import lodash from 'lodash';
 import { invalid } from '../../errors.js';
 import { listCompletions } from '../../models/entries/completions.js';
 import { entriesAround } from '../../models/entries/entries.js';
@@ -55,7 +54,7 @@ async function completionsByEntry(db, batch) {
   const dates = todos.map(({ date }) => date);
   const entryIds = [...new Set(todos.map(({ entry }) => entry.id))];
   const span = { from: dates.reduce(earlierOf), to: dates.reduce(laterOf) };
-  return groupBy(await listCompletions(db, entryIds, span), 'entryId');
+  return lodash.groupBy(await listCompletions(db, entryIds, span), 'entryId');
 }
 
 const inOrder = (a, b) => a.time - b.time || (a.view.entryId < b.view.entryId ? -1 : 1);
@@ -71,7 +70,7 @@ export async function listOccurrences({ db }, user, days) {
     const stored = await completionsByEntry(db.read, batch);
     await pace();
     for (const { entry, occurrences } of batch) {
-      const completions = stored[entry.id] && keyBy(stored[entry.id], 'occurrenceKey');
+      const completions = stored[entry.id] && lodash.keyBy(stored[entry.id], 'occurrenceKey');
       for (const occurrence of occurrences) {
         const view = viewOccurrence(occurrence, findCompletion(entry, occurrence.date, completions), now);
         const time = timeOf(occurrence);

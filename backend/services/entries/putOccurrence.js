@@ -3,7 +3,7 @@ import { completionKeyOf } from '@family/rules/entries/occurrenceStatus';
 import { repeats } from '@family/rules/entries/recurrence';
 import { occurrenceOn } from '@family/rules/entries/repeats';
 import { daysCovered } from '@family/rules/entries/times';
-import keyBy from 'lodash/keyBy.js';
+import lodash from 'lodash';
 import { invalid } from '../../errors.js';
 import { listCompletions } from '../../models/entries/completions.js';
 import { inMemberTransaction } from '../transactions.js';
@@ -20,7 +20,7 @@ async function requireOccurrence(tx, entry, date) {
   const occurrence = occurrenceOn(entry, date || daysCovered(entry).firstDay);
   if (!occurrence) throw invalid('It is no longer on that date', 'date');
   const stored = await listCompletions(tx, [entry.id], { from: occurrence.date, to: occurrence.date });
-  const completions = keyBy(stored, 'occurrenceKey');
+  const completions = lodash.keyBy(stored, 'occurrenceKey');
   const occurrenceKey = completionKeyOf(entry, occurrence.date, completions);
   return { occurrence, occurrenceKey, completion: completions[occurrenceKey] };
 }

@@ -1,4 +1,4 @@
-import isEqual from 'lodash/isEqual.js';
+import lodash from 'lodash';
 import { conflict } from '../../errors.js';
 import { noteChange } from './changeAlerts.js';
 import { publish } from './records.js';
@@ -19,8 +19,8 @@ function requireRoom(stored, record) {
 
 /** Saves what a member has made of a `stored` record, or of none, and gives its entry. */
 export async function saveChange(transaction, stored, record, changeId) {
-  if (isEqual(record, stored)) return stored.entry;
-  if (stored && !isEqual(record.entry, stored.entry)) requireRoom(stored, record);
+  if (lodash.isEqual(record, stored)) return stored.entry;
+  if (stored && !lodash.isEqual(record.entry, stored.entry)) requireRoom(stored, record);
   const { isLeftBehind: _, ...history } = record.history;
   const changeIds = [...history.changeIds, changeId].filter(Boolean).slice(-REMEMBERED_CHANGE_IDS);
   await publish(transaction, [{ ...record, history: { ...history, changeIds } }], { addedEntries: stored ? 0 : 1 });

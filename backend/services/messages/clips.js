@@ -1,6 +1,6 @@
 import { stat } from 'node:fs/promises';
 import { LIMITS } from '@family/rules/limits';
-import clamp from 'lodash/clamp.js';
+import lodash from 'lodash';
 import { identifyAudio } from '../../adapters/audio.js';
 import { tooLarge } from '../../errors.js';
 import { findMessage } from '../../models/messages/messages.js';
@@ -16,7 +16,7 @@ export async function inspectClip(path) {
   if (Math.floor(seconds) > LIMITS.voiceSeconds) {
     throw tooLarge(`A voice clip can be at most ${LIMITS.voiceSeconds} seconds long`);
   }
-  return { contentType, durationS: clamp(Math.round(seconds), 1, LIMITS.voiceSeconds) };
+  return { contentType, durationS: lodash.clamp(Math.round(seconds), 1, LIMITS.voiceSeconds) };
 }
 
 export async function mayHearClip(db, user, messageId) {

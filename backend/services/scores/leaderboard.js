@@ -1,7 +1,7 @@
 import { dayIn, startOfDay } from '@family/rules/time/days';
 import { BADGES } from '@family/rules/entries/scoring';
 import { iso } from '@family/rules/time/iso';
-import orderBy from 'lodash/orderBy.js';
+import lodash from 'lodash';
 import { forbidden, noFamily, notFound } from '../../errors.js';
 import { insertPraise, listBadges } from '../../models/scores/badges.js';
 import { findFamily } from '../../models/families/families.js';
@@ -27,7 +27,7 @@ export async function readLeaderboard({ db }, user) {
     listScores(db.read, family.id, startOfMonth(family.timeZone, Date.now())),
     listBadges(db.read, family.id),
   ]);
-  return orderBy(scores, ['monthPoints', 'totalPoints'], ['desc', 'desc']).map((score) => ({
+  return lodash.orderBy(scores, ['monthPoints', 'totalPoints'], ['desc', 'desc']).map((score) => ({
     ...score,
     badges: badges.filter(({ userId }) => userId === score.id).map(viewBadge),
   }));

@@ -1,5 +1,5 @@
 import { awardsFor, badgesReachedAt } from '@family/rules/entries/scoring';
-import sumBy from 'lodash/sumBy.js';
+import lodash from 'lodash';
 import { insertBadges } from '../../models/scores/badges.js';
 import { addToTotal, deletePointEvents, insertPointEvents } from '../../models/scores/scores.js';
 import { listMembers } from '../../models/accounts/users.js';
@@ -40,6 +40,6 @@ export async function payPoints(transaction, occurrence, { userId, entryId, occu
     tx,
     awards.map((award) => ({ ...award, userId, entryId, occurrenceKey, at })),
   );
-  await awardBadges(transaction, userId, await addToTotal(tx, userId, sumBy(awards, 'points')));
+  await awardBadges(transaction, userId, await addToTotal(tx, userId, lodash.sumBy(awards, 'points')));
   announce('badges');
 }

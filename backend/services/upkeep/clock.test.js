@@ -11,7 +11,7 @@ import { downtimeBetween } from './serverRuns.js';
 const warnings = [];
 const log = { warn: (_, message) => warnings.push(message) };
 const storage = await createStorage();
-const db = openDatabase({ dataDir: storage.env.DATA_DIR, databaseUrl: storage.env.DATABASE_URL }, log);
+const db = await openDatabase({ dataDir: storage.env.DATA_DIR, databaseUrl: storage.env.DATABASE_URL }, log);
 after(() => Promise.resolve(db.close()).then(storage.remove));
 await migrate(db);
 

@@ -2,7 +2,7 @@ import { retentionMsAt } from '@family/rules/billing/tiers';
 import { advanceTrack } from '@family/rules/location/advance';
 import { watches } from '@family/rules/location/spots';
 import { isPending } from '@family/rules/location/track';
-import differenceBy from 'lodash/differenceBy.js';
+import lodash from 'lodash';
 import { updateUser } from '../../models/accounts/users.js';
 import { insertPoints, toPointRow } from '../../models/location/points.js';
 import { addToTail, rowsInTail } from '../../models/location/tails.js';
@@ -49,7 +49,7 @@ export async function applyUpload({ tx, now }, batch, sender, points) {
 
   if (overtaken.length > 0) {
     // The table knows which of the others are repeats, once it holds the batch's earlier points.
-    const others = differenceBy(overtaken, rowsInTail(track), 'recordedAt');
+    const others = lodash.differenceBy(overtaken, rowsInTail(track), 'recordedAt');
     await insertPoints(tx, batch.points.splice(0));
     outcome.accepted += await insertPoints(tx, others.map(toRow));
   }

@@ -5,7 +5,7 @@ import { answerCalls, threadLog } from '../../thread.js';
 import { createBatcher } from './batcher.js';
 import { storeUploads } from './storeUploads.js';
 
-const db = openDatabase(workerData, threadLog);
+const db = await openDatabase(workerData, threadLog);
 // On PostgreSQL a batch mostly waits, for round trips or a family's lock, and others can go on meanwhile.
 const atOnce = workerData.databaseUrl ? 3 : 1;
 
