@@ -35,7 +35,7 @@ test('data of release 1.0 reads back whole', async () => {
     // A later release may add fields.
     assert.deepEqual(reply, lodash.merge({}, reply, expected), path);
   }
-  assert.equal((await parent.call('GET', `/media/${saved.mediaKey}`)).headers.get('content-type'), 'image/jpeg');
+  assert.equal((await parent.call('GET', `/media/${saved.mediaKey}`)).headers['content-type'], 'image/jpeg');
 });
 
 test('its passwords, sessions and spot states go on working', async () => {

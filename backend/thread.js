@@ -12,8 +12,8 @@ const send = (port, message) => port.postMessage(JSON.stringify(message));
 export const packError = ({ name, code, message, stack }) => ({ name, code, message, stack });
 export const unpackError = (packed) => Object.assign(new Error(packed.message), packed);
 
-/** Starts a module that uses `answerCalls`. If its thread dies, the calls under way fail and the next starts another. */
-export function startThread(module, workerData, log) {
+/** Runs a module that uses `answerCalls`, from the first call on. If it dies, the calls under way fail and the next starts it again. */
+export function createThread(module, workerData, log) {
   const underWay = new Map();
   let lastId = 0;
   let worker;
@@ -36,7 +36,6 @@ export function startThread(module, workerData, log) {
   const start = () =>
     new Worker(module, { workerData, resourceLimits: HEAP }).on('message', onMessage).on('error', onDeath);
 
-  worker = start();
   return {
     call: (question) =>
       new Promise((resolve, reject) => {

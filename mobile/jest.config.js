@@ -34,4 +34,4 @@ function project(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 120_000 };
+module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 120_000, workerIdleMemoryLimit: '1200MB' };

@@ -8,9 +8,13 @@ import { isTest, MOBILE, ROOT, sourceFiles } from './lib/paths.js';
 import { main, runTool, step, StepFailed } from './lib/run.js';
 import { chooseFiles, runNodeTests, WORKERS } from './lib/testRuns.js';
 
-const jest = (files) =>
-  runTool('jest', [`--maxWorkers=${WORKERS}`, '--runTestsByPath', ...files.map((file) => join(ROOT, file))], {
+// Each of Jest's workers compiles and loads the whole app, so a few that run for long cost less than many.
+const JEST_OPTIONS = [`--maxWorkers=${Math.ceil(WORKERS / 4)}`, '--passWithNoTests', '--runTestsByPath'];
+
+const jestAs = (platform) => (files) =>
+  runTool('jest', ['--selectProjects', platform, ...JEST_OPTIONS, ...files.map((file) => join(ROOT, file))], {
     cwd: MOBILE,
+    held: true,
   });
 
 async function browserTest(files) {
@@ -25,17 +29,17 @@ async function lint() {
 }
 
 const SUITES = [
-  { title: 'Rules, server and scripts', holds: (file) => !/^(mobile|e2e)\//.test(file), runner: runNodeTests },
-  { title: 'App, as iOS and Android', holds: (file) => file.startsWith('mobile/'), runner: jest },
-  { title: 'App, in a browser', holds: (file) => file.startsWith('e2e/'), runner: browserTest },
+  { title: 'App, as Android', paths: /^mobile\//, runner: jestAs('android'), isAside: true },
+  { title: 'App, as iOS', paths: /^mobile\//, runner: jestAs('ios'), isAside: true },
+  { title: 'App, in a browser', paths: /^e2e\//, runner: browserTest },
+  { title: 'Rules, server and scripts', paths: /^(?!mobile\/|e2e\/)/, runner: runNodeTests },
 ];
 
 function chooseSuites(filters) {
   const files = chooseFiles(sourceFiles('.').filter(isTest), filters);
-  return SUITES.filter(({ holds }) => files.some(holds)).map(({ title, holds, runner }) => ({
-    title,
-    work: () => runner(files.filter(holds)),
-  }));
+  return SUITES.map((suite) => ({ ...suite, files: files.filter((file) => suite.paths.test(file)) })).filter(
+    (suite) => suite.files.length > 0,
+  );
 }
 
 await main(async () => {
@@ -50,9 +54,13 @@ await main(async () => {
       failures.push(error.message);
     });
 
-  const linting = filters.length === 0 && attempt('Lint', lint);
-  for (const { title, work } of suites) await attempt(title, work);
-  await linting;
+  const aside = filters.length === 0 ? [attempt('Lint', lint)] : [];
+  for (const { title, runner, files, isAside } of suites) {
+    const running = attempt(title, () => runner(files));
+    if (isAside) aside.push(running);
+    else await running;
+  }
+  await Promise.all(aside);
   if (failures.length > 0) throw new StepFailed(failures.join('\n'));
   console.log('\nEverything passed.');
 });

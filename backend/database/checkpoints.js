@@ -2,7 +2,7 @@
 // SQLite, one unlucky commit does that and waits for thousands of scattered writes, with every upload behind it.
 import { open } from 'node:fs/promises';
 import { pause } from '../pause.js';
-import { startThread } from '../thread.js';
+import { createThread } from '../thread.js';
 
 // Little and often, since a commit's own sync waits behind whatever the disk is already writing.
 const EVERY_MS = { busy: 10, idle: 100 };
@@ -12,7 +12,7 @@ const MOST_PASSES = 5;
 
 /** Checkpoints on a thread of its own. `stop(closeDatabase)` ends that, and closes the database at the right moment. */
 export async function startCheckpoints({ file, takeWriteTurn, log }) {
-  const thread = startThread(new URL('checkpointWorker.js', import.meta.url), { file }, log);
+  const thread = createThread(new URL('checkpointWorker.js', import.meta.url), { file }, log);
   const handle = await open(file, 'r+');
   const stopping = new AbortController();
 

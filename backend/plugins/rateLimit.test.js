@@ -12,7 +12,7 @@ const [member] = await server.family('Mum');
 async function countUntilLimited(call) {
   for (let count = 0; count < 200; count++) {
     const { status, headers } = await call();
-    if (status === 429) return [count, Number(headers.get('retry-after')) > 0];
+    if (status === 429) return [count, Number(headers['retry-after']) > 0];
   }
   return assert.fail('it was never limited');
 }

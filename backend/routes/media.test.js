@@ -31,8 +31,8 @@ test('an image loses its metadata, stays upright and gets a thumbnail', async ()
   const upload = await ann.call('POST', '/media', formWith(sideways));
   assert.equal(upload.status, 201);
   const { body, headers } = await ann.call('GET', `/media/${upload.body.key}`);
-  assert.equal(headers.get('content-type'), 'image/jpeg');
-  assert.equal(headers.get('x-content-type-options'), 'nosniff');
+  assert.equal(headers['content-type'], 'image/jpeg');
+  assert.equal(headers['x-content-type-options'], 'nosniff');
   const { width, height, exif, xmp, icc, orientation } = await sharp(body).metadata();
   assert.deepEqual([width, height, exif, xmp, icc, orientation], [600, 1000, ...Array(4).fill(undefined)]);
   const [topRed, , topBlue] = await sharp(body).extract({ left: 300, top: 100, width: 1, height: 1 }).raw().toBuffer();
@@ -46,7 +46,7 @@ test('the type comes from the content, not from the name', async () => {
   const [ann] = await server.family('Ann');
   for (const format of ['png', 'webp']) {
     const key = await uploadImage(ann, await picture().toFormat(format).toBuffer());
-    assert.equal((await ann.call('GET', `/media/${key}`)).headers.get('content-type'), `image/${format}`);
+    assert.equal((await ann.call('GET', `/media/${key}`)).headers['content-type'], `image/${format}`);
   }
 });
 

@@ -1,5 +1,13 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import http from 'node:http';
+import https from 'node:https';
+
+async function encode(body) {
+  if (!(body instanceof FormData)) return { type: 'application/json', bytes: Buffer.from(JSON.stringify(body)) };
+  const form = new Response(body);
+  return { type: form.headers.get('content-type'), bytes: Buffer.from(await form.arrayBuffer()) };
+}
 
 /** Calls the API as one signed-in user, or as nobody if there is no token. A `FormData` body goes as multipart. */
 export class Client {
@@ -7,24 +15,23 @@ export class Client {
     Object.assign(this, { server, ...fields });
   }
 
-  /** Gives the response unread. */
-  send(method, path, body) {
-    const isJson = body !== undefined && !(body instanceof FormData);
-    return fetch(`${this.server.url}/api${path}`, {
-      method,
-      headers: {
-        ...(isJson && { 'content-type': 'application/json' }),
-        ...(this.token && { authorization: `Bearer ${this.token}` }),
-      },
-      body: isJson ? JSON.stringify(body) : body,
-    });
+  /** Gives the response unread. By Node's plain client, since `fetch` takes more time than the server does. */
+  async send(method, path, body) {
+    const url = new URL(`${this.server.url}/api${path}`);
+    const { type, bytes } = body === undefined ? {} : await encode(body);
+    const headers = {
+      ...(bytes && { 'content-type': type, 'content-length': bytes.length }),
+      ...(this.token && { authorization: `Bearer ${this.token}` }),
+    };
+    const { request } = url.protocol === 'https:' ? https : http;
+    return new Promise((resolve, reject) => request(url, { method, headers }, resolve).on('error', reject).end(bytes));
   }
 
   async call(method, path, body) {
     const response = await this.send(method, path, body);
-    const { status, headers } = response;
-    const bytes = Buffer.from(await response.arrayBuffer());
-    return { status, headers, body: headers.get('content-type')?.includes('json') ? JSON.parse(bytes) : bytes };
+    const { statusCode: status, headers } = response;
+    const bytes = Buffer.concat(await response.toArray());
+    return { status, headers, body: headers['content-type']?.includes('json') ? JSON.parse(bytes) : bytes };
   }
 
   /** Returns the reply's body, and fails unless the call succeeded. */

@@ -26,7 +26,7 @@ export function assertAsDocumented({ apiRoutes }, name, { status, headers, body 
   const documented = apiRoutes.find((route) => nameOf(route) === name).schema.response?.[status];
   assert.ok(documented, `${name} has no schema for a ${status}`);
   if (documented.content) {
-    const type = headers.get('content-type');
+    const type = headers['content-type'];
     assert.ok(type in documented.content || type.replace(/\/.*/, '/*') in documented.content, `${name} gave ${type}`);
   } else if (status !== 204) assertFits(documented, body, `The reply to ${name}`);
 }

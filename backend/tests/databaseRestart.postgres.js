@@ -41,7 +41,7 @@ test('under load it answers 503 through crashes and restarts, recovers by itself
     await postgres.stop(signal);
     await untilBothAre(503);
     const { status, headers, body } = await parent.call('GET', '/status');
-    assert.deepEqual([status, body.error.code, headers.has('retry-after')], [503, 'unavailable', true]);
+    assert.deepEqual([status, body.error.code, 'retry-after' in headers], [503, 'unavailable', true]);
     await postgres.start();
     await untilBothAre(200);
   }

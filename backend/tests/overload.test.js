@@ -93,7 +93,7 @@ test('one sign-in that calls too fast gets 429, and its family does not', async 
   await answered;
   assert.deepEqual(lodash.countBy(statuses), { 200: 600, 429: 50 });
   const { body, headers } = await child.call('GET', '/spots');
-  assert.deepEqual([body.error.code, headers.get('retry-after') > 0], ['too_fast', true]);
+  assert.deepEqual([body.error.code, headers['retry-after'] > 0], ['too_fast', true]);
   await parent.ok('GET', '/spots');
 });
 

@@ -38,19 +38,19 @@ export async function step(title, work) {
   }
 }
 
-/** With `quiet`, the program's output is shown only if it fails. */
-export async function run(program, args, { cwd = ROOT, env, quiet = false, shell = false } = {}) {
+/** With `quiet`, the program's output is shown only if it fails. With `held`, it is shown in one piece at the end. */
+export async function run(program, args, { cwd = ROOT, env, quiet = false, held = false, shell = false } = {}) {
   const child = spawn(program, args, {
     cwd,
     shell,
     env: { ...process.env, ...env },
-    stdio: quiet ? 'pipe' : 'inherit',
+    stdio: quiet || held ? 'pipe' : 'inherit',
   });
   const output = [];
   for (const stream of [child.stdout, child.stderr]) stream?.on('data', (chunk) => output.push(chunk));
   const [code, signal] = await once(child, 'close');
+  if (held || code !== 0) process.stderr.write(Buffer.concat(output));
   if (code === 0) return;
-  process.stderr.write(Buffer.concat(output));
   throw new StepFailed(signal ? `stopped by ${signal}` : `failed with exit code ${code}`);
 }
 

@@ -25,7 +25,7 @@ async function lockOut(times, path, body) {
 
 async function assertWait(path, body, minutes) {
   const { status, headers, body: reply } = await nobody.call('POST', path, body);
-  assert.deepEqual([status, Math.ceil(headers.get('retry-after') / 60)], [429, minutes]);
+  assert.deepEqual([status, Math.ceil(headers['retry-after'] / 60)], [429, minutes]);
   assert.match(reply.error.message, new RegExp(`Try again in ${minutes} minutes, or `));
 }
 

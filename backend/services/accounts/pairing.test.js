@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { text } from 'node:stream/consumers';
 import { after, test } from 'node:test';
 import { MINUTE } from '@family/rules/time/durations';
 import { Client } from '../../testing/client.js';
@@ -140,7 +141,7 @@ test('no sign-in that a new phone can lead to reads a private message from befor
   const lists = server.app.apiRoutes.map(nameOf).filter((name) => /^GET [^:]+$/.test(name));
   const paths = [...lists.map((name) => name.slice(4)), `/messages?with=${dad.id}`];
   async function leaksTo(reader) {
-    const replies = await Promise.all(paths.map(async (path) => (await reader.send('GET', path)).text()));
+    const replies = await Promise.all(paths.map(async (path) => text(await reader.send('GET', path))));
     return paths.filter((_, at) => replies[at].includes('Secret'));
   }
   for (const moment of ['before the scheduled one is sent', 'after it']) {

@@ -26,7 +26,7 @@ for (const [name, bytes] of [
 
     const served = open(body);
     const codec = await (await served.getPrimaryAudioTrack()).getCodec();
-    assert.deepEqual([headers.get('content-type'), await served.getFormat(), codec], ['audio/mp4', MP4, 'aac']);
+    assert.deepEqual([headers['content-type'], await served.getFormat(), codec], ['audio/mp4', MP4, 'aac']);
     assert.ok(Math.abs((await served.computeDuration()) - (await open(bytes).computeDuration())) < 0.2);
     assert.deepEqual([again.body, (await ben.call('GET', `/media/${audioKey}`)).body], [body, bytes]);
 

@@ -20,7 +20,7 @@ test("a voice message has its clip's real length and type, and the family can pl
 
   assert.deepEqual([message.kind, message.durationS, message.text], ['voice', 3, null]);
   const { headers, body } = await ben.call('GET', `/media/${message.audioKey}`);
-  assert.deepEqual([headers.get('content-type'), body], ['audio/wav', wav(3.2)]);
+  assert.deepEqual([headers['content-type'], body], ['audio/wav', wav(3.2)]);
   assert.equal((await ben.inbox('message'))[0].body, 'Voice message');
   assert.deepEqual(await statusesFor(message, stranger, server.nobody), [404, 401]);
 });

@@ -1,5 +1,5 @@
 import { unavailable } from '../../errors.js';
-import { startThread, unpackError } from '../../thread.js';
+import { createThread, unpackError } from '../../thread.js';
 import { weightOf } from './weight.js';
 
 // Sixteen single points. Phones wait for a reply before they send again, so if all were handed over at once, the two
@@ -9,7 +9,7 @@ const MAX_WAITING_WEIGHT = 50_000;
 
 /** Passes uploads to the upload thread in small groups, so that it has its next batch before it has ended the last. */
 export function startWriterThread({ config: { databaseUrl, dataDir }, db, clock, log }) {
-  const thread = startThread(new URL('worker.js', import.meta.url), { databaseUrl, dataDir }, log);
+  const thread = createThread(new URL('worker.js', import.meta.url), { databaseUrl, dataDir }, log);
   const underWay = new Set();
   let waitingWeight = 0;
   let gathering;

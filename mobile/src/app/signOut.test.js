@@ -18,6 +18,7 @@ test('online, the server ends the sign-in at once, and nothing stays on the phon
   await phone.app.signOut();
   await expectSignedOut(home.kid);
   expect([phone.parts.keychain.items.size, phone.parts.tasks.registered.size]).toEqual([0, 0]);
+  await until(() => expect(phone.parts.imageCaches.cleared).toEqual(expect.arrayContaining(['disk', 'memory'])));
 });
 
 test('offline, an "off" and the sign-out reach the server later, through a kill and a lost reply', async () => {

@@ -30,7 +30,8 @@ const kidAsMumSees = async () => (await mum.api.get('/status')).data.members.fin
 
 async function stayUntil(clock) {
   while (time.now() < at(clock)) {
-    await time.skipTo(Math.min((Math.floor(time.now() / MINUTE) + 3) * MINUTE, at(clock)));
+    // Never less than 3 minutes from the last fix, or a resting Android phone would be given none.
+    await time.skipTo(Math.min(time.now() + 3 * MINUTE, at(clock)));
     await carryTo(kidsPhone, east(position));
   }
 }

@@ -1,21 +1,17 @@
 import pLimit from 'p-limit';
 import { LruMap } from 'toad-cache';
-import { startThread } from '../../../thread.js';
+import { createThread } from '../../../thread.js';
 import { overlap } from '../geometry.js';
 import { tileBox } from './tileBox.js';
 
 const CACHED_TILES = 200;
 
-/** Tiles are drawn on a thread of their own, which starts with the first, so that a moving map holds up no alert. */
+/** Tiles are drawn on a thread of their own, so that a moving map holds up no alert. */
 export function createTileSource(regionsFolder, log) {
   const oneAtATime = pLimit(1);
   const caches = new WeakMap();
-  let thread;
-
-  async function draw(address) {
-    thread ??= startThread(new URL('worker.js', import.meta.url), { regionsFolder }, log);
-    return Buffer.from(await thread.call(address), 'base64');
-  }
+  const thread = createThread(new URL('worker.js', import.meta.url), { regionsFolder }, log);
+  const draw = async (address) => Buffer.from(await thread.call(address), 'base64');
 
   return {
     async read(regions, { z, x, y }) {
@@ -26,6 +22,6 @@ export function createTileSource(regionsFolder, log) {
       cache.set(key, tile);
       return tile;
     },
-    close: () => oneAtATime(() => thread?.close()),
+    close: () => oneAtATime(thread.close),
   };
 }

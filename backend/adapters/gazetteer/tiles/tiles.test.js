@@ -52,7 +52,7 @@ test('a park keeps its hole', async () => {
 test('tiles need a sign-in, are never cached, and are empty away from every region', async () => {
   const path = pathOf(tileAt(towns.origin, 14));
   assert.deepEqual(await server.nobody.refusal('GET', path), [401, 'signed_out']);
-  assert.equal((await member.call('GET', path)).headers.get('cache-control'), 'no-store');
+  assert.equal((await member.call('GET', path)).headers['cache-control'], 'no-store');
   assert.equal((await member.call('GET', pathOf(tileAt({ lat: 10, lng: 10 }, 14)))).status, 204);
 });
 
