@@ -34,15 +34,15 @@ export default async function notificationRoutes(api, { context }) {
   api.post(
     '/notifications/acknowledge',
     {
-      config,
+      config: { access: 'token' },
       schema: {
         summary: 'Mark all up to an id as shown by this sign-in',
         body: acknowledgement,
         response: { 204: NoContent },
       },
     },
-    async ({ user, body }, reply) => {
-      await acknowledgeAlerts(context, user, body.throughId);
+    async ({ sessionId, body }, reply) => {
+      await acknowledgeAlerts(context, sessionId, body.throughId);
       return reply.code(204).send();
     },
   );

@@ -17,7 +17,8 @@ export const readUnread = ({ db }, user) => describeUnread(db.read, user.id, Dat
 export async function markAlertsRead(transaction, member, which) {
   const marked = await markRead(transaction.tx, member.id, which, transaction.now);
   if (marked.length > 0) announceTo(transaction, [member.id], 'inbox');
-  if (marked.some(({ wantsReceipt }) => wantsReceipt)) announceReceipt(transaction, member.familyId);
+  if (marked.some(({ wantsReceipt }) => wantsReceipt))
+    transaction.afterCommit(() => announceReceipt(transaction.context, member.familyId));
 }
 
 export async function readAlerts(context, user, { ids = [], throughId = 0 }) {

@@ -2,12 +2,14 @@ import { insertPoints } from '../../models/location/points.js';
 import { updateSessions } from '../../models/accounts/sessions.js';
 import { saveTracksWithTails } from '../../models/location/tracks.js';
 import { listUnacknowledged } from '../alerts/inbox.js';
+import { storeAcknowledgement } from '../alerts/receipts.js';
 import { isDueForTouch } from '../accounts/sessions.js';
 import { applyUpload } from './applyUpload.js';
 import { loadSenders } from './senders.js';
 
-async function answer(tx, batch, sender, points, now) {
+async function answer(tx, batch, sender, { points, throughId }, now) {
   if (!sender) return { refusal: 'signed_out' };
+  if (!points) return storeAcknowledgement({ tx, now }, sender, throughId);
   if (sender.shareLocation && !sender.isReporting) return { refusal: 'not_reporting' };
   const outcome = sender.track
     ? await applyUpload({ tx, now }, batch, sender, points)
@@ -18,8 +20,9 @@ async function answer(tx, batch, sender, points, now) {
 }
 
 /**
- * Stores uploads that arrived together, in one transaction and in order, and returns an outcome for each. Access is
- * checked here, under the same lock as the write, so that a removal or a switch counts at once.
+ * Stores uploads that arrived together, in one transaction and in order, and returns an outcome for each. One holds
+ * `points`, or acknowledges alerts `throughId`. Access is checked here, under the same lock as the write, so that a
+ * removal or a switch counts at once.
  */
 export async function storeUploads(tx, { uploads, now, earliest }) {
   const senders = await loadSenders(
@@ -29,8 +32,7 @@ export async function storeUploads(tx, { uploads, now, earliest }) {
   );
   const batch = { points: [], tracks: new Set() };
   const outcomes = [];
-  for (const { sessionId, points } of uploads)
-    outcomes.push(await answer(tx, batch, senders.get(sessionId), points, now));
+  for (const upload of uploads) outcomes.push(await answer(tx, batch, senders.get(upload.sessionId), upload, now));
 
   await insertPoints(tx, batch.points);
   await saveTracksWithTails(tx, [...batch.tracks]);

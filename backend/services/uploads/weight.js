@@ -1,2 +1,2 @@
 /** What an upload costs to write, counted in points. */
-export const weightOf = ({ points }) => 10 + points.length;
+export const weightOf = ({ points = [] }) => 10 + points.length;

@@ -30,8 +30,10 @@ export function localityFinder({ shapesIn, listedTownsNear }) {
   const surroundingsOf = byCell(LOCALITY_CELL, (box) => {
     const middle = middleOf(box);
     const ruler = rulerAt(middle[1]);
-    const candidate = (place, position, reachM) => ({
-      ...place,
+    const candidate = ({ name, kind, area }, position, reachM) => ({
+      name,
+      kind,
+      area,
       remoteness: (from) => ruler.distance(from, position) / reachM,
       within: () => bordersAround(position),
     });
