@@ -1,6 +1,7 @@
 import pg from 'pg';
+import { createNotifier } from './notifier.js';
 
-const MOST_UNSENT = 10_000;
+const MOST_UNSENT = 2000;
 
 /**
  * The connections on which server processes talk to each other. Statements share one pipelined connection, so they
@@ -21,17 +22,26 @@ export function openRelay(settings, report) {
     return opened;
   }
 
+  async function send(text, values) {
+    if (isClosed) throw new Error('The relay is closed');
+    if (unsent >= MOST_UNSENT) throw new Error('The other processes are too far behind');
+    unsent += 1;
+    try {
+      sender ??= openSender();
+      return await (await sender).query(text, values);
+    } finally {
+      unsent -= 1;
+    }
+  }
+
+  const { notify, sendGathered } = createNotifier(send);
+
   return {
-    async query(text, values) {
-      if (isClosed) throw new Error('The relay is closed');
-      if (unsent >= MOST_UNSENT) throw new Error('The other processes are too far behind');
-      unsent += 1;
-      try {
-        sender ??= openSender();
-        return await (await sender).query(text, values);
-      } finally {
-        unsent -= 1;
-      }
+    notify,
+
+    query(text, values) {
+      sendGathered();
+      return send(text, values);
     },
 
     /** A connection of its own that already listens. The caller ends it. */
@@ -49,6 +59,7 @@ export function openRelay(settings, report) {
 
     /** Sends what is left first. */
     async close() {
+      sendGathered();
       isClosed = true;
       await sender?.then((client) => client.end(), report);
     },

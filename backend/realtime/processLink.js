@@ -3,6 +3,7 @@ import { setImmediate as letAdapterReact } from 'node:timers/promises';
 import { createAdapter } from '@socket.io/postgres-adapter';
 
 const CHANNEL = 'socket.io#/';
+const NOTIFY = 'SELECT pg_notify($1, $2)';
 // PostgreSQL takes fewer than 8000 bytes, and the adapter's default lets exactly 8000 through.
 const LONGEST_NOTIFY_BYTES = 7999;
 const WAIT_FOR_LINK_MS = 5000;
@@ -34,7 +35,8 @@ export function linkProcesses(io, { relay, log, onBreak }) {
   // its own connection, and leaves any later attempt unanswered.
   const connect = () => (isClosed ? new Promise(() => {}) : (listening = listen()));
 
-  io.adapter(createAdapter({ connect, query: relay.query }, { errorHandler, payloadThreshold: LONGEST_NOTIFY_BYTES }));
+  const query = (text, values) => (text === NOTIFY ? relay.notify(...values) : relay.query(text, values));
+  io.adapter(createAdapter({ connect, query }, { errorHandler, payloadThreshold: LONGEST_NOTIFY_BYTES }));
   return {
     /** Rejects if this process does not hear the others soon. */
     whenUp: async () => isUp || once(link, 'up', { signal: AbortSignal.timeout(WAIT_FOR_LINK_MS) }),

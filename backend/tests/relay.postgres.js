@@ -53,6 +53,14 @@ test('a burst of events reaches another process in order', async (t) => {
   assert.deepEqual(heard, burst);
 });
 
+test('events that are alike all arrive, whatever their text holds', async (t) => {
+  const { emit, heard } = await linkTwo(t);
+  const burst = ['in', 'out', 'in', 'in', 'NULL', '"}, {\\ \'', 'out', 'end'];
+  burst.forEach(emit);
+  await until(() => heard.includes('end'), 'the burst');
+  assert.deepEqual(heard, burst);
+});
+
 test("events of every length around PostgreSQL's limit, and far past it, reach another process", async (t) => {
   const { emit, heard } = await linkTwo(t);
   const lengths = [...lodash.range(7700, 8001), 100_000];
