@@ -78,8 +78,8 @@ export function placeIndex(
   function idsWorthRanking(words, near, count, byKind) {
     const [prefixes, whole] = [true, false].map((asPrefixes) => textQuery(words, { asPrefixes, byKind }));
     const ids = likeliest(prefixes, near, count);
-    // "Station Road 1" must not be crowded out by nearer numbers that begin with 1.
-    const mayBeCrowded = ids.length >= count && whole !== prefixes && !isVague(words);
+    // "Station Road 1" must not be crowded out by nearer numbers that begin with 1. A kind is part of no such name.
+    const mayBeCrowded = !byKind && ids.length >= count && whole !== prefixes && !isVague(words);
     return mayBeCrowded ? [...ids, ...likeliest(whole, near, 1)] : ids;
   }
 
