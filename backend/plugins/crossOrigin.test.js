@@ -13,13 +13,13 @@ test('a page on another site passes the preflight, and can read a refusal with i
     headers: { origin, 'access-control-request-method': 'PATCH', 'access-control-request-headers': 'authorization' },
   });
   assert.equal(preflight.status, 204);
-  assert.equal(preflight.headers['access-control-allow-origin'], '*');
-  assert.match(preflight.headers['access-control-allow-methods'], /PATCH/);
-  assert.equal(preflight.headers['access-control-allow-headers'], 'authorization');
+  assert.equal(preflight.headers.get('access-control-allow-origin'), '*');
+  assert.match(preflight.headers.get('access-control-allow-methods'), /PATCH/);
+  assert.equal(preflight.headers.get('access-control-allow-headers'), 'authorization');
 
   const { status, headers } = await fetch(`${server.url}/api/me`, { headers: { origin } });
   assert.equal(status, 401);
-  assert.equal(headers['access-control-allow-origin'], '*');
-  assert.match(headers['access-control-expose-headers'], /x-server-time/);
-  assert.equal(headers['cache-control'], 'no-store');
+  assert.equal(headers.get('access-control-allow-origin'), '*');
+  assert.match(headers.get('access-control-expose-headers'), /x-server-time/);
+  assert.equal(headers.get('cache-control'), 'no-store');
 });
