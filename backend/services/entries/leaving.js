@@ -1,5 +1,6 @@
 import { mapVersions, someVersion } from '@family/rules/entries/series';
 import lodash from 'lodash';
+import { LruMap } from 'toad-cache';
 import {
   findRecord,
   listFamilyIdsWithEntriesBy,
@@ -35,12 +36,12 @@ function withoutAssignee({ entry, history, ...record }, userId) {
   };
 }
 
-/**
- * Takes the member off the next batch of the family's entries, and returns whether more may be left.
- * `transaction.searched` remembers from step to step how far it has come. An entry that is saved meanwhile comes again.
- */
+// The version up to which a family's entries are known to be free of a member. One that is saved later has a higher one.
+const searched = new LruMap(1000);
+
+/** Takes the member off the next batch of the family's entries, and returns whether more may be left. */
 export async function shedAssignments(transaction, member) {
-  const { tx, family, searched } = transaction;
+  const { tx, family, afterCommit } = transaction;
   const key = `${family.id} ${member.id}`;
   const after = searched.get(key) ?? 0;
   const { found, upTo, isLast } = await searchForMentions(tx, family.id, member.id, { after, limit: ROWS_PER_BATCH });
@@ -50,7 +51,7 @@ export async function shedAssignments(transaction, member) {
     transaction,
     assigned.map((record) => withoutAssignee(record, member.id)),
   );
-  searched.set(key, upTo);
+  afterCommit(() => searched.set(key, upTo));
   return !isLast;
 }
 

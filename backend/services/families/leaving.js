@@ -1,10 +1,11 @@
+import { SECOND } from '@family/rules/time/durations';
 import { conflict, notFound } from '../../errors.js';
 import { deleteFamily, forgetSubscriber } from '../../models/families/families.js';
 import { deletePairingFor } from '../../models/accounts/pairings.js';
 import { deleteSpotEventsOf } from '../../models/location/spotEvents.js';
 import { deleteTrack } from '../../models/location/tracks.js';
 import { deleteTimersOf } from '../../models/timers.js';
-import { deleteUser, listMembers, updateUser } from '../../models/accounts/users.js';
+import { deleteUser, listMembers, lockUser, updateUser } from '../../models/accounts/users.js';
 import { accountOf, membershipOf, recordDeparture } from '../../operations/departures.js';
 import { announceTo, inMemberTransaction } from '../transactions.js';
 import * as alerts from '../alerts/leaving.js';
@@ -19,8 +20,10 @@ import { inAccountTransaction } from '../accounts/accountTransaction.js';
 import { endSignIns } from '../accounts/signIns.js';
 import { forgetLinksTo } from '../accounts/linkMail.js';
 import { UNFINISHED, inSteps } from '../steps.js';
+import { setTimer } from '../timers/timers.js';
 import { stopWatching } from '../location/spots.js';
 
+const RESUMES_AFTER_MS = 10 * SECOND;
 const NO_FAMILY = { familyId: null, joinedAt: null, shareLocation: false, sharingSessionId: null, hiddenUntil: null };
 
 /** Returns whether the family goes on without them. */
@@ -64,23 +67,44 @@ async function eraseAccount(transaction, user) {
   return goesOn;
 }
 
-/** An organiser hands the role over before going. If nobody left could take it, these accounts end with the family. */
-async function listEndingWith(transaction, member) {
-  if (transaction.family?.organiserId !== member.id) return [];
-  const others = (await listMembers(transaction.tx, member.familyId)).filter(({ id }) => id !== member.id);
-  if (others.some(({ email }) => email)) {
-    throw conflict('organiser_stays', 'Hand the organiser role to another member first');
-  }
-  return others;
-}
+const listOthers = async ({ tx }, member) =>
+  (await listMembers(tx, member.familyId)).filter(({ id }) => id !== member.id);
+
+const isOrganiser = ({ family }, member) => family?.organiserId === member.id;
+
+/** An organiser hands the role over before going, if anyone could take it. */
+const mustHandOver = async (transaction, member) =>
+  isOrganiser(transaction, member) && (await listOthers(transaction, member)).some(({ email }) => email);
 
 /** Does a batch of what must go before the member can. Returns whether more may be left. */
 async function clearWay(transaction, member, { isErased }) {
-  for (const other of await listEndingWith(transaction, member)) {
+  // With no organiser, the accounts that have no address end with the family.
+  for (const other of isOrganiser(transaction, member) ? await listOthers(transaction, member) : []) {
     if (await shed(transaction, other, { isErased: true })) return true;
     await eraseAccount(transaction, other);
   }
   return shed(transaction, member, { isErased });
+}
+
+/** One step of a member's going, of the `type` that the family is told. If no next step comes, a timer takes over. */
+async function depart(transaction, member, type, resumesAfterMs = RESUMES_AFTER_MS) {
+  if (await mustHandOver(transaction, member)) {
+    throw conflict('organiser_stays', 'Hand the organiser role to another member first');
+  }
+  const isErased = ['deleted', 'erased'].includes(type);
+  if (await clearWay(transaction, member, { isErased })) {
+    const timer = { kind: 'departure', key: `${type} ${member.id}`, userId: member.id };
+    if (member.familyId) await setTimer(transaction, { ...timer, dueAt: transaction.now + resumesAfterMs });
+    return UNFINISHED;
+  }
+  const goesOn = await (isErased ? eraseAccount : takeOutOfFamily)(transaction, member);
+  if (goesOn) await tellFamily(transaction, type, member);
+}
+
+/** Goes on with what a crash or an outage cut short. */
+export async function resumeDeparture(transaction, { key, userId }) {
+  const member = await lockUser(transaction.tx, userId);
+  if (!(await mustHandOver(transaction, member))) await depart(transaction, member, key.split(' ')[0], 0);
 }
 
 async function remove(transaction, memberId) {
@@ -88,30 +112,16 @@ async function remove(transaction, memberId) {
   const isLeaving = member.id === transaction.member.id;
   if (!isLeaving) requireOrganiser(transaction, 'remove a member');
   // With no address there is no way back into an account outside the family.
-  const isErased = !member.email;
-  if (await clearWay(transaction, member, { isErased })) return UNFINISHED;
-  if (isErased) {
-    await eraseAccount(transaction, member);
-    await tellFamily(transaction, isLeaving ? 'deleted' : 'erased', member);
-  } else if (await takeOutOfFamily(transaction, member)) {
-    await tellFamily(transaction, isLeaving ? 'left' : 'removed', member);
-  }
+  if (!member.email) return depart(transaction, member, isLeaving ? 'deleted' : 'erased');
+  return depart(transaction, member, isLeaving ? 'left' : 'removed');
 }
 
-export function removeMember(context, user, memberId) {
-  const searched = new Map();
-  const step = (transaction) => remove({ ...transaction, searched }, memberId);
-  return inSteps(() => inMemberTransaction(context, user, step));
-}
+export const removeMember = (context, user, memberId) =>
+  inSteps(() => inMemberTransaction(context, user, (transaction) => remove(transaction, memberId)));
 
-async function deleteOwn(transaction, member) {
+function deleteOwn(transaction, member) {
   if (!member) throw notFound();
-  if (await clearWay(transaction, member, { isErased: true })) return UNFINISHED;
-  if (await eraseAccount(transaction, member)) await tellFamily(transaction, 'deleted', member);
+  return depart(transaction, member, 'deleted');
 }
 
-export function deleteAccount(context, user) {
-  const searched = new Map();
-  const step = (transaction, member) => deleteOwn({ ...transaction, searched }, member);
-  return inSteps(() => inAccountTransaction(context, () => user, step));
-}
+export const deleteAccount = (context, user) => inSteps(() => inAccountTransaction(context, () => user, deleteOwn));

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { HOUR, SECOND } from '@family/rules/time/durations';
+import { HOUR, MINUTE, SECOND } from '@family/rules/time/durations';
 import lodash from 'lodash';
 import { say } from '../../testing/messages.js';
 import { startTestApp } from '../../testing/testApp.js';
@@ -9,7 +9,7 @@ import { until } from '../../testing/until.js';
 import { familyWithHome, fixAt, routePath, walk } from '../../testing/walking.js';
 import { addEntry, uploadImage } from '../../testing/entries.js';
 import { readPointsOf, readTable } from '../../testing/traces.js';
-import { ROWS_PER_BATCH } from '../steps.js';
+import { POINTS_PER_BATCH, ROWS_PER_BATCH } from '../steps.js';
 
 const POINTS = 20_000;
 
@@ -41,6 +41,28 @@ test("removing a member with a long history lets another family's alert through,
   assert.equal((await parent.inbox('spot')).length, 1);
   await removal;
   assert.deepEqual([await countPoints(heavy), await other.cardOf(heavy)], [0, undefined]);
+});
+
+test('a removal that is cut short is finished without being asked for again', async () => {
+  const [organiser, heavy, other] = await server.family('Organiser', 'Heavy', 'Other');
+  server.advance(HOUR);
+  const points = lodash.times(POINTS_PER_BATCH + 500, (index) => fixAt(5000, server.now() - index * SECOND));
+  for (const chunk of lodash.chunk(points, 500)) await heavy.upload(chunk);
+  await Promise.all(lodash.times(ROWS_PER_BATCH + 1, () => addEntry(other, { assigneeIds: [heavy.id, other.id] })));
+  const rename = (from, to) => server.context.db.write((tx) => tx.schema.alterTable(from).renameTo(to).execute());
+
+  await rename('entries', 'outOfReach');
+  const { status } = await organiser.call('DELETE', `/members/${heavy.id}`);
+  await rename('outOfReach', 'entries');
+  assert.equal(status, 500);
+  assert.ok((await countPoints(heavy)) < points.length);
+  assert.ok(await organiser.cardOf(heavy));
+
+  server.advance(MINUTE);
+  await until(async () => !(await organiser.cardOf(heavy)), 'the removal to end');
+  const { entries } = await other.ok('GET', '/entries/changes');
+  assert.deepEqual([await countPoints(heavy), lodash.uniq(lodash.flatMap(entries, 'assigneeIds'))], [0, [other.id]]);
+  assert.equal((await other.inbox('family')).at(-1).data.type, 'removed');
 });
 
 test('an account with more messages than one batch loses them all, and nobody else loses any', async () => {

@@ -1,6 +1,7 @@
 import { resumeAligning } from '../billing/tiers.js';
 import { repeatCallForHelp } from '../checkIns/repeating.js';
 import { tellOfChanges } from '../entries/changeAlerts.js';
+import { resumeDeparture } from '../families/leaving.js';
 import { settleSilence } from '../location/settling.js';
 import { releaseScheduled } from '../messages/release.js';
 import { WARNING_TIMERS } from '../warnings/timers.js';
@@ -14,6 +15,7 @@ import { WARNING_TIMERS } from '../warnings/timers.js';
  */
 export const TIMER_KINDS = {
   alignHistory: { run: resumeAligning },
+  departure: { run: resumeDeparture },
   entryChanges: { run: tellOfChanges },
   settle: { run: settleSilence },
   message: { run: releaseScheduled, isFixed: true },
