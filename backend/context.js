@@ -9,7 +9,7 @@ import { migrate } from './database/migrate.js';
 import { createLog } from './log.js';
 import { createSockets } from './realtime/sockets.js';
 import { openClock } from './services/upkeep/clock.js';
-import { startWriterThread } from './services/uploads/writerThread.js';
+import { createWriterThread } from './services/uploads/writerThread.js';
 
 /** Opens all that the services work with. A test may pass its own `parts`, such as the in-memory realtime. */
 export async function openContext(config, parts = {}) {
@@ -20,7 +20,7 @@ export async function openContext(config, parts = {}) {
   await db.startUpkeep?.();
   const clock = await openClock({ db, log });
   const realtime = parts.realtime ?? createSockets({ db, log });
-  const uploads = startWriterThread({ config, db, clock, log });
+  const uploads = createWriterThread({ config, db, clock, log });
   const gazetteer = await openGazetteer(config, log);
   const shutdown = new AbortController();
 

@@ -28,6 +28,7 @@ async function shutDown(app, log) {
 async function serve() {
   const config = readConfig();
   const context = await openContext(config);
+  context.uploads.warmUp();
   const app = await buildApp(context);
   await app.listen({ host: config.host, port: config.port });
 

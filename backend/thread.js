@@ -12,7 +12,7 @@ const send = (port, message) => port.postMessage(JSON.stringify(message));
 export const packError = ({ name, code, message, stack }) => ({ name, code, message, stack });
 export const unpackError = (packed) => Object.assign(new Error(packed.message), packed);
 
-/** Runs a module that uses `answerCalls`, from the first call on. If it dies, the calls under way fail and the next starts it again. */
+/** Runs a module that uses `answerCalls`. A call starts it if need be. If it dies, the calls under way fail. */
 export function createThread(module, workerData, log) {
   const underWay = new Map();
   let lastId = 0;
@@ -34,13 +34,14 @@ export function createThread(module, workerData, log) {
   }
 
   const start = () =>
-    new Worker(module, { workerData, resourceLimits: HEAP }).on('message', onMessage).on('error', onDeath);
+    (worker ??= new Worker(module, { workerData, resourceLimits: HEAP }).on('message', onMessage).on('error', onDeath));
 
   return {
+    start,
     call: (question) =>
       new Promise((resolve, reject) => {
         underWay.set(++lastId, { resolve, reject });
-        send((worker ??= start()), { id: lastId, question });
+        send(start(), { id: lastId, question });
       }),
     async close() {
       if (!worker) return;

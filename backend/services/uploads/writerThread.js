@@ -8,7 +8,7 @@ const GROUP_WEIGHT = 176;
 const MAX_WAITING_WEIGHT = 50_000;
 
 /** Passes uploads to the upload thread in small groups, so that it has its next batch before it has ended the last. */
-export function startWriterThread({ config: { databaseUrl, dataDir }, db, clock, log }) {
+export function createWriterThread({ config: { databaseUrl, dataDir }, db, clock, log }) {
   const thread = createThread(new URL('worker.js', import.meta.url), { databaseUrl, dataDir }, log);
   const underWay = new Set();
   let waitingWeight = 0;
@@ -36,6 +36,8 @@ export function startWriterThread({ config: { databaseUrl, dataDir }, db, clock,
   }
 
   return {
+    /** Spares the first upload the wait for the thread's start. */
+    warmUp: thread.start,
     async submit(upload) {
       if (waitingWeight > MAX_WAITING_WEIGHT) throw unavailable();
       const group = (gathering ??= openGroup());
