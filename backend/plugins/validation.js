@@ -7,7 +7,7 @@ const OPTIONS = { abortEarly: false, stripUnknown: true, disableStackTrace: true
 
 /** Copies one field for yup. However wide or deep it is, the work stops at `MOST_VALUES`. */
 function copyField(value, field) {
-  if (typeof value !== 'object') return value;
+  if (typeof value === 'string') return value;
   let count = 0;
   const text = JSON.stringify(value, (key, inner) => {
     if (++count > MOST_VALUES) throw invalid(`${field} holds too much`, field);
